@@ -1,0 +1,22 @@
+import { Column, Entity, Index, ManyToOne } from 'typeorm';
+import { IdentifiedEntity } from '../database/identified-entity.js';
+import { User } from '../users/user.entity.js';
+
+@Entity('sessions')
+export class Session extends IdentifiedEntity {
+  @Index()
+  @Column('uuid')
+  userId: string;
+
+  @ManyToOne(() => User, { nullable: false })
+  user: User;
+
+  @Column('text', { unique: true })
+  tokenHash: string;
+
+  @Column('timestamptz')
+  createdAt: Date;
+
+  @Column('timestamptz')
+  lastUsedAt: Date;
+}

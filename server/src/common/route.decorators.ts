@@ -1,0 +1,22 @@
+import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import type { z } from 'zod';
+import { idSchema } from './common.schemas.js';
+
+/** Declares a route's response once, for serialization and for OpenAPI. Fields outside `schema` are dropped. */
+export function RespondsWith(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
+  return applyDecorators(
+    HttpCode(status),
+    SerializeOptions({ schema }),
+    ApiResponse({ status, standardSchema: schema }),
+  );
+}
+
+export function RespondsWithNoContent(): MethodDecorator {
+  return applyDecorators(HttpCode(HttpStatus.NO_CONTENT), ApiResponse({ status: HttpStatus.NO_CONTENT }));
+}
+
+/** A path parameter validated as a UUID. */
+export function IdParam(name = 'id'): ParameterDecorator {
+  return Param(name, { schema: idSchema });
+}

@@ -1,0 +1,50 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyRequest } from 'fastify';
+import { AppModule } from './app.module.js';
+import { Clock } from './common/clock.js';
+import type { Configuration } from './configuration/configuration.js';
+import { LIMITS } from './domain/limits.js';
+
+export async function createApplication(
+  configuration: Configuration,
+  clock: Clock = new Clock(),
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: configuration.TRUSTED_PROXIES,
+    logger: {
+      level: configuration.LOG_LEVEL,
+      // The query string is omitted because a search can contain a name or a microchip.
+      serializers: { req: ({ method, url }: FastifyRequest) => ({ method, url: url.split('?')[0] }) },
+    },
+  });
+  const application = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(configuration, clock),
+    adapter,
+    {
+      abortOnError: false,
+      logger:
+        configuration.LOG_LEVEL !== 'silent' &&
+        new ConsoleLogger({ json: true, logLevels: ['warn', 'error', 'fatal'] }),
+    },
+  );
+
+  application.setGlobalPrefix('api');
+  application.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  application.enableCors({
+    origin: new URL(configuration.APP_URL).origin,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  await application.register(compress);
+  await application.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1 } });
+  adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
+    reply.header('Cache-Control', 'no-store');
+    done();
+  });
+  return application;
+}

@@ -1,0 +1,11 @@
+import { DataSource } from 'typeorm';
+import { createDataSourceOptions } from './data-source-options.js';
+
+export async function runMigrations(databaseUrl: string): Promise<void> {
+  const dataSource = await new DataSource(createDataSourceOptions(databaseUrl)).initialize();
+  try {
+    await dataSource.runMigrations();
+  } finally {
+    await dataSource.destroy();
+  }
+}

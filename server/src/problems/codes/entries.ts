@@ -1,0 +1,1 @@
+export const ENTRIES_PROBLEMS = {} as const;

@@ -1,0 +1,1 @@
+export const LICENSES_PROBLEMS = {} as const;

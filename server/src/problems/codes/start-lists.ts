@@ -1,0 +1,1 @@
+export const START_LISTS_PROBLEMS = {} as const;

@@ -1,0 +1,38 @@
+import type { AddressInfo } from 'node:net';
+import { type ParsedMail, simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A local SMTP server that keeps what it receives. */
+export class TestMailbox {
+  /** While false, the server refuses connections. */
+  isAvailable = true;
+
+  private readonly deliveries: { address: string; mail: ParsedMail }[] = [];
+
+  private readonly server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, callback) => callback(this.isAvailable ? null : new Error('Unavailable')),
+    onData: (stream, session, callback) => {
+      simpleParser(stream).then((mail) => {
+        this.deliveries.push(...session.envelope.rcptTo.map(({ address }) => ({ address, mail })));
+        callback();
+      }, callback);
+    },
+  });
+
+  /** Returns the server's SMTP URL. */
+  async start() {
+    await new Promise<void>((resolve) => this.server.listen(0, '127.0.0.1', resolve));
+    return `smtp://127.0.0.1:${(this.server.server.address() as AddressInfo).port}`;
+  }
+
+  stop() {
+    return new Promise<void>((resolve) => this.server.close(resolve));
+  }
+
+  listMail(address: string) {
+    return this.deliveries.filter((delivery) => delivery.address === address).map(({ mail }) => mail);
+  }
+}
