@@ -1,5 +1,5 @@
-import { baseApi as api } from './base-api';
-export const addTagTypes = ['Users', 'Auth'] as const;
+import { baseApi as api } from "./base-api";
+export const addTagTypes = ["Users", "Auth"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -8,35 +8,41 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Users'],
+        providesTags: ["Users"],
       }),
-      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
         query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.profileChanges,
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: ["Users"],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code/request`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeVerification,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
-      revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
-        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
-        invalidatesTags: ['Auth'],
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
       }),
     }),
     overrideExisting: false,
@@ -58,15 +64,21 @@ export type VerifyCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
-export type Language = 'pt' | 'en' | 'es';
-export type ThemePreference = 'system' | 'light' | 'dark';
-export type NoticeCategory = 'entries' | 'events' | 'competition' | 'licenses' | 'organisation' | 'reminders';
+export type Language = "pt" | "en" | "es";
+export type ThemePreference = "system" | "light" | "dark";
+export type NoticeCategory =
+  | "entries"
+  | "events"
+  | "competition"
+  | "licenses"
+  | "organisation"
+  | "reminders";
 export type OwnMembership = {
   id: string;
   orgId: string;
-  orgType: 'club' | 'federation';
+  orgType: "club" | "federation";
   orgName: string;
-  role: 'admin' | 'staff' | 'judge' | 'officer';
+  role: "admin" | "staff" | "judge" | "officer";
 };
 export type Profile = {
   id: string;
@@ -81,27 +93,27 @@ export type Profile = {
   memberships: OwnMembership[];
 };
 export type ProblemCode =
-  | 'UNAUTHENTICATED'
-  | 'FORBIDDEN'
-  | 'NOT_FOUND'
-  | 'CONFLICT'
-  | 'BODY_TOO_LARGE'
-  | 'RATE_LIMITED'
-  | 'INTERNAL_ERROR'
-  | 'SERVICE_UNAVAILABLE'
-  | 'VALIDATION_FAILED'
-  | 'FIELD_REQUIRED'
-  | 'FIELD_INVALID'
-  | 'TEXT_TOO_LONG'
-  | 'NUMBER_TOO_SMALL'
-  | 'NUMBER_TOO_LARGE'
-  | 'TOO_MANY_ITEMS'
-  | 'DATE_IN_FUTURE'
-  | 'EMAIL_INVALID'
-  | 'SIGN_IN_CODE_INVALID'
-  | 'SIGN_IN_CODE_EXPIRED'
-  | 'SIGN_IN_ATTEMPTS_EXCEEDED'
-  | 'MAIL_UNAVAILABLE';
+  | "UNAUTHENTICATED"
+  | "FORBIDDEN"
+  | "NOT_FOUND"
+  | "CONFLICT"
+  | "BODY_TOO_LARGE"
+  | "RATE_LIMITED"
+  | "INTERNAL_ERROR"
+  | "SERVICE_UNAVAILABLE"
+  | "VALIDATION_FAILED"
+  | "FIELD_REQUIRED"
+  | "FIELD_INVALID"
+  | "TEXT_TOO_LONG"
+  | "NUMBER_TOO_SMALL"
+  | "NUMBER_TOO_LARGE"
+  | "TOO_MANY_ITEMS"
+  | "DATE_IN_FUTURE"
+  | "EMAIL_INVALID"
+  | "SIGN_IN_CODE_INVALID"
+  | "SIGN_IN_CODE_EXPIRED"
+  | "SIGN_IN_ATTEMPTS_EXCEEDED"
+  | "MAIL_UNAVAILABLE";
 export type Problem = {
   title: string;
   status: number;

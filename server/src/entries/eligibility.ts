@@ -1,0 +1,105 @@
+import { differenceInMonths, parseISO } from 'date-fns';
+import type { Dog } from '../dogs/dog.entity.js';
+import { findVaccinationEndDate, type Vaccination } from '../dogs/vaccinations.js';
+import { getSeason } from '../domain/seasons.js';
+import type { Trial } from '../events/trial.entity.js';
+import type { Federation } from '../federations/federation.entity.js';
+import type { License } from '../licenses/license.entity.js';
+import type { EntryStatus } from './entry.entity.js';
+
+const MINIMUM_AGE_MONTHS = 18;
+
+/** In order of precedence: a refused submission reports the first blocker. */
+export const ELIGIBILITY_ISSUES = [
+  'entries_closed',
+  'trial_cancelled',
+  'already_entered',
+  'entry_rejected',
+  'size_mismatch',
+  'vaccination_missing',
+  'license_missing',
+  'license_pending',
+  'level_mismatch',
+  'under_age',
+] as const;
+export type EligibilityIssue = (typeof ELIGIBILITY_ISSUES)[number];
+
+type WarningOnlyIssue = 'level_mismatch' | 'under_age';
+export type EligibilityBlocker = Exclude<EligibilityIssue, WarningOnlyIssue>;
+
+export type DogLicense = Pick<License, 'federationId' | 'season' | 'status' | 'level' | 'number'>;
+
+export interface DogRecords {
+  vaccinations: Vaccination[];
+  licenses: DogLicense[];
+}
+
+export interface EligibilityInput extends DogRecords {
+  dog: Pick<Dog, 'sizeCategory' | 'birthDate'>;
+  trial: Pick<Trial, 'date' | 'level' | 'sizeCategory' | 'cancellationReason'>;
+  federation: Pick<Federation, 'id' | 'licenseRegime' | 'seasonStartMonth'>;
+  areEntriesOpen: boolean;
+  /** The status of the dog's existing entry in `trial`, or null when it has none. */
+  entryStatus: EntryStatus | null;
+}
+
+export interface Eligibility {
+  blockers: EligibilityBlocker[];
+  warnings: EligibilityIssue[];
+  /** The season of the trial's date. */
+  season: number;
+  /** The dog's pending or approved license for the federation and `season`. */
+  license: DogLicense | null;
+  /** The last valid day of the vaccination that covers the trial's date. */
+  vaccinationEndDate: string | null;
+}
+
+/** Decides whether a dog may enter a trial. The form's preview, the submission and the organiser's list all call it. */
+export function checkEligibility(input: EligibilityInput): Eligibility {
+  const { dog, trial, federation, entryStatus } = input;
+  const season = getSeason(trial.date, federation.seasonStartMonth);
+  const license = findActiveLicense(input.licenses, federation.id, season);
+  const vaccinationEndDate = findVaccinationEndDate(input.vaccinations, trial.date);
+  const blockers: EligibilityBlocker[] = [];
+  const warnings: EligibilityIssue[] = [];
+
+  if (!input.areEntriesOpen) blockers.push('entries_closed');
+  if (trial.cancellationReason !== null) blockers.push('trial_cancelled');
+  if (entryStatus === 'submitted' || entryStatus === 'accepted') blockers.push('already_entered');
+  if (entryStatus === 'rejected') blockers.push('entry_rejected');
+  if (dog.sizeCategory !== trial.sizeCategory) blockers.push('size_mismatch');
+  if (vaccinationEndDate === null) blockers.push('vaccination_missing');
+  if (license === null) blockers.push('license_missing');
+  if (license?.status === 'pending') {
+    if (federation.licenseRegime === 'official') blockers.push('license_pending');
+    else warnings.push('license_pending');
+  }
+  if (license?.level && license.level !== trial.level) warnings.push('level_mismatch');
+  if (dog.birthDate && isUnderAge(dog.birthDate, trial.date)) warnings.push('under_age');
+
+  return { blockers, warnings, season, license, vaccinationEndDate };
+}
+
+/**
+ * Rechecks an existing entry against the dog's current records.
+ * A blocker that arose after submission, such as a revoked license, is returned as a warning.
+ */
+export function recheckEntry(
+  input: Omit<EligibilityInput, 'areEntriesOpen' | 'entryStatus'>,
+): Omit<Eligibility, 'blockers'> {
+  const { blockers, warnings, ...details } = checkEligibility({ ...input, areEntriesOpen: true, entryStatus: null });
+  return { ...details, warnings: [...blockers, ...warnings] };
+}
+
+/** Reads the stored status: a license that reads as expired belongs to an earlier season than any open trial. */
+function findActiveLicense(licenses: DogLicense[], federationId: string, season: number): DogLicense | null {
+  const isMatch = (license: DogLicense): boolean =>
+    license.federationId === federationId &&
+    license.season === season &&
+    (license.status === 'pending' || license.status === 'approved');
+  return licenses.find(isMatch) ?? null;
+}
+
+function isUnderAge(birthDate: string, trialDate: string): boolean {
+  return differenceInMonths(parseISO(trialDate), parseISO(birthDate)) < MINIMUM_AGE_MONTHS;
+}
