@@ -22,37 +22,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "users" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text,
-                "email" text,
-                "language" text NOT NULL,
-                "theme" text NOT NULL DEFAULT 'system',
-                "country" text,
-                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
-                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
-                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sessions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "federations" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "name" text NOT NULL,
@@ -90,6 +59,74 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_1e0d3c0d59ad5a1a30b92b065f" ON "clubs" ("federation_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text,
+                "email" text,
+                "language" text NOT NULL,
+                "theme" text NOT NULL DEFAULT 'system',
+                "country" text,
+                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "dogs" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "owner_id" uuid NOT NULL,
+                "name" text NOT NULL,
+                "breed" text,
+                "sex" text,
+                "birth_date" date,
+                "microchip" text,
+                "height_cm" numeric(4, 1),
+                "size_category" text NOT NULL,
+                "photo_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
+                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
+                    deleted_at IS NOT NULL
+                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
+                ),
+                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
+                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "dog_photos" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "jpeg_data" bytea NOT NULL,
+                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "events" (
@@ -137,43 +174,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "dogs" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "owner_id" uuid NOT NULL,
-                "name" text NOT NULL,
-                "breed" text,
-                "sex" text,
-                "birth_date" date,
-                "microchip" text,
-                "height_cm" numeric(4, 1),
-                "size_category" text NOT NULL,
-                "photo_id" uuid,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
-                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
-                    deleted_at IS NOT NULL
-                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
-                ),
-                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
-                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "dog_photos" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "jpeg_data" bytea NOT NULL,
-                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "health_records" (
@@ -378,6 +378,17 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_58eb752e8ddfb0f87b2a88fe48" ON "entries" ("handler_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "start_positions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "trial_id" uuid NOT NULL,
+                "entry_id" uuid NOT NULL,
+                "order" integer NOT NULL,
+                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
+                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
+                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "runs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -402,23 +413,20 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_965ce3ff5948a65cbae55bd8ac" ON "runs" ("trial_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "start_positions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "trial_id" uuid NOT NULL,
-                "entry_id" uuid NOT NULL,
-                "order" integer NOT NULL,
-                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
-                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
-                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
-            )
+            ALTER TABLE "clubs"
+            ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "clubs"
-            ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+            ALTER TABLE "dogs"
+            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dog_photos"
+            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "events"
@@ -435,14 +443,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "event_follows"
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dogs"
-            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dog_photos"
-            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "health_records"
@@ -513,14 +513,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc" FOREIGN KEY ("participant_id") REFERENCES "participants"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "runs"
-            ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "runs"
-            ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "start_positions"
             ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -528,20 +520,28 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "start_positions"
             ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
+    await queryRunner.query(`
+            ALTER TABLE "runs"
+            ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs"
+            ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`
-            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
-        `);
     await queryRunner.query(`
             ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
         `);
     await queryRunner.query(`
             ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
         `);
     await queryRunner.query(`
             ALTER TABLE "entries" DROP CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc"
@@ -595,12 +595,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
-            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
         `);
     await queryRunner.query(`
@@ -613,19 +607,25 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "events" DROP CONSTRAINT "FK_d54bb512a9336aa807b92d4505a"
         `);
     await queryRunner.query(`
-            ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
+            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
-            DROP TABLE "start_positions"
+            ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_965ce3ff5948a65cbae55bd8ac"
         `);
     await queryRunner.query(`
             DROP TABLE "runs"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_58eb752e8ddfb0f87b2a88fe48"
@@ -700,18 +700,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "health_records"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "dog_photos"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "dogs"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
         `);
     await queryRunner.query(`
@@ -733,13 +721,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "events"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_1e0d3c0d59ad5a1a30b92b065f"
+            DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
         `);
     await queryRunner.query(`
-            DROP TABLE "clubs"
+            DROP TABLE "dog_photos"
         `);
     await queryRunner.query(`
-            DROP TABLE "federations"
+            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "dogs"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
@@ -749,6 +740,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "users"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_1e0d3c0d59ad5a1a30b92b065f"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "clubs"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "federations"
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"
