@@ -1,5 +1,5 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["Users", "Auth"] as const;
+export const addTagTypes = ["Users", "Auth", "ManagedEvents"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -44,6 +44,29 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: ["Auth"],
       }),
+      listClubEvents: build.query<
+        ListClubEventsApiResponse,
+        ListClubEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/managed-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            group: queryArg.group,
+          },
+        }),
+        providesTags: ["ManagedEvents"],
+      }),
+      getManagedEvent: build.query<
+        GetManagedEventApiResponse,
+        GetManagedEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/management`,
+        }),
+        providesTags: ["ManagedEvents"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -64,6 +87,17 @@ export type VerifyCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListClubEventsApiResponse = /** status 200  */ ClubEventPage;
+export type ListClubEventsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  group: ClubEventGroup;
+};
+export type GetManagedEventApiResponse = /** status 200  */ ManagedEvent;
+export type GetManagedEventApiArg = {
+  id: string;
+};
 export type Language = "pt" | "en" | "es";
 export type ThemePreference = "system" | "light" | "dark";
 export type NoticeCategory =
@@ -113,7 +147,35 @@ export type ProblemCode =
   | "SIGN_IN_CODE_INVALID"
   | "SIGN_IN_CODE_EXPIRED"
   | "SIGN_IN_ATTEMPTS_EXCEEDED"
-  | "MAIL_UNAVAILABLE";
+  | "MAIL_UNAVAILABLE"
+  | "EVENT_VERSION_STALE"
+  | "EVENT_ACTION_NOT_ALLOWED"
+  | "EVENT_ENDS_BEFORE_START"
+  | "EVENT_TOO_LONG"
+  | "EVENT_FEDERATION_LOCKED"
+  | "EVENT_CLUB_NOT_AFFILIATED"
+  | "EVENT_HAS_NO_TRIALS"
+  | "EVENT_DATES_EXCLUDE_TRIALS"
+  | "EVENT_HAS_PUBLISHED_START_LIST"
+  | "ENTRY_CLOSE_IN_PAST"
+  | "ENTRY_CLOSE_AFTER_START"
+  | "ENTRY_CLOSE_LOCKED"
+  | "TRIAL_COUNT_EXCEEDED"
+  | "TRIAL_SELECTION_STALE"
+  | "TRIAL_ALREADY_EXISTS"
+  | "TRIAL_DATE_OUTSIDE_EVENT"
+  | "TRIAL_CLASS_LOCKED"
+  | "TRIAL_HAS_ENTRIES"
+  | "TRIAL_NOT_EDITABLE"
+  | "TRIAL_MODEL_INVALID"
+  | "TRIAL_JUDGE_NOT_MEMBER"
+  | "TRIAL_LIMIT_BELOW_ACCEPTED"
+  | "TRIAL_MCT_BELOW_SCT"
+  | "TRIAL_START_TIMES_OUT_OF_ORDER"
+  | "START_LIST_VERSION_STALE"
+  | "START_LIST_NOT_GENERATED"
+  | "START_LIST_ENTRIES_STILL_OPEN"
+  | "START_LIST_HAS_RUNS";
 export type Problem = {
   title: string;
   status: number;
@@ -149,6 +211,107 @@ export type CodeVerification = {
   language?: Language;
   code: string;
 };
+export type EventStatus =
+  | "draft"
+  | "published"
+  | "entries_closed"
+  | "running"
+  | "finished"
+  | "cancelled";
+export type ClubEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  status: EventStatus;
+  entryClose: string;
+  entryCloseLocal: string;
+  trialCount: number;
+  submittedCount: number;
+  acceptedCount: number;
+};
+export type ClubEventPage = {
+  items: ClubEvent[];
+  nextCursor: string | null;
+  groupCounts: {
+    active: number;
+    draft: number;
+    finished: number;
+    cancelled: number;
+  };
+};
+export type ClubEventGroup = "active" | "draft" | "finished" | "cancelled";
+export type EventAction =
+  | "edit"
+  | "delete"
+  | "publish"
+  | "close_entries"
+  | "reopen_entries"
+  | "order_starts"
+  | "start"
+  | "finish"
+  | "cancel";
+export type PublicationBlocker =
+  | "EVENT_CLUB_NOT_AFFILIATED"
+  | "EVENT_HAS_NO_TRIALS"
+  | "ENTRY_CLOSE_IN_PAST"
+  | "ENTRY_CLOSE_AFTER_START";
+export type Discipline = "agility" | "jumping";
+export type Level = 1 | 2 | 3;
+export type SizeCategory = "S" | "M" | "I" | "L";
+export type ManagedTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  modelId: string;
+  ring: number;
+  sequenceIndex: number;
+  startTime: string | null;
+  entryLimit: number | null;
+  judgeUserId: string | null;
+  judgeName: string | null;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  startListVersion: number;
+  startListPublished: boolean;
+  resultsPublished: boolean;
+  cancellationReason: string | null;
+  entryCount: number;
+  submittedCount: number;
+  acceptedCount: number;
+  runCount: number;
+};
+export type ManagedEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  status: EventStatus;
+  entryClose: string;
+  entryCloseLocal: string;
+  version: number;
+  clubId: string;
+  clubName: string;
+  federationId: string;
+  federationName: string;
+  country: string;
+  region: string;
+  timeZone: string;
+  description: string;
+  contact: string;
+  cancellationReason: string | null;
+  sanctionRevocationReason: string | null;
+  allowedActions: EventAction[];
+  publicationBlockers: PublicationBlocker[];
+  dogCount: number;
+  handlerCount: number;
+  trials: ManagedTrial[];
+};
 export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
@@ -156,4 +319,8 @@ export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useRevokeSessionMutation,
+  useListClubEventsQuery,
+  useLazyListClubEventsQuery,
+  useGetManagedEventQuery,
+  useLazyGetManagedEventQuery,
 } = injectedRtkApi;

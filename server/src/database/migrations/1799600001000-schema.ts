@@ -61,6 +61,41 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_1e0d3c0d59ad5a1a30b92b065f" ON "clubs" ("federation_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "events" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "club_id" uuid NOT NULL,
+                "federation_id" uuid NOT NULL,
+                "title" text NOT NULL,
+                "start_date" date NOT NULL,
+                "end_date" date NOT NULL,
+                "venue" text NOT NULL,
+                "country" text NOT NULL,
+                "region" text NOT NULL,
+                "time_zone" text NOT NULL,
+                "description" text NOT NULL DEFAULT '',
+                "contact" text NOT NULL DEFAULT '',
+                "entry_close" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "status" text NOT NULL DEFAULT 'draft',
+                "cancellation_reason" text,
+                "sanction_revocation_reason" text,
+                "version" integer NOT NULL DEFAULT '1',
+                CONSTRAINT "CHK_f02b3fe3e65405eb93747ba950" CHECK (end_date >= start_date),
+                CONSTRAINT "PK_40731c7151fe4be3116e45ddf73" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_97b84506187f081e52a4f3bd6a" ON "events" ("federation_id", "start_date")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3f5d8af5f08301aaef5e216043" ON "events" ("club_id", "start_date")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_e13c67b079be558c1484ed3d48" ON "events" ("end_date")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "users" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -76,6 +111,18 @@ export class Schema1799600001000 implements MigrationInterface {
                 CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
                 CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
             )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "event_follows" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "event_id" uuid NOT NULL,
+                CONSTRAINT "UQ_acdb099e5d1f8e7a218db179260" UNIQUE ("user_id", "event_id"),
+                CONSTRAINT "PK_bc06bc880eb4c522312aa426d78" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "sessions" (
@@ -127,53 +174,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "events" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "club_id" uuid NOT NULL,
-                "federation_id" uuid NOT NULL,
-                "title" text NOT NULL,
-                "start_date" date NOT NULL,
-                "end_date" date NOT NULL,
-                "venue" text NOT NULL,
-                "country" text NOT NULL,
-                "region" text NOT NULL,
-                "time_zone" text NOT NULL,
-                "description" text NOT NULL DEFAULT '',
-                "contact" text NOT NULL DEFAULT '',
-                "entry_close" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "status" text NOT NULL DEFAULT 'draft',
-                "cancellation_reason" text,
-                "sanction_revocation_reason" text,
-                "version" integer NOT NULL DEFAULT '1',
-                CONSTRAINT "CHK_f02b3fe3e65405eb93747ba950" CHECK (end_date >= start_date),
-                CONSTRAINT "PK_40731c7151fe4be3116e45ddf73" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_97b84506187f081e52a4f3bd6a" ON "events" ("federation_id", "start_date")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_3f5d8af5f08301aaef5e216043" ON "events" ("club_id", "start_date")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_e13c67b079be558c1484ed3d48" ON "events" ("end_date")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "event_follows" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "event_id" uuid NOT NULL,
-                CONSTRAINT "UQ_acdb099e5d1f8e7a218db179260" UNIQUE ("user_id", "event_id"),
-                CONSTRAINT "PK_bc06bc880eb4c522312aa426d78" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "health_records" (
@@ -378,17 +378,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_58eb752e8ddfb0f87b2a88fe48" ON "entries" ("handler_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "start_positions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "trial_id" uuid NOT NULL,
-                "entry_id" uuid NOT NULL,
-                "order" integer NOT NULL,
-                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
-                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
-                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "runs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -413,20 +402,19 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_965ce3ff5948a65cbae55bd8ac" ON "runs" ("trial_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "start_positions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "trial_id" uuid NOT NULL,
+                "entry_id" uuid NOT NULL,
+                "order" integer NOT NULL,
+                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
+                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
+                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             ALTER TABLE "clubs"
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dogs"
-            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dog_photos"
-            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "events"
@@ -443,6 +431,18 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "event_follows"
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dogs"
+            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dog_photos"
+            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "health_records"
@@ -513,14 +513,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc" FOREIGN KEY ("participant_id") REFERENCES "participants"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "start_positions"
-            ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "start_positions"
-            ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "runs"
             ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -528,20 +520,28 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "runs"
             ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions"
+            ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions"
+            ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`
-            ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
-        `);
     await queryRunner.query(`
             ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
         `);
     await queryRunner.query(`
             ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
         `);
     await queryRunner.query(`
             ALTER TABLE "entries" DROP CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc"
@@ -595,6 +595,15 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
+            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
         `);
     await queryRunner.query(`
@@ -607,25 +616,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "events" DROP CONSTRAINT "FK_d54bb512a9336aa807b92d4505a"
         `);
     await queryRunner.query(`
-            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_965ce3ff5948a65cbae55bd8ac"
         `);
     await queryRunner.query(`
             DROP TABLE "runs"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_58eb752e8ddfb0f87b2a88fe48"
@@ -700,27 +700,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "health_records"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "event_follows"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_e13c67b079be558c1484ed3d48"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_3f5d8af5f08301aaef5e216043"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_97b84506187f081e52a4f3bd6a"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "events"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
         `);
     await queryRunner.query(`
@@ -739,7 +718,28 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "sessions"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "event_follows"
+        `);
+    await queryRunner.query(`
             DROP TABLE "users"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_e13c67b079be558c1484ed3d48"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3f5d8af5f08301aaef5e216043"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_97b84506187f081e52a4f3bd6a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "events"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_1e0d3c0d59ad5a1a30b92b065f"
