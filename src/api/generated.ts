@@ -1,5 +1,12 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["Users", "Auth", "ManagedEvents"] as const;
+export const addTagTypes = [
+  "Users",
+  "Auth",
+  "Dogs",
+  "HealthRecords",
+  "Photos",
+  "ManagedEvents",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -44,6 +51,86 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: ["Auth"],
       }),
+      listDogs: build.query<ListDogsApiResponse, ListDogsApiArg>({
+        query: () => ({ url: `/dogs` }),
+        providesTags: ["Dogs"],
+      }),
+      createDog: build.mutation<CreateDogApiResponse, CreateDogApiArg>({
+        query: (queryArg) => ({
+          url: `/dogs`,
+          method: "POST",
+          body: queryArg.newDog,
+        }),
+        invalidatesTags: ["Dogs"],
+      }),
+      getDog: build.query<GetDogApiResponse, GetDogApiArg>({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Dogs"],
+      }),
+      updateDog: build.mutation<UpdateDogApiResponse, UpdateDogApiArg>({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.dogChanges,
+        }),
+        invalidatesTags: ["Dogs"],
+      }),
+      deleteDog: build.mutation<DeleteDogApiResponse, DeleteDogApiArg>({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Dogs"],
+      }),
+      listHealthRecords: build.query<
+        ListHealthRecordsApiResponse,
+        ListHealthRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/health-records`,
+        }),
+        providesTags: ["HealthRecords"],
+      }),
+      createHealthRecord: build.mutation<
+        CreateHealthRecordApiResponse,
+        CreateHealthRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/health-records`,
+          method: "POST",
+          body: queryArg.healthRecordFields,
+        }),
+        invalidatesTags: ["HealthRecords"],
+      }),
+      updateHealthRecord: build.mutation<
+        UpdateHealthRecordApiResponse,
+        UpdateHealthRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.healthRecordFields,
+        }),
+        invalidatesTags: ["HealthRecords"],
+      }),
+      deleteHealthRecord: build.mutation<
+        DeleteHealthRecordApiResponse,
+        DeleteHealthRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["HealthRecords"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Photos"],
+      }),
       listClubEvents: build.query<
         ListClubEventsApiResponse,
         ListClubEventsApiArg
@@ -87,6 +174,47 @@ export type VerifyCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListDogsApiResponse = /** status 200  */ OwnDogList;
+export type ListDogsApiArg = void;
+export type CreateDogApiResponse = /** status 201  */ OwnDog;
+export type CreateDogApiArg = {
+  newDog: NewDog;
+};
+export type GetDogApiResponse = /** status 200  */ OwnDog;
+export type GetDogApiArg = {
+  id: string;
+};
+export type UpdateDogApiResponse = /** status 200  */ OwnDog;
+export type UpdateDogApiArg = {
+  id: string;
+  dogChanges: DogChanges;
+};
+export type DeleteDogApiResponse = unknown;
+export type DeleteDogApiArg = {
+  id: string;
+};
+export type ListHealthRecordsApiResponse = /** status 200  */ HealthRecordList;
+export type ListHealthRecordsApiArg = {
+  id: string;
+};
+export type CreateHealthRecordApiResponse = /** status 201  */ DogHealthRecord;
+export type CreateHealthRecordApiArg = {
+  id: string;
+  healthRecordFields: HealthRecordFields;
+};
+export type UpdateHealthRecordApiResponse = /** status 200  */ DogHealthRecord;
+export type UpdateHealthRecordApiArg = {
+  id: string;
+  healthRecordFields: HealthRecordFields;
+};
+export type DeleteHealthRecordApiResponse = unknown;
+export type DeleteHealthRecordApiArg = {
+  id: string;
+};
+export type GetPhotoApiResponse = /** status 200  */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
+};
 export type ListClubEventsApiResponse = /** status 200  */ ClubEventPage;
 export type ListClubEventsApiArg = {
   id: string;
@@ -148,6 +276,20 @@ export type ProblemCode =
   | "SIGN_IN_CODE_EXPIRED"
   | "SIGN_IN_ATTEMPTS_EXCEEDED"
   | "MAIL_UNAVAILABLE"
+  | "MICROCHIP_INVALID"
+  | "MICROCHIP_ALREADY_REGISTERED"
+  | "MICROCHIP_LOCKED"
+  | "SIZE_CATEGORY_LOCKED"
+  | "DOG_HAS_FUTURE_ENTRIES"
+  | "PHOTO_UNREADABLE"
+  | "PHOTO_TOO_LARGE"
+  | "PHOTO_TOO_MANY_PIXELS"
+  | "VALID_UNTIL_BEFORE_DATE"
+  | "LICENSE_SEASON_UNAVAILABLE"
+  | "LICENSE_ALREADY_REQUESTED"
+  | "LICENSE_ALREADY_DECIDED"
+  | "LICENSE_NOT_APPROVED"
+  | "LICENSE_NUMBER_IN_USE"
   | "EVENT_VERSION_STALE"
   | "EVENT_ACTION_NOT_ALLOWED"
   | "EVENT_ENDS_BEFORE_START"
@@ -211,6 +353,69 @@ export type CodeVerification = {
   language?: Language;
   code: string;
 };
+export type DogSex = "M" | "F";
+export type SizeCategory = "S" | "M" | "I" | "L";
+export type OwnDog = {
+  id: string;
+  name: string;
+  breed: string;
+  sex: DogSex;
+  birthDate: string;
+  microchip: string;
+  heightCm: number;
+  sizeCategory: SizeCategory;
+  /** Relative to the API's base URL. */
+  photoUrl: string | null;
+  /** The latest end date of a vaccination; it may have passed. */
+  vaccinationEndDate: string | null;
+  /** The best status among the licenses that have not expired. */
+  licenseStatus: "approved" | "pending" | "none";
+  /** When true, the size category is locked and deletion is refused. */
+  hasFutureEntries: boolean;
+  isMicrochipLocked: boolean;
+};
+export type OwnDogList = {
+  items: OwnDog[];
+};
+export type NewDog = {
+  name: string;
+  breed: string;
+  sex: DogSex;
+  birthDate: string;
+  microchip: string;
+  heightCm: number;
+  sizeCategory: SizeCategory;
+};
+export type DogChanges = {
+  name?: string;
+  breed?: string;
+  sex?: DogSex;
+  birthDate?: string;
+  microchip?: string;
+  heightCm?: number;
+  sizeCategory?: SizeCategory;
+  shouldRemovePhoto?: boolean;
+};
+export type HealthRecordType = "vaccination" | "vet_check" | "other";
+export type DogHealthRecord = {
+  id: string;
+  dogId: string;
+  type: HealthRecordType;
+  date: string;
+  validUntil: string | null;
+  /** validUntil, or the end of one year for a vaccination without it. */
+  endDate: string | null;
+  notes: string;
+};
+export type HealthRecordList = {
+  items: DogHealthRecord[];
+};
+export type HealthRecordFields = {
+  type: HealthRecordType;
+  date: string;
+  validUntil?: string | null;
+  notes?: string;
+};
 export type EventStatus =
   | "draft"
   | "published"
@@ -259,7 +464,6 @@ export type PublicationBlocker =
   | "ENTRY_CLOSE_AFTER_START";
 export type Discipline = "agility" | "jumping";
 export type Level = 1 | 2 | 3;
-export type SizeCategory = "S" | "M" | "I" | "L";
 export type ManagedTrial = {
   id: string;
   date: string;
@@ -319,6 +523,20 @@ export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useRevokeSessionMutation,
+  useListDogsQuery,
+  useLazyListDogsQuery,
+  useCreateDogMutation,
+  useGetDogQuery,
+  useLazyGetDogQuery,
+  useUpdateDogMutation,
+  useDeleteDogMutation,
+  useListHealthRecordsQuery,
+  useLazyListHealthRecordsQuery,
+  useCreateHealthRecordMutation,
+  useUpdateHealthRecordMutation,
+  useDeleteHealthRecordMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
   useListClubEventsQuery,
   useLazyListClubEventsQuery,
   useGetManagedEventQuery,

@@ -22,6 +22,37 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text,
+                "email" text,
+                "language" text NOT NULL,
+                "theme" text NOT NULL DEFAULT 'system',
+                "country" text,
+                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "federations" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "name" text NOT NULL,
@@ -96,23 +127,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "users" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text,
-                "email" text,
-                "language" text NOT NULL,
-                "theme" text NOT NULL DEFAULT 'system',
-                "country" text,
-                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
-                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
-                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "event_follows" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid NOT NULL,
@@ -123,20 +137,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sessions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "dogs" (
@@ -413,6 +413,10 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "clubs"
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -431,10 +435,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "event_follows"
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "dogs"
@@ -601,9 +601,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
         `);
     await queryRunner.query(`
@@ -617,6 +614,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             DROP TABLE "start_positions"
@@ -712,19 +712,10 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "dogs"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
         `);
     await queryRunner.query(`
             DROP TABLE "event_follows"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
@@ -749,6 +740,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "federations"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"

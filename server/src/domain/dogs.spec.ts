@@ -1,0 +1,17 @@
+import { expect, it } from 'vitest';
+import { normalizeMicrochip, suggestSizeCategory } from './dogs.js';
+
+it.each([
+  [34.9, 'S'],
+  [35, 'M'],
+  [42.9, 'M'],
+  [43, 'I'],
+  [47.9, 'I'],
+  [48, 'L'],
+])('suggests for a height of %d cm the size category %s', (heightCm, expectedSizeCategory) => {
+  expect(suggestSizeCategory(heightCm)).toBe(expectedSizeCategory);
+});
+
+it('removes spaces, dots and hyphens from a microchip', () => {
+  expect(normalizeMicrochip(' 941 0000-1234.5678')).toBe('941000012345678');
+});
