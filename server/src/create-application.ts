@@ -33,7 +33,9 @@ export async function createApplication(
     },
   );
 
-  application.setGlobalPrefix('api');
+  application.setGlobalPrefix('api', {
+    exclude: ['.well-known/apple-app-site-association', '.well-known/assetlinks.json'],
+  });
   application.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
   application.enableCors({
     origin: new URL(configuration.APP_URL).origin,

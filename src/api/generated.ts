@@ -1,6 +1,7 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "Users",
+  "Notices",
   "Auth",
   "Dogs",
   "HealthRecords",
@@ -27,6 +28,41 @@ const injectedRtkApi = api
           body: queryArg.profileChanges,
         }),
         invalidatesTags: ["Users"],
+      }),
+      listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
+        query: (queryArg) => ({
+          url: `/notices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["Notices"],
+      }),
+      getUnreadNoticeCount: build.query<
+        GetUnreadNoticeCountApiResponse,
+        GetUnreadNoticeCountApiArg
+      >({
+        query: () => ({ url: `/notices/unread-count` }),
+        providesTags: ["Notices"],
+      }),
+      markAllNoticesRead: build.mutation<
+        MarkAllNoticesReadApiResponse,
+        MarkAllNoticesReadApiArg
+      >({
+        query: () => ({ url: `/notices/read`, method: "POST" }),
+        invalidatesTags: ["Notices"],
+      }),
+      markNoticeRead: build.mutation<
+        MarkNoticeReadApiResponse,
+        MarkNoticeReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notices/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Notices"],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
@@ -163,6 +199,21 @@ export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = {
   profileChanges: ProfileChanges;
+};
+export type ListNoticesApiResponse = /** status 200  */ NoticePage;
+export type ListNoticesApiArg = {
+  cursor?: string;
+  limit?: number;
+  language: Language;
+};
+export type GetUnreadNoticeCountApiResponse =
+  /** status 200  */ UnreadNoticeCount;
+export type GetUnreadNoticeCountApiArg = void;
+export type MarkAllNoticesReadApiResponse = unknown;
+export type MarkAllNoticesReadApiArg = void;
+export type MarkNoticeReadApiResponse = unknown;
+export type MarkNoticeReadApiArg = {
+  id: string;
 };
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
@@ -340,6 +391,31 @@ export type ProfileChanges = {
   theme?: ThemePreference;
   country?: string;
   mutedNoticeCategories?: NoticeCategory[];
+};
+export type NoticeGroup =
+  | "entries"
+  | "events"
+  | "competition"
+  | "licenses"
+  | "organisation"
+  | "reminders"
+  | "security";
+export type Notice = {
+  id: string;
+  category: NoticeGroup;
+  title: string;
+  body: string;
+  /** The app route of the notice's subject. */
+  path: string;
+  isRead: boolean;
+  createdAt: string;
+};
+export type NoticePage = {
+  items: Notice[];
+  nextCursor: string | null;
+};
+export type UnreadNoticeCount = {
+  count: number;
 };
 export type CodeRequest = {
   email: string;
@@ -520,6 +596,12 @@ export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useListNoticesQuery,
+  useLazyListNoticesQuery,
+  useGetUnreadNoticeCountQuery,
+  useLazyGetUnreadNoticeCountQuery,
+  useMarkAllNoticesReadMutation,
+  useMarkNoticeReadMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useRevokeSessionMutation,

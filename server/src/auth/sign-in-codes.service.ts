@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { Language } from '../common/common.schemas.js';
+import { describeError } from '../common/describe-error.js';
 import { CONFIGURATION, type Configuration } from '../configuration/configuration.js';
 import { getTranslator } from '../i18n/translator.js';
 import { MailService } from '../mail/mail.service.js';
@@ -82,7 +83,7 @@ export class SignInCodesService {
         paragraphs: [t('auth.instruction', { code }), t('auth.disclaimer')],
       });
     } catch (error) {
-      this.logger.error(`SMTP delivery of a sign-in code failed: ${(error as NodeJS.ErrnoException).code}`);
+      this.logger.error(`SMTP delivery of a sign-in code failed: ${describeError(error)}`);
       await this.rateLimitsService.refundQuota(REQUESTS_PER_EMAIL, email);
       throw new ProblemException('MAIL_UNAVAILABLE', 'The SMTP host did not accept the message.');
     }

@@ -29,3 +29,9 @@ export class MailService {
     });
   }
 }
+
+/** Matches a permanent (5xx) SMTP refusal of the recipient's address, which no retry can change. */
+export function isRecipientRejected(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}

@@ -5,6 +5,10 @@ import type { MembershipRole } from '../memberships/membership.entity.js';
 export const NOTICE_CATEGORIES = ['entries', 'events', 'competition', 'licenses', 'organisation', 'reminders'] as const;
 export type NoticeCategory = (typeof NOTICE_CATEGORIES)[number];
 
+/** Mail about the account's security cannot be muted. */
+export const NOTICE_GROUPS = [...NOTICE_CATEGORIES, 'security'] as const;
+export type NoticeGroup = (typeof NOTICE_GROUPS)[number];
+
 interface EventSubject {
   eventId: string;
   eventTitle: string;
@@ -63,6 +67,7 @@ export interface NoticeParams {
   vaccination_expiring: DogSubject & { validUntil: string };
   vaccination_expires_before_trial: DogSubject & EventSubject & { validUntil: string };
   license_season_ending: DogSubject & { federationName: string; seasonEndDate: string };
+  passkey_added: object;
 }
 
 export type NoticeType = keyof NoticeParams;

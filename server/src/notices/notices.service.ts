@@ -1,22 +1,36 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import type { Language } from '../common/common.schemas.js';
+import { JobsService } from '../jobs/jobs.service.js';
+import { type InvitationMailJob, MAIL_QUEUE, type NoticeMailJob } from './notice-mail.service.js';
 import type { NewNotice } from './notice-types.js';
-import { Notice } from './notice.entity.js';
 
+/** Both methods write in the transaction of `manager`, so that nothing is sent unless the causing write commits. */
 @Injectable()
 export class NoticesService {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly jobsService: JobsService,
+  ) {}
 
-  /** Stores `notices` in the transaction of `manager`, so that they exist only if the causing write commits. */
+  /** Stores `notices` and their mail jobs. Deleted accounts and repeated deduplication keys are skipped. */
   async sendNotices(manager: EntityManager, notices: NewNotice[]): Promise<void> {
-    const createdAt = this.clock.now();
-    await manager
-      .createQueryBuilder()
-      .insert()
-      .into(Notice)
-      .values(notices.map((notice) => ({ ...notice, createdAt })))
-      .orIgnore()
-      .execute();
+    if (notices.length === 0) return;
+    const jobs: NoticeMailJob[] = await manager.sql`
+      INSERT INTO notices (user_id, type, params, deduplication_key, created_at)
+      SELECT notice."userId", notice.type, notice.params, notice."deduplicationKey", ${this.clock.now()}::timestamptz
+      FROM jsonb_to_recordset(${JSON.stringify(notices)}::jsonb)
+        AS notice("userId" uuid, type text, params jsonb, "deduplicationKey" text)
+      JOIN users recipient ON recipient.id = notice."userId" AND recipient.deleted_at IS NULL
+      ON CONFLICT (user_id, deduplication_key) DO NOTHING
+      RETURNING id AS "noticeId"`;
+    await this.jobsService.enqueueJobs(manager, MAIL_QUEUE, jobs);
+  }
+
+  /** Queues the mail of an invitation whose address has no account, and therefore no notice list. */
+  async sendInvitationMail(manager: EntityManager, membershipId: string, language: Language): Promise<void> {
+    const job: InvitationMailJob = { membershipId, language };
+    await this.jobsService.enqueueJobs(manager, MAIL_QUEUE, [job]);
   }
 }
