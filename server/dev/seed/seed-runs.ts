@@ -1,0 +1,85 @@
+import { addMinutes, subMinutes } from 'date-fns';
+import { toInstant } from '../../src/common/time-zones.js';
+import type { Trial } from '../../src/events/trial.entity.js';
+import { Run } from '../../src/runs/run.entity.js';
+import { type RawRun, toHundredths } from '../../src/scoring/score-run.js';
+import type { SeedContext } from './seed-context.js';
+import type { SeededEntry } from './seed-entries.js';
+import type { SeededEvent } from './seed-events.js';
+import type { SeededStartList } from './seed-start-lists.js';
+
+/** The `sequenceIndex` of the trial in progress in each ring of the running event. */
+const CURRENT_SEQUENCE_INDEXES = { firstRing: 5, secondRing: 6 };
+const MINUTES_BETWEEN_TRIALS = 30;
+
+/** Sets the course figures of `trial` and returns its SCT. */
+function setCourseFigures({ random }: SeedContext, trial: Trial, setAt: Date): number {
+  const courseLengthM = random.nextInteger(150, 175) + trial.level * 12;
+  const metresPerSecond = 3.3 + trial.level * 0.3 + (trial.discipline === 'jumping' ? 0.4 : 0);
+  const sctSeconds = Math.round(courseLengthM / metresPerSecond);
+  const mctSeconds = Math.round(sctSeconds * 1.5);
+  Object.assign(trial, { courseLengthM, sctSeconds, mctSeconds, courseFiguresSetAt: setAt });
+  return sctSeconds;
+}
+
+function createRawRun({ random }: SeedContext, skill: number, sctSeconds: number): RawRun {
+  const errorRate = 1.05 - skill;
+  const countErrors = (attemptCount: number, probability: number): number =>
+    Array.from({ length: attemptCount }).filter(() => random.nextBoolean(probability * errorRate)).length;
+
+  if (random.nextBoolean(0.04 * errorRate)) return { faults: 0, refusals: 0, timeSeconds: null, manualOutcome: 'dns' };
+  const errors = { faults: countErrors(3, 0.32), refusals: countErrors(3, 0.2) };
+  if (random.nextBoolean(0.28 * errorRate)) return { ...errors, timeSeconds: null, manualOutcome: 'eliminated' };
+  const timeSeconds = sctSeconds * (1.03 - skill * 0.22 + random.nextNumber(-0.05, 0.05)) + errors.refusals * 2.5;
+  return { ...errors, timeSeconds: toHundredths(timeSeconds) / 100, manualOutcome: null };
+}
+
+/** Records one run a minute from `startedAt`. */
+function seedTrialRuns(
+  context: SeedContext,
+  event: SeededEvent,
+  trial: Trial,
+  entries: SeededEntry[],
+  startedAt: Date,
+): void {
+  const sctSeconds = setCourseFigures(context, trial, startedAt);
+  for (const [index, { record, competitor }] of entries.entries()) {
+    context.addRecord(Run, {
+      ...createRawRun(context, competitor.skill, sctSeconds),
+      trialId: trial.id,
+      entryId: record.id,
+      confirmationId: context.random.nextUuid(),
+      recordedBy: event.club.judge.id,
+      recordedAt: addMinutes(startedAt, index),
+    });
+  }
+}
+
+function publishResults({ trial, entries }: SeededStartList, startedAt: Date): void {
+  trial.resultsPublished = true;
+  trial.resultsPublishedAt = addMinutes(startedAt, entries.length);
+}
+
+export function seedFinishedRuns(context: SeedContext, event: SeededEvent, startLists: SeededStartList[]): void {
+  for (const startList of startLists) {
+    const { trial, entries } = startList;
+    const startedAt = toInstant(`${trial.date}T${trial.startTime}`, event.record.timeZone);
+    seedTrialRuns(context, event, trial, entries, startedAt);
+    publishResults(startList, startedAt);
+  }
+}
+
+/** In each ring, one trial is partly scored, the one before it awaits publication, and earlier ones are published. */
+export function seedRunsInProgress(context: SeedContext, event: SeededEvent, startLists: SeededStartList[]): void {
+  for (const startList of startLists) {
+    const { trial, entries } = startList;
+    const currentIndex = trial.ring === 1 ? CURRENT_SEQUENCE_INDEXES.firstRing : CURRENT_SEQUENCE_INDEXES.secondRing;
+    const laterTrialCount = currentIndex - trial.sequenceIndex;
+    if (laterTrialCount < 0) continue;
+
+    const scoredEntries = laterTrialCount === 0 ? entries.slice(0, Math.floor(entries.length / 2)) : entries;
+    const startedAt = subMinutes(context.now, laterTrialCount * MINUTES_BETWEEN_TRIALS + scoredEntries.length);
+    seedTrialRuns(context, event, trial, scoredEntries, startedAt);
+    if (laterTrialCount > 1) publishResults(startList, startedAt);
+  }
+}
