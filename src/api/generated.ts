@@ -2,7 +2,14 @@ import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "Users",
   "Notices",
+  "Memberships",
   "Auth",
+  "Federations",
+  "FederationCalendar",
+  "CompetitionModels",
+  "RankingDefinitions",
+  "Clubs",
+  "Affiliations",
   "Dogs",
   "HealthRecords",
   "Photos",
@@ -64,6 +71,94 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Notices"],
       }),
+      listClubMembers: build.query<
+        ListClubMembersApiResponse,
+        ListClubMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/members`,
+        }),
+        providesTags: ["Memberships"],
+      }),
+      inviteClubMember: build.mutation<
+        InviteClubMemberApiResponse,
+        InviteClubMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/invitations`,
+          method: "POST",
+          body: queryArg.clubInvitationInput,
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
+      listFederationOfficers: build.query<
+        ListFederationOfficersApiResponse,
+        ListFederationOfficersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/officers`,
+        }),
+        providesTags: ["Memberships"],
+      }),
+      inviteOfficer: build.mutation<
+        InviteOfficerApiResponse,
+        InviteOfficerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/invitations`,
+          method: "POST",
+          body: queryArg.officerInvitationInput,
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
+      changeMemberRole: build.mutation<
+        ChangeMemberRoleApiResponse,
+        ChangeMemberRoleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.roleChange,
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
+      removeMembership: build.mutation<
+        RemoveMembershipApiResponse,
+        RemoveMembershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
+      listOwnInvitations: build.query<
+        ListOwnInvitationsApiResponse,
+        ListOwnInvitationsApiArg
+      >({
+        query: () => ({ url: `/me/invitations` }),
+        providesTags: ["Memberships"],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
+      declineInvitation: build.mutation<
+        DeclineInvitationApiResponse,
+        DeclineInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Memberships"],
+      }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code/request`,
@@ -86,6 +181,241 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: ["Auth"],
+      }),
+      listFederations: build.query<
+        ListFederationsApiResponse,
+        ListFederationsApiArg
+      >({
+        query: () => ({ url: `/federations` }),
+        providesTags: ["Federations"],
+      }),
+      getFederation: build.query<GetFederationApiResponse, GetFederationApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/federations/${encodeURIComponent(String(queryArg.id))}`,
+          }),
+          providesTags: ["Federations"],
+        },
+      ),
+      updateFederation: build.mutation<
+        UpdateFederationApiResponse,
+        UpdateFederationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.federationChanges,
+        }),
+        invalidatesTags: ["Federations"],
+      }),
+      getFederationSetup: build.query<
+        GetFederationSetupApiResponse,
+        GetFederationSetupApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/setup`,
+        }),
+        providesTags: ["Federations"],
+      }),
+      getFederationCalendar: build.query<
+        GetFederationCalendarApiResponse,
+        GetFederationCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/calendar`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ["FederationCalendar"],
+      }),
+      revokeSanction: build.mutation<
+        RevokeSanctionApiResponse,
+        RevokeSanctionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/sanction/revoke`,
+          method: "POST",
+          body: queryArg.officerReason,
+        }),
+        invalidatesTags: ["FederationCalendar"],
+      }),
+      restoreSanction: build.mutation<
+        RestoreSanctionApiResponse,
+        RestoreSanctionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/sanction/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["FederationCalendar"],
+      }),
+      listCompetitionModels: build.query<
+        ListCompetitionModelsApiResponse,
+        ListCompetitionModelsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/competition-models`,
+        }),
+        providesTags: ["CompetitionModels"],
+      }),
+      createCompetitionModel: build.mutation<
+        CreateCompetitionModelApiResponse,
+        CreateCompetitionModelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/competition-models`,
+          method: "POST",
+          body: queryArg.competitionModelInput,
+        }),
+        invalidatesTags: ["CompetitionModels"],
+      }),
+      updateCompetitionModel: build.mutation<
+        UpdateCompetitionModelApiResponse,
+        UpdateCompetitionModelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.competitionModelInput,
+        }),
+        invalidatesTags: ["CompetitionModels"],
+      }),
+      deleteCompetitionModel: build.mutation<
+        DeleteCompetitionModelApiResponse,
+        DeleteCompetitionModelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["CompetitionModels"],
+      }),
+      listRankingDefinitions: build.query<
+        ListRankingDefinitionsApiResponse,
+        ListRankingDefinitionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions`,
+        }),
+        providesTags: ["RankingDefinitions"],
+      }),
+      saveRankingDefinition: build.mutation<
+        SaveRankingDefinitionApiResponse,
+        SaveRankingDefinitionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
+          method: "PUT",
+          body: queryArg.rankingDefinitionInput,
+        }),
+        invalidatesTags: ["RankingDefinitions"],
+      }),
+      deleteRankingDefinition: build.mutation<
+        DeleteRankingDefinitionApiResponse,
+        DeleteRankingDefinitionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["RankingDefinitions"],
+      }),
+      createClub: build.mutation<CreateClubApiResponse, CreateClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs`,
+          method: "POST",
+          body: queryArg.clubInput,
+        }),
+        invalidatesTags: ["Clubs"],
+      }),
+      getClub: build.query<GetClubApiResponse, GetClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Clubs"],
+      }),
+      updateClub: build.mutation<UpdateClubApiResponse, UpdateClubApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.clubInput,
+        }),
+        invalidatesTags: ["Clubs"],
+      }),
+      getClubWorkspace: build.query<
+        GetClubWorkspaceApiResponse,
+        GetClubWorkspaceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/workspace`,
+        }),
+        providesTags: ["Clubs"],
+      }),
+      requestAffiliation: build.mutation<
+        RequestAffiliationApiResponse,
+        RequestAffiliationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/affiliation`,
+          method: "POST",
+          body: queryArg.affiliationInput,
+        }),
+        invalidatesTags: ["Affiliations"],
+      }),
+      withdrawAffiliation: build.mutation<
+        WithdrawAffiliationApiResponse,
+        WithdrawAffiliationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/affiliation`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Affiliations"],
+      }),
+      listAffiliations: build.query<
+        ListAffiliationsApiResponse,
+        ListAffiliationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations`,
+          params: {
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Affiliations"],
+      }),
+      approveAffiliation: build.mutation<
+        ApproveAffiliationApiResponse,
+        ApproveAffiliationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Affiliations"],
+      }),
+      rejectAffiliation: build.mutation<
+        RejectAffiliationApiResponse,
+        RejectAffiliationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/reject`,
+          method: "POST",
+          body: queryArg.officerReason,
+        }),
+        invalidatesTags: ["Affiliations"],
+      }),
+      revokeAffiliation: build.mutation<
+        RevokeAffiliationApiResponse,
+        RevokeAffiliationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/revoke`,
+          method: "POST",
+          body: queryArg.officerReason,
+        }),
+        invalidatesTags: ["Affiliations"],
       }),
       listDogs: build.query<ListDogsApiResponse, ListDogsApiArg>({
         query: () => ({ url: `/dogs` }),
@@ -215,6 +545,44 @@ export type MarkNoticeReadApiResponse = unknown;
 export type MarkNoticeReadApiArg = {
   id: string;
 };
+export type ListClubMembersApiResponse = /** status 200  */ MemberList;
+export type ListClubMembersApiArg = {
+  id: string;
+};
+export type InviteClubMemberApiResponse = unknown;
+export type InviteClubMemberApiArg = {
+  id: string;
+  clubInvitationInput: ClubInvitationInput;
+};
+export type ListFederationOfficersApiResponse = /** status 200  */ MemberList;
+export type ListFederationOfficersApiArg = {
+  id: string;
+};
+export type InviteOfficerApiResponse = unknown;
+export type InviteOfficerApiArg = {
+  id: string;
+  officerInvitationInput: OfficerInvitationInput;
+};
+export type ChangeMemberRoleApiResponse = unknown;
+export type ChangeMemberRoleApiArg = {
+  id: string;
+  roleChange: RoleChange;
+};
+export type RemoveMembershipApiResponse = unknown;
+export type RemoveMembershipApiArg = {
+  id: string;
+};
+export type ListOwnInvitationsApiResponse =
+  /** status 200  */ OwnInvitationList;
+export type ListOwnInvitationsApiArg = void;
+export type AcceptInvitationApiResponse = unknown;
+export type AcceptInvitationApiArg = {
+  id: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  id: string;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -225,6 +593,120 @@ export type VerifyCodeApiArg = {
 };
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
+export type ListFederationsApiResponse = /** status 200  */ FederationList;
+export type ListFederationsApiArg = void;
+export type GetFederationApiResponse = /** status 200  */ FederationProfile;
+export type GetFederationApiArg = {
+  id: string;
+};
+export type UpdateFederationApiResponse = /** status 200  */ FederationProfile;
+export type UpdateFederationApiArg = {
+  id: string;
+  federationChanges: FederationChanges;
+};
+export type GetFederationSetupApiResponse = /** status 200  */ FederationSetup;
+export type GetFederationSetupApiArg = {
+  id: string;
+};
+export type GetFederationCalendarApiResponse =
+  /** status 200  */ FederationCalendar;
+export type GetFederationCalendarApiArg = {
+  id: string;
+  month: string;
+};
+export type RevokeSanctionApiResponse = unknown;
+export type RevokeSanctionApiArg = {
+  id: string;
+  officerReason: OfficerReason;
+};
+export type RestoreSanctionApiResponse = unknown;
+export type RestoreSanctionApiArg = {
+  id: string;
+};
+export type ListCompetitionModelsApiResponse =
+  /** status 200  */ CompetitionModelList;
+export type ListCompetitionModelsApiArg = {
+  id: string;
+};
+export type CreateCompetitionModelApiResponse = unknown;
+export type CreateCompetitionModelApiArg = {
+  id: string;
+  competitionModelInput: CompetitionModelInput;
+};
+export type UpdateCompetitionModelApiResponse = unknown;
+export type UpdateCompetitionModelApiArg = {
+  id: string;
+  competitionModelInput: CompetitionModelInput;
+};
+export type DeleteCompetitionModelApiResponse = unknown;
+export type DeleteCompetitionModelApiArg = {
+  id: string;
+};
+export type ListRankingDefinitionsApiResponse =
+  /** status 200  */ RankingDefinitionList;
+export type ListRankingDefinitionsApiArg = {
+  id: string;
+};
+export type SaveRankingDefinitionApiResponse = unknown;
+export type SaveRankingDefinitionApiArg = {
+  id: string;
+  season: number;
+  rankingDefinitionInput: RankingDefinitionInput;
+};
+export type DeleteRankingDefinitionApiResponse = unknown;
+export type DeleteRankingDefinitionApiArg = {
+  id: string;
+  season: number;
+};
+export type CreateClubApiResponse = /** status 201  */ ClubProfile;
+export type CreateClubApiArg = {
+  clubInput: ClubInput;
+};
+export type GetClubApiResponse = /** status 200  */ ClubProfile;
+export type GetClubApiArg = {
+  id: string;
+};
+export type UpdateClubApiResponse = /** status 200  */ ClubProfile;
+export type UpdateClubApiArg = {
+  id: string;
+  clubInput: ClubInput;
+};
+export type GetClubWorkspaceApiResponse = /** status 200  */ ClubWorkspace;
+export type GetClubWorkspaceApiArg = {
+  id: string;
+};
+export type RequestAffiliationApiResponse = unknown;
+export type RequestAffiliationApiArg = {
+  id: string;
+  affiliationInput: AffiliationInput;
+};
+export type WithdrawAffiliationApiResponse = unknown;
+export type WithdrawAffiliationApiArg = {
+  id: string;
+};
+export type ListAffiliationsApiResponse =
+  /** status 200  */ ClubAffiliationList;
+export type ListAffiliationsApiArg = {
+  id: string;
+  status: "pending" | "affiliated";
+};
+export type ApproveAffiliationApiResponse = unknown;
+export type ApproveAffiliationApiArg = {
+  id: string;
+  clubId: string;
+};
+export type RejectAffiliationApiResponse = unknown;
+export type RejectAffiliationApiArg = {
+  id: string;
+  clubId: string;
+  officerReason: OfficerReason;
+};
+export type RevokeAffiliationApiResponse = unknown;
+export type RevokeAffiliationApiArg = {
+  id: string;
+  clubId: string;
+  officerReason: OfficerReason;
+};
 export type ListDogsApiResponse = /** status 200  */ OwnDogList;
 export type ListDogsApiArg = void;
 export type CreateDogApiResponse = /** status 201  */ OwnDog;
@@ -341,6 +823,21 @@ export type ProblemCode =
   | "LICENSE_ALREADY_DECIDED"
   | "LICENSE_NOT_APPROVED"
   | "LICENSE_NUMBER_IN_USE"
+  | "ALREADY_MEMBER"
+  | "ALREADY_INVITED"
+  | "LAST_CLUB_ADMIN"
+  | "LAST_FEDERATION_OFFICER"
+  | "OFFICER_ROLE_FIXED"
+  | "AFFILIATION_EXISTS"
+  | "AFFILIATION_ALREADY_DECIDED"
+  | "CLUB_HAS_UPCOMING_EVENTS"
+  | "SEASON_START_LOCKED"
+  | "COMPETITION_MODEL_LOCKED"
+  | "COMPETITION_MODEL_IN_USE"
+  | "LAST_COMPETITION_MODEL"
+  | "RANKING_SEASON_OUT_OF_RANGE"
+  | "FIRST_RANKING_DEFINITION"
+  | "SANCTION_ALREADY_DECIDED"
   | "EVENT_VERSION_STALE"
   | "EVENT_ACTION_NOT_ALLOWED"
   | "EVENT_ENDS_BEFORE_START"
@@ -417,6 +914,42 @@ export type NoticePage = {
 export type UnreadNoticeCount = {
   count: number;
 };
+export type MembershipRole = "admin" | "staff" | "judge" | "officer";
+export type Member = {
+  /** The id of the membership. */
+  id: string;
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  name: string | null;
+  /** Null unless the caller manages the members. */
+  email: string | null;
+  role: MembershipRole;
+  status: "invited" | "active";
+  createdAt: string;
+};
+export type MemberList = {
+  items: Member[];
+};
+export type ClubInvitationInput = {
+  email: string;
+  role: "admin" | "staff" | "judge";
+};
+export type OfficerInvitationInput = {
+  email: string;
+};
+export type RoleChange = {
+  role: "admin" | "staff" | "judge";
+};
+export type OwnInvitation = {
+  id: string;
+  orgId: string;
+  orgType: "club" | "federation";
+  orgName: string;
+  role: MembershipRole;
+};
+export type OwnInvitationList = {
+  items: OwnInvitation[];
+};
 export type CodeRequest = {
   email: string;
   language?: Language;
@@ -428,6 +961,176 @@ export type CodeVerification = {
   email: string;
   language?: Language;
   code: string;
+};
+export type LicenseRegime = "official" | "informative";
+export type FederationProfile = {
+  id: string;
+  name: string;
+  shortName: string;
+  country: string;
+  timeZone: string;
+  licenseRegime: LicenseRegime;
+  seasonStartMonth: number;
+  currentSeason: number;
+  description: string;
+  contact: string;
+};
+export type FederationList = {
+  items: FederationProfile[];
+};
+export type FederationChanges = {
+  name?: string;
+  shortName?: string;
+  country?: string;
+  timeZone?: string;
+  licenseRegime?: "official" | "informative";
+  seasonStartMonth?: number;
+  description?: string;
+  contact?: string;
+};
+export type FederationSetup = {
+  id: string;
+  name: string;
+  shortName: string;
+  country: string;
+  timeZone: string;
+  licenseRegime: LicenseRegime;
+  seasonStartMonth: number;
+  currentSeason: number;
+  description: string;
+  contact: string;
+  isSeasonStartLocked: boolean;
+  officerCount: number;
+  affiliatedClubCount: number;
+  competitionModelCount: number;
+  /** In the current season. */
+  approvedLicenseCount: number;
+  pendingLicenseCount: number;
+};
+export type SanctionedEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  region: string;
+  clubName: string;
+  isCancelled: boolean;
+  sanctionRevocationReason: string | null;
+  /** The other sanctioned events that share a day and the region with this one. */
+  clashes: {
+    title: string;
+    startDate: string;
+    endDate: string;
+  }[];
+};
+export type FederationCalendar = {
+  items: SanctionedEvent[];
+};
+export type OfficerReason = {
+  reason: string;
+};
+export type CompetitionModelDetails = {
+  name: string;
+  faultPoints: number;
+  refusalPoints: number;
+  timeFaultPerSecond: number;
+  maxRefusals: number;
+  rankingRule: "faults_then_time" | "course_faults_then_time";
+  id: string;
+  /** A trial uses the model, so it cannot be deleted. */
+  isInUse: boolean;
+  /** A published start list uses the model, so only its name can change. */
+  isLocked: boolean;
+};
+export type CompetitionModelList = {
+  /** Oldest first. */
+  items: CompetitionModelDetails[];
+};
+export type CompetitionModelInput = {
+  name: string;
+  faultPoints: number;
+  refusalPoints: number;
+  timeFaultPerSecond: number;
+  maxRefusals: number;
+  rankingRule: "faults_then_time" | "course_faults_then_time";
+};
+export type SeasonRankingDefinition = {
+  season: number;
+  /** Null when the season has its own definition. */
+  inheritedFromSeason: number | null;
+  definition: {
+    pointsByRank: number[];
+    minimumQualification: "excellent" | "very_good" | "good" | "not_classified";
+    cleanRunBonus: number;
+    excellentRunBonus: number;
+    bestResultCount: number | null;
+  };
+};
+export type RankingDefinitionList = {
+  /** From the next season back to the first. */
+  items: SeasonRankingDefinition[];
+};
+export type RankingDefinitionInput = {
+  pointsByRank: number[];
+  minimumQualification: "excellent" | "very_good" | "good" | "not_classified";
+  cleanRunBonus: number;
+  excellentRunBonus: number;
+  bestResultCount: number | null;
+};
+export type ClubProfile = {
+  id: string;
+  name: string;
+  country: string;
+  region: string;
+  description: string;
+  contact: string;
+  /** Null unless the club is affiliated. */
+  federation: {
+    id: string;
+    name: string;
+    shortName: string;
+  } | null;
+};
+export type ClubInput = {
+  name: string;
+  country: string;
+  region: string;
+  description?: string;
+  contact?: string;
+};
+export type ClubWorkspace = {
+  id: string;
+  name: string;
+  country: string;
+  region: string;
+  description: string;
+  contact: string;
+  /** The federation that affiliationStatus refers to. */
+  federation: {
+    id: string;
+    name: string;
+    shortName: string;
+  } | null;
+  affiliationStatus: "none" | "pending" | "affiliated" | "rejected";
+  affiliationReason: string | null;
+  affiliationRequestedAt: string | null;
+  memberCount: number;
+};
+export type AffiliationInput = {
+  federationId: string;
+};
+export type ClubAffiliation = {
+  id: string;
+  name: string;
+  country: string;
+  region: string;
+  description: string;
+  contact: string;
+  affiliationRequestedAt: string | null;
+};
+export type ClubAffiliationList = {
+  items: ClubAffiliation[];
 };
 export type DogSex = "M" | "F";
 export type SizeCategory = "S" | "M" | "I" | "L";
@@ -602,9 +1305,54 @@ export const {
   useLazyGetUnreadNoticeCountQuery,
   useMarkAllNoticesReadMutation,
   useMarkNoticeReadMutation,
+  useListClubMembersQuery,
+  useLazyListClubMembersQuery,
+  useInviteClubMemberMutation,
+  useListFederationOfficersQuery,
+  useLazyListFederationOfficersQuery,
+  useInviteOfficerMutation,
+  useChangeMemberRoleMutation,
+  useRemoveMembershipMutation,
+  useListOwnInvitationsQuery,
+  useLazyListOwnInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useRevokeSessionMutation,
+  useListFederationsQuery,
+  useLazyListFederationsQuery,
+  useGetFederationQuery,
+  useLazyGetFederationQuery,
+  useUpdateFederationMutation,
+  useGetFederationSetupQuery,
+  useLazyGetFederationSetupQuery,
+  useGetFederationCalendarQuery,
+  useLazyGetFederationCalendarQuery,
+  useRevokeSanctionMutation,
+  useRestoreSanctionMutation,
+  useListCompetitionModelsQuery,
+  useLazyListCompetitionModelsQuery,
+  useCreateCompetitionModelMutation,
+  useUpdateCompetitionModelMutation,
+  useDeleteCompetitionModelMutation,
+  useListRankingDefinitionsQuery,
+  useLazyListRankingDefinitionsQuery,
+  useSaveRankingDefinitionMutation,
+  useDeleteRankingDefinitionMutation,
+  useCreateClubMutation,
+  useGetClubQuery,
+  useLazyGetClubQuery,
+  useUpdateClubMutation,
+  useGetClubWorkspaceQuery,
+  useLazyGetClubWorkspaceQuery,
+  useRequestAffiliationMutation,
+  useWithdrawAffiliationMutation,
+  useListAffiliationsQuery,
+  useLazyListAffiliationsQuery,
+  useApproveAffiliationMutation,
+  useRejectAffiliationMutation,
+  useRevokeAffiliationMutation,
   useListDogsQuery,
   useLazyListDogsQuery,
   useCreateDogMutation,

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { MailModule } from '../mail/mail.module.js';
+import { NoticesModule } from '../notices/notices.module.js';
+import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
+import { AccessModule } from './access.module.js';
+import { InvitationsService } from './invitations.service.js';
+import { MembersService } from './members.service.js';
+import { MembershipsController } from './memberships.controller.js';
 
-@Module({})
+@Module({
+  imports: [AccessModule, MailModule, NoticesModule, RateLimitsModule],
+  controllers: [MembershipsController],
+  providers: [InvitationsService, MembersService],
+})
 export class MembershipsModule {}

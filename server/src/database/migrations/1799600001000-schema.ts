@@ -378,17 +378,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_58eb752e8ddfb0f87b2a88fe48" ON "entries" ("handler_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "start_positions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "trial_id" uuid NOT NULL,
-                "entry_id" uuid NOT NULL,
-                "order" integer NOT NULL,
-                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
-                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
-                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "runs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -411,6 +400,17 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_965ce3ff5948a65cbae55bd8ac" ON "runs" ("trial_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "start_positions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "trial_id" uuid NOT NULL,
+                "entry_id" uuid NOT NULL,
+                "order" integer NOT NULL,
+                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
+                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
+                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions"
@@ -513,14 +513,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc" FOREIGN KEY ("participant_id") REFERENCES "participants"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "start_positions"
-            ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "start_positions"
-            ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "runs"
             ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -528,20 +520,28 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "runs"
             ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions"
+            ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions"
+            ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`
-            ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
-        `);
     await queryRunner.query(`
             ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
         `);
     await queryRunner.query(`
             ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
         `);
     await queryRunner.query(`
             ALTER TABLE "entries" DROP CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc"
@@ -619,13 +619,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
+            DROP TABLE "start_positions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_965ce3ff5948a65cbae55bd8ac"
         `);
     await queryRunner.query(`
             DROP TABLE "runs"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_58eb752e8ddfb0f87b2a88fe48"

@@ -1,0 +1,113 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager, IsNull, MoreThanOrEqual, Not } from 'typeorm';
+import { Club } from '../clubs/club.entity.js';
+import { Clock } from '../common/clock.js';
+import { License } from '../licenses/license.entity.js';
+import { AccessService } from '../memberships/access.service.js';
+import { Membership } from '../memberships/membership.entity.js';
+import { ProblemException } from '../problems/problem.exception.js';
+import { CompetitionModel } from './competition-model.entity.js';
+import { getCurrentSeason } from './current-season.js';
+import { Federation } from './federation.entity.js';
+import type {
+  FederationChanges,
+  FederationList,
+  FederationProfile,
+  FederationSetup,
+  NewFederation,
+} from './federations.schemas.js';
+import { findRankingDefinition } from './find-ranking-definition.js';
+import { lockFederation } from './lock-federation.js';
+import { RankingDefinition } from './ranking-definition.entity.js';
+
+/** A revoked license keeps its number, so the first approval is detectable after a revocation. */
+function hasApprovedAnyLicense(manager: EntityManager, federationId: string): Promise<boolean> {
+  return manager.existsBy(License, [
+    { federationId, status: 'approved' },
+    { federationId, number: Not(IsNull()) },
+  ]);
+}
+
+@Injectable()
+export class FederationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly accessService: AccessService,
+  ) {}
+
+  /** Creates a federation with the default competition model and ranking definition. No route calls it. */
+  createFederation(values: NewFederation, competitionModelName: string): Promise<Federation> {
+    return this.dataSource.transaction(async (manager) => {
+      const federation = await manager.save(manager.create(Federation, values));
+      const federationId = federation.id;
+      await manager.insert(CompetitionModel, { federationId, name: competitionModelName, createdAt: this.clock.now() });
+      await manager.insert(RankingDefinition, { federationId, season: getCurrentSeason(federation, this.clock.now()) });
+      return federation;
+    });
+  }
+
+  async listFederations(): Promise<FederationList> {
+    const federations = await this.dataSource.manager.find(Federation, { order: { name: 'ASC' } });
+    return { items: federations.map((federation) => this.toProfile(federation)) };
+  }
+
+  async getFederation(federationId: string): Promise<FederationProfile> {
+    return this.toProfile(await this.dataSource.manager.findOneByOrFail(Federation, { id: federationId }));
+  }
+
+  async getSetup(userId: string, federationId: string): Promise<FederationSetup> {
+    await this.accessService.assertPermission(userId, federationId, 'federation:manage');
+    const { manager } = this.dataSource;
+    const profile = await this.getFederation(federationId);
+    const season = profile.currentSeason;
+    return {
+      ...profile,
+      isSeasonStartLocked: await hasApprovedAnyLicense(manager, federationId),
+      officerCount: await manager.countBy(Membership, { orgId: federationId, status: 'active' }),
+      affiliatedClubCount: await manager.countBy(Club, { federationId, affiliationStatus: 'affiliated' }),
+      competitionModelCount: await manager.countBy(CompetitionModel, { federationId }),
+      approvedLicenseCount: await manager.countBy(License, { federationId, status: 'approved', season }),
+      pendingLicenseCount: await manager.countBy(License, {
+        federationId,
+        status: 'pending',
+        season: MoreThanOrEqual(season),
+      }),
+    };
+  }
+
+  updateFederation(userId: string, federationId: string, changes: FederationChanges): Promise<FederationProfile> {
+    return this.dataSource.transaction(async (manager) => {
+      const federation = await lockFederation(manager, federationId);
+      await this.accessService.assertPermission(userId, federationId, 'federation:manage', manager);
+      const { seasonStartMonth = federation.seasonStartMonth, licenseRegime } = changes;
+      if (seasonStartMonth !== federation.seasonStartMonth && (await hasApprovedAnyLicense(manager, federationId))) {
+        throw new ProblemException('SEASON_START_LOCKED', 'seasonStartMonth cannot change after a license approval.', {
+          field: 'seasonStartMonth',
+        });
+      }
+
+      const profile = this.toProfile(await manager.save(Object.assign(federation, changes)));
+      if (licenseRegime) await manager.update(License, { federationId, status: 'pending' }, { regime: licenseRegime });
+      await this.ensureRankingDefinition(manager, profile);
+      return profile;
+    });
+  }
+
+  /** A later season start can decrement the current season; the first definition then moves back to cover it. */
+  private async ensureRankingDefinition(
+    manager: EntityManager,
+    { id, currentSeason }: FederationProfile,
+  ): Promise<void> {
+    if (await findRankingDefinition(manager, id, currentSeason)) return;
+    const firstDefinition = await manager.findOneOrFail(RankingDefinition, {
+      where: { federationId: id },
+      order: { season: 'ASC' },
+    });
+    await manager.update(RankingDefinition, firstDefinition.id, { season: currentSeason });
+  }
+
+  private toProfile(federation: Federation): FederationProfile {
+    return Object.assign(federation, { currentSeason: getCurrentSeason(federation, this.clock.now()) });
+  }
+}
