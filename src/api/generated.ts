@@ -14,6 +14,8 @@ export const addTagTypes = [
   "HealthRecords",
   "Photos",
   "ManagedEvents",
+  "Runs",
+  "Judging",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -520,6 +522,57 @@ const injectedRtkApi = api
         }),
         providesTags: ["ManagedEvents"],
       }),
+      syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
+        query: (queryArg) => ({
+          url: `/runs/sync`,
+          method: "POST",
+          body: queryArg.syncBatch,
+        }),
+        invalidatesTags: ["Runs"],
+      }),
+      getRunLog: build.query<GetRunLogApiResponse, GetRunLogApiArg>({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/run-log`,
+        }),
+        providesTags: ["Runs"],
+      }),
+      decideHeldRun: build.mutation<
+        DecideHeldRunApiResponse,
+        DecideHeldRunApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/held-runs/${encodeURIComponent(String(queryArg.id))}/decision`,
+          method: "POST",
+          body: queryArg.heldRunDecision,
+        }),
+        invalidatesTags: ["Runs"],
+      }),
+      listJudgingTrials: build.query<
+        ListJudgingTrialsApiResponse,
+        ListJudgingTrialsApiArg
+      >({
+        query: () => ({ url: `/judging/trials` }),
+        providesTags: ["Judging"],
+      }),
+      getJudgingTrial: build.query<
+        GetJudgingTrialApiResponse,
+        GetJudgingTrialApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Judging"],
+      }),
+      setOpenEntry: build.mutation<SetOpenEntryApiResponse, SetOpenEntryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}/open-entry`,
+            method: "PUT",
+            body: queryArg.openEntry,
+          }),
+          invalidatesTags: ["Judging"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -759,6 +812,30 @@ export type GetManagedEventApiResponse = /** status 200  */ ManagedEvent;
 export type GetManagedEventApiArg = {
   id: string;
 };
+export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
+export type SyncRunsApiArg = {
+  syncBatch: SyncBatch;
+};
+export type GetRunLogApiResponse = /** status 200  */ RunLog;
+export type GetRunLogApiArg = {
+  id: string;
+};
+export type DecideHeldRunApiResponse = unknown;
+export type DecideHeldRunApiArg = {
+  id: string;
+  heldRunDecision: HeldRunDecision;
+};
+export type ListJudgingTrialsApiResponse = /** status 200  */ JudgingDownload;
+export type ListJudgingTrialsApiArg = void;
+export type GetJudgingTrialApiResponse = /** status 200  */ JudgingDownload;
+export type GetJudgingTrialApiArg = {
+  id: string;
+};
+export type SetOpenEntryApiResponse = unknown;
+export type SetOpenEntryApiArg = {
+  id: string;
+  openEntry: OpenEntry;
+};
 export type Language = "pt" | "en" | "es";
 export type ThemePreference = "system" | "light" | "dark";
 export type NoticeCategory =
@@ -865,7 +942,17 @@ export type ProblemCode =
   | "START_LIST_VERSION_STALE"
   | "START_LIST_NOT_GENERATED"
   | "START_LIST_ENTRIES_STILL_OPEN"
-  | "START_LIST_HAS_RUNS";
+  | "START_LIST_HAS_RUNS"
+  | "RUN_VALUES_INVALID"
+  | "RUN_TIME_REQUIRED"
+  | "RUN_CLOCK_INVALID"
+  | "RUN_ENTRY_UNKNOWN"
+  | "RUN_START_LIST_UNPUBLISHED"
+  | "COURSE_FIGURES_INVALID"
+  | "COURSE_FIGURES_LOCKED"
+  | "HELD_RUN_DECIDED"
+  | "HELD_RUN_TRIAL_CANCELLED"
+  | "HELD_RUN_TRIAL_FULL";
 export type Problem = {
   title: string;
   status: number;
@@ -1295,6 +1382,132 @@ export type ManagedEvent = {
   handlerCount: number;
   trials: ManagedTrial[];
 };
+export type SyncAnswer = {
+  id: string;
+  status: "stored" | "held" | "refused";
+  code: ProblemCode | null;
+};
+export type SyncReceipt = {
+  serverTime: string;
+  runs: SyncAnswer[];
+  courseFigures: SyncAnswer[];
+};
+export type RunUpload = {
+  id: string;
+  trialId: string;
+  confirmedAt: string;
+  entryId: string;
+  isVoid?: boolean;
+  faults: number;
+  refusals: number;
+  timeSeconds: number | null;
+  manualOutcome: ("eliminated" | "dns" | null) | null;
+};
+export type CourseFiguresUpload = {
+  id: string;
+  trialId: string;
+  confirmedAt: string;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+};
+export type SyncBatch = {
+  runs: RunUpload[];
+  courseFigures?: CourseFiguresUpload[];
+};
+export type RunVersion = {
+  id: string;
+  state: "current" | "overwritten" | "held" | "dismissed";
+  holdReason:
+    | (
+        | "entry_moved"
+        | "entry_not_accepted"
+        | "trial_cancelled"
+        | "results_published"
+        | null
+      )
+    | null;
+  run: {
+    faults: number;
+    refusals: number;
+    timeSeconds: number | null;
+    manualOutcome: ("eliminated" | "dns" | null) | null;
+  } | null;
+  confirmedByName: string | null;
+  confirmedAt: string;
+  confirmedAtLocal: string;
+};
+export type RunHistory = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  handlerName: string | null;
+  versions: RunVersion[];
+};
+export type RunLog = {
+  course: {
+    courseLengthM: number | null;
+    sctSeconds: number | null;
+    mctSeconds: number | null;
+  };
+  model: {
+    faultPoints: number;
+    refusalPoints: number;
+    timeFaultPerSecond: number;
+    maxRefusals: number;
+  };
+  histories: RunHistory[];
+};
+export type HeldRunDecision = {
+  decision: "apply" | "dismiss";
+};
+export type JudgingStarter = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  handlerName: string | null;
+  run: {
+    faults: number;
+    refusals: number;
+    timeSeconds: number | null;
+    manualOutcome: ("eliminated" | "dns" | null) | null;
+  } | null;
+  confirmedAt: string | null;
+};
+export type JudgingTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  eventId: string;
+  eventTitle: string;
+  venueDate: string;
+  ring: number;
+  sequenceIndex: number;
+  startTime: string | null;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  courseFiguresSetAt: string | null;
+  model: {
+    faultPoints: number;
+    refusalPoints: number;
+    timeFaultPerSecond: number;
+    maxRefusals: number;
+  };
+  startListPublished: boolean;
+  resultsPublished: boolean;
+  isCancelled: boolean;
+  starters: JudgingStarter[];
+};
+export type JudgingDownload = {
+  serverTime: string;
+  trials: JudgingTrial[];
+};
+export type OpenEntry = {
+  entryId: string | null;
+};
 export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
@@ -1371,4 +1584,13 @@ export const {
   useLazyListClubEventsQuery,
   useGetManagedEventQuery,
   useLazyGetManagedEventQuery,
+  useSyncRunsMutation,
+  useGetRunLogQuery,
+  useLazyGetRunLogQuery,
+  useDecideHeldRunMutation,
+  useListJudgingTrialsQuery,
+  useLazyListJudgingTrialsQuery,
+  useGetJudgingTrialQuery,
+  useLazyGetJudgingTrialQuery,
+  useSetOpenEntryMutation,
 } = injectedRtkApi;

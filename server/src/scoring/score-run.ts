@@ -90,3 +90,8 @@ export function scoreRun(run: RawRun, course: CourseTimes, competitionModel: Fau
     qualification: getQualification(totalHundredths),
   };
 }
+
+/** A run that is neither eliminated nor DNS is incomplete until it has a time. */
+export function isRunComplete(score: RunScore): boolean {
+  return score.totalFaults === null || score.timeSeconds !== null;
+}

@@ -378,6 +378,38 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_58eb752e8ddfb0f87b2a88fe48" ON "entries" ("handler_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "run_confirmations" (
+                "id" uuid NOT NULL,
+                "trial_id" uuid NOT NULL,
+                "entry_id" uuid NOT NULL,
+                "is_void" boolean NOT NULL,
+                "faults" smallint NOT NULL,
+                "refusals" smallint NOT NULL,
+                "time_seconds" numeric(6, 2),
+                "manual_outcome" text,
+                "confirmed_by" uuid NOT NULL,
+                "confirmed_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "status" text NOT NULL,
+                "hold_reason" text,
+                CONSTRAINT "CHK_ee15c16e1ac4697bc7cb19fdce" CHECK (
+                    status = 'counted'
+                    OR hold_reason IS NOT NULL
+                ),
+                CONSTRAINT "CHK_f8c9f33af9f51eabec60dea0e3" CHECK (
+                    faults >= 0
+                    AND refusals >= 0
+                    AND time_seconds > 0
+                ),
+                CONSTRAINT "PK_2253f8a48df49e78f6356caf38f" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_5ca9e1b800ee13b2881e75cd7a" ON "run_confirmations" ("trial_id", "status")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_60e0aade02ceffd283d27682dd" ON "run_confirmations" ("entry_id", "confirmed_at")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "runs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -513,6 +545,14 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc" FOREIGN KEY ("participant_id") REFERENCES "participants"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "run_confirmations"
+            ADD CONSTRAINT "FK_60cd6f4544b3fb07f8778bcec53" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "run_confirmations"
+            ADD CONSTRAINT "FK_e79bc91af4c02251d61caf4d7d1" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "runs"
             ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -542,6 +582,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "run_confirmations" DROP CONSTRAINT "FK_e79bc91af4c02251d61caf4d7d1"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "run_confirmations" DROP CONSTRAINT "FK_60cd6f4544b3fb07f8778bcec53"
         `);
     await queryRunner.query(`
             ALTER TABLE "entries" DROP CONSTRAINT "FK_2aa0e317b9afbdfcf19467caffc"
@@ -626,6 +672,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "runs"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_60e0aade02ceffd283d27682dd"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_5ca9e1b800ee13b2881e75cd7a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "run_confirmations"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_58eb752e8ddfb0f87b2a88fe48"
