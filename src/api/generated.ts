@@ -16,6 +16,7 @@ export const addTagTypes = [
   "ManagedEvents",
   "Runs",
   "Judging",
+  "Passkeys",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -175,6 +176,24 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.codeVerification,
         }),
+        invalidatesTags: ["Auth"],
+      }),
+      reauthenticateSession: build.mutation<
+        ReauthenticateSessionApiResponse,
+        ReauthenticateSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/session/reauthentication`,
+          method: "POST",
+          body: queryArg.reauthentication,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      revokeOtherSessions: build.mutation<
+        RevokeOtherSessionsApiResponse,
+        RevokeOtherSessionsApiArg
+      >({
+        query: () => ({ url: `/auth/other-sessions`, method: "DELETE" }),
         invalidatesTags: ["Auth"],
       }),
       revokeSession: build.mutation<
@@ -573,6 +592,56 @@ const injectedRtkApi = api
           invalidatesTags: ["Judging"],
         },
       ),
+      createPasskeySignInOptions: build.mutation<
+        CreatePasskeySignInOptionsApiResponse,
+        CreatePasskeySignInOptionsApiArg
+      >({
+        query: () => ({ url: `/auth/passkey/options`, method: "POST" }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      verifyPasskey: build.mutation<
+        VerifyPasskeyApiResponse,
+        VerifyPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/passkey/verify`,
+          method: "POST",
+          body: queryArg.passkeyAssertion,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
+        query: () => ({ url: `/me/passkeys` }),
+        providesTags: ["Passkeys"],
+      }),
+      registerPasskey: build.mutation<
+        RegisterPasskeyApiResponse,
+        RegisterPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/passkeys`,
+          method: "POST",
+          body: queryArg.passkeyRegistration,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      createPasskeyRegistrationOptions: build.mutation<
+        CreatePasskeyRegistrationOptionsApiResponse,
+        CreatePasskeyRegistrationOptionsApiArg
+      >({
+        query: () => ({ url: `/me/passkeys/options`, method: "POST" }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      deletePasskey: build.mutation<
+        DeletePasskeyApiResponse,
+        DeletePasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/passkeys/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -644,6 +713,12 @@ export type VerifyCodeApiResponse = /** status 200  */ SessionGrant;
 export type VerifyCodeApiArg = {
   codeVerification: CodeVerification;
 };
+export type ReauthenticateSessionApiResponse = unknown;
+export type ReauthenticateSessionApiArg = {
+  reauthentication: Reauthentication;
+};
+export type RevokeOtherSessionsApiResponse = unknown;
+export type RevokeOtherSessionsApiArg = void;
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = void;
 export type ListFederationsApiResponse = /** status 200  */ FederationList;
@@ -836,6 +911,26 @@ export type SetOpenEntryApiArg = {
   id: string;
   openEntry: OpenEntry;
 };
+export type CreatePasskeySignInOptionsApiResponse =
+  /** status 200  */ PasskeyRequestOptions;
+export type CreatePasskeySignInOptionsApiArg = void;
+export type VerifyPasskeyApiResponse = /** status 200  */ SessionGrant;
+export type VerifyPasskeyApiArg = {
+  passkeyAssertion: PasskeyAssertion;
+};
+export type ListPasskeysApiResponse = /** status 200  */ PasskeyList;
+export type ListPasskeysApiArg = void;
+export type RegisterPasskeyApiResponse = unknown;
+export type RegisterPasskeyApiArg = {
+  passkeyRegistration: PasskeyRegistration;
+};
+export type CreatePasskeyRegistrationOptionsApiResponse =
+  /** status 200  */ PasskeyCreationOptions;
+export type CreatePasskeyRegistrationOptionsApiArg = void;
+export type DeletePasskeyApiResponse = unknown;
+export type DeletePasskeyApiArg = {
+  id: string;
+};
 export type Language = "pt" | "en" | "es";
 export type ThemePreference = "system" | "light" | "dark";
 export type NoticeCategory =
@@ -886,6 +981,11 @@ export type ProblemCode =
   | "SIGN_IN_CODE_EXPIRED"
   | "SIGN_IN_ATTEMPTS_EXCEEDED"
   | "MAIL_UNAVAILABLE"
+  | "RECENT_SIGN_IN_REQUIRED"
+  | "PASSKEY_REJECTED"
+  | "PASSKEY_UNKNOWN"
+  | "PASSKEY_ALREADY_REGISTERED"
+  | "ACCOUNT_IS_ONLY_ADMIN"
   | "MICROCHIP_INVALID"
   | "MICROCHIP_ALREADY_REGISTERED"
   | "MICROCHIP_LOCKED"
@@ -1047,6 +1147,9 @@ export type SessionGrant = {
 export type CodeVerification = {
   email: string;
   language?: Language;
+  code: string;
+};
+export type Reauthentication = {
   code: string;
 };
 export type LicenseRegime = "official" | "informative";
@@ -1508,6 +1611,69 @@ export type JudgingDownload = {
 export type OpenEntry = {
   entryId: string | null;
 };
+export type PasskeyRequestOptions = {
+  challenge: string;
+  rpId: string;
+  timeout: number;
+  userVerification: "required";
+};
+export type PasskeyAssertion = {
+  id: string;
+  rawId: string;
+  type: "public-key";
+  response: {
+    clientDataJSON: string;
+    authenticatorData: string;
+    signature: string;
+  };
+};
+export type Passkey = {
+  id: string;
+  name: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+};
+export type PasskeyList = {
+  items: Passkey[];
+};
+export type PasskeyRegistration = {
+  name: string;
+  credential: {
+    id: string;
+    rawId: string;
+    type: "public-key";
+    response: {
+      clientDataJSON: string;
+      attestationObject: string;
+    };
+  };
+};
+export type PasskeyCreationOptions = {
+  challenge: string;
+  rp: {
+    id: string;
+    name: string;
+  };
+  user: {
+    id: string;
+    name: string;
+    displayName: string;
+  };
+  pubKeyCredParams: {
+    type: "public-key";
+    alg: number;
+  }[];
+  timeout: number;
+  excludeCredentials: {
+    type: "public-key";
+    id: string;
+  }[];
+  authenticatorSelection: {
+    residentKey: "required";
+    requireResidentKey: boolean;
+    userVerification: "required";
+  };
+};
 export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
@@ -1532,6 +1698,8 @@ export const {
   useDeclineInvitationMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
+  useReauthenticateSessionMutation,
+  useRevokeOtherSessionsMutation,
   useRevokeSessionMutation,
   useListFederationsQuery,
   useLazyListFederationsQuery,
@@ -1593,4 +1761,11 @@ export const {
   useGetJudgingTrialQuery,
   useLazyGetJudgingTrialQuery,
   useSetOpenEntryMutation,
+  useCreatePasskeySignInOptionsMutation,
+  useVerifyPasskeyMutation,
+  useListPasskeysQuery,
+  useLazyListPasskeysQuery,
+  useRegisterPasskeyMutation,
+  useCreatePasskeyRegistrationOptionsMutation,
+  useDeletePasskeyMutation,
 } = injectedRtkApi;

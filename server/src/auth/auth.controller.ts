@@ -7,6 +7,8 @@ import {
   codeRequestSchema,
   type CodeVerification,
   codeVerificationSchema,
+  type Reauthentication,
+  reauthenticationSchema,
   type SessionGrant,
   sessionGrantSchema,
 } from './auth.schemas.js';
@@ -35,6 +37,24 @@ export class AuthController {
     await this.signInCodesService.consumeCode(body.email, body.code);
     const user = await this.usersService.findOrCreateUser(body.email, body.language);
     return { token: await this.sessionsService.createSession(user.id) };
+  }
+
+  /** Counts as a recent sign-in and keeps the token. The code comes from `requestCode`. */
+  @Post('session/reauthentication')
+  @RespondsWithNoContent()
+  async reauthenticateSession(
+    @CurrentSession() session: ActiveSession,
+    @Body({ schema: reauthenticationSchema }) body: Reauthentication,
+  ): Promise<void> {
+    const { email } = await this.usersService.getProfile(session.userId);
+    await this.signInCodesService.consumeCode(email, body.code);
+    await this.sessionsService.recordReauthentication(session.sessionId);
+  }
+
+  @Delete('other-sessions')
+  @RespondsWithNoContent()
+  revokeOtherSessions(@CurrentSession() session: ActiveSession): Promise<void> {
+    return this.sessionsService.revokeOtherSessions(session);
   }
 
   @Delete('session')

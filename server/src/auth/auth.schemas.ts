@@ -16,5 +16,8 @@ export const codeVerificationSchema = codeRequestSchema
   .meta({ id: 'CodeVerification' });
 export type CodeVerification = z.output<typeof codeVerificationSchema>;
 
+export const reauthenticationSchema = codeVerificationSchema.pick({ code: true }).meta({ id: 'Reauthentication' });
+export type Reauthentication = z.output<typeof reauthenticationSchema>;
+
 export const sessionGrantSchema = z.object({ token: z.string() }).meta({ id: 'SessionGrant' });
 export type SessionGrant = z.input<typeof sessionGrantSchema>;

@@ -19,4 +19,8 @@ export class Session extends IdentifiedEntity {
 
   @Column('timestamptz')
   lastUsedAt: Date;
+
+  /** When the user last confirmed this session with a new code. */
+  @Column('timestamptz', { nullable: true })
+  reauthenticatedAt: Date | null;
 }

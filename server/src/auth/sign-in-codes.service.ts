@@ -1,7 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { addMinutes } from 'date-fns';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { Language } from '../common/common.schemas.js';
 import { describeError } from '../common/describe-error.js';
@@ -53,6 +53,10 @@ export class SignInCodesService {
     const problem = await this.dataSource.transaction((manager) => this.recordAttempt(manager, email, code));
     if (problem) throw problem;
     await this.rateLimitsService.refundQuota(FAILURES_PER_EMAIL, email);
+  }
+
+  async deleteExpiredCodes(): Promise<void> {
+    await this.dataSource.manager.delete(SignInCode, { expiresAt: LessThanOrEqual(this.clock.now()) });
   }
 
   /** Returns the problem instead of throwing it, so that the transaction commits the failed attempt. */

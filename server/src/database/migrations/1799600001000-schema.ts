@@ -14,6 +14,17 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "passkey_challenges" (
+                "challenge" text NOT NULL,
+                "user_id" uuid,
+                "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_f16897735bf450c1a673d0a96b8" PRIMARY KEY ("challenge")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_86f256b798ad789a88ec37744b" ON "passkey_challenges" ("expires_at")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "rate_limits" (
                 "key" character varying(255) NOT NULL,
                 "points" integer NOT NULL DEFAULT '0',
@@ -45,6 +56,7 @@ export class Schema1799600001000 implements MigrationInterface {
                 "token_hash" text NOT NULL,
                 "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
                 "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
                 CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
                 CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
             )
@@ -354,6 +366,23 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
         `);
     await queryRunner.query(`
+            CREATE TABLE "passkeys" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "credential_id" text NOT NULL,
+                "public_key" bytea NOT NULL,
+                "signature_counter" bigint NOT NULL,
+                "name" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "passkeys_credential_id_key" UNIQUE ("credential_id"),
+                CONSTRAINT "PK_db928e6fd79e7098911268a74c3" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "entries" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -529,6 +558,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "entries"
             ADD CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -600,6 +633,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
@@ -693,6 +729,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "entries"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "passkeys"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
@@ -807,6 +849,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_86f256b798ad789a88ec37744b"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "passkey_challenges"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_codes"
