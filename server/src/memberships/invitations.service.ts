@@ -1,10 +1,7 @@
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { Language } from '../common/common.schemas.js';
-import { CONFIGURATION, type Configuration } from '../configuration/configuration.js';
-import { getTranslator } from '../i18n/translator.js';
-import { MailService } from '../mail/mail.service.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { type RateLimitPolicy, RateLimitsService } from '../rate-limits/rate-limits.service.js';
@@ -30,9 +27,7 @@ export class InvitationsService {
     private readonly clock: Clock,
     private readonly accessService: AccessService,
     private readonly noticesService: NoticesService,
-    private readonly mailService: MailService,
     private readonly rateLimitsService: RateLimitsService,
-    @Inject(CONFIGURATION) private readonly configuration: Configuration,
   ) {}
 
   async inviteMember(userId: string, invitation: NewInvitation): Promise<void> {
@@ -63,22 +58,21 @@ export class InvitationsService {
     }
 
     const createdAt = this.clock.now();
-    await manager.insert(Membership, { orgId, orgType, role, status: 'invited', invitedEmail: email, createdAt });
+    const { id } = await manager.save(Membership, {
+      orgId,
+      orgType,
+      role,
+      status: 'invited',
+      invitedEmail: email,
+      createdAt,
+    });
     if (invitee) {
       await this.noticesService.sendNotices(manager, [
         { userId: invitee.id, type: 'invitation_received', params: { orgName, role } },
       ]);
-      return;
+    } else {
+      await this.noticesService.sendInvitationMail(manager, id, mailLanguage);
     }
-    const t = getTranslator(mailLanguage);
-    await this.mailService.sendMail(email, {
-      subject: t('organisations.invitation.subject', { orgName }),
-      paragraphs: [
-        t(`organisations.invitation.roles.${role}`, { orgName }),
-        t('organisations.invitation.instruction', { email }),
-      ],
-      link: { label: t('organisations.invitation.link'), url: new URL('/sign-in', this.configuration.APP_URL).href },
-    });
   }
 
   async listOwnInvitations(userId: string): Promise<OwnInvitationList> {

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { MailModule } from '../mail/mail.module.js';
 import { NoticesModule } from '../notices/notices.module.js';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
 import { AccessModule } from './access.module.js';
@@ -8,7 +7,7 @@ import { MembersService } from './members.service.js';
 import { MembershipsController } from './memberships.controller.js';
 
 @Module({
-  imports: [AccessModule, MailModule, NoticesModule, RateLimitsModule],
+  imports: [AccessModule, NoticesModule, RateLimitsModule],
   controllers: [MembershipsController],
   providers: [InvitationsService, MembersService],
 })

@@ -6,9 +6,10 @@ import { runCommand } from './run-command.js';
 
 await runEntryPoint(async () => {
   const command = parseCommand(process.argv.slice(2));
-  // The application is never initialized, so it opens no port and starts no job worker.
   const application = await createApplication(parseConfiguration(process.env));
   try {
+    // Initialization connects the job queue, which stores the invitation's mail. No port is opened.
+    await application.init();
     console.log(await runCommand(application, command));
   } finally {
     await application.close();
