@@ -292,6 +292,32 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid,
+                "invited_email" text,
+                "org_id" uuid NOT NULL,
+                "org_type" text NOT NULL,
+                "role" text NOT NULL,
+                "status" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
+                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
+                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
+                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
+                    (status = 'active') = (user_id IS NOT NULL)
+                    AND (status = 'invited') = (invited_email IS NOT NULL)
+                ),
+                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -324,30 +350,21 @@ export class Schema1799600001000 implements MigrationInterface {
             WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
-            CREATE TABLE "memberships" (
+            CREATE TABLE "passkeys" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid,
-                "invited_email" text,
-                "org_id" uuid NOT NULL,
-                "org_type" text NOT NULL,
-                "role" text NOT NULL,
-                "status" text NOT NULL,
+                "user_id" uuid NOT NULL,
+                "credential_id" text NOT NULL,
+                "public_key" bytea NOT NULL,
+                "signature_counter" bigint NOT NULL,
+                "name" text NOT NULL,
                 "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
-                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
-                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
-                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
-                    (status = 'active') = (user_id IS NOT NULL)
-                    AND (status = 'invited') = (invited_email IS NOT NULL)
-                ),
-                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+                "last_used_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "passkeys_credential_id_key" UNIQUE ("credential_id"),
+                CONSTRAINT "PK_db928e6fd79e7098911268a74c3" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+            CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -364,23 +381,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "passkeys" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "credential_id" text NOT NULL,
-                "public_key" bytea NOT NULL,
-                "signature_counter" bigint NOT NULL,
-                "name" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "passkeys_credential_id_key" UNIQUE ("credential_id"),
-                CONSTRAINT "PK_db928e6fd79e7098911268a74c3" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -538,6 +538,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -550,16 +554,12 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "notices"
             ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys"
-            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -635,13 +635,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
@@ -651,6 +648,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
@@ -731,25 +731,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "passkeys"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
         `);
     await queryRunner.query(`
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
+            DROP TABLE "passkeys"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
@@ -765,6 +756,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "licenses"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
         `);
     await queryRunner.query(`
             DROP TABLE "ranking_definitions"
