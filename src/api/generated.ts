@@ -14,6 +14,7 @@ export const addTagTypes = [
   "HealthRecords",
   "Photos",
   "ManagedEvents",
+  "Catalogue",
   "Runs",
   "Judging",
   "Passkeys",
@@ -541,6 +542,88 @@ const injectedRtkApi = api
         }),
         providesTags: ["ManagedEvents"],
       }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            search: queryArg.search,
+            federationId: queryArg.federationId,
+            clubId: queryArg.clubId,
+            region: queryArg.region,
+            level: queryArg.level,
+            entriesOpen: queryArg.entriesOpen,
+            forMyDogs: queryArg.forMyDogs,
+            following: queryArg.following,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ["Catalogue"],
+      }),
+      listEventDays: build.query<ListEventDaysApiResponse, ListEventDaysApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/days`,
+            params: {
+              search: queryArg.search,
+              federationId: queryArg.federationId,
+              clubId: queryArg.clubId,
+              region: queryArg.region,
+              level: queryArg.level,
+              entriesOpen: queryArg.entriesOpen,
+              forMyDogs: queryArg.forMyDogs,
+              following: queryArg.following,
+              month: queryArg.month,
+            },
+          }),
+          providesTags: ["Catalogue"],
+        },
+      ),
+      listEventRegions: build.query<
+        ListEventRegionsApiResponse,
+        ListEventRegionsApiArg
+      >({
+        query: () => ({ url: `/events/regions` }),
+        providesTags: ["Catalogue"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Catalogue"],
+      }),
+      exportEventCalendar: build.query<
+        ExportEventCalendarApiResponse,
+        ExportEventCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/icalendar`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["Catalogue"],
+      }),
+      followEvent: build.mutation<FollowEventApiResponse, FollowEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Catalogue"],
+      }),
+      unfollowEvent: build.mutation<
+        UnfollowEventApiResponse,
+        UnfollowEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Catalogue"],
+      }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
           url: `/runs/sync`,
@@ -885,6 +968,62 @@ export type ListClubEventsApiArg = {
 };
 export type GetManagedEventApiResponse = /** status 200  */ ManagedEvent;
 export type GetManagedEventApiArg = {
+  id: string;
+};
+export type ListEventsApiResponse = /** status 200  */ CatalogueEventPage;
+export type ListEventsApiArg = {
+  /** Every word must occur in the title, the venue or the club name. */
+  search?: string;
+  federationId?: string;
+  clubId?: string;
+  region?: string;
+  level?: number;
+  entriesOpen?: "true" | "false";
+  /** Events with a trial that matches the size and license of one of the user's dogs. */
+  forMyDogs?: "true" | "false";
+  following?: "true" | "false";
+  cursor?: string;
+  limit?: number;
+  /** Past events are listed latest first. Defaults to upcoming unless dateFrom or dateTo is set. */
+  period?: "upcoming" | "past";
+  /** Events that end on or after this date. */
+  dateFrom?: string;
+  /** Events that start on or before this date. */
+  dateTo?: string;
+};
+export type ListEventDaysApiResponse = /** status 200  */ CatalogueDayList;
+export type ListEventDaysApiArg = {
+  /** Every word must occur in the title, the venue or the club name. */
+  search?: string;
+  federationId?: string;
+  clubId?: string;
+  region?: string;
+  level?: number;
+  entriesOpen?: "true" | "false";
+  /** Events with a trial that matches the size and license of one of the user's dogs. */
+  forMyDogs?: "true" | "false";
+  following?: "true" | "false";
+  /** `yyyy-MM` */
+  month: string;
+};
+export type ListEventRegionsApiResponse =
+  /** status 200  */ CatalogueRegionList;
+export type ListEventRegionsApiArg = void;
+export type GetEventApiResponse = /** status 200  */ EventDetail;
+export type GetEventApiArg = {
+  id: string;
+};
+export type ExportEventCalendarApiResponse = /** status 200  */ ExportedFile;
+export type ExportEventCalendarApiArg = {
+  id: string;
+  language: Language;
+};
+export type FollowEventApiResponse = unknown;
+export type FollowEventApiArg = {
+  id: string;
+};
+export type UnfollowEventApiResponse = unknown;
+export type UnfollowEventApiArg = {
   id: string;
 };
 export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
@@ -1485,6 +1624,109 @@ export type ManagedEvent = {
   handlerCount: number;
   trials: ManagedTrial[];
 };
+export type CatalogueEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  country: string;
+  region: string;
+  timeZone: string;
+  status: EventStatus;
+  /** True until the last day ends at the venue. */
+  isUpcoming: boolean;
+  isSanctioned: boolean;
+  entryClose: string;
+  /** `entryClose` as `yyyy-MM-ddTHH:mm` in `timeZone`. */
+  entryCloseLocal: string;
+  clubId: string;
+  clubName: string;
+  federationId: string;
+  federationShortName: string;
+  levels: Level[];
+  /** Whether the user has a submitted or accepted entry. */
+  isEntered: boolean;
+  isFollowed: boolean;
+};
+export type CatalogueEventPage = {
+  items: CatalogueEvent[];
+  nextCursor: string | null;
+  /** For each month (`yyyy-MM`) on this page, the number of matching events that start in it. */
+  monthCounts: {
+    month: string;
+    eventCount: number;
+  }[];
+};
+export type CatalogueDayList = {
+  items: {
+    date: string;
+    eventCount: number;
+  }[];
+};
+export type CatalogueRegionList = {
+  items: {
+    country: string;
+    region: string;
+  }[];
+};
+export type CatalogueTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  ring: number;
+  startTime: string | null;
+  judgeName: string | null;
+  /** Submitted and accepted entries, the waitlist included. */
+  entryCount: number;
+  entryLimit: number | null;
+  startListPublished: boolean;
+  resultsPublished: boolean;
+  cancellationReason: string | null;
+};
+export type EventDetail = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  country: string;
+  region: string;
+  timeZone: string;
+  status: EventStatus;
+  /** True until the last day ends at the venue. */
+  isUpcoming: boolean;
+  isSanctioned: boolean;
+  entryClose: string;
+  /** `entryClose` as `yyyy-MM-ddTHH:mm` in `timeZone`. */
+  entryCloseLocal: string;
+  clubId: string;
+  clubName: string;
+  federationId: string;
+  federationShortName: string;
+  levels: Level[];
+  /** Whether the user has a submitted or accepted entry. */
+  isEntered: boolean;
+  isFollowed: boolean;
+  description: string;
+  contact: string;
+  federationName: string;
+  licenseRegime: "official" | "informative";
+  /** The season of the first day, such as "2027" or "2026/27". */
+  seasonLabel: string;
+  cancellationReason: string | null;
+  sanctionRevocationReason: string | null;
+  /** The link to share. It opens the app where that is installed. */
+  webUrl: string;
+  trials: CatalogueTrial[];
+};
+export type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
+};
 export type SyncAnswer = {
   id: string;
   status: "stored" | "held" | "refused";
@@ -1752,6 +1994,18 @@ export const {
   useLazyListClubEventsQuery,
   useGetManagedEventQuery,
   useLazyGetManagedEventQuery,
+  useListEventsQuery,
+  useLazyListEventsQuery,
+  useListEventDaysQuery,
+  useLazyListEventDaysQuery,
+  useListEventRegionsQuery,
+  useLazyListEventRegionsQuery,
+  useGetEventQuery,
+  useLazyGetEventQuery,
+  useExportEventCalendarQuery,
+  useLazyExportEventCalendarQuery,
+  useFollowEventMutation,
+  useUnfollowEventMutation,
   useSyncRunsMutation,
   useGetRunLogQuery,
   useLazyGetRunLogQuery,

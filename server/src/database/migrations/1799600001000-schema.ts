@@ -33,38 +33,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "users" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text,
-                "email" text,
-                "language" text NOT NULL,
-                "theme" text NOT NULL DEFAULT 'system',
-                "country" text,
-                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
-                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
-                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sessions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "federations" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "name" text NOT NULL,
@@ -139,6 +107,23 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text,
+                "email" text,
+                "language" text NOT NULL,
+                "theme" text NOT NULL DEFAULT 'system',
+                "country" text,
+                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "event_follows" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid NOT NULL,
@@ -149,6 +134,21 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "dogs" (
@@ -188,21 +188,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "health_records" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "date" date NOT NULL,
-                "valid_until" date,
-                "notes" text NOT NULL DEFAULT '',
-                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
-                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "participants" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "event_id" uuid NOT NULL,
@@ -220,6 +205,21 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_24641b4a5db4926184f50b137d" ON "participants" ("dog_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "health_records" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "date" date NOT NULL,
+                "valid_until" date,
+                "notes" text NOT NULL DEFAULT '',
+                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
+                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "competition_models" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "federation_id" uuid NOT NULL,
@@ -235,6 +235,20 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_ccfd68bf4da0fec1b4b530fac8" ON "competition_models" ("federation_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "ranking_definitions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
+                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
+                "clean_run_bonus" integer NOT NULL DEFAULT '0',
+                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
+                "best_result_count" integer,
+                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
+                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "trials" (
@@ -278,20 +292,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
         `);
     await queryRunner.query(`
-            CREATE TABLE "ranking_definitions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
-                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
-                "clean_run_bonus" integer NOT NULL DEFAULT '0',
-                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
-                "best_result_count" integer,
-                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
-                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "memberships" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid,
@@ -316,6 +316,39 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "notices" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "params" jsonb NOT NULL,
+                "deduplication_key" text,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "read_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_43ec8baaa62a6eafb2168641bbc" UNIQUE ("user_id", "deduplication_key"),
+                CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "passkeys" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "credential_id" text NOT NULL,
+                "public_key" bytea NOT NULL,
+                "signature_counter" bigint NOT NULL,
+                "name" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "passkeys_credential_id_key" UNIQUE ("credential_id"),
+                CONSTRAINT "PK_db928e6fd79e7098911268a74c3" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "licenses" (
@@ -348,39 +381,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
             WHERE status IN ('pending', 'approved')
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "passkeys" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "credential_id" text NOT NULL,
-                "public_key" bytea NOT NULL,
-                "signature_counter" bigint NOT NULL,
-                "name" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "passkeys_credential_id_key" UNIQUE ("credential_id"),
-                CONSTRAINT "PK_db928e6fd79e7098911268a74c3" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "notices" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "params" jsonb NOT NULL,
-                "deduplication_key" text,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "read_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_43ec8baaa62a6eafb2168641bbc" UNIQUE ("user_id", "deduplication_key"),
-                CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -474,10 +474,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "clubs"
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -498,16 +494,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "dogs"
             ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos"
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
@@ -518,8 +514,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_24641b4a5db4926184f50b137d9" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "competition_models"
             ADD CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ranking_definitions"
+            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "trials"
@@ -534,12 +538,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions"
-            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "memberships"
             ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses"
@@ -552,14 +560,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys"
-            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices"
-            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -635,12 +635,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -650,10 +644,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -665,7 +662,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "trials" DROP CONSTRAINT "FK_15eaedacbeb4c1be29080829c50"
         `);
     await queryRunner.query(`
+            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "competition_models" DROP CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_24641b4a5db4926184f50b137d9"
@@ -674,13 +677,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
         `);
     await queryRunner.query(`
             ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
@@ -696,9 +699,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             DROP TABLE "start_positions"
@@ -731,18 +731,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "notices"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "passkeys"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
         `);
     await queryRunner.query(`
@@ -758,6 +746,18 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "licenses"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "passkeys"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "notices"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
         `);
     await queryRunner.query(`
@@ -765,9 +765,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "memberships"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "ranking_definitions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
@@ -779,22 +776,25 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "trials"
         `);
     await queryRunner.query(`
+            DROP TABLE "ranking_definitions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_ccfd68bf4da0fec1b4b530fac8"
         `);
     await queryRunner.query(`
             DROP TABLE "competition_models"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_24641b4a5db4926184f50b137d"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "participants"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
         `);
     await queryRunner.query(`
             DROP TABLE "health_records"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_24641b4a5db4926184f50b137d"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "participants"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
@@ -809,10 +809,19 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "dogs"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
         `);
     await queryRunner.query(`
             DROP TABLE "event_follows"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
@@ -837,15 +846,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "federations"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"
