@@ -13,6 +13,9 @@ export const addTagTypes = [
   "Dogs",
   "HealthRecords",
   "Photos",
+  "Licenses",
+  "LicenseDecisions",
+  "LicenseRegister",
   "ManagedEvents",
   "Catalogue",
   "Runs",
@@ -519,6 +522,111 @@ const injectedRtkApi = api
         }),
         providesTags: ["Photos"],
       }),
+      listDogLicenses: build.query<
+        ListDogLicensesApiResponse,
+        ListDogLicensesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
+        }),
+        providesTags: ["Licenses"],
+      }),
+      requestLicense: build.mutation<
+        RequestLicenseApiResponse,
+        RequestLicenseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licenses`,
+          method: "POST",
+          body: queryArg.licenseRequest,
+        }),
+        invalidatesTags: ["Licenses"],
+      }),
+      withdrawLicense: build.mutation<
+        WithdrawLicenseApiResponse,
+        WithdrawLicenseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Licenses"],
+      }),
+      approveLicenses: build.mutation<
+        ApproveLicensesApiResponse,
+        ApproveLicensesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
+          method: "POST",
+          body: queryArg.licenseApproval,
+        }),
+        invalidatesTags: ["LicenseDecisions"],
+      }),
+      rejectLicenses: build.mutation<
+        RejectLicensesApiResponse,
+        RejectLicensesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
+          method: "POST",
+          body: queryArg.licenseRejection,
+        }),
+        invalidatesTags: ["LicenseDecisions"],
+      }),
+      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.licenseAmendment,
+          }),
+          invalidatesTags: ["LicenseDecisions"],
+        },
+      ),
+      revokeLicense: build.mutation<
+        RevokeLicenseApiResponse,
+        RevokeLicenseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
+          method: "POST",
+          body: queryArg.licenseRevocation,
+        }),
+        invalidatesTags: ["LicenseDecisions"],
+      }),
+      listFederationLicenses: build.query<
+        ListFederationLicensesApiResponse,
+        ListFederationLicensesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
+          params: {
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            order: queryArg.order,
+          },
+        }),
+        providesTags: ["LicenseRegister"],
+      }),
+      exportFederationLicenses: build.query<
+        ExportFederationLicensesApiResponse,
+        ExportFederationLicensesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
+          params: {
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["LicenseRegister"],
+      }),
       listClubEvents: build.query<
         ListClubEventsApiResponse,
         ListClubEventsApiArg
@@ -958,6 +1066,63 @@ export type DeleteHealthRecordApiArg = {
 export type GetPhotoApiResponse = /** status 200  */ Blob;
 export type GetPhotoApiArg = {
   id: string;
+};
+export type ListDogLicensesApiResponse = /** status 200  */ OwnLicenseList;
+export type ListDogLicensesApiArg = {
+  id: string;
+};
+export type RequestLicenseApiResponse = /** status 201  */ OwnLicense;
+export type RequestLicenseApiArg = {
+  licenseRequest: LicenseRequest;
+};
+export type WithdrawLicenseApiResponse = unknown;
+export type WithdrawLicenseApiArg = {
+  id: string;
+};
+export type ApproveLicensesApiResponse =
+  /** status 200  */ LicenseDecisionOutcome;
+export type ApproveLicensesApiArg = {
+  id: string;
+  licenseApproval: LicenseApproval;
+};
+export type RejectLicensesApiResponse =
+  /** status 200  */ LicenseDecisionOutcome;
+export type RejectLicensesApiArg = {
+  id: string;
+  licenseRejection: LicenseRejection;
+};
+export type AmendLicenseApiResponse = unknown;
+export type AmendLicenseApiArg = {
+  id: string;
+  licenseAmendment: LicenseAmendment;
+};
+export type RevokeLicenseApiResponse = unknown;
+export type RevokeLicenseApiArg = {
+  id: string;
+  licenseRevocation: LicenseRevocation;
+};
+export type ListFederationLicensesApiResponse =
+  /** status 200  */ RegisteredLicensePage;
+export type ListFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  season?: number;
+  cursor?: string;
+  limit?: number;
+  /** By request time. */
+  order?: "oldest" | "newest";
+};
+export type ExportFederationLicensesApiResponse =
+  /** status 200  */ ExportedFile;
+export type ExportFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  season?: number;
+  language: Language;
 };
 export type ListClubEventsApiResponse = /** status 200  */ ClubEventPage;
 export type ListClubEventsApiArg = {
@@ -1524,6 +1689,111 @@ export type HealthRecordFields = {
   validUntil?: string | null;
   notes?: string;
 };
+export type Level = 1 | 2 | 3;
+export type OwnLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dogId: string;
+  federation: {
+    id: string;
+    name: string;
+    shortName: string;
+    seasonStartMonth: number;
+  };
+  regime: "official" | "informative";
+  seasonEndDate: string;
+  /** The season for which a request renews this license, if any. */
+  renewalSeason: number | null;
+};
+export type OwnLicenseList = {
+  items: OwnLicense[];
+};
+export type LicenseRequest = {
+  dogId: string;
+  federationId: string;
+  season: number;
+};
+export type LicenseDecisionOutcome = {
+  decidedCount: number;
+  /** Licenses that were no longer pending. */
+  skippedCount: number;
+};
+export type LicenseApproval = {
+  licenseIds: string[];
+  /** Only with one license. When omitted: the dog's previous number, or the next in sequence. */
+  number?: string;
+  /** When omitted: the level of the dog's previous license. */
+  level?: Level | null;
+};
+export type LicenseRejection = {
+  licenseIds: string[];
+  reason: string;
+};
+export type LicenseAmendment = {
+  number: string;
+  level: Level | null;
+};
+export type LicenseRevocation = {
+  reason: string;
+};
+export type RegisteredLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dog: {
+    id: string;
+    name: string;
+    breed: string;
+    sex: DogSex;
+    birthDate: string;
+    microchip: string;
+    heightCm: number;
+    sizeCategory: SizeCategory;
+    /** Relative to the API's base URL. */
+    photoUrl: string | null;
+    /** The latest end date of a vaccination; it may have passed. */
+    vaccinationEndDate: string | null;
+  };
+  handler: {
+    name: string;
+    email: string;
+  };
+  /** The dog's latest approved license of an earlier season in this federation. */
+  previousLicense: {
+    season: number;
+    number: string | null;
+    level: Level | null;
+  } | null;
+};
+export type RegisteredLicensePage = {
+  items: RegisteredLicense[];
+  nextCursor: string | null;
+  totalCount: number;
+  currentSeason: number;
+  seasonStartMonth: number;
+};
+export type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
+};
 export type EventStatus =
   | "draft"
   | "published"
@@ -1571,7 +1841,6 @@ export type PublicationBlocker =
   | "ENTRY_CLOSE_IN_PAST"
   | "ENTRY_CLOSE_AFTER_START";
 export type Discipline = "agility" | "jumping";
-export type Level = 1 | 2 | 3;
 export type ManagedTrial = {
   id: string;
   date: string;
@@ -1721,11 +1990,6 @@ export type EventDetail = {
   /** The link to share. It opens the app where that is installed. */
   webUrl: string;
   trials: CatalogueTrial[];
-};
-export type ExportedFile = {
-  fileName: string;
-  mimeType: string;
-  content: string;
 };
 export type SyncAnswer = {
   id: string;
@@ -1990,6 +2254,18 @@ export const {
   useDeleteHealthRecordMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
+  useListDogLicensesQuery,
+  useLazyListDogLicensesQuery,
+  useRequestLicenseMutation,
+  useWithdrawLicenseMutation,
+  useApproveLicensesMutation,
+  useRejectLicensesMutation,
+  useAmendLicenseMutation,
+  useRevokeLicenseMutation,
+  useListFederationLicensesQuery,
+  useLazyListFederationLicensesQuery,
+  useExportFederationLicensesQuery,
+  useLazyExportFederationLicensesQuery,
   useListClubEventsQuery,
   useLazyListClubEventsQuery,
   useGetManagedEventQuery,

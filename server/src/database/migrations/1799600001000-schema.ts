@@ -33,6 +33,38 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text,
+                "email" text,
+                "language" text NOT NULL,
+                "theme" text NOT NULL DEFAULT 'system',
+                "country" text,
+                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "federations" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "name" text NOT NULL,
@@ -107,23 +139,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "users" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text,
-                "email" text,
-                "language" text NOT NULL,
-                "theme" text NOT NULL DEFAULT 'system',
-                "country" text,
-                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
-                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
-                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "event_follows" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid NOT NULL,
@@ -134,21 +149,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sessions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "dogs" (
@@ -188,6 +188,21 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "health_records" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "date" date NOT NULL,
+                "valid_until" date,
+                "notes" text NOT NULL DEFAULT '',
+                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
+                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "participants" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "event_id" uuid NOT NULL,
@@ -205,21 +220,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_24641b4a5db4926184f50b137d" ON "participants" ("dog_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "health_records" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "date" date NOT NULL,
-                "valid_until" date,
-                "notes" text NOT NULL DEFAULT '',
-                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
-                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "competition_models" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "federation_id" uuid NOT NULL,
@@ -235,20 +235,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_ccfd68bf4da0fec1b4b530fac8" ON "competition_models" ("federation_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "ranking_definitions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
-                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
-                "clean_run_bonus" integer NOT NULL DEFAULT '0',
-                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
-                "best_result_count" integer,
-                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
-                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
-            )
         `);
     await queryRunner.query(`
             CREATE TABLE "trials" (
@@ -290,6 +276,52 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "ranking_definitions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
+                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
+                "clean_run_bonus" integer NOT NULL DEFAULT '0',
+                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
+                "best_result_count" integer,
+                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
+                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "licenses" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "handler_id" uuid NOT NULL,
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "number" text,
+                "level" smallint,
+                "status" text NOT NULL,
+                "regime" text NOT NULL,
+                "reason" text,
+                "decided_by" uuid,
+                "decided_at" TIMESTAMP WITH TIME ZONE,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
+                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
+            WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
             CREATE TABLE "memberships" (
@@ -349,38 +381,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "licenses" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "handler_id" uuid NOT NULL,
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "number" text,
-                "level" smallint,
-                "status" text NOT NULL,
-                "regime" text NOT NULL,
-                "reason" text,
-                "decided_by" uuid,
-                "decided_at" TIMESTAMP WITH TIME ZONE,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
-                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
-            WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -474,6 +474,10 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "clubs"
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -494,16 +498,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "dogs"
             ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos"
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
@@ -514,16 +518,8 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_24641b4a5db4926184f50b137d9" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "competition_models"
             ADD CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "ranking_definitions"
-            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "trials"
@@ -538,16 +534,8 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices"
-            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys"
-            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+            ALTER TABLE "ranking_definitions"
+            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses"
@@ -560,6 +548,18 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -635,6 +635,15 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -644,13 +653,7 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
         `);
     await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -662,13 +665,7 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "trials" DROP CONSTRAINT "FK_15eaedacbeb4c1be29080829c50"
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "competition_models" DROP CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_24641b4a5db4926184f50b137d9"
@@ -677,13 +674,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
         `);
     await queryRunner.query(`
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
         `);
     await queryRunner.query(`
             ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
@@ -699,6 +696,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             DROP TABLE "start_positions"
@@ -731,21 +731,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."licenses_active_key"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_3b38821dd7cc1a68d28a35c25f"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_dae2136f85783ff319abc0c1fd"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_b045d24f460eb7aa1ada8cfd0c"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "licenses"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
@@ -767,6 +752,24 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "memberships"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."licenses_active_key"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3b38821dd7cc1a68d28a35c25f"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_dae2136f85783ff319abc0c1fd"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b045d24f460eb7aa1ada8cfd0c"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "licenses"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "ranking_definitions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
         `);
     await queryRunner.query(`
@@ -776,25 +779,22 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "trials"
         `);
     await queryRunner.query(`
-            DROP TABLE "ranking_definitions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_ccfd68bf4da0fec1b4b530fac8"
         `);
     await queryRunner.query(`
             DROP TABLE "competition_models"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "health_records"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_24641b4a5db4926184f50b137d"
         `);
     await queryRunner.query(`
             DROP TABLE "participants"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
@@ -809,19 +809,10 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "dogs"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
         `);
     await queryRunner.query(`
             DROP TABLE "event_follows"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
@@ -846,6 +837,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "federations"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "users"
         `);
     await queryRunner.query(`
             DROP TABLE "rate_limits"

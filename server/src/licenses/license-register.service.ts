@@ -1,0 +1,124 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type FindOptionsWhere, In, LessThan, MoreThanOrEqual, type SelectQueryBuilder } from 'typeorm';
+import { z } from 'zod';
+import { Clock } from '../common/clock.js';
+import { type ExportedFile, idSchema } from '../common/common.schemas.js';
+import { createPage, parseCursor } from '../common/pagination.js';
+import { createSearchPatterns } from '../common/search.js';
+import { toDogProfile } from '../dogs/dog-profile.js';
+import type { ActiveDog } from '../dogs/own-dog.js';
+import { loadVaccinationEndDates } from '../dogs/vaccination-end-dates.js';
+import { MICROCHIP_PATTERN, normalizeMicrochip } from '../domain/dogs.js';
+import { getCurrentSeason } from '../federations/current-season.js';
+import { Federation } from '../federations/federation.entity.js';
+import { AccessService } from '../memberships/access.service.js';
+import { createLicenseCsvFile } from './license-csv.js';
+import { loadPreviousLicenses } from './license-numbers.js';
+import type {
+  LicenseExportQuery,
+  LicenseFilters,
+  LicenseRegisterQuery,
+  RegisteredLicensePage,
+} from './license-register.schemas.js';
+import { toLicenseSummary } from './license-summary.js';
+import { License, type LicenseStatus } from './license.entity.js';
+
+const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+
+const SEARCHED_TEXT = `normalize_search_text(concat_ws(' ', dog.name, handler.name, dog.microchip, license.number))`;
+
+/** Selects the stored rows for which `getLicenseStatus` returns `status`. */
+function createStatusCondition(status: LicenseStatus, currentSeason: number): FindOptionsWhere<License> {
+  if (status === 'expired') return { status: In(['pending', 'approved']), season: LessThan(currentSeason) };
+  if (status === 'pending' || status === 'approved') return { status, season: MoreThanOrEqual(currentSeason) };
+  return { status };
+}
+
+/** A federation's licenses, for its officers. The queue is the pending ones, oldest first. */
+@Injectable()
+export class LicenseRegisterService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly accessService: AccessService,
+  ) {}
+
+  async listLicenses(
+    officerId: string,
+    federationId: string,
+    query: LicenseRegisterQuery,
+  ): Promise<RegisteredLicensePage> {
+    const { manager } = this.dataSource;
+    const federation = await this.getManagedFederation(officerId, federationId);
+    const currentSeason = getCurrentSeason(federation, this.clock.now());
+    const matches = this.createMatchQuery(federationId, currentSeason, query);
+    const [rows, totalCount] = await Promise.all([this.readPageRows(matches.clone(), query), matches.getCount()]);
+    const { items: licenses, nextCursor } = createPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
+
+    const dogIds = licenses.map((license) => license.dogId);
+    const licenseIds = licenses.map((license) => license.id);
+    const [vaccinationEndDates, previousLicenses] = await Promise.all([
+      loadVaccinationEndDates(manager, dogIds),
+      loadPreviousLicenses(manager, licenseIds),
+    ]);
+    const items = licenses.map((license) => ({
+      ...toLicenseSummary(license, currentSeason),
+      dog: toDogProfile(license.dog as ActiveDog, vaccinationEndDates),
+      handler: { name: license.handler.name ?? '', email: license.handler.email ?? '' },
+      previousLicense: previousLicenses.get(license.id) ?? null,
+    }));
+    return { items, nextCursor, totalCount, currentSeason, seasonStartMonth: federation.seasonStartMonth };
+  }
+
+  async exportLicenses(officerId: string, federationId: string, query: LicenseExportQuery): Promise<ExportedFile> {
+    const federation = await this.getManagedFederation(officerId, federationId);
+    const currentSeason = getCurrentSeason(federation, this.clock.now());
+    const licenses = await this.createMatchQuery(federationId, currentSeason, query)
+      .orderBy({ 'license.season': 'DESC', 'license.number': 'ASC', 'license.createdAt': 'ASC' })
+      .getMany();
+    return createLicenseCsvFile(federation, currentSeason, licenses, query.language);
+  }
+
+  private async getManagedFederation(officerId: string, federationId: string): Promise<Federation> {
+    await this.accessService.assertPermission(officerId, federationId, 'federation:manage');
+    return this.dataSource.manager.findOneByOrFail(Federation, { id: federationId });
+  }
+
+  private createMatchQuery(
+    federationId: string,
+    currentSeason: number,
+    { search = '', status, season }: LicenseFilters,
+  ): SelectQueryBuilder<License> {
+    const matches = this.dataSource
+      .createQueryBuilder(License, 'license')
+      .innerJoinAndSelect('license.dog', 'dog', 'dog.deletedAt IS NULL')
+      .innerJoinAndSelect('license.handler', 'handler')
+      .where({ federationId });
+    if (status) matches.andWhere(createStatusCondition(status, currentSeason));
+    if (season) matches.andWhere({ season });
+    const microchip = normalizeMicrochip(search);
+    if (MICROCHIP_PATTERN.test(microchip)) return matches.andWhere('dog.microchip = :microchip', { microchip });
+    for (const [index, pattern] of createSearchPatterns(search).entries()) {
+      matches.andWhere(`${SEARCHED_TEXT} LIKE normalize_search_text(:pattern${index})`, {
+        [`pattern${index}`]: pattern,
+      });
+    }
+    return matches;
+  }
+
+  private readPageRows(
+    matches: SelectQueryBuilder<License>,
+    { cursor, limit, order }: LicenseRegisterQuery,
+  ): Promise<License[]> {
+    const direction = order === 'oldest' ? 'ASC' : 'DESC';
+    if (cursor) {
+      const [createdAt, id] = parseCursor(cursor, sortKeySchema);
+      const operator = order === 'oldest' ? '>' : '<';
+      matches.andWhere(`(license.createdAt, license.id) ${operator} (:createdAt, :id)`, { createdAt, id });
+    }
+    return matches
+      .orderBy({ 'license.createdAt': direction, 'license.id': direction })
+      .limit(limit + 1)
+      .getMany();
+  }
+}
