@@ -1709,7 +1709,7 @@ export type OwnLicense = {
     shortName: string;
     seasonStartMonth: number;
   };
-  regime: "official" | "informative";
+  regime: LicenseRegime;
   seasonEndDate: string;
   /** The season for which a request renews this license, if any. */
   renewalSeason: number | null;

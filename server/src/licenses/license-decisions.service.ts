@@ -3,7 +3,8 @@ import { DataSource, type EntityManager, type FindOptionsWhere, In, MoreThanOrEq
 import { Clock } from '../common/clock.js';
 import { isConstraintViolation } from '../database/database-errors.js';
 import { getCurrentSeason } from '../federations/current-season.js';
-import { Federation } from '../federations/federation.entity.js';
+import type { Federation } from '../federations/federation.entity.js';
+import { lockFederation } from '../federations/lock-federation.js';
 import { AccessService } from '../memberships/access.service.js';
 import type { NoticeParams } from '../notices/notice-types.js';
 import { NoticesService } from '../notices/notices.service.js';
@@ -52,7 +53,7 @@ export class LicenseDecisionsService {
 
   approveLicenses(officerId: string, federationId: string, approval: LicenseApproval): Promise<LicenseDecisionOutcome> {
     return this.dataSource.transaction(async (manager) => {
-      const federation = await this.lockFederation(manager, officerId, federationId);
+      const federation = await this.lockManagedFederation(manager, officerId, federationId);
       const licenses = await this.lockPendingLicenses(manager, federation, approval.licenseIds);
       const ids = licenses.map((license) => license.id);
       const previousLicenses = await loadPreviousLicenses(manager, ids);
@@ -80,7 +81,7 @@ export class LicenseDecisionsService {
     { licenseIds, reason }: LicenseRejection,
   ): Promise<LicenseDecisionOutcome> {
     return this.dataSource.transaction(async (manager) => {
-      const federation = await this.lockFederation(manager, officerId, federationId);
+      const federation = await this.lockManagedFederation(manager, officerId, federationId);
       const licenses = await this.lockPendingLicenses(manager, federation, licenseIds);
       await this.markRejected(manager, officerId, licenses, reason);
       await this.noticesService.sendNotices(
@@ -118,9 +119,13 @@ export class LicenseDecisionsService {
   }
 
   /** Serializes the federation's decisions, so that two officers never allocate the same number. */
-  private async lockFederation(manager: EntityManager, officerId: string, federationId: string): Promise<Federation> {
+  private async lockManagedFederation(
+    manager: EntityManager,
+    officerId: string,
+    federationId: string,
+  ): Promise<Federation> {
     await this.accessService.assertPermission(officerId, federationId, 'federation:manage', manager);
-    return manager.findOneOrFail(Federation, { where: { id: federationId }, lock: { mode: 'for_no_key_update' } });
+    return lockFederation(manager, federationId);
   }
 
   /** Locks the matching licenses that have not expired, oldest first. */
@@ -157,7 +162,7 @@ export class LicenseDecisionsService {
     licenseId: string,
   ): Promise<{ license: License; subject: LicenseSubject }> {
     const { federationId } = await manager.findOneByOrFail(License, { id: licenseId });
-    const federation = await this.lockFederation(manager, officerId, federationId);
+    const federation = await this.lockManagedFederation(manager, officerId, federationId);
     const [license] = await this.lockLicenses(manager, federation, { id: licenseId, status: 'approved' });
     if (!license) {
       throw new ProblemException('LICENSE_NOT_APPROVED', `License ${licenseId} is not approved, or has expired.`);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, levelSchema } from '../common/common.schemas.js';
-import { LICENSE_REGIMES } from '../federations/federation.entity.js';
+import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 import { LICENSE_STATUSES } from './license.entity.js';
 
 export const seasonSchema = z.number().int().min(1900).max(2200);
@@ -22,7 +22,7 @@ export const ownLicenseSchema = licenseSummarySchema
   .extend({
     dogId: idSchema,
     federation: z.object({ id: idSchema, name: z.string(), shortName: z.string(), seasonStartMonth: z.number() }),
-    regime: z.enum(LICENSE_REGIMES),
+    regime: licenseRegimeSchema,
     seasonEndDate: z.iso.date(),
     renewalSeason: z.number().nullable().describe('The season for which a request renews this license, if any.'),
   })

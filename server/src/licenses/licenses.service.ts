@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { addCalendarDays } from '../common/time-zones.js';
 import { isConstraintViolation } from '../database/database-errors.js';
 import { getOwnDog, lockOwnDog } from '../dogs/own-dog.js';
 import { listRequestableSeasons } from '../domain/licenses.js';
-import { getSeasonStartDate } from '../domain/seasons.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { toLicenseSummary } from './license-summary.js';
 import { License } from './license.entity.js';
 import type { LicenseRequest, OwnLicense, OwnLicenseList } from './licenses.schemas.js';
+import { getSeasonEndDate } from './season-end-date.js';
 
 /** Only a dog's latest approved license in a federation is renewable, and only while no renewal is pending. */
 function findRenewalSeason(license: License, dogLicenses: License[], currentSeason: number): number | null {
@@ -33,7 +32,7 @@ function toOwnLicense(license: License, dogLicenses: License[], now: Date): OwnL
     dogId,
     federation,
     regime,
-    seasonEndDate: addCalendarDays(getSeasonStartDate(season + 1, federation.seasonStartMonth), -1),
+    seasonEndDate: getSeasonEndDate(season, federation),
     renewalSeason: findRenewalSeason(license, dogLicenses, currentSeason),
   };
 }
