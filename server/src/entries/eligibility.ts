@@ -1,6 +1,7 @@
 import { differenceInMonths, parseISO } from 'date-fns';
 import type { Dog } from '../dogs/dog.entity.js';
 import { findVaccinationEndDate, type Vaccination } from '../dogs/vaccinations.js';
+import { isEntryActive } from '../domain/entry-status.js';
 import { getSeason } from '../domain/seasons.js';
 import type { Trial } from '../events/trial.entity.js';
 import type { Federation } from '../federations/federation.entity.js';
@@ -65,7 +66,7 @@ export function checkEligibility(input: EligibilityInput): Eligibility {
 
   if (!input.areEntriesOpen) blockers.push('entries_closed');
   if (trial.cancellationReason !== null) blockers.push('trial_cancelled');
-  if (entryStatus === 'submitted' || entryStatus === 'accepted') blockers.push('already_entered');
+  if (isEntryActive(entryStatus)) blockers.push('already_entered');
   if (entryStatus === 'rejected') blockers.push('entry_rejected');
   if (dog.sizeCategory !== trial.sizeCategory) blockers.push('size_mismatch');
   if (vaccinationEndDate === null) blockers.push('vaccination_missing');

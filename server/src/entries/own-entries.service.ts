@@ -1,0 +1,114 @@
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { Clock } from '../common/clock.js';
+import { dateSchema, idSchema } from '../common/common.schemas.js';
+import { createPage, parseCursor } from '../common/pagination.js';
+import { getPhotoUrl } from '../dogs/photo-url.js';
+import { isEntryActive } from '../domain/entry-status.js';
+import { Event } from '../events/event.entity.js';
+import { loadDogRecords } from './dog-records.js';
+import { recheckEntry } from './eligibility.js';
+import { toEnteredEvent } from './entered-event.js';
+import type { OwnEntriesPage, OwnEntriesQuery, OwnParticipant } from './entries.schemas.js';
+import { getWaitlistPositions } from './entry-counts.js';
+import { areParticipantsEditable } from './entry-window.js';
+import { Entry } from './entry.entity.js';
+import { Participant } from './participant.entity.js';
+import { TRIAL_ORDER } from './trial-order.js';
+
+const sortKeySchema = z.tuple([dateSchema, idSchema]);
+
+/** Reads a handler's entries, grouped by event and dog. */
+@Injectable()
+export class OwnEntriesService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+  ) {}
+
+  async listOwnEntries(userId: string, query: OwnEntriesQuery): Promise<OwnEntriesPage> {
+    const now = this.clock.now();
+    const page = createPage(await this.findEvents(userId, query), query.limit, (event) => [event.startDate, event.id]);
+    const participants = await this.loadParticipants(this.dataSource.manager, userId, page.items);
+    return {
+      nextCursor: page.nextCursor,
+      items: page.items.map((event) => ({
+        event: toEnteredEvent(event, now),
+        participants: participants.filter(({ eventId }) => eventId === event.id),
+      })),
+    };
+  }
+
+  /** Loads the user's dogs in `events`, each with its entries. `events` must be loaded with their `federation`. */
+  async loadParticipants(
+    manager: EntityManager,
+    userId: string,
+    events: Event[],
+  ): Promise<(OwnParticipant & Pick<Participant, 'eventId'>)[]> {
+    const now = this.clock.now();
+    const eventsById = new Map(events.map((event) => [event.id, event]));
+    const participants = await manager.find(Participant, {
+      where: { eventId: Any([...eventsById.keys()]), dog: { ownerId: userId } },
+      relations: { dog: true },
+      order: { dog: { createdAt: 'ASC', name: 'ASC' } },
+    });
+    const entries = await manager.find(Entry, {
+      where: { participantId: Any(participants.map(({ id }) => id)) },
+      relations: { trial: true },
+      order: { trial: TRIAL_ORDER },
+    });
+    const dogIds = participants.map(({ dogId }) => dogId);
+    const recordsByDogId = await loadDogRecords(manager, dogIds);
+    const submittedTrialIds = entries.filter(({ status }) => status === 'submitted').map(({ trialId }) => trialId);
+    const waitlistPositions = await getWaitlistPositions(manager, submittedTrialIds);
+
+    return participants.map(({ dog, ...participant }) => {
+      const event = eventsById.get(participant.eventId)!;
+      const eligibilityInput = { ...recordsByDogId.get(dog.id)!, dog, federation: event.federation };
+      const showsWarnings = areParticipantsEditable(event, now);
+      return {
+        ...participant,
+        dog: { ...dog, photoUrl: getPhotoUrl(dog) },
+        entries: entries
+          .filter(({ participantId }) => participantId === participant.id)
+          .map((entry) => {
+            const { warnings, season } = recheckEntry({ ...eligibilityInput, trial: entry.trial });
+            return {
+              ...entry,
+              season,
+              warnings: showsWarnings && isEntryActive(entry.status) ? warnings : [],
+              waitlistPosition: waitlistPositions.get(entry.id) ?? null,
+            };
+          }),
+      };
+    });
+  }
+
+  /** Returns `limit + 1` events: upcoming ones soonest first, past ones latest first. */
+  private findEvents(userId: string, { period, cursor, limit }: OwnEntriesQuery): Promise<Event[]> {
+    const isUpcoming = period === 'upcoming';
+    const direction = isUpcoming ? 'ASC' : 'DESC';
+    const query = this.dataSource.manager
+      .createQueryBuilder(Event, 'event')
+      .innerJoinAndSelect('event.federation', 'federation')
+      .where(
+        `event.id IN (
+          SELECT participants.event_id FROM participants JOIN dogs ON dogs.id = participants.dog_id
+          WHERE dogs.owner_id = :userId
+        )`,
+        { userId },
+      )
+      .andWhere('(event.end_date >= (CAST(:now AS timestamptz) AT TIME ZONE event.time_zone)::date) = :isUpcoming', {
+        now: this.clock.now(),
+        isUpcoming,
+      })
+      .orderBy({ 'event.startDate': direction, 'event.id': direction })
+      .limit(limit + 1);
+    if (cursor) {
+      const [startDate, id] = parseCursor(cursor, sortKeySchema);
+      query.andWhere(`(event.start_date, event.id) ${isUpcoming ? '>' : '<'} (:startDate, :id)`, { startDate, id });
+    }
+    return query.getMany();
+  }
+}
