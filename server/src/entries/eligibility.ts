@@ -11,7 +11,7 @@ import type { EntryStatus } from './entry.entity.js';
 const MINIMUM_AGE_MONTHS = 18;
 
 /** In order of precedence: a refused submission reports the first blocker. */
-export const ELIGIBILITY_ISSUES = [
+export const ELIGIBILITY_BLOCKERS = [
   'entries_closed',
   'trial_cancelled',
   'already_entered',
@@ -20,13 +20,19 @@ export const ELIGIBILITY_ISSUES = [
   'vaccination_missing',
   'license_missing',
   'license_pending',
+] as const;
+export type EligibilityBlocker = (typeof ELIGIBILITY_BLOCKERS)[number];
+
+/** The first three are blockers at submission, and warn only about an existing entry. */
+export const ELIGIBILITY_WARNINGS = [
+  'size_mismatch',
+  'vaccination_missing',
+  'license_missing',
+  'license_pending',
   'level_mismatch',
   'under_age',
 ] as const;
-export type EligibilityIssue = (typeof ELIGIBILITY_ISSUES)[number];
-
-type WarningOnlyIssue = 'level_mismatch' | 'under_age';
-export type EligibilityBlocker = Exclude<EligibilityIssue, WarningOnlyIssue>;
+export type EligibilityWarning = (typeof ELIGIBILITY_WARNINGS)[number];
 
 export type DogLicense = Pick<License, 'federationId' | 'season' | 'status' | 'level' | 'number'>;
 
@@ -46,7 +52,7 @@ export interface EligibilityInput extends DogRecords {
 
 export interface Eligibility {
   blockers: EligibilityBlocker[];
-  warnings: EligibilityIssue[];
+  warnings: EligibilityWarning[];
   /** The season of the trial's date. */
   season: number;
   /** The dog's pending or approved license for the federation and `season`. */
@@ -62,7 +68,7 @@ export function checkEligibility(input: EligibilityInput): Eligibility {
   const license = findActiveLicense(input.licenses, federation.id, season);
   const vaccinationEndDate = findVaccinationEndDate(input.vaccinations, trial.date);
   const blockers: EligibilityBlocker[] = [];
-  const warnings: EligibilityIssue[] = [];
+  const warnings: EligibilityWarning[] = [];
 
   if (!input.areEntriesOpen) blockers.push('entries_closed');
   if (trial.cancellationReason !== null) blockers.push('trial_cancelled');
@@ -89,7 +95,8 @@ export function recheckEntry(
   input: Omit<EligibilityInput, 'areEntriesOpen' | 'entryStatus'>,
 ): Omit<Eligibility, 'blockers'> {
   const { blockers, warnings, ...details } = checkEligibility({ ...input, areEntriesOpen: true, entryStatus: null });
-  return { ...details, warnings: [...blockers, ...warnings] };
+  const issues = new Set<string>([...blockers, ...warnings]);
+  return { ...details, warnings: ELIGIBILITY_WARNINGS.filter((warning) => issues.has(warning)) };
 }
 
 /** Reads the stored status: a license that reads as expired belongs to an earlier season than any open trial. */

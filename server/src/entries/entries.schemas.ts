@@ -13,12 +13,14 @@ import { SEXES } from '../dogs/dog.entity.js';
 import { LIMITS } from '../domain/limits.js';
 import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
 import { LICENSE_REGIMES } from '../federations/federation.entity.js';
-import { ELIGIBILITY_ISSUES } from './eligibility.js';
+import { ELIGIBILITY_BLOCKERS, ELIGIBILITY_WARNINGS } from './eligibility.js';
 import { ENTRY_STATUSES } from './entry.entity.js';
 
 export const entryStatusSchema = z.enum(ENTRY_STATUSES).meta({ id: 'EntryStatus' });
 
-export const eligibilityIssueSchema = z.enum(ELIGIBILITY_ISSUES).meta({ id: 'EligibilityIssue' });
+const blockerSchema = z.enum(ELIGIBILITY_BLOCKERS).meta({ id: 'EligibilityBlocker' });
+
+const warningSchema = z.enum(ELIGIBILITY_WARNINGS).meta({ id: 'EligibilityWarning' });
 
 const participantChangesShape = {
   handlerName: lineSchema.nullable().optional(),
@@ -79,8 +81,8 @@ const trialOptionSchema = trialSummarySchema
   .extend({
     entryLimit: z.number().nullable(),
     activeCount: z.number(),
-    blockers: z.array(eligibilityIssueSchema),
-    warnings: z.array(eligibilityIssueSchema),
+    blockers: z.array(blockerSchema),
+    warnings: z.array(warningSchema),
     season: z.number(),
     licenseLevel: levelSchema.nullable(),
     vaccinationEndDate: dateSchema.nullable(),
@@ -110,7 +112,7 @@ export const entryStateShape = {
   status: entryStatusSchema,
   reason: z.string().nullable(),
   waitlistPosition: z.number().nullable(),
-  warnings: z.array(eligibilityIssueSchema),
+  warnings: z.array(warningSchema),
 };
 
 const ownEntrySchema = z

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { Dog } from '../dogs/dog.entity.js';
+import type { Dog } from '../dogs/dog.entity.js';
+import { lockOwnDog } from '../dogs/own-dog.js';
 import { isEntryActive } from '../domain/entry-status.js';
 import type { Event } from '../events/event.entity.js';
 import { lockEvent } from '../events/lock-event.js';
@@ -96,11 +97,7 @@ export class EntrySubmissionsService {
     if (event.status === 'draft') throw new ProblemException('NOT_FOUND', 'trialIds name no published trial.');
     event.federation = await manager.findOneByOrFail(Federation, { id: event.federationId });
 
-    // The shared lock keeps the owner from resizing or deleting the dog before the entries commit.
-    const dog = await manager.findOneOrFail(Dog, {
-      where: { id: dogId, ownerId: userId, deletedAt: IsNull() },
-      lock: { mode: 'pessimistic_read' },
-    });
+    const dog = await lockOwnDog(manager, userId, dogId);
     const trials = await manager.findBy(Trial, { id: Any(trialIds), eventId });
     if (trials.length !== new Set(trialIds).size) {
       throw new ProblemException('FIELD_INVALID', 'trialIds must all be trials of one event.', { field: 'trialIds' });

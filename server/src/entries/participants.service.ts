@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { Dog } from '../dogs/dog.entity.js';
+import type { Dog } from '../dogs/dog.entity.js';
+import { lockOwnDog } from '../dogs/own-dog.js';
 import { lockEvent } from '../events/lock-event.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import type { ParticipantChanges } from './entries.schemas.js';
@@ -20,7 +21,7 @@ export class ParticipantsService {
     await this.dataSource.transaction(async (manager) => {
       const { eventId, dogId } = await manager.findOneByOrFail(Participant, { id: participantId });
       const event = await lockEvent(manager, eventId);
-      const dog = await manager.findOneByOrFail(Dog, { id: dogId, ownerId: userId, deletedAt: IsNull() });
+      const dog = await lockOwnDog(manager, userId, dogId);
       if (!areParticipantsEditable(event, this.clock.now())) {
         throw new ProblemException('ENTRY_EVENT_ENDED', `Event ${eventId} has ended.`);
       }

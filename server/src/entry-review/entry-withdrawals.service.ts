@@ -1,0 +1,38 @@
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { isEntryActive } from '../domain/entry-status.js';
+import { areEntriesOpen } from '../entries/entry-window.js';
+import { Entry } from '../entries/entry.entity.js';
+import { lockEvent } from '../events/lock-event.js';
+import { ProblemException } from '../problems/problem.exception.js';
+import { StartListsService } from '../start-lists/start-lists.service.js';
+import { getTrialIds } from './selected-entries.js';
+
+/** Lives in this module because a withdrawal also removes the dog from a start list generated before closing. */
+@Injectable()
+export class EntryWithdrawalsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly startListsService: StartListsService,
+  ) {}
+
+  /** Withdraws the user's active entries among `entryIds`. A rejected entry stays rejected. */
+  withdrawEntries(userId: string, eventId: string, entryIds: string[]): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const event = await lockEvent(manager, eventId);
+      const entries = await manager.findBy(Entry, { id: Any(entryIds), handlerId: userId, trial: { eventId } });
+      if (entries.length !== new Set(entryIds).size) {
+        throw new ProblemException('NOT_FOUND', `An entry id names no entry of the user in event ${eventId}.`);
+      }
+      const activeEntries = entries.filter(({ status }) => isEntryActive(status));
+      if (activeEntries.length === 0) return;
+      if (!areEntriesOpen(event, this.clock.now())) {
+        throw new ProblemException('ENTRIES_CLOSED', `Entries of event ${eventId} are closed.`);
+      }
+      await manager.update(Entry, { id: Any(activeEntries.map(({ id }) => id)) }, { status: 'withdrawn' });
+      await this.startListsService.syncWithEntries(manager, getTrialIds(activeEntries));
+    });
+  }
+}
