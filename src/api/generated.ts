@@ -18,8 +18,10 @@ export const addTagTypes = [
   "LicenseRegister",
   "ManagedEvents",
   "Catalogue",
+  "Entries",
   "Runs",
   "Judging",
+  "EntryReview",
   "Passkeys",
 ] as const;
 const injectedRtkApi = api
@@ -732,6 +734,51 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Catalogue"],
       }),
+      getEntryOptions: build.query<
+        GetEntryOptionsApiResponse,
+        GetEntryOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entry-options`,
+        }),
+        providesTags: ["Entries"],
+      }),
+      submitEntries: build.mutation<
+        SubmitEntriesApiResponse,
+        SubmitEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/entries`,
+          method: "POST",
+          body: queryArg.entrySubmission,
+        }),
+        invalidatesTags: ["Entries"],
+      }),
+      listOwnEntries: build.query<
+        ListOwnEntriesApiResponse,
+        ListOwnEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["Entries"],
+      }),
+      updateParticipant: build.mutation<
+        UpdateParticipantApiResponse,
+        UpdateParticipantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/participants/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.participantChanges,
+        }),
+        invalidatesTags: ["Entries"],
+      }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
           url: `/runs/sync`,
@@ -783,6 +830,89 @@ const injectedRtkApi = api
           invalidatesTags: ["Judging"],
         },
       ),
+      getEntryReview: build.query<
+        GetEntryReviewApiResponse,
+        GetEntryReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries`,
+        }),
+        providesTags: ["EntryReview"],
+      }),
+      exportEntries: build.query<ExportEntriesApiResponse, ExportEntriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/export`,
+            params: {
+              language: queryArg.language,
+            },
+          }),
+          providesTags: ["EntryReview"],
+        },
+      ),
+      acceptEntries: build.mutation<
+        AcceptEntriesApiResponse,
+        AcceptEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/accept`,
+          method: "POST",
+          body: queryArg.entrySelection,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
+      rejectEntries: build.mutation<
+        RejectEntriesApiResponse,
+        RejectEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/reject`,
+          method: "POST",
+          body: queryArg.entryRejection,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
+      reinstateEntries: build.mutation<
+        ReinstateEntriesApiResponse,
+        ReinstateEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/reinstate`,
+          method: "POST",
+          body: queryArg.entrySelection,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
+      moveEntries: build.mutation<MoveEntriesApiResponse, MoveEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/move`,
+          method: "POST",
+          body: queryArg.entryMoves,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
+      withdrawEntries: build.mutation<
+        WithdrawEntriesApiResponse,
+        WithdrawEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/withdraw`,
+          method: "POST",
+          body: queryArg.entrySelection,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
+      sendOrganiserMessage: build.mutation<
+        SendOrganiserMessageApiResponse,
+        SendOrganiserMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/messages`,
+          method: "POST",
+          body: queryArg.organiserMessage,
+        }),
+        invalidatesTags: ["EntryReview"],
+      }),
       createPasskeySignInOptions: build.mutation<
         CreatePasskeySignInOptionsApiResponse,
         CreatePasskeySignInOptionsApiArg
@@ -1191,6 +1321,25 @@ export type UnfollowEventApiResponse = unknown;
 export type UnfollowEventApiArg = {
   id: string;
 };
+export type GetEntryOptionsApiResponse = /** status 200  */ EntryOptions;
+export type GetEntryOptionsApiArg = {
+  id: string;
+};
+export type SubmitEntriesApiResponse = /** status 201  */ OwnParticipant;
+export type SubmitEntriesApiArg = {
+  entrySubmission: EntrySubmission;
+};
+export type ListOwnEntriesApiResponse = /** status 200  */ OwnEntriesPage;
+export type ListOwnEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+  period?: "upcoming" | "past";
+};
+export type UpdateParticipantApiResponse = unknown;
+export type UpdateParticipantApiArg = {
+  id: string;
+  participantChanges: ParticipantChanges;
+};
 export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
 export type SyncRunsApiArg = {
   syncBatch: SyncBatch;
@@ -1214,6 +1363,47 @@ export type SetOpenEntryApiResponse = unknown;
 export type SetOpenEntryApiArg = {
   id: string;
   openEntry: OpenEntry;
+};
+export type GetEntryReviewApiResponse = /** status 200  */ EntryReview;
+export type GetEntryReviewApiArg = {
+  id: string;
+};
+export type ExportEntriesApiResponse = /** status 200  */ ExportedFile;
+export type ExportEntriesApiArg = {
+  id: string;
+  language: Language;
+};
+export type AcceptEntriesApiResponse = /** status 200  */ EntryAcceptanceResult;
+export type AcceptEntriesApiArg = {
+  id: string;
+  entrySelection: EntrySelection;
+};
+export type RejectEntriesApiResponse = unknown;
+export type RejectEntriesApiArg = {
+  id: string;
+  entryRejection: EntryRejection;
+};
+export type ReinstateEntriesApiResponse =
+  /** status 200  */ EntryAcceptanceResult;
+export type ReinstateEntriesApiArg = {
+  id: string;
+  entrySelection: EntrySelection;
+};
+export type MoveEntriesApiResponse = unknown;
+export type MoveEntriesApiArg = {
+  id: string;
+  entryMoves: EntryMoves;
+};
+export type WithdrawEntriesApiResponse = unknown;
+export type WithdrawEntriesApiArg = {
+  id: string;
+  entrySelection: EntrySelection;
+};
+export type SendOrganiserMessageApiResponse =
+  /** status 200  */ OrganiserMessageReceipt;
+export type SendOrganiserMessageApiArg = {
+  id: string;
+  organiserMessage: OrganiserMessage;
 };
 export type CreatePasskeySignInOptionsApiResponse =
   /** status 200  */ PasskeyRequestOptions;
@@ -1347,6 +1537,20 @@ export type ProblemCode =
   | "START_LIST_NOT_GENERATED"
   | "START_LIST_ENTRIES_STILL_OPEN"
   | "START_LIST_HAS_RUNS"
+  | "ENTRIES_CLOSED"
+  | "ENTRY_ALREADY_EXISTS"
+  | "ENTRY_REJECTED"
+  | "ENTRY_TRIAL_CANCELLED"
+  | "ENTRY_SIZE_MISMATCH"
+  | "ENTRY_VACCINATION_MISSING"
+  | "ENTRY_LICENSE_MISSING"
+  | "ENTRY_LICENSE_PENDING"
+  | "ENTRY_COUNT_EXCEEDED"
+  | "ENTRY_LIMIT_REACHED"
+  | "ENTRY_NOT_ACTIVE"
+  | "ENTRY_LOCKED"
+  | "ENTRY_EVENT_ENDED"
+  | "IN_HEAT_REQUIRES_FEMALE"
   | "RUN_VALUES_INVALID"
   | "RUN_TIME_REQUIRED"
   | "RUN_CLOCK_INVALID"
@@ -1991,6 +2195,126 @@ export type EventDetail = {
   webUrl: string;
   trials: CatalogueTrial[];
 };
+export type EnteredEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  status: EventStatus;
+  cancellationReason: string | null;
+  timeZone: string;
+  entryClose: string;
+  entryCloseLocal: string;
+  areParticipantsEditable: boolean;
+  federation: {
+    id: string;
+    shortName: string;
+    licenseRegime: "official" | "informative";
+    seasonStartMonth: number;
+  };
+};
+export type EligibilityBlocker =
+  | "entries_closed"
+  | "trial_cancelled"
+  | "already_entered"
+  | "entry_rejected"
+  | "size_mismatch"
+  | "vaccination_missing"
+  | "license_missing"
+  | "license_pending";
+export type EligibilityWarning =
+  | "size_mismatch"
+  | "vaccination_missing"
+  | "license_missing"
+  | "license_pending"
+  | "level_mismatch"
+  | "under_age";
+export type TrialOption = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  entryLimit: number | null;
+  activeCount: number;
+  blockers: EligibilityBlocker[];
+  warnings: EligibilityWarning[];
+  season: number;
+  licenseLevel: Level | null;
+  vaccinationEndDate: string | null;
+};
+export type DogOption = {
+  id: string;
+  name: string;
+  sex: ("M" | "F" | null) | null;
+  sizeCategory: SizeCategory;
+  photoUrl: string | null;
+  handlerName: string | null;
+  note: string;
+  isInHeat: boolean;
+  heightCm: number | null;
+  level: Level | null;
+  trials: TrialOption[];
+};
+export type EntryOptions = {
+  event: EnteredEvent;
+  dogs: DogOption[];
+};
+export type EntryStatus = "submitted" | "accepted" | "rejected" | "withdrawn";
+export type OwnEntry = {
+  id: string;
+  status: EntryStatus;
+  reason: string | null;
+  waitlistPosition: number | null;
+  warnings: EligibilityWarning[];
+  season: number;
+  trial: {
+    id: string;
+    date: string;
+    discipline: Discipline;
+    level: Level;
+    sizeCategory: SizeCategory;
+    cancellationReason: string | null;
+    startListPublished: boolean;
+    resultsPublished: boolean;
+  };
+};
+export type OwnParticipant = {
+  id: string;
+  bib: number | null;
+  handlerName: string | null;
+  note: string;
+  isInHeat: boolean;
+  dog: {
+    id: string;
+    name: string;
+    sex: ("M" | "F" | null) | null;
+    sizeCategory: SizeCategory;
+    photoUrl: string | null;
+  };
+  entries: OwnEntry[];
+};
+export type EntrySubmission = {
+  dogId: string;
+  trialIds: string[];
+  handlerName?: string | null;
+  note?: string;
+  isInHeat?: boolean;
+};
+export type OwnEventEntries = {
+  event: EnteredEvent;
+  participants: OwnParticipant[];
+};
+export type OwnEntriesPage = {
+  items: OwnEventEntries[];
+  nextCursor: string | null;
+};
+export type ParticipantChanges = {
+  handlerName?: string | null;
+  note?: string;
+  isInHeat?: boolean;
+};
 export type SyncAnswer = {
   id: string;
   status: "stored" | "held" | "refused";
@@ -2116,6 +2440,84 @@ export type JudgingDownload = {
 };
 export type OpenEntry = {
   entryId: string | null;
+};
+export type ReviewTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  ring: number;
+  entryLimit: number | null;
+  activeCount: number;
+  acceptedCount: number;
+  isCancelled: boolean;
+  isLocked: boolean;
+};
+export type ReviewEntry = {
+  id: string;
+  status: EntryStatus;
+  reason: string | null;
+  waitlistPosition: number | null;
+  warnings: EligibilityWarning[];
+  trialId: string;
+  isLocked: boolean;
+};
+export type ReviewParticipant = {
+  id: string;
+  bib: number | null;
+  handlerName: string | null;
+  note: string;
+  isInHeat: boolean;
+  dog: {
+    id: string;
+    name: string;
+    sex: ("M" | "F" | null) | null;
+    sizeCategory: SizeCategory;
+    photoUrl: string | null;
+    breed: string | null;
+    heightCm: number | null;
+    microchip: string | null;
+  };
+  owner: {
+    name: string | null;
+    email: string | null;
+  };
+  license: {
+    isApproved: boolean;
+    number: string | null;
+    level: Level | null;
+  } | null;
+  vaccinationEndDate: string | null;
+  entries: ReviewEntry[];
+};
+export type EntryReview = {
+  eventTitle: string;
+  trials: ReviewTrial[];
+  participants: ReviewParticipant[];
+};
+export type EntryAcceptanceResult = {
+  acceptedCount: number;
+  waitlistedCount: number;
+};
+export type EntrySelection = {
+  entryIds: string[];
+};
+export type EntryRejection = {
+  entryIds: string[];
+  reason: string;
+};
+export type EntryMoves = {
+  moves: {
+    entryId: string;
+    trialId: string;
+  }[];
+};
+export type OrganiserMessageReceipt = {
+  recipientCount: number;
+};
+export type OrganiserMessage = {
+  message: string;
 };
 export type PasskeyRequestOptions = {
   challenge: string;
@@ -2282,6 +2684,12 @@ export const {
   useLazyExportEventCalendarQuery,
   useFollowEventMutation,
   useUnfollowEventMutation,
+  useGetEntryOptionsQuery,
+  useLazyGetEntryOptionsQuery,
+  useSubmitEntriesMutation,
+  useListOwnEntriesQuery,
+  useLazyListOwnEntriesQuery,
+  useUpdateParticipantMutation,
   useSyncRunsMutation,
   useGetRunLogQuery,
   useLazyGetRunLogQuery,
@@ -2291,6 +2699,16 @@ export const {
   useGetJudgingTrialQuery,
   useLazyGetJudgingTrialQuery,
   useSetOpenEntryMutation,
+  useGetEntryReviewQuery,
+  useLazyGetEntryReviewQuery,
+  useExportEntriesQuery,
+  useLazyExportEntriesQuery,
+  useAcceptEntriesMutation,
+  useRejectEntriesMutation,
+  useReinstateEntriesMutation,
+  useMoveEntriesMutation,
+  useWithdrawEntriesMutation,
+  useSendOrganiserMessageMutation,
   useCreatePasskeySignInOptionsMutation,
   useVerifyPasskeyMutation,
   useListPasskeysQuery,

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, IsNull, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { Level } from '../common/common.schemas.js';
-import { Dog } from '../dogs/dog.entity.js';
+import type { Dog } from '../dogs/dog.entity.js';
+import { listOwnDogs } from '../dogs/own-dog.js';
 import { getPhotoUrl } from '../dogs/photo-url.js';
 import { Event } from '../events/event.entity.js';
 import { Trial } from '../events/trial.entity.js';
@@ -35,7 +36,7 @@ export class EntryOptionsService {
     const now = this.clock.now();
     const [event, dogs, trials] = await Promise.all([
       manager.findOneOrFail(Event, { where: { id: eventId, status: Not('draft') }, relations: { federation: true } }),
-      manager.find(Dog, { where: { ownerId: userId, deletedAt: IsNull() }, order: { createdAt: 'ASC', name: 'ASC' } }),
+      listOwnDogs(manager, userId),
       manager.find(Trial, { where: { eventId, cancellationReason: IsNull() }, order: TRIAL_ORDER }),
     ]);
     const dogIds = dogs.map((dog) => dog.id);

@@ -1,6 +1,6 @@
 import type { ExportedFile, Language } from '../common/common.schemas.js';
 import { createCsvFile, type CsvCell } from '../common/csv.js';
-import { formatMicrochip } from '../domain/dogs.js';
+import { formatMicrochip } from '../domain/format-microchip.js';
 import { getTranslator } from '../i18n/translator.js';
 import type { EntryReview } from './entry-review.schemas.js';
 
@@ -45,7 +45,6 @@ export function createEntriesCsv({ eventTitle, trials, participants }: EntryRevi
         dog: dog.name,
         breed: dog.breed,
         height: dog.heightCm,
-        // Excel shows 15 ungrouped digits in scientific notation.
         microchip: dog.microchip && formatMicrochip(dog.microchip),
         handler: participant.handlerName ?? ownerName,
         owner: ownerName,
