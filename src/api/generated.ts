@@ -17,10 +17,14 @@ export const addTagTypes = [
   "LicenseDecisions",
   "LicenseRegister",
   "ManagedEvents",
+  "EventEditor",
   "Catalogue",
+  "TrialEditor",
   "Entries",
+  "StartLists",
   "Runs",
   "Judging",
+  "EventLifecycle",
   "EntryReview",
   "Passkeys",
 ] as const;
@@ -643,6 +647,14 @@ const injectedRtkApi = api
         }),
         providesTags: ["ManagedEvents"],
       }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/managed-events`,
+          method: "POST",
+          body: queryArg.eventFields,
+        }),
+        invalidatesTags: ["EventEditor"],
+      }),
       getManagedEvent: build.query<
         GetManagedEventApiResponse,
         GetManagedEventApiArg
@@ -651,6 +663,79 @@ const injectedRtkApi = api
           url: `/events/${encodeURIComponent(String(queryArg.id))}/management`,
         }),
         providesTags: ["ManagedEvents"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.eventUpdate,
+        }),
+        invalidatesTags: ["EventEditor"],
+      }),
+      deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["EventEditor"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Catalogue"],
+      }),
+      duplicateEvent: build.mutation<
+        DuplicateEventApiResponse,
+        DuplicateEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/duplicate`,
+          method: "POST",
+          body: queryArg.eventDuplication,
+        }),
+        invalidatesTags: ["EventEditor"],
+      }),
+      createTrials: build.mutation<CreateTrialsApiResponse, CreateTrialsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
+            method: "POST",
+            body: queryArg.trialBatch,
+          }),
+          invalidatesTags: ["TrialEditor"],
+        },
+      ),
+      updateTrials: build.mutation<UpdateTrialsApiResponse, UpdateTrialsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
+            method: "PATCH",
+            body: queryArg.trialsUpdate,
+          }),
+          invalidatesTags: ["TrialEditor"],
+        },
+      ),
+      deleteTrials: build.mutation<DeleteTrialsApiResponse, DeleteTrialsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials/delete`,
+            method: "POST",
+            body: queryArg.trialsDeletion,
+          }),
+          invalidatesTags: ["TrialEditor"],
+        },
+      ),
+      saveRingOrder: build.mutation<
+        SaveRingOrderApiResponse,
+        SaveRingOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/ring-order`,
+          method: "PUT",
+          body: queryArg.ringOrder,
+        }),
+        invalidatesTags: ["TrialEditor"],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -697,12 +782,6 @@ const injectedRtkApi = api
         ListEventRegionsApiArg
       >({
         query: () => ({ url: `/events/regions` }),
-        providesTags: ["Catalogue"],
-      }),
-      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}`,
-        }),
         providesTags: ["Catalogue"],
       }),
       exportEventCalendar: build.query<
@@ -779,6 +858,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Entries"],
       }),
+      listManagedStartLists: build.query<
+        ListManagedStartListsApiResponse,
+        ListManagedStartListsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
+        }),
+        providesTags: ["StartLists"],
+      }),
+      generateStartLists: build.mutation<
+        GenerateStartListsApiResponse,
+        GenerateStartListsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
+          method: "POST",
+          body: queryArg.startListGeneration,
+        }),
+        invalidatesTags: ["StartLists"],
+      }),
+      publishStartLists: build.mutation<
+        PublishStartListsApiResponse,
+        PublishStartListsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
+          method: "POST",
+          body: queryArg.startListPublication,
+        }),
+        invalidatesTags: ["StartLists"],
+      }),
+      getManagedStartList: build.query<
+        GetManagedStartListApiResponse,
+        GetManagedStartListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
+        }),
+        providesTags: ["StartLists"],
+      }),
+      saveStartList: build.mutation<
+        SaveStartListApiResponse,
+        SaveStartListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
+          method: "PUT",
+          body: queryArg.startListOrder,
+        }),
+        invalidatesTags: ["StartLists"],
+      }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
           url: `/runs/sync`,
@@ -830,6 +960,51 @@ const injectedRtkApi = api
           invalidatesTags: ["Judging"],
         },
       ),
+      publishEvent: build.mutation<PublishEventApiResponse, PublishEventApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/publish`,
+            method: "POST",
+          }),
+          invalidatesTags: ["EventLifecycle"],
+        },
+      ),
+      closeEntries: build.mutation<CloseEntriesApiResponse, CloseEntriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.id))}/close-entries`,
+            method: "POST",
+          }),
+          invalidatesTags: ["EventLifecycle"],
+        },
+      ),
+      reopenEntries: build.mutation<
+        ReopenEntriesApiResponse,
+        ReopenEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/reopen-entries`,
+          method: "POST",
+          body: queryArg.entriesReopening,
+        }),
+        invalidatesTags: ["EventLifecycle"],
+      }),
+      cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+          body: queryArg.cancellation,
+        }),
+        invalidatesTags: ["EventLifecycle"],
+      }),
+      cancelTrial: build.mutation<CancelTrialApiResponse, CancelTrialApiArg>({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+          body: queryArg.cancellation,
+        }),
+        invalidatesTags: ["EventLifecycle"],
+      }),
       getEntryReview: build.query<
         GetEntryReviewApiResponse,
         GetEntryReviewApiArg
@@ -1261,9 +1436,52 @@ export type ListClubEventsApiArg = {
   limit?: number;
   group: ClubEventGroup;
 };
+export type CreateEventApiResponse = /** status 201  */ ManagedEvent;
+export type CreateEventApiArg = {
+  id: string;
+  eventFields: EventFields;
+};
 export type GetManagedEventApiResponse = /** status 200  */ ManagedEvent;
 export type GetManagedEventApiArg = {
   id: string;
+};
+export type UpdateEventApiResponse = /** status 200  */ ManagedEvent;
+export type UpdateEventApiArg = {
+  id: string;
+  eventUpdate: EventUpdate;
+};
+export type DeleteEventApiResponse = unknown;
+export type DeleteEventApiArg = {
+  id: string;
+};
+export type GetEventApiResponse = /** status 200  */ EventDetail;
+export type GetEventApiArg = {
+  id: string;
+};
+export type DuplicateEventApiResponse = /** status 201  */ ManagedEvent;
+export type DuplicateEventApiArg = {
+  id: string;
+  eventDuplication: EventDuplication;
+};
+export type CreateTrialsApiResponse = /** status 200  */ ManagedEvent;
+export type CreateTrialsApiArg = {
+  id: string;
+  trialBatch: TrialBatch;
+};
+export type UpdateTrialsApiResponse = /** status 200  */ ManagedEvent;
+export type UpdateTrialsApiArg = {
+  id: string;
+  trialsUpdate: TrialsUpdate;
+};
+export type DeleteTrialsApiResponse = /** status 200  */ ManagedEvent;
+export type DeleteTrialsApiArg = {
+  id: string;
+  trialsDeletion: TrialsDeletion;
+};
+export type SaveRingOrderApiResponse = /** status 200  */ ManagedEvent;
+export type SaveRingOrderApiArg = {
+  id: string;
+  ringOrder: RingOrder;
 };
 export type ListEventsApiResponse = /** status 200  */ CatalogueEventPage;
 export type ListEventsApiArg = {
@@ -1304,10 +1522,6 @@ export type ListEventDaysApiArg = {
 export type ListEventRegionsApiResponse =
   /** status 200  */ CatalogueRegionList;
 export type ListEventRegionsApiArg = void;
-export type GetEventApiResponse = /** status 200  */ EventDetail;
-export type GetEventApiArg = {
-  id: string;
-};
 export type ExportEventCalendarApiResponse = /** status 200  */ ExportedFile;
 export type ExportEventCalendarApiArg = {
   id: string;
@@ -1340,6 +1554,31 @@ export type UpdateParticipantApiArg = {
   id: string;
   participantChanges: ParticipantChanges;
 };
+export type ListManagedStartListsApiResponse =
+  /** status 200  */ ManagedStartLists;
+export type ListManagedStartListsApiArg = {
+  id: string;
+};
+export type GenerateStartListsApiResponse = unknown;
+export type GenerateStartListsApiArg = {
+  id: string;
+  startListGeneration: StartListGeneration;
+};
+export type PublishStartListsApiResponse = unknown;
+export type PublishStartListsApiArg = {
+  id: string;
+  startListPublication: StartListPublication;
+};
+export type GetManagedStartListApiResponse =
+  /** status 200  */ ManagedStartList;
+export type GetManagedStartListApiArg = {
+  id: string;
+};
+export type SaveStartListApiResponse = /** status 200  */ ManagedStartList;
+export type SaveStartListApiArg = {
+  id: string;
+  startListOrder: StartListOrder;
+};
 export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
 export type SyncRunsApiArg = {
   syncBatch: SyncBatch;
@@ -1363,6 +1602,29 @@ export type SetOpenEntryApiResponse = unknown;
 export type SetOpenEntryApiArg = {
   id: string;
   openEntry: OpenEntry;
+};
+export type PublishEventApiResponse = unknown;
+export type PublishEventApiArg = {
+  id: string;
+};
+export type CloseEntriesApiResponse = unknown;
+export type CloseEntriesApiArg = {
+  id: string;
+};
+export type ReopenEntriesApiResponse = unknown;
+export type ReopenEntriesApiArg = {
+  id: string;
+  entriesReopening: EntriesReopening;
+};
+export type CancelEventApiResponse = unknown;
+export type CancelEventApiArg = {
+  id: string;
+  cancellation: Cancellation;
+};
+export type CancelTrialApiResponse = unknown;
+export type CancelTrialApiArg = {
+  id: string;
+  cancellation: Cancellation;
 };
 export type GetEntryReviewApiResponse = /** status 200  */ EntryReview;
 export type GetEntryReviewApiArg = {
@@ -2097,8 +2359,8 @@ export type ManagedEvent = {
   handlerCount: number;
   trials: ManagedTrial[];
 };
-export type CatalogueEvent = {
-  id: string;
+export type EventFields = {
+  federationId: string;
   title: string;
   startDate: string;
   endDate: string;
@@ -2106,42 +2368,23 @@ export type CatalogueEvent = {
   country: string;
   region: string;
   timeZone: string;
-  status: EventStatus;
-  /** True until the last day ends at the venue. */
-  isUpcoming: boolean;
-  isSanctioned: boolean;
-  entryClose: string;
-  /** `entryClose` as `yyyy-MM-ddTHH:mm` in `timeZone`. */
   entryCloseLocal: string;
-  clubId: string;
-  clubName: string;
+  description: string;
+  contact: string;
+};
+export type EventUpdate = {
   federationId: string;
-  federationShortName: string;
-  levels: Level[];
-  /** Whether the user has a submitted or accepted entry. */
-  isEntered: boolean;
-  isFollowed: boolean;
-};
-export type CatalogueEventPage = {
-  items: CatalogueEvent[];
-  nextCursor: string | null;
-  /** For each month (`yyyy-MM`) on this page, the number of matching events that start in it. */
-  monthCounts: {
-    month: string;
-    eventCount: number;
-  }[];
-};
-export type CatalogueDayList = {
-  items: {
-    date: string;
-    eventCount: number;
-  }[];
-};
-export type CatalogueRegionList = {
-  items: {
-    country: string;
-    region: string;
-  }[];
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  country: string;
+  region: string;
+  timeZone: string;
+  entryCloseLocal: string;
+  description: string;
+  contact: string;
+  version: number;
 };
 export type CatalogueTrial = {
   id: string;
@@ -2194,6 +2437,100 @@ export type EventDetail = {
   /** The link to share. It opens the app where that is installed. */
   webUrl: string;
   trials: CatalogueTrial[];
+};
+export type EventDuplication = {
+  title: string;
+  startDate: string;
+};
+export type TrialBatch = {
+  modelId?: string;
+  ring?: number;
+  entryLimit?: number | null;
+  judgeUserId?: string | null;
+  judgeName?: string | null;
+  courseLengthM?: number | null;
+  sctSeconds?: number | null;
+  mctSeconds?: number | null;
+  version: number;
+  dates: string[];
+  disciplines: Discipline[];
+  levels: Level[];
+  sizeCategories: SizeCategory[];
+};
+export type TrialsUpdate = {
+  modelId?: string;
+  ring?: number;
+  entryLimit?: number | null;
+  judgeUserId?: string | null;
+  judgeName?: string | null;
+  courseLengthM?: number | null;
+  sctSeconds?: number | null;
+  mctSeconds?: number | null;
+  version: number;
+  trialIds: string[];
+  date?: string;
+  discipline?: Discipline;
+  level?: Level;
+  sizeCategory?: SizeCategory;
+};
+export type TrialsDeletion = {
+  version: number;
+  trialIds: string[];
+};
+export type RingOrder = {
+  version: number;
+  date: string;
+  ring: number;
+  trials: {
+    id: string;
+    startTime: string | null;
+  }[];
+};
+export type CatalogueEvent = {
+  id: string;
+  title: string;
+  startDate: string;
+  endDate: string;
+  venue: string;
+  country: string;
+  region: string;
+  timeZone: string;
+  status: EventStatus;
+  /** True until the last day ends at the venue. */
+  isUpcoming: boolean;
+  isSanctioned: boolean;
+  entryClose: string;
+  /** `entryClose` as `yyyy-MM-ddTHH:mm` in `timeZone`. */
+  entryCloseLocal: string;
+  clubId: string;
+  clubName: string;
+  federationId: string;
+  federationShortName: string;
+  levels: Level[];
+  /** Whether the user has a submitted or accepted entry. */
+  isEntered: boolean;
+  isFollowed: boolean;
+};
+export type CatalogueEventPage = {
+  items: CatalogueEvent[];
+  nextCursor: string | null;
+  /** For each month (`yyyy-MM`) on this page, the number of matching events that start in it. */
+  monthCounts: {
+    month: string;
+    eventCount: number;
+  }[];
+};
+export type CatalogueDayList = {
+  items: {
+    date: string;
+    eventCount: number;
+  }[];
+};
+export type CatalogueRegionList = {
+  items: {
+    country: string;
+    region: string;
+  }[];
 };
 export type EnteredEvent = {
   id: string;
@@ -2314,6 +2651,38 @@ export type ParticipantChanges = {
   handlerName?: string | null;
   note?: string;
   isInHeat?: boolean;
+};
+export type ManagedStarter = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  breed: string | null;
+  handlerId: string;
+  handlerName: string | null;
+  isInHeat: boolean;
+  hasRun: boolean;
+};
+export type ManagedStartList = {
+  trialId: string;
+  eventId: string;
+  version: number;
+  starters: ManagedStarter[];
+};
+export type ManagedStartLists = {
+  items: ManagedStartList[];
+};
+export type StartListGeneration = {
+  startLists: {
+    trialId: string;
+    version: number;
+  }[];
+};
+export type StartListPublication = {
+  trialIds: string[];
+};
+export type StartListOrder = {
+  version: number;
+  entryIds: string[];
 };
 export type SyncAnswer = {
   id: string;
@@ -2440,6 +2809,12 @@ export type JudgingDownload = {
 };
 export type OpenEntry = {
   entryId: string | null;
+};
+export type EntriesReopening = {
+  entryCloseLocal: string;
+};
+export type Cancellation = {
+  reason: string;
 };
 export type ReviewTrial = {
   id: string;
@@ -2670,16 +3045,24 @@ export const {
   useLazyExportFederationLicensesQuery,
   useListClubEventsQuery,
   useLazyListClubEventsQuery,
+  useCreateEventMutation,
   useGetManagedEventQuery,
   useLazyGetManagedEventQuery,
+  useUpdateEventMutation,
+  useDeleteEventMutation,
+  useGetEventQuery,
+  useLazyGetEventQuery,
+  useDuplicateEventMutation,
+  useCreateTrialsMutation,
+  useUpdateTrialsMutation,
+  useDeleteTrialsMutation,
+  useSaveRingOrderMutation,
   useListEventsQuery,
   useLazyListEventsQuery,
   useListEventDaysQuery,
   useLazyListEventDaysQuery,
   useListEventRegionsQuery,
   useLazyListEventRegionsQuery,
-  useGetEventQuery,
-  useLazyGetEventQuery,
   useExportEventCalendarQuery,
   useLazyExportEventCalendarQuery,
   useFollowEventMutation,
@@ -2690,6 +3073,13 @@ export const {
   useListOwnEntriesQuery,
   useLazyListOwnEntriesQuery,
   useUpdateParticipantMutation,
+  useListManagedStartListsQuery,
+  useLazyListManagedStartListsQuery,
+  useGenerateStartListsMutation,
+  usePublishStartListsMutation,
+  useGetManagedStartListQuery,
+  useLazyGetManagedStartListQuery,
+  useSaveStartListMutation,
   useSyncRunsMutation,
   useGetRunLogQuery,
   useLazyGetRunLogQuery,
@@ -2699,6 +3089,11 @@ export const {
   useGetJudgingTrialQuery,
   useLazyGetJudgingTrialQuery,
   useSetOpenEntryMutation,
+  usePublishEventMutation,
+  useCloseEntriesMutation,
+  useReopenEntriesMutation,
+  useCancelEventMutation,
+  useCancelTrialMutation,
   useGetEntryReviewQuery,
   useLazyGetEntryReviewQuery,
   useExportEntriesQuery,

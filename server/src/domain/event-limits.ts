@@ -2,4 +2,5 @@
 export const EVENT_LIMITS = {
   dayCount: 31,
   ringCount: 12,
+  courseFigure: 999.99,
 } as const;
