@@ -1,6 +1,7 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "Users",
+  "Account",
   "Notices",
   "Memberships",
   "Auth",
@@ -48,6 +49,13 @@ const injectedRtkApi = api
           body: queryArg.profileChanges,
         }),
         invalidatesTags: ["Users"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["Account"],
       }),
       listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
         query: (queryArg) => ({
@@ -1138,6 +1146,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Passkeys"],
       }),
+      exportAccountData: build.query<
+        ExportAccountDataApiResponse,
+        ExportAccountDataApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/export`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["Account"],
+      }),
+      checkAccountDeletion: build.query<
+        CheckAccountDeletionApiResponse,
+        CheckAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion-check` }),
+        providesTags: ["Account"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1148,6 +1175,8 @@ export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = {
   profileChanges: ProfileChanges;
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type ListNoticesApiResponse = /** status 200  */ NoticePage;
 export type ListNoticesApiArg = {
   cursor?: string;
@@ -1687,6 +1716,13 @@ export type DeletePasskeyApiResponse = unknown;
 export type DeletePasskeyApiArg = {
   id: string;
 };
+export type ExportAccountDataApiResponse = /** status 200  */ ExportedFile;
+export type ExportAccountDataApiArg = {
+  language: Language;
+};
+export type CheckAccountDeletionApiResponse =
+  /** status 200  */ AccountDeletionCheck;
+export type CheckAccountDeletionApiArg = void;
 export type Language = "pt" | "en" | "es";
 export type ThemePreference = "system" | "light" | "dark";
 export type NoticeCategory =
@@ -2957,10 +2993,19 @@ export type PasskeyCreationOptions = {
     userVerification: "required";
   };
 };
+export type DeletionBlockingClub = {
+  id: string;
+  name: string;
+};
+export type AccountDeletionCheck = {
+  /** The clubs whose only admin is the user. */
+  blockingClubs: DeletionBlockingClub[];
+};
 export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useDeleteAccountMutation,
   useListNoticesQuery,
   useLazyListNoticesQuery,
   useGetUnreadNoticeCountQuery,
@@ -3111,4 +3156,8 @@ export const {
   useRegisterPasskeyMutation,
   useCreatePasskeyRegistrationOptionsMutation,
   useDeletePasskeyMutation,
+  useExportAccountDataQuery,
+  useLazyExportAccountDataQuery,
+  useCheckAccountDeletionQuery,
+  useLazyCheckAccountDeletionQuery,
 } = injectedRtkApi;

@@ -26,7 +26,7 @@ const getHomePath = (): string => '/';
 const getEntriesPath = (): string => '/entries';
 const getEventPath = ({ eventId }: { eventId: string }): string => `/events/${eventId}`;
 const getEventDayPath = ({ eventId }: { eventId: string }): string => `/events/${eventId}/day`;
-const getClubPath = (): string => '/club';
+const getAffiliationPath = ({ clubId }: { clubId: string }): string => `/clubs/${clubId}/affiliation`;
 const getHealthPath = ({ dogId }: { dogId: string }): string => `/dogs/${dogId}?tab=health`;
 const getLicensesPath = ({ dogId }: { dogId: string }): string => `/dogs/${dogId}?tab=licenses`;
 
@@ -98,6 +98,7 @@ export const NOTICE_DEFINITIONS: { [Type in NoticeType]: Definition<Type> } = {
   },
   results_published: { category: 'competition', getPath: getEventDayPath },
   results_amended: { category: 'competition', getPath: getEventDayPath },
+  runs_held: { category: 'competition', getPath: ({ eventId }) => `/events/${eventId}/manage/results` },
   license_approved: LICENSE_DECISION,
   license_rejected: LICENSE_DECISION,
   license_amended: LICENSE_DECISION,
@@ -106,8 +107,9 @@ export const NOTICE_DEFINITIONS: { [Type in NoticeType]: Definition<Type> } = {
   role_changed: ROLE_ASSIGNMENT,
   membership_removed: { category: 'organisation', getPath: getHomePath },
   affiliation_requested: { category: 'organisation', getPath: () => '/queue' },
-  affiliation_approved: { category: 'organisation', getPath: getClubPath },
-  affiliation_rejected: { category: 'organisation', getPath: getClubPath },
+  affiliation_approved: { category: 'organisation', getPath: getAffiliationPath },
+  affiliation_rejected: { category: 'organisation', getPath: getAffiliationPath },
+  affiliation_revoked: { category: 'organisation', getPath: getAffiliationPath },
   sanction_revoked: { category: 'organisation', getPath: getEventPath },
   sanction_restored: { category: 'organisation', getPath: getEventPath },
   entries_closing: {

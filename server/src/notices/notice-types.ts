@@ -51,6 +51,7 @@ export interface NoticeParams {
   start_list_changed: TrialSubject;
   results_published: EventSubject;
   results_amended: EventSubject;
+  runs_held: EventSubject;
   license_approved: LicenseSubject;
   license_rejected: LicenseSubject & { reason: string };
   license_amended: LicenseSubject;
@@ -61,6 +62,7 @@ export interface NoticeParams {
   affiliation_requested: AffiliationSubject;
   affiliation_approved: AffiliationSubject;
   affiliation_rejected: AffiliationSubject & { reason: string };
+  affiliation_revoked: AffiliationSubject & { reason: string };
   sanction_revoked: EventSubject & { federationName: string; reason: string };
   sanction_restored: EventSubject & { federationName: string };
   entries_closing: EventSubject & { entryCloseLocal: string };

@@ -188,6 +188,21 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "health_records" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "date" date NOT NULL,
+                "valid_until" date,
+                "notes" text NOT NULL DEFAULT '',
+                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
+                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "participants" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "event_id" uuid NOT NULL,
@@ -203,21 +218,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_24641b4a5db4926184f50b137d" ON "participants" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "health_records" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "date" date NOT NULL,
-                "valid_until" date,
-                "notes" text NOT NULL DEFAULT '',
-                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
-                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "competition_models" (
@@ -506,16 +506,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "participants"
             ADD CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
             ADD CONSTRAINT "FK_24641b4a5db4926184f50b137d9" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "competition_models"
@@ -668,13 +668,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "competition_models" DROP CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a"
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_24641b4a5db4926184f50b137d9"
         `);
     await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
@@ -785,16 +785,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "competition_models"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "health_records"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_24641b4a5db4926184f50b137d"
         `);
     await queryRunner.query(`
             DROP TABLE "participants"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
