@@ -25,6 +25,10 @@ export const addTagTypes = [
   "StartLists",
   "Runs",
   "Judging",
+  "Polled",
+  "TrialResults",
+  "EventResults",
+  "Rankings",
   "EventLifecycle",
   "EntryReview",
   "Passkeys",
@@ -968,6 +972,162 @@ const injectedRtkApi = api
           invalidatesTags: ["Judging"],
         },
       ),
+      getLiveStartList: build.query<
+        GetLiveStartListApiResponse,
+        GetLiveStartListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/startlist`,
+        }),
+        providesTags: ["Polled"],
+      }),
+      getTrialResults: build.query<
+        GetTrialResultsApiResponse,
+        GetTrialResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/results`,
+        }),
+        providesTags: ["Polled"],
+      }),
+      getTrialOverview: build.query<
+        GetTrialOverviewApiResponse,
+        GetTrialOverviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/overview`,
+        }),
+        providesTags: ["TrialResults"],
+      }),
+      exportTrialResults: build.query<
+        ExportTrialResultsApiResponse,
+        ExportTrialResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/results/export`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["TrialResults"],
+      }),
+      getCombinedResults: build.query<
+        GetCombinedResultsApiResponse,
+        GetCombinedResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/combined-results`,
+        }),
+        providesTags: ["TrialResults"],
+      }),
+      exportCombinedResults: build.query<
+        ExportCombinedResultsApiResponse,
+        ExportCombinedResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/combined-results/export`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["TrialResults"],
+      }),
+      getEventDay: build.query<GetEventDayApiResponse, GetEventDayApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/day`,
+        }),
+        providesTags: ["EventResults"],
+      }),
+      getResultsOverview: build.query<
+        GetResultsOverviewApiResponse,
+        GetResultsOverviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/results`,
+        }),
+        providesTags: ["EventResults"],
+      }),
+      exportEventResults: build.query<
+        ExportEventResultsApiResponse,
+        ExportEventResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/results/export`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["EventResults"],
+      }),
+      publishResults: build.mutation<
+        PublishResultsApiResponse,
+        PublishResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/results/publish`,
+          method: "POST",
+          body: queryArg.resultsPublication,
+        }),
+        invalidatesTags: ["EventResults"],
+      }),
+      listRankingClasses: build.query<
+        ListRankingClassesApiResponse,
+        ListRankingClassesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-classes`,
+        }),
+        providesTags: ["Rankings"],
+      }),
+      getRanking: build.query<GetRankingApiResponse, GetRankingApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking`,
+          params: {
+            season: queryArg.season,
+            level: queryArg.level,
+            sizeCategory: queryArg.sizeCategory,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Rankings"],
+      }),
+      listRankingResults: build.query<
+        ListRankingResultsApiResponse,
+        ListRankingResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking/dogs/${encodeURIComponent(String(queryArg.dogId))}`,
+          params: {
+            season: queryArg.season,
+            level: queryArg.level,
+            sizeCategory: queryArg.sizeCategory,
+          },
+        }),
+        providesTags: ["Rankings"],
+      }),
+      listDogHistory: build.query<
+        ListDogHistoryApiResponse,
+        ListDogHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Rankings"],
+      }),
+      getDogStatistics: build.query<
+        GetDogStatisticsApiResponse,
+        GetDogStatisticsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/statistics`,
+        }),
+        providesTags: ["Rankings"],
+      }),
       publishEvent: build.mutation<PublishEventApiResponse, PublishEventApiArg>(
         {
           query: (queryArg) => ({
@@ -1632,6 +1792,82 @@ export type SetOpenEntryApiArg = {
   id: string;
   openEntry: OpenEntry;
 };
+export type GetLiveStartListApiResponse = /** status 200  */ LiveStartList;
+export type GetLiveStartListApiArg = {
+  id: string;
+};
+export type GetTrialResultsApiResponse = /** status 200  */ TrialResults;
+export type GetTrialResultsApiArg = {
+  id: string;
+};
+export type GetTrialOverviewApiResponse = /** status 200  */ TrialOverview;
+export type GetTrialOverviewApiArg = {
+  id: string;
+};
+export type ExportTrialResultsApiResponse = /** status 200  */ ExportedFile;
+export type ExportTrialResultsApiArg = {
+  id: string;
+  language: Language;
+};
+export type GetCombinedResultsApiResponse = /** status 200  */ CombinedResults;
+export type GetCombinedResultsApiArg = {
+  id: string;
+};
+export type ExportCombinedResultsApiResponse = /** status 200  */ ExportedFile;
+export type ExportCombinedResultsApiArg = {
+  id: string;
+  language: Language;
+};
+export type GetEventDayApiResponse = /** status 200  */ EventDay;
+export type GetEventDayApiArg = {
+  id: string;
+};
+export type GetResultsOverviewApiResponse = /** status 200  */ ResultsOverview;
+export type GetResultsOverviewApiArg = {
+  id: string;
+};
+export type ExportEventResultsApiResponse = /** status 200  */ ExportedFile;
+export type ExportEventResultsApiArg = {
+  id: string;
+  language: Language;
+};
+export type PublishResultsApiResponse = unknown;
+export type PublishResultsApiArg = {
+  id: string;
+  resultsPublication: ResultsPublication;
+};
+export type ListRankingClassesApiResponse = /** status 200  */ RankingClassList;
+export type ListRankingClassesApiArg = {
+  id: string;
+};
+export type GetRankingApiResponse = /** status 200  */ RankingPage;
+export type GetRankingApiArg = {
+  id: string;
+  season: number;
+  level: number;
+  sizeCategory: SizeCategory;
+  cursor?: string;
+  limit?: number;
+};
+export type ListRankingResultsApiResponse =
+  /** status 200  */ RankingResultList;
+export type ListRankingResultsApiArg = {
+  id: string;
+  dogId: string;
+  season: number;
+  level: number;
+  sizeCategory: SizeCategory;
+};
+export type ListDogHistoryApiResponse = /** status 200  */ DogHistoryPage;
+export type ListDogHistoryApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetDogStatisticsApiResponse = /** status 200  */ DogStatistics;
+export type GetDogStatisticsApiArg = {
+  id: string;
+};
 export type PublishEventApiResponse = unknown;
 export type PublishEventApiArg = {
   id: string;
@@ -1858,7 +2094,12 @@ export type ProblemCode =
   | "COURSE_FIGURES_LOCKED"
   | "HELD_RUN_DECIDED"
   | "HELD_RUN_TRIAL_CANCELLED"
-  | "HELD_RUN_TRIAL_FULL";
+  | "HELD_RUN_TRIAL_FULL"
+  | "START_LIST_HIDDEN"
+  | "RESULTS_HIDDEN"
+  | "RESULTS_TRIAL_NOT_SCORABLE"
+  | "RESULTS_COURSE_TIMES_MISSING"
+  | "RESULTS_RUNS_MISSING";
 export type Problem = {
   title: string;
   status: number;
@@ -2846,6 +3087,249 @@ export type JudgingDownload = {
 export type OpenEntry = {
   entryId: string | null;
 };
+export type TrialState =
+  "scheduled" | "ready" | "live" | "complete" | "published" | "cancelled";
+export type LiveStartListItem = {
+  entryId: string;
+  dogId: string;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  bib: number | null;
+  order: number;
+  hasRun: boolean;
+};
+export type LiveStartList = {
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  runningEntryId: string | null;
+  secondsPerDog: number | null;
+  items: LiveStartListItem[];
+};
+export type TrialResult = {
+  entryId: string;
+  dogId: string;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  bib: number | null;
+  rank: number | null;
+  outcome: "clean" | "faulted" | "eliminated" | "dns";
+  eliminationReason: ("refusals" | "time" | "judge" | null) | null;
+  qualification:
+    ("excellent" | "very_good" | "good" | "not_classified" | null) | null;
+  faults: number;
+  refusals: number;
+  timeSeconds: number | null;
+  timeFaults: number | null;
+  totalFaults: number | null;
+  speedMetresPerSecond: number | null;
+  points: number | null;
+};
+export type TrialResults = {
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  resultsPublished: boolean;
+  resultsAmendedAt: string | null;
+  items: TrialResult[];
+};
+export type TrialOverview = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  ring: number;
+  startTime: string | null;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  event: {
+    id: string;
+    title: string;
+  };
+  judgeName: string | null;
+  cancellationReason: string | null;
+  hasCombinedResults: boolean;
+  ownDogIds: string[];
+  canSeeProvisionalResults: boolean;
+  canCorrectRuns: boolean;
+};
+export type CombinedResult = {
+  dogId: string;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  bib: number | null;
+  totalFaults: number | null;
+  timeSeconds: number | null;
+  rank: number | null;
+  runs: {
+    totalFaults: number | null;
+    timeSeconds: number | null;
+  }[];
+};
+export type CombinedResults = {
+  resultsPublished: boolean;
+  trials: {
+    id: string;
+    date: string;
+    discipline: Discipline;
+    level: Level;
+    sizeCategory: SizeCategory;
+  }[];
+  items: CombinedResult[];
+};
+export type TrialCompetitor = {
+  entryId: string;
+  dogId: string;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  bib: number | null;
+};
+export type EventDayTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  ring: number;
+  startTime: string | null;
+  runningDog: TrialCompetitor | null;
+};
+export type ScheduledTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  ring: number;
+  startTime: string | null;
+};
+export type OwnRun = {
+  entryId: string;
+  dogId: string;
+  dogName: string;
+  bib: number | null;
+  event: {
+    id: string;
+    title: string;
+  };
+  trial: ScheduledTrial;
+  order: number | null;
+  isRunning: boolean;
+  dogsBeforeCount: number | null;
+  waitMinutes: number | null;
+  result: TrialResult | null;
+};
+export type EventDay = {
+  event: {
+    id: string;
+    title: string;
+    venue: string;
+    status: EventStatus;
+  };
+  today: string;
+  trials: EventDayTrial[];
+  ownRuns: OwnRun[];
+};
+export type ResultsOverviewTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  state: TrialState;
+  entryCount: number;
+  runCount: number;
+  ring: number;
+  startTime: string | null;
+  hasCourseTimes: boolean;
+  isAmended: boolean;
+  heldRunCount: number;
+  overwrittenRunCount: number;
+  competitorsWithoutRun: TrialCompetitor[];
+};
+export type ResultsOverview = {
+  trials: ResultsOverviewTrial[];
+};
+export type ResultsPublication = {
+  trialIds: string[];
+  allowsMissingRuns?: boolean;
+};
+export type RankingClass = {
+  season: number;
+  level: Level;
+  sizeCategory: SizeCategory;
+};
+export type RankingClassList = {
+  items: RankingClass[];
+};
+export type RankingItem = {
+  dogId: string;
+  dogName: string;
+  rank: number;
+  points: number;
+  handlerName: string | null;
+  countedResultCount: number;
+  isOwnDog: boolean;
+};
+export type RankingPage = {
+  items: RankingItem[];
+  nextCursor: string | null;
+  dogCount: number;
+  bestResultCount: number | null;
+};
+export type RankingResult = {
+  trialId: string;
+  eventTitle: string;
+  date: string;
+  discipline: Discipline;
+  rank: number;
+  points: number;
+  isCounted: boolean;
+};
+export type RankingResultList = {
+  items: RankingResult[];
+};
+export type DogHistoryPage = {
+  items: OwnRun[];
+  nextCursor: string | null;
+};
+export type RankingPosition = {
+  dogId: string;
+  dogName: string;
+  rank: number;
+  points: number;
+  season: number;
+  level: Level;
+  sizeCategory: SizeCategory;
+  federationId: string;
+  federationShortName: string;
+};
+export type DogStatistics = {
+  runCount: number;
+  cleanRunCount: number;
+  rankingPositions: RankingPosition[];
+};
 export type EntriesReopening = {
   entryCloseLocal: string;
 };
@@ -3134,6 +3618,35 @@ export const {
   useGetJudgingTrialQuery,
   useLazyGetJudgingTrialQuery,
   useSetOpenEntryMutation,
+  useGetLiveStartListQuery,
+  useLazyGetLiveStartListQuery,
+  useGetTrialResultsQuery,
+  useLazyGetTrialResultsQuery,
+  useGetTrialOverviewQuery,
+  useLazyGetTrialOverviewQuery,
+  useExportTrialResultsQuery,
+  useLazyExportTrialResultsQuery,
+  useGetCombinedResultsQuery,
+  useLazyGetCombinedResultsQuery,
+  useExportCombinedResultsQuery,
+  useLazyExportCombinedResultsQuery,
+  useGetEventDayQuery,
+  useLazyGetEventDayQuery,
+  useGetResultsOverviewQuery,
+  useLazyGetResultsOverviewQuery,
+  useExportEventResultsQuery,
+  useLazyExportEventResultsQuery,
+  usePublishResultsMutation,
+  useListRankingClassesQuery,
+  useLazyListRankingClassesQuery,
+  useGetRankingQuery,
+  useLazyGetRankingQuery,
+  useListRankingResultsQuery,
+  useLazyListRankingResultsQuery,
+  useListDogHistoryQuery,
+  useLazyListDogHistoryQuery,
+  useGetDogStatisticsQuery,
+  useLazyGetDogStatisticsQuery,
   usePublishEventMutation,
   useCloseEntriesMutation,
   useReopenEntriesMutation,

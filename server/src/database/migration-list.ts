@@ -1,5 +1,6 @@
 import { SearchFunction1799600000000 } from './migrations/1799600000000-search-function.js';
 import { Schema1799600001000 } from './migrations/1799600001000-schema.js';
+import { TrialRevisionTriggers1799600002000 } from './migrations/1799600002000-trial-revision-triggers.js';
 
 /** Every migration, oldest first. Add each new one here. */
-export const MIGRATIONS = [SearchFunction1799600000000, Schema1799600001000];
+export const MIGRATIONS = [SearchFunction1799600000000, Schema1799600001000, TrialRevisionTriggers1799600002000];
