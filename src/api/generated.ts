@@ -2824,7 +2824,7 @@ export type EnteredEvent = {
   federation: {
     id: string;
     shortName: string;
-    licenseRegime: "official" | "informative";
+    licenseRegime: LicenseRegime;
     seasonStartMonth: number;
   };
 };

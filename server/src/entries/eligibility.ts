@@ -1,4 +1,3 @@
-import { differenceInMonths, parseISO } from 'date-fns';
 import type { Dog } from '../dogs/dog.entity.js';
 import { findVaccinationEndDate, type Vaccination } from '../dogs/vaccinations.js';
 import { isEntryActive } from '../domain/entry-status.js';
@@ -82,7 +81,7 @@ export function checkEligibility(input: EligibilityInput): Eligibility {
     else warnings.push('license_pending');
   }
   if (license?.level && license.level !== trial.level) warnings.push('level_mismatch');
-  if (dog.birthDate && isUnderAge(dog.birthDate, trial.date)) warnings.push('under_age');
+  if (dog.birthDate && getAgeInMonths(dog.birthDate, trial.date) < MINIMUM_AGE_MONTHS) warnings.push('under_age');
 
   return { blockers, warnings, season, license, vaccinationEndDate };
 }
@@ -108,6 +107,9 @@ function findActiveLicense(licenses: DogLicense[], federationId: string, season:
   return licenses.find(isMatch) ?? null;
 }
 
-function isUnderAge(birthDate: string, trialDate: string): boolean {
-  return differenceInMonths(parseISO(trialDate), parseISO(birthDate)) < MINIMUM_AGE_MONTHS;
+/** Counts whole months. It avoids date parsing because the organiser's list calls it for thousands of entries. */
+function getAgeInMonths(birthDate: string, date: string): number {
+  const toMonthIndex = (value: string): number => Number(value.slice(0, 4)) * 12 + Number(value.slice(5, 7));
+  const isMonthIncomplete = date.slice(8) < birthDate.slice(8);
+  return toMonthIndex(date) - toMonthIndex(birthDate) - (isMonthIncomplete ? 1 : 0);
 }

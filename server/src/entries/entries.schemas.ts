@@ -12,7 +12,7 @@ import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { SEXES } from '../dogs/dog.entity.js';
 import { LIMITS } from '../domain/limits.js';
 import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
-import { LICENSE_REGIMES } from '../federations/federation.entity.js';
+import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 import { ELIGIBILITY_BLOCKERS, ELIGIBILITY_WARNINGS } from './eligibility.js';
 import { ENTRY_STATUSES } from './entry.entity.js';
 
@@ -70,7 +70,7 @@ export const enteredEventSchema = z
     federation: z.object({
       id: idSchema,
       shortName: z.string(),
-      licenseRegime: z.enum(LICENSE_REGIMES),
+      licenseRegime: licenseRegimeSchema,
       seasonStartMonth: z.number(),
     }),
   })

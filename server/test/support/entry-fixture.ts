@@ -4,8 +4,8 @@ import type { Event } from '../../src/events/event.entity.js';
 import type { Trial } from '../../src/events/trial.entity.js';
 import type { Federation } from '../../src/federations/federation.entity.js';
 import type { License } from '../../src/licenses/license.entity.js';
-import { Notice } from '../../src/notices/notice.entity.js';
 import { createFactories } from './factories.js';
+import { listReceivedNotices } from './received-notices.js';
 import type { TestServer } from './test-server.js';
 
 interface EntryFixtureValues {
@@ -41,7 +41,7 @@ export async function createEntryFixture(server: TestServer, values: EntryFixtur
       withdrawEntries: (entryIds: string[]) =>
         handlerClient.post(`/events/${event.id}/entries/withdraw`).send({ entryIds }),
       findEntries: () => server.manager.find(Entry, { where: { dogId: dog.id }, order: { submissionIndex: 'ASC' } }),
-      findNotices: () => server.manager.findBy(Notice, { userId: handler.id }),
+      findNotices: () => listReceivedNotices(server, handler),
     };
   }
 

@@ -188,6 +188,21 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "health_records" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "date" date NOT NULL,
+                "valid_until" date,
+                "notes" text NOT NULL DEFAULT '',
+                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
+                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "participants" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "event_id" uuid NOT NULL,
@@ -263,21 +278,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
         `);
     await queryRunner.query(`
-            CREATE TABLE "health_records" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "date" date NOT NULL,
-                "valid_until" date,
-                "notes" text NOT NULL DEFAULT '',
-                CONSTRAINT "CHK_860eaf12ed01213eb923b2de59" CHECK (valid_until >= date),
-                CONSTRAINT "PK_adbd60dda85d616da89ba3f8270" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "ranking_definitions" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "federation_id" uuid NOT NULL,
@@ -290,6 +290,64 @@ export class Schema1799600001000 implements MigrationInterface {
                 CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
                 CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
             )
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "licenses" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "handler_id" uuid NOT NULL,
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "number" text,
+                "level" smallint,
+                "status" text NOT NULL,
+                "regime" text NOT NULL,
+                "reason" text,
+                "decided_by" uuid,
+                "decided_at" TIMESTAMP WITH TIME ZONE,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
+                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
+            WHERE status IN ('pending', 'approved')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid,
+                "invited_email" text,
+                "org_id" uuid NOT NULL,
+                "org_type" text NOT NULL,
+                "role" text NOT NULL,
+                "status" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
+                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
+                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
+                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
+                    (status = 'active') = (user_id IS NOT NULL)
+                    AND (status = 'invited') = (invited_email IS NOT NULL)
+                ),
+                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -323,64 +381,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid,
-                "invited_email" text,
-                "org_id" uuid NOT NULL,
-                "org_type" text NOT NULL,
-                "role" text NOT NULL,
-                "status" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
-                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
-                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
-                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
-                    (status = 'active') = (user_id IS NOT NULL)
-                    AND (status = 'invited') = (invited_email IS NOT NULL)
-                ),
-                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "licenses" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "handler_id" uuid NOT NULL,
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "number" text,
-                "level" smallint,
-                "status" text NOT NULL,
-                "regime" text NOT NULL,
-                "reason" text,
-                "decided_by" uuid,
-                "decided_at" TIMESTAMP WITH TIME ZONE,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
-                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
-            WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -506,6 +506,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "participants"
             ADD CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -530,24 +534,8 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "ranking_definitions"
             ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices"
-            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys"
-            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses"
@@ -560,6 +548,18 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices"
+            ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -635,6 +635,15 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -644,19 +653,7 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -675,6 +672,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
@@ -731,6 +731,27 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "passkeys"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "notices"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
         `);
     await queryRunner.query(`
@@ -746,34 +767,7 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "licenses"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "passkeys"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "notices"
-        `);
-    await queryRunner.query(`
             DROP TABLE "ranking_definitions"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
@@ -795,6 +789,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "participants"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
