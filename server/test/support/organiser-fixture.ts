@@ -2,8 +2,8 @@ import type { Entry } from '../../src/entries/entry.entity.js';
 import type { EventFields } from '../../src/events/event-editor.schemas.js';
 import type { Event } from '../../src/events/event.entity.js';
 import type { Trial } from '../../src/events/trial.entity.js';
-import { Notice } from '../../src/notices/notice.entity.js';
 import type { Factories } from './factories.js';
+import { listReceivedNotices } from './received-notices.js';
 import type { TestServer } from './test-server.js';
 
 /** Returns the request fields that describe the default event of `createEvent`. */
@@ -49,5 +49,5 @@ export async function createOrganiserFixture(server: TestServer, factories: Fact
 }
 
 export async function listNoticeTypes(server: TestServer, userId: string) {
-  return (await server.manager.findBy(Notice, { userId })).map((notice) => notice.type);
+  return (await listReceivedNotices(server, { id: userId })).map((notice) => notice.type);
 }
