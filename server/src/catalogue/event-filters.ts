@@ -12,14 +12,21 @@ const EVENT_SEARCH_TEXT = `normalize_search_text(' ' || event.title || ' ' || ev
 /** The length of a pattern around a three-character word, the shortest substring that a trigram index can find. */
 const MIN_SUBSTRING_PATTERN_LENGTH = '%abc%'.length;
 
-function filterBySearch(query: EventQueryBuilder, search: string): void {
-  for (const [index, pattern] of createSearchPatterns(search).entries()) {
-    // A shorter word matches only the start of a word, which the index can also find.
-    const indexablePattern = pattern.length < MIN_SUBSTRING_PATTERN_LENGTH ? `% ${pattern.slice(1)}` : pattern;
+async function filterBySearch(manager: EntityManager, query: EventQueryBuilder, search: string): Promise<void> {
+  // A shorter word matches only the start of a word, which the index can also find.
+  const patterns = createSearchPatterns(search).map((pattern) =>
+    pattern.length < MIN_SUBSTRING_PATTERN_LENGTH ? `% ${pattern.slice(1)}` : pattern,
+  );
+  // With the club ids as a parameter instead of a subquery, the planner can estimate how many events match.
+  const words = await manager.sql<{ pattern: string; clubIds: string[] }[]>`
+    SELECT pattern, ARRAY(
+      SELECT id FROM clubs WHERE normalize_search_text(' ' || name) LIKE normalize_search_text(pattern)
+    ) AS "clubIds"
+    FROM unnest(${patterns}::text[]) AS pattern`;
+  for (const [index, { pattern, clubIds }] of words.entries()) {
     query.andWhere(
-      `(${EVENT_SEARCH_TEXT} LIKE normalize_search_text(:pattern${index}) OR event.club_id = ANY(ARRAY(
-         SELECT id FROM clubs WHERE normalize_search_text(' ' || name) LIKE normalize_search_text(:pattern${index}))))`,
-      { [`pattern${index}`]: indexablePattern },
+      `(${EVENT_SEARCH_TEXT} LIKE normalize_search_text(:pattern${index}) OR event.club_id = ANY(:clubIds${index}))`,
+      { [`pattern${index}`]: pattern, [`clubIds${index}`]: clubIds },
     );
   }
 }
@@ -42,15 +49,15 @@ const HAS_TRIAL_FOR_USER_DOG = `EXISTS (
 const IS_FOLLOWED = 'event.id IN (SELECT event_id FROM event_follows WHERE user_id = :userId)';
 
 /** Selects the public events that match `filters`. A visitor (`userId` null) has no dogs and follows nothing. */
-export function createEventQuery(
+export async function createEventQuery(
   manager: EntityManager,
   filters: EventFilters,
   userId: string | null,
   now: Date,
-): EventQueryBuilder {
+): Promise<EventQueryBuilder> {
   const { search, federationId, clubId, region, level } = filters;
   const query = manager.createQueryBuilder(Event, 'event').where(`event.status <> 'draft'`);
-  if (search) filterBySearch(query, search);
+  if (search) await filterBySearch(manager, query, search);
   if (federationId) query.andWhere('event.federation_id = :federationId', { federationId });
   if (clubId) query.andWhere('event.club_id = :clubId', { clubId });
   if (region) query.andWhere('event.region = :region', { region });

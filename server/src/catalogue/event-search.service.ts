@@ -52,7 +52,7 @@ export class EventSearchService {
     const now = this.clock.now();
     const period = listQuery.period ?? (dateFrom || dateTo ? null : 'upcoming');
 
-    const matchQuery = createEventQuery(manager, listQuery, userId, now);
+    const matchQuery = await createEventQuery(manager, listQuery, userId, now);
     filterByDates(matchQuery, dateFrom, dateTo);
     if (period) filterByPeriod(matchQuery, period, now);
 
@@ -77,7 +77,7 @@ export class EventSearchService {
   /** Returns the days of `month` that have matching events. An event counts on each of its days. */
   async listEventDays(userId: string | null, { month, ...filters }: EventDaysQuery): Promise<EventDayList> {
     const dates = listMonthDates(month);
-    const query = createEventQuery(this.dataSource.manager, filters, userId, this.clock.now());
+    const query = await createEventQuery(this.dataSource.manager, filters, userId, this.clock.now());
     filterByDates(query, dates[0], dates.at(-1));
     const events = await query
       .select('event.start_date', 'startDate')

@@ -1,6 +1,12 @@
 import { SearchFunction1799600000000 } from './migrations/1799600000000-search-function.js';
 import { Schema1799600001000 } from './migrations/1799600001000-schema.js';
 import { TrialRevisionTriggers1799600002000 } from './migrations/1799600002000-trial-revision-triggers.js';
+import { CatalogueIndexes1799600002100 } from './migrations/1799600002100-catalogue-indexes.js';
 
 /** Every migration, oldest first. Add each new one here. */
-export const MIGRATIONS = [SearchFunction1799600000000, Schema1799600001000, TrialRevisionTriggers1799600002000];
+export const MIGRATIONS = [
+  SearchFunction1799600000000,
+  Schema1799600001000,
+  TrialRevisionTriggers1799600002000,
+  CatalogueIndexes1799600002100,
+];
