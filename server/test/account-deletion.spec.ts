@@ -27,6 +27,10 @@ function deleteAccount(user: { token: string }) {
   return server.createClient(user).delete('/me');
 }
 
+function sendInvitation(admin: { token: string }, club: { id: string }, email: string) {
+  return server.createClient(admin).post(`/clubs/${club.id}/invitations`).send({ email, role: 'admin' }).expect(204);
+}
+
 /** Searches every column of every table, the job queue's included, and returns the tables that match. */
 async function findTablesContaining(values: string[]) {
   const tables: { name: string }[] = await server.manager.sql`
@@ -54,11 +58,7 @@ describe('account deletion', () => {
       .post('/entries')
       .send({ dogId: dog.id, trialIds: [trial.id], handlerName: handler.name, note: handler.email })
       .expect(201);
-    await server
-      .createClient(admin)
-      .post(`/clubs/${club.id}/invitations`)
-      .send({ email: handler.email, role: 'staff' })
-      .expect(201);
+    await sendInvitation(admin, club, handler.email!);
     await waitForJobs(server);
     const personalValues = [handler.name!, handler.email!, dog.microchip!];
     expect(await findTablesContaining(personalValues)).toEqual([
@@ -77,11 +77,7 @@ describe('account deletion', () => {
     const { club, handler } = await createHandlerFixture();
     const admin = await factories.createMember(club, 'admin');
     server.mailbox.isAvailable = false;
-    await server
-      .createClient(admin)
-      .post(`/clubs/${club.id}/invitations`)
-      .send({ email: handler.email, role: 'staff' })
-      .expect(201);
+    await sendInvitation(admin, club, handler.email!);
     await waitForJobs(server);
     server.mailbox.isAvailable = true;
 
@@ -134,7 +130,7 @@ describe('account deletion', () => {
     await getResults();
 
     await deleteAccount(handler);
-    expect((await getResults()).body.rows).toMatchObject([{ rank: 1, dogName: 'Faísca', handlerName: null }]);
+    expect((await getResults()).body.items).toMatchObject([{ rank: 1, dogName: 'Faísca', handlerName: null }]);
   });
 
   it('requires a sign-in within the last ten minutes', async () => {
@@ -159,11 +155,7 @@ describe("deletion of a club admin's account", () => {
 
   it('names the club while a second admin is only invited', async () => {
     const { club, admin } = await createClubAdmin();
-    await server
-      .createClient(admin)
-      .post(`/clubs/${club.id}/invitations`)
-      .send({ email: 'rui@salto.example', role: 'admin' })
-      .expect(201);
+    await sendInvitation(admin, club, 'rui@salto.example');
 
     const { body } = await server.createClient(admin).get('/me/deletion-check');
     expect(body.blockingClubs).toEqual([{ id: club.id, name: club.name }]);

@@ -9,8 +9,11 @@ const POLL_INTERVAL_MS = 1000;
 const BATCH_SIZE = 10;
 const SCHEDULE_INTERVAL_MS = 5 * 60_000;
 
-/** A failed job is retried every minute for a week, which outlasts an outage of the SMTP host. */
-const RETRY_POLICY = { retryDelay: 60, retryLimit: 7 * 24 * 60 };
+/**
+ * A failed job is retried every minute for a week, which outlasts an outage of the SMTP host.
+ * A job that a crash left active counts as failed after `expireInSeconds`.
+ */
+const RETRY_POLICY = { retryDelay: 60, retryLimit: 7 * 24 * 60, expireInSeconds: 120 };
 /** Only one job per hour is stored, whichever instance sends it. The next hour's job replaces a retry. */
 const HOURLY_POLICY = { singletonSeconds: 3600, retryLimit: 0 };
 

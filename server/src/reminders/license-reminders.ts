@@ -1,8 +1,8 @@
 import type { EntityManager } from 'typeorm';
 import { addCalendarDays, toLocalDate } from '../common/time-zones.js';
-import { getSeasonStartDate } from '../domain/seasons.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
+import { getSeasonEndDate } from '../licenses/season-end-date.js';
 import type { NewNotice } from '../notices/notice-types.js';
 
 const LEAD_TIME_DAYS = 30;
@@ -20,7 +20,7 @@ async function listFederationReminders(
   now: Date,
 ): Promise<NewNotice[]> {
   const season = getCurrentSeason(federation, now);
-  const seasonEndDate = addCalendarDays(getSeasonStartDate(season + 1, federation.seasonStartMonth), -1);
+  const seasonEndDate = getSeasonEndDate(season, federation);
   if (seasonEndDate > addCalendarDays(toLocalDate(now, federation.timeZone), LEAD_TIME_DAYS)) return [];
 
   const licenses: EndingLicense[] = await manager.sql`
