@@ -1,37 +1,37 @@
-import { baseApi as api } from "./base-api";
+import { baseApi as api } from './base-api';
 export const addTagTypes = [
-  "Users",
-  "Account",
-  "Notices",
-  "Memberships",
-  "Auth",
-  "Federations",
-  "FederationCalendar",
-  "CompetitionModels",
-  "RankingDefinitions",
-  "Clubs",
-  "Affiliations",
-  "Dogs",
-  "HealthRecords",
-  "Photos",
-  "Licenses",
-  "LicenseDecisions",
-  "LicenseRegister",
-  "ManagedEvents",
-  "EventEditor",
-  "Catalogue",
-  "TrialEditor",
-  "Entries",
-  "StartLists",
-  "Runs",
-  "Judging",
-  "Polled",
-  "TrialResults",
-  "EventResults",
-  "Rankings",
-  "EventLifecycle",
-  "EntryReview",
-  "Passkeys",
+  'Users',
+  'Account',
+  'Notices',
+  'Memberships',
+  'Auth',
+  'Federations',
+  'FederationCalendar',
+  'CompetitionModels',
+  'RankingDefinitions',
+  'Clubs',
+  'Affiliations',
+  'Dogs',
+  'HealthRecords',
+  'Photos',
+  'Licenses',
+  'LicenseDecisions',
+  'LicenseRegister',
+  'ManagedEvents',
+  'EventEditor',
+  'Catalogue',
+  'TrialEditor',
+  'Entries',
+  'StartLists',
+  'Runs',
+  'Judging',
+  'Polled',
+  'TrialResults',
+  'EventResults',
+  'Rankings',
+  'EventLifecycle',
+  'EntryReview',
+  'Passkeys',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -41,25 +41,19 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["Users"],
+        providesTags: ['Users'],
       }),
-      updateProfile: build.mutation<
-        UpdateProfileApiResponse,
-        UpdateProfileApiArg
-      >({
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
         query: (queryArg) => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.profileChanges,
         }),
-        invalidatesTags: ["Users"],
+        invalidatesTags: ['Users'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/me`, method: "DELETE" }),
-        invalidatesTags: ["Account"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['Account'],
       }),
       listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
         query: (queryArg) => ({
@@ -70,553 +64,411 @@ const injectedRtkApi = api
             language: queryArg.language,
           },
         }),
-        providesTags: ["Notices"],
+        providesTags: ['Notices'],
       }),
-      getUnreadNoticeCount: build.query<
-        GetUnreadNoticeCountApiResponse,
-        GetUnreadNoticeCountApiArg
-      >({
+      getUnreadNoticeCount: build.query<GetUnreadNoticeCountApiResponse, GetUnreadNoticeCountApiArg>({
         query: () => ({ url: `/notices/unread-count` }),
-        providesTags: ["Notices"],
+        providesTags: ['Notices'],
       }),
-      markAllNoticesRead: build.mutation<
-        MarkAllNoticesReadApiResponse,
-        MarkAllNoticesReadApiArg
-      >({
-        query: () => ({ url: `/notices/read`, method: "POST" }),
-        invalidatesTags: ["Notices"],
+      markAllNoticesRead: build.mutation<MarkAllNoticesReadApiResponse, MarkAllNoticesReadApiArg>({
+        query: () => ({ url: `/notices/read`, method: 'POST' }),
+        invalidatesTags: ['Notices'],
       }),
-      markNoticeRead: build.mutation<
-        MarkNoticeReadApiResponse,
-        MarkNoticeReadApiArg
-      >({
+      markNoticeRead: build.mutation<MarkNoticeReadApiResponse, MarkNoticeReadApiArg>({
         query: (queryArg) => ({
           url: `/notices/${encodeURIComponent(String(queryArg.id))}/read`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Notices"],
+        invalidatesTags: ['Notices'],
       }),
-      listClubMembers: build.query<
-        ListClubMembersApiResponse,
-        ListClubMembersApiArg
-      >({
+      listClubMembers: build.query<ListClubMembersApiResponse, ListClubMembersApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/members`,
         }),
-        providesTags: ["Memberships"],
+        providesTags: ['Memberships'],
       }),
-      inviteClubMember: build.mutation<
-        InviteClubMemberApiResponse,
-        InviteClubMemberApiArg
-      >({
+      inviteClubMember: build.mutation<InviteClubMemberApiResponse, InviteClubMemberApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/invitations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.clubInvitationInput,
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
-      listFederationOfficers: build.query<
-        ListFederationOfficersApiResponse,
-        ListFederationOfficersApiArg
-      >({
+      listFederationOfficers: build.query<ListFederationOfficersApiResponse, ListFederationOfficersApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/officers`,
         }),
-        providesTags: ["Memberships"],
+        providesTags: ['Memberships'],
       }),
-      inviteOfficer: build.mutation<
-        InviteOfficerApiResponse,
-        InviteOfficerApiArg
-      >({
+      inviteOfficer: build.mutation<InviteOfficerApiResponse, InviteOfficerApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/invitations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.officerInvitationInput,
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
-      changeMemberRole: build.mutation<
-        ChangeMemberRoleApiResponse,
-        ChangeMemberRoleApiArg
-      >({
+      changeMemberRole: build.mutation<ChangeMemberRoleApiResponse, ChangeMemberRoleApiArg>({
         query: (queryArg) => ({
           url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.roleChange,
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
-      removeMembership: build.mutation<
-        RemoveMembershipApiResponse,
-        RemoveMembershipApiArg
-      >({
+      removeMembership: build.mutation<RemoveMembershipApiResponse, RemoveMembershipApiArg>({
         query: (queryArg) => ({
           url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
-      listOwnInvitations: build.query<
-        ListOwnInvitationsApiResponse,
-        ListOwnInvitationsApiArg
-      >({
+      listOwnInvitations: build.query<ListOwnInvitationsApiResponse, ListOwnInvitationsApiArg>({
         query: () => ({ url: `/me/invitations` }),
-        providesTags: ["Memberships"],
+        providesTags: ['Memberships'],
       }),
-      acceptInvitation: build.mutation<
-        AcceptInvitationApiResponse,
-        AcceptInvitationApiArg
-      >({
+      acceptInvitation: build.mutation<AcceptInvitationApiResponse, AcceptInvitationApiArg>({
         query: (queryArg) => ({
           url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/accept`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
-      declineInvitation: build.mutation<
-        DeclineInvitationApiResponse,
-        DeclineInvitationApiArg
-      >({
+      declineInvitation: build.mutation<DeclineInvitationApiResponse, DeclineInvitationApiArg>({
         query: (queryArg) => ({
           url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/decline`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Memberships"],
+        invalidatesTags: ['Memberships'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code/request`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeVerification,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
-      reauthenticateSession: build.mutation<
-        ReauthenticateSessionApiResponse,
-        ReauthenticateSessionApiArg
-      >({
+      reauthenticateSession: build.mutation<ReauthenticateSessionApiResponse, ReauthenticateSessionApiArg>({
         query: (queryArg) => ({
           url: `/auth/session/reauthentication`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.reauthentication,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
-      revokeOtherSessions: build.mutation<
-        RevokeOtherSessionsApiResponse,
-        RevokeOtherSessionsApiArg
-      >({
-        query: () => ({ url: `/auth/other-sessions`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      revokeOtherSessions: build.mutation<RevokeOtherSessionsApiResponse, RevokeOtherSessionsApiArg>({
+        query: () => ({ url: `/auth/other-sessions`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
-      revokeSession: build.mutation<
-        RevokeSessionApiResponse,
-        RevokeSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
-      listFederations: build.query<
-        ListFederationsApiResponse,
-        ListFederationsApiArg
-      >({
+      listFederations: build.query<ListFederationsApiResponse, ListFederationsApiArg>({
         query: () => ({ url: `/federations` }),
-        providesTags: ["Federations"],
+        providesTags: ['Federations'],
       }),
-      getFederation: build.query<GetFederationApiResponse, GetFederationApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/federations/${encodeURIComponent(String(queryArg.id))}`,
-          }),
-          providesTags: ["Federations"],
-        },
-      ),
-      updateFederation: build.mutation<
-        UpdateFederationApiResponse,
-        UpdateFederationApiArg
-      >({
+      getFederation: build.query<GetFederationApiResponse, GetFederationApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+        }),
+        providesTags: ['Federations'],
+      }),
+      updateFederation: build.mutation<UpdateFederationApiResponse, UpdateFederationApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
           body: queryArg.federationChanges,
         }),
-        invalidatesTags: ["Federations"],
+        invalidatesTags: ['Federations'],
       }),
-      getFederationSetup: build.query<
-        GetFederationSetupApiResponse,
-        GetFederationSetupApiArg
-      >({
+      getFederationSetup: build.query<GetFederationSetupApiResponse, GetFederationSetupApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/setup`,
         }),
-        providesTags: ["Federations"],
+        providesTags: ['Federations'],
       }),
-      getFederationCalendar: build.query<
-        GetFederationCalendarApiResponse,
-        GetFederationCalendarApiArg
-      >({
+      getFederationCalendar: build.query<GetFederationCalendarApiResponse, GetFederationCalendarApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/calendar`,
           params: {
             month: queryArg.month,
           },
         }),
-        providesTags: ["FederationCalendar"],
+        providesTags: ['FederationCalendar'],
       }),
-      revokeSanction: build.mutation<
-        RevokeSanctionApiResponse,
-        RevokeSanctionApiArg
-      >({
+      revokeSanction: build.mutation<RevokeSanctionApiResponse, RevokeSanctionApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/sanction/revoke`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ["FederationCalendar"],
+        invalidatesTags: ['FederationCalendar'],
       }),
-      restoreSanction: build.mutation<
-        RestoreSanctionApiResponse,
-        RestoreSanctionApiArg
-      >({
+      restoreSanction: build.mutation<RestoreSanctionApiResponse, RestoreSanctionApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/sanction/restore`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["FederationCalendar"],
+        invalidatesTags: ['FederationCalendar'],
       }),
-      listCompetitionModels: build.query<
-        ListCompetitionModelsApiResponse,
-        ListCompetitionModelsApiArg
-      >({
+      listCompetitionModels: build.query<ListCompetitionModelsApiResponse, ListCompetitionModelsApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/competition-models`,
         }),
-        providesTags: ["CompetitionModels"],
+        providesTags: ['CompetitionModels'],
       }),
-      createCompetitionModel: build.mutation<
-        CreateCompetitionModelApiResponse,
-        CreateCompetitionModelApiArg
-      >({
+      createCompetitionModel: build.mutation<CreateCompetitionModelApiResponse, CreateCompetitionModelApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/competition-models`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.competitionModelInput,
         }),
-        invalidatesTags: ["CompetitionModels"],
+        invalidatesTags: ['CompetitionModels'],
       }),
-      updateCompetitionModel: build.mutation<
-        UpdateCompetitionModelApiResponse,
-        UpdateCompetitionModelApiArg
-      >({
+      updateCompetitionModel: build.mutation<UpdateCompetitionModelApiResponse, UpdateCompetitionModelApiArg>({
         query: (queryArg) => ({
           url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.competitionModelInput,
         }),
-        invalidatesTags: ["CompetitionModels"],
+        invalidatesTags: ['CompetitionModels'],
       }),
-      deleteCompetitionModel: build.mutation<
-        DeleteCompetitionModelApiResponse,
-        DeleteCompetitionModelApiArg
-      >({
+      deleteCompetitionModel: build.mutation<DeleteCompetitionModelApiResponse, DeleteCompetitionModelApiArg>({
         query: (queryArg) => ({
           url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["CompetitionModels"],
+        invalidatesTags: ['CompetitionModels'],
       }),
-      listRankingDefinitions: build.query<
-        ListRankingDefinitionsApiResponse,
-        ListRankingDefinitionsApiArg
-      >({
+      listRankingDefinitions: build.query<ListRankingDefinitionsApiResponse, ListRankingDefinitionsApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions`,
         }),
-        providesTags: ["RankingDefinitions"],
+        providesTags: ['RankingDefinitions'],
       }),
-      saveRankingDefinition: build.mutation<
-        SaveRankingDefinitionApiResponse,
-        SaveRankingDefinitionApiArg
-      >({
+      saveRankingDefinition: build.mutation<SaveRankingDefinitionApiResponse, SaveRankingDefinitionApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.rankingDefinitionInput,
         }),
-        invalidatesTags: ["RankingDefinitions"],
+        invalidatesTags: ['RankingDefinitions'],
       }),
-      deleteRankingDefinition: build.mutation<
-        DeleteRankingDefinitionApiResponse,
-        DeleteRankingDefinitionApiArg
-      >({
+      deleteRankingDefinition: build.mutation<DeleteRankingDefinitionApiResponse, DeleteRankingDefinitionApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["RankingDefinitions"],
+        invalidatesTags: ['RankingDefinitions'],
       }),
       createClub: build.mutation<CreateClubApiResponse, CreateClubApiArg>({
         query: (queryArg) => ({
           url: `/clubs`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.clubInput,
         }),
-        invalidatesTags: ["Clubs"],
+        invalidatesTags: ['Clubs'],
       }),
       getClub: build.query<GetClubApiResponse, GetClubApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Clubs"],
+        providesTags: ['Clubs'],
       }),
       updateClub: build.mutation<UpdateClubApiResponse, UpdateClubApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.clubInput,
         }),
-        invalidatesTags: ["Clubs"],
+        invalidatesTags: ['Clubs'],
       }),
-      getClubWorkspace: build.query<
-        GetClubWorkspaceApiResponse,
-        GetClubWorkspaceApiArg
-      >({
+      getClubWorkspace: build.query<GetClubWorkspaceApiResponse, GetClubWorkspaceApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/workspace`,
         }),
-        providesTags: ["Clubs"],
+        providesTags: ['Clubs'],
       }),
-      requestAffiliation: build.mutation<
-        RequestAffiliationApiResponse,
-        RequestAffiliationApiArg
-      >({
+      requestAffiliation: build.mutation<RequestAffiliationApiResponse, RequestAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/affiliation`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.affiliationInput,
         }),
-        invalidatesTags: ["Affiliations"],
+        invalidatesTags: ['Affiliations'],
       }),
-      withdrawAffiliation: build.mutation<
-        WithdrawAffiliationApiResponse,
-        WithdrawAffiliationApiArg
-      >({
+      withdrawAffiliation: build.mutation<WithdrawAffiliationApiResponse, WithdrawAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/affiliation`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Affiliations"],
+        invalidatesTags: ['Affiliations'],
       }),
-      listAffiliations: build.query<
-        ListAffiliationsApiResponse,
-        ListAffiliationsApiArg
-      >({
+      listAffiliations: build.query<ListAffiliationsApiResponse, ListAffiliationsApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations`,
           params: {
             status: queryArg.status,
           },
         }),
-        providesTags: ["Affiliations"],
+        providesTags: ['Affiliations'],
       }),
-      approveAffiliation: build.mutation<
-        ApproveAffiliationApiResponse,
-        ApproveAffiliationApiArg
-      >({
+      approveAffiliation: build.mutation<ApproveAffiliationApiResponse, ApproveAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/approve`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Affiliations"],
+        invalidatesTags: ['Affiliations'],
       }),
-      rejectAffiliation: build.mutation<
-        RejectAffiliationApiResponse,
-        RejectAffiliationApiArg
-      >({
+      rejectAffiliation: build.mutation<RejectAffiliationApiResponse, RejectAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/reject`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ["Affiliations"],
+        invalidatesTags: ['Affiliations'],
       }),
-      revokeAffiliation: build.mutation<
-        RevokeAffiliationApiResponse,
-        RevokeAffiliationApiArg
-      >({
+      revokeAffiliation: build.mutation<RevokeAffiliationApiResponse, RevokeAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/revoke`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ["Affiliations"],
+        invalidatesTags: ['Affiliations'],
       }),
       listDogs: build.query<ListDogsApiResponse, ListDogsApiArg>({
         query: () => ({ url: `/dogs` }),
-        providesTags: ["Dogs"],
+        providesTags: ['Dogs'],
       }),
       createDog: build.mutation<CreateDogApiResponse, CreateDogApiArg>({
         query: (queryArg) => ({
           url: `/dogs`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.newDog,
         }),
-        invalidatesTags: ["Dogs"],
+        invalidatesTags: ['Dogs'],
       }),
       getDog: build.query<GetDogApiResponse, GetDogApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Dogs"],
+        providesTags: ['Dogs'],
       }),
       updateDog: build.mutation<UpdateDogApiResponse, UpdateDogApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.dogChanges,
         }),
-        invalidatesTags: ["Dogs"],
+        invalidatesTags: ['Dogs'],
       }),
       deleteDog: build.mutation<DeleteDogApiResponse, DeleteDogApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Dogs"],
+        invalidatesTags: ['Dogs'],
       }),
-      listHealthRecords: build.query<
-        ListHealthRecordsApiResponse,
-        ListHealthRecordsApiArg
-      >({
+      listHealthRecords: build.query<ListHealthRecordsApiResponse, ListHealthRecordsApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}/health-records`,
         }),
-        providesTags: ["HealthRecords"],
+        providesTags: ['HealthRecords'],
       }),
-      createHealthRecord: build.mutation<
-        CreateHealthRecordApiResponse,
-        CreateHealthRecordApiArg
-      >({
+      createHealthRecord: build.mutation<CreateHealthRecordApiResponse, CreateHealthRecordApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}/health-records`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.healthRecordFields,
         }),
-        invalidatesTags: ["HealthRecords"],
+        invalidatesTags: ['HealthRecords'],
       }),
-      updateHealthRecord: build.mutation<
-        UpdateHealthRecordApiResponse,
-        UpdateHealthRecordApiArg
-      >({
+      updateHealthRecord: build.mutation<UpdateHealthRecordApiResponse, UpdateHealthRecordApiArg>({
         query: (queryArg) => ({
           url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.healthRecordFields,
         }),
-        invalidatesTags: ["HealthRecords"],
+        invalidatesTags: ['HealthRecords'],
       }),
-      deleteHealthRecord: build.mutation<
-        DeleteHealthRecordApiResponse,
-        DeleteHealthRecordApiArg
-      >({
+      deleteHealthRecord: build.mutation<DeleteHealthRecordApiResponse, DeleteHealthRecordApiArg>({
         query: (queryArg) => ({
           url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["HealthRecords"],
+        invalidatesTags: ['HealthRecords'],
       }),
       getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
         query: (queryArg) => ({
           url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Photos"],
+        providesTags: ['Photos'],
       }),
-      listDogLicenses: build.query<
-        ListDogLicensesApiResponse,
-        ListDogLicensesApiArg
-      >({
+      listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
         }),
-        providesTags: ["Licenses"],
+        providesTags: ['Licenses'],
       }),
-      requestLicense: build.mutation<
-        RequestLicenseApiResponse,
-        RequestLicenseApiArg
-      >({
+      requestLicense: build.mutation<RequestLicenseApiResponse, RequestLicenseApiArg>({
         query: (queryArg) => ({
           url: `/licenses`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.licenseRequest,
         }),
-        invalidatesTags: ["Licenses"],
+        invalidatesTags: ['Licenses'],
       }),
-      withdrawLicense: build.mutation<
-        WithdrawLicenseApiResponse,
-        WithdrawLicenseApiArg
-      >({
+      withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
         query: (queryArg) => ({
           url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Licenses"],
+        invalidatesTags: ['Licenses'],
       }),
-      approveLicenses: build.mutation<
-        ApproveLicensesApiResponse,
-        ApproveLicensesApiArg
-      >({
+      approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.licenseApproval,
         }),
-        invalidatesTags: ["LicenseDecisions"],
+        invalidatesTags: ['LicenseDecisions'],
       }),
-      rejectLicenses: build.mutation<
-        RejectLicensesApiResponse,
-        RejectLicensesApiArg
-      >({
+      rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.licenseRejection,
         }),
-        invalidatesTags: ["LicenseDecisions"],
+        invalidatesTags: ['LicenseDecisions'],
       }),
-      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
-            method: "PATCH",
-            body: queryArg.licenseAmendment,
-          }),
-          invalidatesTags: ["LicenseDecisions"],
-        },
-      ),
-      revokeLicense: build.mutation<
-        RevokeLicenseApiResponse,
-        RevokeLicenseApiArg
-      >({
+      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.licenseAmendment,
+        }),
+        invalidatesTags: ['LicenseDecisions'],
+      }),
+      revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
         query: (queryArg) => ({
           url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.licenseRevocation,
         }),
-        invalidatesTags: ["LicenseDecisions"],
+        invalidatesTags: ['LicenseDecisions'],
       }),
-      listFederationLicenses: build.query<
-        ListFederationLicensesApiResponse,
-        ListFederationLicensesApiArg
-      >({
+      listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
           params: {
@@ -628,12 +480,9 @@ const injectedRtkApi = api
             order: queryArg.order,
           },
         }),
-        providesTags: ["LicenseRegister"],
+        providesTags: ['LicenseRegister'],
       }),
-      exportFederationLicenses: build.query<
-        ExportFederationLicensesApiResponse,
-        ExportFederationLicensesApiArg
-      >({
+      exportFederationLicenses: build.query<ExportFederationLicensesApiResponse, ExportFederationLicensesApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
           params: {
@@ -643,12 +492,9 @@ const injectedRtkApi = api
             language: queryArg.language,
           },
         }),
-        providesTags: ["LicenseRegister"],
+        providesTags: ['LicenseRegister'],
       }),
-      listClubEvents: build.query<
-        ListClubEventsApiResponse,
-        ListClubEventsApiArg
-      >({
+      listClubEvents: build.query<ListClubEventsApiResponse, ListClubEventsApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/managed-events`,
           params: {
@@ -657,97 +503,82 @@ const injectedRtkApi = api
             group: queryArg.group,
           },
         }),
-        providesTags: ["ManagedEvents"],
+        providesTags: ['ManagedEvents'],
       }),
       createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/managed-events`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.eventFields,
         }),
-        invalidatesTags: ["EventEditor"],
+        invalidatesTags: ['EventEditor'],
       }),
-      getManagedEvent: build.query<
-        GetManagedEventApiResponse,
-        GetManagedEventApiArg
-      >({
+      getManagedEvent: build.query<GetManagedEventApiResponse, GetManagedEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/management`,
         }),
-        providesTags: ["ManagedEvents"],
+        providesTags: ['ManagedEvents'],
       }),
       updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.eventUpdate,
         }),
-        invalidatesTags: ["EventEditor"],
+        invalidatesTags: ['EventEditor'],
       }),
       deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["EventEditor"],
+        invalidatesTags: ['EventEditor'],
       }),
       getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Catalogue"],
+        providesTags: ['Catalogue'],
       }),
-      duplicateEvent: build.mutation<
-        DuplicateEventApiResponse,
-        DuplicateEventApiArg
-      >({
+      duplicateEvent: build.mutation<DuplicateEventApiResponse, DuplicateEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/duplicate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.eventDuplication,
         }),
-        invalidatesTags: ["EventEditor"],
+        invalidatesTags: ['EventEditor'],
       }),
-      createTrials: build.mutation<CreateTrialsApiResponse, CreateTrialsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
-            method: "POST",
-            body: queryArg.trialBatch,
-          }),
-          invalidatesTags: ["TrialEditor"],
-        },
-      ),
-      updateTrials: build.mutation<UpdateTrialsApiResponse, UpdateTrialsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
-            method: "PATCH",
-            body: queryArg.trialsUpdate,
-          }),
-          invalidatesTags: ["TrialEditor"],
-        },
-      ),
-      deleteTrials: build.mutation<DeleteTrialsApiResponse, DeleteTrialsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/trials/delete`,
-            method: "POST",
-            body: queryArg.trialsDeletion,
-          }),
-          invalidatesTags: ["TrialEditor"],
-        },
-      ),
-      saveRingOrder: build.mutation<
-        SaveRingOrderApiResponse,
-        SaveRingOrderApiArg
-      >({
+      createTrials: build.mutation<CreateTrialsApiResponse, CreateTrialsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
+          method: 'POST',
+          body: queryArg.trialBatch,
+        }),
+        invalidatesTags: ['TrialEditor'],
+      }),
+      updateTrials: build.mutation<UpdateTrialsApiResponse, UpdateTrialsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/trials`,
+          method: 'PATCH',
+          body: queryArg.trialsUpdate,
+        }),
+        invalidatesTags: ['TrialEditor'],
+      }),
+      deleteTrials: build.mutation<DeleteTrialsApiResponse, DeleteTrialsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/trials/delete`,
+          method: 'POST',
+          body: queryArg.trialsDeletion,
+        }),
+        invalidatesTags: ['TrialEditor'],
+      }),
+      saveRingOrder: build.mutation<SaveRingOrderApiResponse, SaveRingOrderApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/ring-order`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.ringOrder,
         }),
-        invalidatesTags: ["TrialEditor"],
+        invalidatesTags: ['TrialEditor'],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -768,87 +599,67 @@ const injectedRtkApi = api
             dateTo: queryArg.dateTo,
           },
         }),
-        providesTags: ["Catalogue"],
+        providesTags: ['Catalogue'],
       }),
-      listEventDays: build.query<ListEventDaysApiResponse, ListEventDaysApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/days`,
-            params: {
-              search: queryArg.search,
-              federationId: queryArg.federationId,
-              clubId: queryArg.clubId,
-              region: queryArg.region,
-              level: queryArg.level,
-              entriesOpen: queryArg.entriesOpen,
-              forMyDogs: queryArg.forMyDogs,
-              following: queryArg.following,
-              month: queryArg.month,
-            },
-          }),
-          providesTags: ["Catalogue"],
-        },
-      ),
-      listEventRegions: build.query<
-        ListEventRegionsApiResponse,
-        ListEventRegionsApiArg
-      >({
+      listEventDays: build.query<ListEventDaysApiResponse, ListEventDaysApiArg>({
+        query: (queryArg) => ({
+          url: `/events/days`,
+          params: {
+            search: queryArg.search,
+            federationId: queryArg.federationId,
+            clubId: queryArg.clubId,
+            region: queryArg.region,
+            level: queryArg.level,
+            entriesOpen: queryArg.entriesOpen,
+            forMyDogs: queryArg.forMyDogs,
+            following: queryArg.following,
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['Catalogue'],
+      }),
+      listEventRegions: build.query<ListEventRegionsApiResponse, ListEventRegionsApiArg>({
         query: () => ({ url: `/events/regions` }),
-        providesTags: ["Catalogue"],
+        providesTags: ['Catalogue'],
       }),
-      exportEventCalendar: build.query<
-        ExportEventCalendarApiResponse,
-        ExportEventCalendarApiArg
-      >({
+      exportEventCalendar: build.query<ExportEventCalendarApiResponse, ExportEventCalendarApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/icalendar`,
           params: {
             language: queryArg.language,
           },
         }),
-        providesTags: ["Catalogue"],
+        providesTags: ['Catalogue'],
       }),
       followEvent: build.mutation<FollowEventApiResponse, FollowEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Catalogue"],
+        invalidatesTags: ['Catalogue'],
       }),
-      unfollowEvent: build.mutation<
-        UnfollowEventApiResponse,
-        UnfollowEventApiArg
-      >({
+      unfollowEvent: build.mutation<UnfollowEventApiResponse, UnfollowEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Catalogue"],
+        invalidatesTags: ['Catalogue'],
       }),
-      getEntryOptions: build.query<
-        GetEntryOptionsApiResponse,
-        GetEntryOptionsApiArg
-      >({
+      getEntryOptions: build.query<GetEntryOptionsApiResponse, GetEntryOptionsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entry-options`,
         }),
-        providesTags: ["Entries"],
+        providesTags: ['Entries'],
       }),
-      submitEntries: build.mutation<
-        SubmitEntriesApiResponse,
-        SubmitEntriesApiArg
-      >({
+      submitEntries: build.mutation<SubmitEntriesApiResponse, SubmitEntriesApiArg>({
         query: (queryArg) => ({
           url: `/entries`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entrySubmission,
         }),
-        invalidatesTags: ["Entries"],
+        invalidatesTags: ['Entries'],
       }),
-      listOwnEntries: build.query<
-        ListOwnEntriesApiResponse,
-        ListOwnEntriesApiArg
-      >({
+      listOwnEntries: build.query<ListOwnEntriesApiResponse, ListOwnEntriesApiArg>({
         query: (queryArg) => ({
           url: `/entries`,
           params: {
@@ -857,227 +668,168 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ["Entries"],
+        providesTags: ['Entries'],
       }),
-      updateParticipant: build.mutation<
-        UpdateParticipantApiResponse,
-        UpdateParticipantApiArg
-      >({
+      updateParticipant: build.mutation<UpdateParticipantApiResponse, UpdateParticipantApiArg>({
         query: (queryArg) => ({
           url: `/participants/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.participantChanges,
         }),
-        invalidatesTags: ["Entries"],
+        invalidatesTags: ['Entries'],
       }),
-      listManagedStartLists: build.query<
-        ListManagedStartListsApiResponse,
-        ListManagedStartListsApiArg
-      >({
+      listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
         }),
-        providesTags: ["StartLists"],
+        providesTags: ['StartLists'],
       }),
-      generateStartLists: build.mutation<
-        GenerateStartListsApiResponse,
-        GenerateStartListsApiArg
-      >({
+      generateStartLists: build.mutation<GenerateStartListsApiResponse, GenerateStartListsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.startListGeneration,
         }),
-        invalidatesTags: ["StartLists"],
+        invalidatesTags: ['StartLists'],
       }),
-      publishStartLists: build.mutation<
-        PublishStartListsApiResponse,
-        PublishStartListsApiArg
-      >({
+      publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.startListPublication,
         }),
-        invalidatesTags: ["StartLists"],
+        invalidatesTags: ['StartLists'],
       }),
-      getManagedStartList: build.query<
-        GetManagedStartListApiResponse,
-        GetManagedStartListApiArg
-      >({
+      getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
         }),
-        providesTags: ["StartLists"],
+        providesTags: ['StartLists'],
       }),
-      saveStartList: build.mutation<
-        SaveStartListApiResponse,
-        SaveStartListApiArg
-      >({
+      saveStartList: build.mutation<SaveStartListApiResponse, SaveStartListApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.startListOrder,
         }),
-        invalidatesTags: ["StartLists"],
+        invalidatesTags: ['StartLists'],
       }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
           url: `/runs/sync`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.syncBatch,
         }),
-        invalidatesTags: ["Runs"],
+        invalidatesTags: ['Runs'],
       }),
       getRunLog: build.query<GetRunLogApiResponse, GetRunLogApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/run-log`,
         }),
-        providesTags: ["Runs"],
+        providesTags: ['Runs'],
       }),
-      decideHeldRun: build.mutation<
-        DecideHeldRunApiResponse,
-        DecideHeldRunApiArg
-      >({
+      decideHeldRun: build.mutation<DecideHeldRunApiResponse, DecideHeldRunApiArg>({
         query: (queryArg) => ({
           url: `/held-runs/${encodeURIComponent(String(queryArg.id))}/decision`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.heldRunDecision,
         }),
-        invalidatesTags: ["Runs"],
+        invalidatesTags: ['Runs'],
       }),
-      listJudgingTrials: build.query<
-        ListJudgingTrialsApiResponse,
-        ListJudgingTrialsApiArg
-      >({
+      listJudgingTrials: build.query<ListJudgingTrialsApiResponse, ListJudgingTrialsApiArg>({
         query: () => ({ url: `/judging/trials` }),
-        providesTags: ["Judging"],
+        providesTags: ['Judging'],
       }),
-      getJudgingTrial: build.query<
-        GetJudgingTrialApiResponse,
-        GetJudgingTrialApiArg
-      >({
+      getJudgingTrial: build.query<GetJudgingTrialApiResponse, GetJudgingTrialApiArg>({
         query: (queryArg) => ({
           url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Judging"],
+        providesTags: ['Judging'],
       }),
-      setOpenEntry: build.mutation<SetOpenEntryApiResponse, SetOpenEntryApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}/open-entry`,
-            method: "PUT",
-            body: queryArg.openEntry,
-          }),
-          invalidatesTags: ["Judging"],
-        },
-      ),
-      getLiveStartList: build.query<
-        GetLiveStartListApiResponse,
-        GetLiveStartListApiArg
-      >({
+      setOpenEntry: build.mutation<SetOpenEntryApiResponse, SetOpenEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}/open-entry`,
+          method: 'PUT',
+          body: queryArg.openEntry,
+        }),
+        invalidatesTags: ['Judging'],
+      }),
+      getLiveStartList: build.query<GetLiveStartListApiResponse, GetLiveStartListApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/startlist`,
         }),
-        providesTags: ["Polled"],
+        providesTags: ['Polled'],
       }),
-      getTrialResults: build.query<
-        GetTrialResultsApiResponse,
-        GetTrialResultsApiArg
-      >({
+      getTrialResults: build.query<GetTrialResultsApiResponse, GetTrialResultsApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/results`,
         }),
-        providesTags: ["Polled"],
+        providesTags: ['Polled'],
       }),
-      getTrialOverview: build.query<
-        GetTrialOverviewApiResponse,
-        GetTrialOverviewApiArg
-      >({
+      getTrialOverview: build.query<GetTrialOverviewApiResponse, GetTrialOverviewApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/overview`,
         }),
-        providesTags: ["TrialResults"],
+        providesTags: ['TrialResults'],
       }),
-      exportTrialResults: build.query<
-        ExportTrialResultsApiResponse,
-        ExportTrialResultsApiArg
-      >({
+      exportTrialResults: build.query<ExportTrialResultsApiResponse, ExportTrialResultsApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/results/export`,
           params: {
             language: queryArg.language,
           },
         }),
-        providesTags: ["TrialResults"],
+        providesTags: ['TrialResults'],
       }),
-      getCombinedResults: build.query<
-        GetCombinedResultsApiResponse,
-        GetCombinedResultsApiArg
-      >({
+      getCombinedResults: build.query<GetCombinedResultsApiResponse, GetCombinedResultsApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/combined-results`,
         }),
-        providesTags: ["TrialResults"],
+        providesTags: ['TrialResults'],
       }),
-      exportCombinedResults: build.query<
-        ExportCombinedResultsApiResponse,
-        ExportCombinedResultsApiArg
-      >({
+      exportCombinedResults: build.query<ExportCombinedResultsApiResponse, ExportCombinedResultsApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/combined-results/export`,
           params: {
             language: queryArg.language,
           },
         }),
-        providesTags: ["TrialResults"],
+        providesTags: ['TrialResults'],
       }),
       getEventDay: build.query<GetEventDayApiResponse, GetEventDayApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/day`,
         }),
-        providesTags: ["EventResults"],
+        providesTags: ['EventResults'],
       }),
-      getResultsOverview: build.query<
-        GetResultsOverviewApiResponse,
-        GetResultsOverviewApiArg
-      >({
+      getResultsOverview: build.query<GetResultsOverviewApiResponse, GetResultsOverviewApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/results`,
         }),
-        providesTags: ["EventResults"],
+        providesTags: ['EventResults'],
       }),
-      exportEventResults: build.query<
-        ExportEventResultsApiResponse,
-        ExportEventResultsApiArg
-      >({
+      exportEventResults: build.query<ExportEventResultsApiResponse, ExportEventResultsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/results/export`,
           params: {
             language: queryArg.language,
           },
         }),
-        providesTags: ["EventResults"],
+        providesTags: ['EventResults'],
       }),
-      publishResults: build.mutation<
-        PublishResultsApiResponse,
-        PublishResultsApiArg
-      >({
+      publishResults: build.mutation<PublishResultsApiResponse, PublishResultsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/results/publish`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.resultsPublication,
         }),
-        invalidatesTags: ["EventResults"],
+        invalidatesTags: ['EventResults'],
       }),
-      listRankingClasses: build.query<
-        ListRankingClassesApiResponse,
-        ListRankingClassesApiArg
-      >({
+      listRankingClasses: build.query<ListRankingClassesApiResponse, ListRankingClassesApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-classes`,
         }),
-        providesTags: ["Rankings"],
+        providesTags: ['Rankings'],
       }),
       getRanking: build.query<GetRankingApiResponse, GetRankingApiArg>({
         query: (queryArg) => ({
@@ -1090,12 +842,9 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Rankings"],
+        providesTags: ['Rankings'],
       }),
-      listRankingResults: build.query<
-        ListRankingResultsApiResponse,
-        ListRankingResultsApiArg
-      >({
+      listRankingResults: build.query<ListRankingResultsApiResponse, ListRankingResultsApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking/dogs/${encodeURIComponent(String(queryArg.dogId))}`,
           params: {
@@ -1104,12 +853,9 @@ const injectedRtkApi = api
             sizeCategory: queryArg.sizeCategory,
           },
         }),
-        providesTags: ["Rankings"],
+        providesTags: ['Rankings'],
       }),
-      listDogHistory: build.query<
-        ListDogHistoryApiResponse,
-        ListDogHistoryApiArg
-      >({
+      listDogHistory: build.query<ListDogHistoryApiResponse, ListDogHistoryApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}/history`,
           params: {
@@ -1117,213 +863,168 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Rankings"],
+        providesTags: ['Rankings'],
       }),
-      getDogStatistics: build.query<
-        GetDogStatisticsApiResponse,
-        GetDogStatisticsApiArg
-      >({
+      getDogStatistics: build.query<GetDogStatisticsApiResponse, GetDogStatisticsApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}/statistics`,
         }),
-        providesTags: ["Rankings"],
+        providesTags: ['Rankings'],
       }),
-      publishEvent: build.mutation<PublishEventApiResponse, PublishEventApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/publish`,
-            method: "POST",
-          }),
-          invalidatesTags: ["EventLifecycle"],
-        },
-      ),
-      closeEntries: build.mutation<CloseEntriesApiResponse, CloseEntriesApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/close-entries`,
-            method: "POST",
-          }),
-          invalidatesTags: ["EventLifecycle"],
-        },
-      ),
-      reopenEntries: build.mutation<
-        ReopenEntriesApiResponse,
-        ReopenEntriesApiArg
-      >({
+      publishEvent: build.mutation<PublishEventApiResponse, PublishEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/publish`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['EventLifecycle'],
+      }),
+      closeEntries: build.mutation<CloseEntriesApiResponse, CloseEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/close-entries`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['EventLifecycle'],
+      }),
+      reopenEntries: build.mutation<ReopenEntriesApiResponse, ReopenEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/reopen-entries`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entriesReopening,
         }),
-        invalidatesTags: ["EventLifecycle"],
+        invalidatesTags: ['EventLifecycle'],
       }),
       cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.cancellation,
         }),
-        invalidatesTags: ["EventLifecycle"],
+        invalidatesTags: ['EventLifecycle'],
       }),
       cancelTrial: build.mutation<CancelTrialApiResponse, CancelTrialApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.cancellation,
         }),
-        invalidatesTags: ["EventLifecycle"],
+        invalidatesTags: ['EventLifecycle'],
       }),
-      getEntryReview: build.query<
-        GetEntryReviewApiResponse,
-        GetEntryReviewApiArg
-      >({
+      getEntryReview: build.query<GetEntryReviewApiResponse, GetEntryReviewApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries`,
         }),
-        providesTags: ["EntryReview"],
+        providesTags: ['EntryReview'],
       }),
-      exportEntries: build.query<ExportEntriesApiResponse, ExportEntriesApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/export`,
-            params: {
-              language: queryArg.language,
-            },
-          }),
-          providesTags: ["EntryReview"],
-        },
-      ),
-      acceptEntries: build.mutation<
-        AcceptEntriesApiResponse,
-        AcceptEntriesApiArg
-      >({
+      exportEntries: build.query<ExportEntriesApiResponse, ExportEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/export`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ['EntryReview'],
+      }),
+      acceptEntries: build.mutation<AcceptEntriesApiResponse, AcceptEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/accept`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
-      rejectEntries: build.mutation<
-        RejectEntriesApiResponse,
-        RejectEntriesApiArg
-      >({
+      rejectEntries: build.mutation<RejectEntriesApiResponse, RejectEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/reject`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entryRejection,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
-      reinstateEntries: build.mutation<
-        ReinstateEntriesApiResponse,
-        ReinstateEntriesApiArg
-      >({
+      reinstateEntries: build.mutation<ReinstateEntriesApiResponse, ReinstateEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/reinstate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
       moveEntries: build.mutation<MoveEntriesApiResponse, MoveEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/move`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entryMoves,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
-      withdrawEntries: build.mutation<
-        WithdrawEntriesApiResponse,
-        WithdrawEntriesApiArg
-      >({
+      withdrawEntries: build.mutation<WithdrawEntriesApiResponse, WithdrawEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/withdraw`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
-      sendOrganiserMessage: build.mutation<
-        SendOrganiserMessageApiResponse,
-        SendOrganiserMessageApiArg
-      >({
+      sendOrganiserMessage: build.mutation<SendOrganiserMessageApiResponse, SendOrganiserMessageApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/entries/messages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.organiserMessage,
         }),
-        invalidatesTags: ["EntryReview"],
+        invalidatesTags: ['EntryReview'],
       }),
       createPasskeySignInOptions: build.mutation<
         CreatePasskeySignInOptionsApiResponse,
         CreatePasskeySignInOptionsApiArg
       >({
-        query: () => ({ url: `/auth/passkey/options`, method: "POST" }),
-        invalidatesTags: ["Passkeys"],
+        query: () => ({ url: `/auth/passkey/options`, method: 'POST' }),
+        invalidatesTags: ['Passkeys'],
       }),
-      verifyPasskey: build.mutation<
-        VerifyPasskeyApiResponse,
-        VerifyPasskeyApiArg
-      >({
+      verifyPasskey: build.mutation<VerifyPasskeyApiResponse, VerifyPasskeyApiArg>({
         query: (queryArg) => ({
           url: `/auth/passkey/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.passkeyAssertion,
         }),
-        invalidatesTags: ["Passkeys"],
+        invalidatesTags: ['Passkeys'],
       }),
       listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
         query: () => ({ url: `/me/passkeys` }),
-        providesTags: ["Passkeys"],
+        providesTags: ['Passkeys'],
       }),
-      registerPasskey: build.mutation<
-        RegisterPasskeyApiResponse,
-        RegisterPasskeyApiArg
-      >({
+      registerPasskey: build.mutation<RegisterPasskeyApiResponse, RegisterPasskeyApiArg>({
         query: (queryArg) => ({
           url: `/me/passkeys`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.passkeyRegistration,
         }),
-        invalidatesTags: ["Passkeys"],
+        invalidatesTags: ['Passkeys'],
       }),
       createPasskeyRegistrationOptions: build.mutation<
         CreatePasskeyRegistrationOptionsApiResponse,
         CreatePasskeyRegistrationOptionsApiArg
       >({
-        query: () => ({ url: `/me/passkeys/options`, method: "POST" }),
-        invalidatesTags: ["Passkeys"],
+        query: () => ({ url: `/me/passkeys/options`, method: 'POST' }),
+        invalidatesTags: ['Passkeys'],
       }),
-      deletePasskey: build.mutation<
-        DeletePasskeyApiResponse,
-        DeletePasskeyApiArg
-      >({
+      deletePasskey: build.mutation<DeletePasskeyApiResponse, DeletePasskeyApiArg>({
         query: (queryArg) => ({
           url: `/me/passkeys/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Passkeys"],
+        invalidatesTags: ['Passkeys'],
       }),
-      exportAccountData: build.query<
-        ExportAccountDataApiResponse,
-        ExportAccountDataApiArg
-      >({
+      exportAccountData: build.query<ExportAccountDataApiResponse, ExportAccountDataApiArg>({
         query: (queryArg) => ({
           url: `/me/export`,
           params: {
             language: queryArg.language,
           },
         }),
-        providesTags: ["Account"],
+        providesTags: ['Account'],
       }),
-      checkAccountDeletion: build.query<
-        CheckAccountDeletionApiResponse,
-        CheckAccountDeletionApiArg
-      >({
+      checkAccountDeletion: build.query<CheckAccountDeletionApiResponse, CheckAccountDeletionApiArg>({
         query: () => ({ url: `/me/deletion-check` }),
-        providesTags: ["Account"],
+        providesTags: ['Account'],
       }),
     }),
     overrideExisting: false,
@@ -1343,8 +1044,7 @@ export type ListNoticesApiArg = {
   limit?: number;
   language: Language;
 };
-export type GetUnreadNoticeCountApiResponse =
-  /** status 200  */ UnreadNoticeCount;
+export type GetUnreadNoticeCountApiResponse = /** status 200  */ UnreadNoticeCount;
 export type GetUnreadNoticeCountApiArg = void;
 export type MarkAllNoticesReadApiResponse = unknown;
 export type MarkAllNoticesReadApiArg = void;
@@ -1379,8 +1079,7 @@ export type RemoveMembershipApiResponse = unknown;
 export type RemoveMembershipApiArg = {
   id: string;
 };
-export type ListOwnInvitationsApiResponse =
-  /** status 200  */ OwnInvitationList;
+export type ListOwnInvitationsApiResponse = /** status 200  */ OwnInvitationList;
 export type ListOwnInvitationsApiArg = void;
 export type AcceptInvitationApiResponse = unknown;
 export type AcceptInvitationApiArg = {
@@ -1421,8 +1120,7 @@ export type GetFederationSetupApiResponse = /** status 200  */ FederationSetup;
 export type GetFederationSetupApiArg = {
   id: string;
 };
-export type GetFederationCalendarApiResponse =
-  /** status 200  */ FederationCalendar;
+export type GetFederationCalendarApiResponse = /** status 200  */ FederationCalendar;
 export type GetFederationCalendarApiArg = {
   id: string;
   month: string;
@@ -1436,8 +1134,7 @@ export type RestoreSanctionApiResponse = unknown;
 export type RestoreSanctionApiArg = {
   id: string;
 };
-export type ListCompetitionModelsApiResponse =
-  /** status 200  */ CompetitionModelList;
+export type ListCompetitionModelsApiResponse = /** status 200  */ CompetitionModelList;
 export type ListCompetitionModelsApiArg = {
   id: string;
 };
@@ -1455,8 +1152,7 @@ export type DeleteCompetitionModelApiResponse = unknown;
 export type DeleteCompetitionModelApiArg = {
   id: string;
 };
-export type ListRankingDefinitionsApiResponse =
-  /** status 200  */ RankingDefinitionList;
+export type ListRankingDefinitionsApiResponse = /** status 200  */ RankingDefinitionList;
 export type ListRankingDefinitionsApiArg = {
   id: string;
 };
@@ -1497,11 +1193,10 @@ export type WithdrawAffiliationApiResponse = unknown;
 export type WithdrawAffiliationApiArg = {
   id: string;
 };
-export type ListAffiliationsApiResponse =
-  /** status 200  */ ClubAffiliationList;
+export type ListAffiliationsApiResponse = /** status 200  */ ClubAffiliationList;
 export type ListAffiliationsApiArg = {
   id: string;
-  status: "pending" | "affiliated";
+  status: 'pending' | 'affiliated';
 };
 export type ApproveAffiliationApiResponse = unknown;
 export type ApproveAffiliationApiArg = {
@@ -1573,14 +1268,12 @@ export type WithdrawLicenseApiResponse = unknown;
 export type WithdrawLicenseApiArg = {
   id: string;
 };
-export type ApproveLicensesApiResponse =
-  /** status 200  */ LicenseDecisionOutcome;
+export type ApproveLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
 export type ApproveLicensesApiArg = {
   id: string;
   licenseApproval: LicenseApproval;
 };
-export type RejectLicensesApiResponse =
-  /** status 200  */ LicenseDecisionOutcome;
+export type RejectLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
 export type RejectLicensesApiArg = {
   id: string;
   licenseRejection: LicenseRejection;
@@ -1595,26 +1288,24 @@ export type RevokeLicenseApiArg = {
   id: string;
   licenseRevocation: LicenseRevocation;
 };
-export type ListFederationLicensesApiResponse =
-  /** status 200  */ RegisteredLicensePage;
+export type ListFederationLicensesApiResponse = /** status 200  */ RegisteredLicensePage;
 export type ListFederationLicensesApiArg = {
   id: string;
   /** Matches the dog, the handler, the microchip and the license number. */
   search?: string;
-  status?: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
   season?: number;
   cursor?: string;
   limit?: number;
   /** By request time. */
-  order?: "oldest" | "newest";
+  order?: 'oldest' | 'newest';
 };
-export type ExportFederationLicensesApiResponse =
-  /** status 200  */ ExportedFile;
+export type ExportFederationLicensesApiResponse = /** status 200  */ ExportedFile;
 export type ExportFederationLicensesApiArg = {
   id: string;
   /** Matches the dog, the handler, the microchip and the license number. */
   search?: string;
-  status?: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
   season?: number;
   language: Language;
 };
@@ -1680,14 +1371,14 @@ export type ListEventsApiArg = {
   clubId?: string;
   region?: string;
   level?: number;
-  entriesOpen?: "true" | "false";
+  entriesOpen?: 'true' | 'false';
   /** Events with a trial that matches the size and license of one of the user's dogs. */
-  forMyDogs?: "true" | "false";
-  following?: "true" | "false";
+  forMyDogs?: 'true' | 'false';
+  following?: 'true' | 'false';
   cursor?: string;
   limit?: number;
   /** Past events are listed latest first. Defaults to upcoming unless dateFrom or dateTo is set. */
-  period?: "upcoming" | "past";
+  period?: 'upcoming' | 'past';
   /** Events that end on or after this date. */
   dateFrom?: string;
   /** Events that start on or before this date. */
@@ -1701,15 +1392,14 @@ export type ListEventDaysApiArg = {
   clubId?: string;
   region?: string;
   level?: number;
-  entriesOpen?: "true" | "false";
+  entriesOpen?: 'true' | 'false';
   /** Events with a trial that matches the size and license of one of the user's dogs. */
-  forMyDogs?: "true" | "false";
-  following?: "true" | "false";
+  forMyDogs?: 'true' | 'false';
+  following?: 'true' | 'false';
   /** `yyyy-MM` */
   month: string;
 };
-export type ListEventRegionsApiResponse =
-  /** status 200  */ CatalogueRegionList;
+export type ListEventRegionsApiResponse = /** status 200  */ CatalogueRegionList;
 export type ListEventRegionsApiArg = void;
 export type ExportEventCalendarApiResponse = /** status 200  */ ExportedFile;
 export type ExportEventCalendarApiArg = {
@@ -1736,15 +1426,14 @@ export type ListOwnEntriesApiResponse = /** status 200  */ OwnEntriesPage;
 export type ListOwnEntriesApiArg = {
   cursor?: string;
   limit?: number;
-  period?: "upcoming" | "past";
+  period?: 'upcoming' | 'past';
 };
 export type UpdateParticipantApiResponse = unknown;
 export type UpdateParticipantApiArg = {
   id: string;
   participantChanges: ParticipantChanges;
 };
-export type ListManagedStartListsApiResponse =
-  /** status 200  */ ManagedStartLists;
+export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
 export type ListManagedStartListsApiArg = {
   id: string;
 };
@@ -1758,8 +1447,7 @@ export type PublishStartListsApiArg = {
   id: string;
   startListPublication: StartListPublication;
 };
-export type GetManagedStartListApiResponse =
-  /** status 200  */ ManagedStartList;
+export type GetManagedStartListApiResponse = /** status 200  */ ManagedStartList;
 export type GetManagedStartListApiArg = {
   id: string;
 };
@@ -1849,8 +1537,7 @@ export type GetRankingApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type ListRankingResultsApiResponse =
-  /** status 200  */ RankingResultList;
+export type ListRankingResultsApiResponse = /** status 200  */ RankingResultList;
 export type ListRankingResultsApiArg = {
   id: string;
   dogId: string;
@@ -1910,8 +1597,7 @@ export type RejectEntriesApiArg = {
   id: string;
   entryRejection: EntryRejection;
 };
-export type ReinstateEntriesApiResponse =
-  /** status 200  */ EntryAcceptanceResult;
+export type ReinstateEntriesApiResponse = /** status 200  */ EntryAcceptanceResult;
 export type ReinstateEntriesApiArg = {
   id: string;
   entrySelection: EntrySelection;
@@ -1926,14 +1612,12 @@ export type WithdrawEntriesApiArg = {
   id: string;
   entrySelection: EntrySelection;
 };
-export type SendOrganiserMessageApiResponse =
-  /** status 200  */ OrganiserMessageReceipt;
+export type SendOrganiserMessageApiResponse = /** status 200  */ OrganiserMessageReceipt;
 export type SendOrganiserMessageApiArg = {
   id: string;
   organiserMessage: OrganiserMessage;
 };
-export type CreatePasskeySignInOptionsApiResponse =
-  /** status 200  */ PasskeyRequestOptions;
+export type CreatePasskeySignInOptionsApiResponse = /** status 200  */ PasskeyRequestOptions;
 export type CreatePasskeySignInOptionsApiArg = void;
 export type VerifyPasskeyApiResponse = /** status 200  */ SessionGrant;
 export type VerifyPasskeyApiArg = {
@@ -1945,8 +1629,7 @@ export type RegisterPasskeyApiResponse = unknown;
 export type RegisterPasskeyApiArg = {
   passkeyRegistration: PasskeyRegistration;
 };
-export type CreatePasskeyRegistrationOptionsApiResponse =
-  /** status 200  */ PasskeyCreationOptions;
+export type CreatePasskeyRegistrationOptionsApiResponse = /** status 200  */ PasskeyCreationOptions;
 export type CreatePasskeyRegistrationOptionsApiArg = void;
 export type DeletePasskeyApiResponse = unknown;
 export type DeletePasskeyApiArg = {
@@ -1956,24 +1639,17 @@ export type ExportAccountDataApiResponse = /** status 200  */ ExportedFile;
 export type ExportAccountDataApiArg = {
   language: Language;
 };
-export type CheckAccountDeletionApiResponse =
-  /** status 200  */ AccountDeletionCheck;
+export type CheckAccountDeletionApiResponse = /** status 200  */ AccountDeletionCheck;
 export type CheckAccountDeletionApiArg = void;
-export type Language = "pt" | "en" | "es";
-export type ThemePreference = "system" | "light" | "dark";
-export type NoticeCategory =
-  | "entries"
-  | "events"
-  | "competition"
-  | "licenses"
-  | "organisation"
-  | "reminders";
+export type Language = 'pt' | 'en' | 'es';
+export type ThemePreference = 'system' | 'light' | 'dark';
+export type NoticeCategory = 'entries' | 'events' | 'competition' | 'licenses' | 'organisation' | 'reminders';
 export type OwnMembership = {
   id: string;
   orgId: string;
-  orgType: "club" | "federation";
+  orgType: 'club' | 'federation';
   orgName: string;
-  role: "admin" | "staff" | "judge" | "officer";
+  role: 'admin' | 'staff' | 'judge' | 'officer';
 };
 export type Profile = {
   id: string;
@@ -1988,118 +1664,118 @@ export type Profile = {
   memberships: OwnMembership[];
 };
 export type ProblemCode =
-  | "UNAUTHENTICATED"
-  | "FORBIDDEN"
-  | "NOT_FOUND"
-  | "CONFLICT"
-  | "BODY_TOO_LARGE"
-  | "RATE_LIMITED"
-  | "INTERNAL_ERROR"
-  | "SERVICE_UNAVAILABLE"
-  | "VALIDATION_FAILED"
-  | "FIELD_REQUIRED"
-  | "FIELD_INVALID"
-  | "TEXT_TOO_LONG"
-  | "NUMBER_TOO_SMALL"
-  | "NUMBER_TOO_LARGE"
-  | "TOO_MANY_ITEMS"
-  | "DATE_IN_FUTURE"
-  | "EMAIL_INVALID"
-  | "SIGN_IN_CODE_INVALID"
-  | "SIGN_IN_CODE_EXPIRED"
-  | "SIGN_IN_ATTEMPTS_EXCEEDED"
-  | "MAIL_UNAVAILABLE"
-  | "RECENT_SIGN_IN_REQUIRED"
-  | "PASSKEY_REJECTED"
-  | "PASSKEY_UNKNOWN"
-  | "PASSKEY_ALREADY_REGISTERED"
-  | "ACCOUNT_IS_ONLY_ADMIN"
-  | "MICROCHIP_INVALID"
-  | "MICROCHIP_ALREADY_REGISTERED"
-  | "MICROCHIP_LOCKED"
-  | "SIZE_CATEGORY_LOCKED"
-  | "DOG_HAS_FUTURE_ENTRIES"
-  | "PHOTO_UNREADABLE"
-  | "PHOTO_TOO_LARGE"
-  | "PHOTO_TOO_MANY_PIXELS"
-  | "VALID_UNTIL_BEFORE_DATE"
-  | "LICENSE_SEASON_UNAVAILABLE"
-  | "LICENSE_ALREADY_REQUESTED"
-  | "LICENSE_ALREADY_DECIDED"
-  | "LICENSE_NOT_APPROVED"
-  | "LICENSE_NUMBER_IN_USE"
-  | "ALREADY_MEMBER"
-  | "ALREADY_INVITED"
-  | "LAST_CLUB_ADMIN"
-  | "LAST_FEDERATION_OFFICER"
-  | "OFFICER_ROLE_FIXED"
-  | "AFFILIATION_EXISTS"
-  | "AFFILIATION_ALREADY_DECIDED"
-  | "CLUB_HAS_UPCOMING_EVENTS"
-  | "SEASON_START_LOCKED"
-  | "COMPETITION_MODEL_LOCKED"
-  | "COMPETITION_MODEL_IN_USE"
-  | "LAST_COMPETITION_MODEL"
-  | "RANKING_SEASON_OUT_OF_RANGE"
-  | "FIRST_RANKING_DEFINITION"
-  | "SANCTION_ALREADY_DECIDED"
-  | "EVENT_VERSION_STALE"
-  | "EVENT_ACTION_NOT_ALLOWED"
-  | "EVENT_ENDS_BEFORE_START"
-  | "EVENT_TOO_LONG"
-  | "EVENT_FEDERATION_LOCKED"
-  | "EVENT_CLUB_NOT_AFFILIATED"
-  | "EVENT_HAS_NO_TRIALS"
-  | "EVENT_DATES_EXCLUDE_TRIALS"
-  | "EVENT_HAS_PUBLISHED_START_LIST"
-  | "ENTRY_CLOSE_IN_PAST"
-  | "ENTRY_CLOSE_AFTER_START"
-  | "ENTRY_CLOSE_LOCKED"
-  | "TRIAL_COUNT_EXCEEDED"
-  | "TRIAL_SELECTION_STALE"
-  | "TRIAL_ALREADY_EXISTS"
-  | "TRIAL_DATE_OUTSIDE_EVENT"
-  | "TRIAL_CLASS_LOCKED"
-  | "TRIAL_HAS_ENTRIES"
-  | "TRIAL_NOT_EDITABLE"
-  | "TRIAL_MODEL_INVALID"
-  | "TRIAL_JUDGE_NOT_MEMBER"
-  | "TRIAL_LIMIT_BELOW_ACCEPTED"
-  | "TRIAL_MCT_BELOW_SCT"
-  | "TRIAL_START_TIMES_OUT_OF_ORDER"
-  | "START_LIST_VERSION_STALE"
-  | "START_LIST_NOT_GENERATED"
-  | "START_LIST_ENTRIES_STILL_OPEN"
-  | "START_LIST_HAS_RUNS"
-  | "ENTRIES_CLOSED"
-  | "ENTRY_ALREADY_EXISTS"
-  | "ENTRY_REJECTED"
-  | "ENTRY_TRIAL_CANCELLED"
-  | "ENTRY_SIZE_MISMATCH"
-  | "ENTRY_VACCINATION_MISSING"
-  | "ENTRY_LICENSE_MISSING"
-  | "ENTRY_LICENSE_PENDING"
-  | "ENTRY_COUNT_EXCEEDED"
-  | "ENTRY_LIMIT_REACHED"
-  | "ENTRY_NOT_ACTIVE"
-  | "ENTRY_LOCKED"
-  | "ENTRY_EVENT_ENDED"
-  | "IN_HEAT_REQUIRES_FEMALE"
-  | "RUN_VALUES_INVALID"
-  | "RUN_TIME_REQUIRED"
-  | "RUN_CLOCK_INVALID"
-  | "RUN_ENTRY_UNKNOWN"
-  | "RUN_START_LIST_UNPUBLISHED"
-  | "COURSE_FIGURES_INVALID"
-  | "COURSE_FIGURES_LOCKED"
-  | "HELD_RUN_DECIDED"
-  | "HELD_RUN_TRIAL_CANCELLED"
-  | "HELD_RUN_TRIAL_FULL"
-  | "START_LIST_HIDDEN"
-  | "RESULTS_HIDDEN"
-  | "RESULTS_TRIAL_NOT_SCORABLE"
-  | "RESULTS_COURSE_TIMES_MISSING"
-  | "RESULTS_RUNS_MISSING";
+  | 'UNAUTHENTICATED'
+  | 'FORBIDDEN'
+  | 'NOT_FOUND'
+  | 'CONFLICT'
+  | 'BODY_TOO_LARGE'
+  | 'RATE_LIMITED'
+  | 'INTERNAL_ERROR'
+  | 'SERVICE_UNAVAILABLE'
+  | 'VALIDATION_FAILED'
+  | 'FIELD_REQUIRED'
+  | 'FIELD_INVALID'
+  | 'TEXT_TOO_LONG'
+  | 'NUMBER_TOO_SMALL'
+  | 'NUMBER_TOO_LARGE'
+  | 'TOO_MANY_ITEMS'
+  | 'DATE_IN_FUTURE'
+  | 'EMAIL_INVALID'
+  | 'SIGN_IN_CODE_INVALID'
+  | 'SIGN_IN_CODE_EXPIRED'
+  | 'SIGN_IN_ATTEMPTS_EXCEEDED'
+  | 'MAIL_UNAVAILABLE'
+  | 'RECENT_SIGN_IN_REQUIRED'
+  | 'PASSKEY_REJECTED'
+  | 'PASSKEY_UNKNOWN'
+  | 'PASSKEY_ALREADY_REGISTERED'
+  | 'ACCOUNT_IS_ONLY_ADMIN'
+  | 'MICROCHIP_INVALID'
+  | 'MICROCHIP_ALREADY_REGISTERED'
+  | 'MICROCHIP_LOCKED'
+  | 'SIZE_CATEGORY_LOCKED'
+  | 'DOG_HAS_FUTURE_ENTRIES'
+  | 'PHOTO_UNREADABLE'
+  | 'PHOTO_TOO_LARGE'
+  | 'PHOTO_TOO_MANY_PIXELS'
+  | 'VALID_UNTIL_BEFORE_DATE'
+  | 'LICENSE_SEASON_UNAVAILABLE'
+  | 'LICENSE_ALREADY_REQUESTED'
+  | 'LICENSE_ALREADY_DECIDED'
+  | 'LICENSE_NOT_APPROVED'
+  | 'LICENSE_NUMBER_IN_USE'
+  | 'ALREADY_MEMBER'
+  | 'ALREADY_INVITED'
+  | 'LAST_CLUB_ADMIN'
+  | 'LAST_FEDERATION_OFFICER'
+  | 'OFFICER_ROLE_FIXED'
+  | 'AFFILIATION_EXISTS'
+  | 'AFFILIATION_ALREADY_DECIDED'
+  | 'CLUB_HAS_UPCOMING_EVENTS'
+  | 'SEASON_START_LOCKED'
+  | 'COMPETITION_MODEL_LOCKED'
+  | 'COMPETITION_MODEL_IN_USE'
+  | 'LAST_COMPETITION_MODEL'
+  | 'RANKING_SEASON_OUT_OF_RANGE'
+  | 'FIRST_RANKING_DEFINITION'
+  | 'SANCTION_ALREADY_DECIDED'
+  | 'EVENT_VERSION_STALE'
+  | 'EVENT_ACTION_NOT_ALLOWED'
+  | 'EVENT_ENDS_BEFORE_START'
+  | 'EVENT_TOO_LONG'
+  | 'EVENT_FEDERATION_LOCKED'
+  | 'EVENT_CLUB_NOT_AFFILIATED'
+  | 'EVENT_HAS_NO_TRIALS'
+  | 'EVENT_DATES_EXCLUDE_TRIALS'
+  | 'EVENT_HAS_PUBLISHED_START_LIST'
+  | 'ENTRY_CLOSE_IN_PAST'
+  | 'ENTRY_CLOSE_AFTER_START'
+  | 'ENTRY_CLOSE_LOCKED'
+  | 'TRIAL_COUNT_EXCEEDED'
+  | 'TRIAL_SELECTION_STALE'
+  | 'TRIAL_ALREADY_EXISTS'
+  | 'TRIAL_DATE_OUTSIDE_EVENT'
+  | 'TRIAL_CLASS_LOCKED'
+  | 'TRIAL_HAS_ENTRIES'
+  | 'TRIAL_NOT_EDITABLE'
+  | 'TRIAL_MODEL_INVALID'
+  | 'TRIAL_JUDGE_NOT_MEMBER'
+  | 'TRIAL_LIMIT_BELOW_ACCEPTED'
+  | 'TRIAL_MCT_BELOW_SCT'
+  | 'TRIAL_START_TIMES_OUT_OF_ORDER'
+  | 'START_LIST_VERSION_STALE'
+  | 'START_LIST_NOT_GENERATED'
+  | 'START_LIST_ENTRIES_STILL_OPEN'
+  | 'START_LIST_HAS_RUNS'
+  | 'ENTRIES_CLOSED'
+  | 'ENTRY_ALREADY_EXISTS'
+  | 'ENTRY_REJECTED'
+  | 'ENTRY_TRIAL_CANCELLED'
+  | 'ENTRY_SIZE_MISMATCH'
+  | 'ENTRY_VACCINATION_MISSING'
+  | 'ENTRY_LICENSE_MISSING'
+  | 'ENTRY_LICENSE_PENDING'
+  | 'ENTRY_COUNT_EXCEEDED'
+  | 'ENTRY_LIMIT_REACHED'
+  | 'ENTRY_NOT_ACTIVE'
+  | 'ENTRY_LOCKED'
+  | 'ENTRY_EVENT_ENDED'
+  | 'IN_HEAT_REQUIRES_FEMALE'
+  | 'RUN_VALUES_INVALID'
+  | 'RUN_TIME_REQUIRED'
+  | 'RUN_CLOCK_INVALID'
+  | 'RUN_ENTRY_UNKNOWN'
+  | 'RUN_START_LIST_UNPUBLISHED'
+  | 'COURSE_FIGURES_INVALID'
+  | 'COURSE_FIGURES_LOCKED'
+  | 'HELD_RUN_DECIDED'
+  | 'HELD_RUN_TRIAL_CANCELLED'
+  | 'HELD_RUN_TRIAL_FULL'
+  | 'START_LIST_HIDDEN'
+  | 'RESULTS_HIDDEN'
+  | 'RESULTS_TRIAL_NOT_SCORABLE'
+  | 'RESULTS_COURSE_TIMES_MISSING'
+  | 'RESULTS_RUNS_MISSING';
 export type Problem = {
   title: string;
   status: number;
@@ -2123,14 +1799,7 @@ export type ProfileChanges = {
   country?: string;
   mutedNoticeCategories?: NoticeCategory[];
 };
-export type NoticeGroup =
-  | "entries"
-  | "events"
-  | "competition"
-  | "licenses"
-  | "organisation"
-  | "reminders"
-  | "security";
+export type NoticeGroup = 'entries' | 'events' | 'competition' | 'licenses' | 'organisation' | 'reminders' | 'security';
 export type Notice = {
   id: string;
   category: NoticeGroup;
@@ -2148,7 +1817,7 @@ export type NoticePage = {
 export type UnreadNoticeCount = {
   count: number;
 };
-export type MembershipRole = "admin" | "staff" | "judge" | "officer";
+export type MembershipRole = 'admin' | 'staff' | 'judge' | 'officer';
 export type Member = {
   /** The id of the membership. */
   id: string;
@@ -2158,7 +1827,7 @@ export type Member = {
   /** Null unless the caller manages the members. */
   email: string | null;
   role: MembershipRole;
-  status: "invited" | "active";
+  status: 'invited' | 'active';
   createdAt: string;
 };
 export type MemberList = {
@@ -2166,18 +1835,18 @@ export type MemberList = {
 };
 export type ClubInvitationInput = {
   email: string;
-  role: "admin" | "staff" | "judge";
+  role: 'admin' | 'staff' | 'judge';
 };
 export type OfficerInvitationInput = {
   email: string;
 };
 export type RoleChange = {
-  role: "admin" | "staff" | "judge";
+  role: 'admin' | 'staff' | 'judge';
 };
 export type OwnInvitation = {
   id: string;
   orgId: string;
-  orgType: "club" | "federation";
+  orgType: 'club' | 'federation';
   orgName: string;
   role: MembershipRole;
 };
@@ -2199,7 +1868,7 @@ export type CodeVerification = {
 export type Reauthentication = {
   code: string;
 };
-export type LicenseRegime = "official" | "informative";
+export type LicenseRegime = 'official' | 'informative';
 export type FederationProfile = {
   id: string;
   name: string;
@@ -2220,7 +1889,7 @@ export type FederationChanges = {
   shortName?: string;
   country?: string;
   timeZone?: string;
-  licenseRegime?: "official" | "informative";
+  licenseRegime?: 'official' | 'informative';
   seasonStartMonth?: number;
   description?: string;
   contact?: string;
@@ -2273,7 +1942,7 @@ export type CompetitionModelDetails = {
   refusalPoints: number;
   timeFaultPerSecond: number;
   maxRefusals: number;
-  rankingRule: "faults_then_time" | "course_faults_then_time";
+  rankingRule: 'faults_then_time' | 'course_faults_then_time';
   id: string;
   /** A trial uses the model, so it cannot be deleted. */
   isInUse: boolean;
@@ -2290,7 +1959,7 @@ export type CompetitionModelInput = {
   refusalPoints: number;
   timeFaultPerSecond: number;
   maxRefusals: number;
-  rankingRule: "faults_then_time" | "course_faults_then_time";
+  rankingRule: 'faults_then_time' | 'course_faults_then_time';
 };
 export type SeasonRankingDefinition = {
   season: number;
@@ -2298,7 +1967,7 @@ export type SeasonRankingDefinition = {
   inheritedFromSeason: number | null;
   definition: {
     pointsByRank: number[];
-    minimumQualification: "excellent" | "very_good" | "good" | "not_classified";
+    minimumQualification: 'excellent' | 'very_good' | 'good' | 'not_classified';
     cleanRunBonus: number;
     excellentRunBonus: number;
     bestResultCount: number | null;
@@ -2310,7 +1979,7 @@ export type RankingDefinitionList = {
 };
 export type RankingDefinitionInput = {
   pointsByRank: number[];
-  minimumQualification: "excellent" | "very_good" | "good" | "not_classified";
+  minimumQualification: 'excellent' | 'very_good' | 'good' | 'not_classified';
   cleanRunBonus: number;
   excellentRunBonus: number;
   bestResultCount: number | null;
@@ -2349,7 +2018,7 @@ export type ClubWorkspace = {
     name: string;
     shortName: string;
   } | null;
-  affiliationStatus: "none" | "pending" | "affiliated" | "rejected";
+  affiliationStatus: 'none' | 'pending' | 'affiliated' | 'rejected';
   affiliationReason: string | null;
   affiliationRequestedAt: string | null;
   memberCount: number;
@@ -2369,8 +2038,8 @@ export type ClubAffiliation = {
 export type ClubAffiliationList = {
   items: ClubAffiliation[];
 };
-export type DogSex = "M" | "F";
-export type SizeCategory = "S" | "M" | "I" | "L";
+export type DogSex = 'M' | 'F';
+export type SizeCategory = 'S' | 'M' | 'I' | 'L';
 export type OwnDog = {
   id: string;
   name: string;
@@ -2385,7 +2054,7 @@ export type OwnDog = {
   /** The latest end date of a vaccination; it may have passed. */
   vaccinationEndDate: string | null;
   /** The best status among the licenses that have not expired. */
-  licenseStatus: "approved" | "pending" | "none";
+  licenseStatus: 'approved' | 'pending' | 'none';
   /** When true, the size category is locked and deletion is refused. */
   hasFutureEntries: boolean;
   isMicrochipLocked: boolean;
@@ -2412,7 +2081,7 @@ export type DogChanges = {
   sizeCategory?: SizeCategory;
   shouldRemovePhoto?: boolean;
 };
-export type HealthRecordType = "vaccination" | "vet_check" | "other";
+export type HealthRecordType = 'vaccination' | 'vet_check' | 'other';
 export type DogHealthRecord = {
   id: string;
   dogId: string;
@@ -2438,7 +2107,7 @@ export type OwnLicense = {
   season: number;
   number: string | null;
   level: Level | null;
-  status: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
   /** Why the license was rejected or revoked. */
   reason: string | null;
   /** True for a rejected license that had been approved. */
@@ -2493,7 +2162,7 @@ export type RegisteredLicense = {
   season: number;
   number: string | null;
   level: Level | null;
-  status: "pending" | "approved" | "rejected" | "withdrawn" | "expired";
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
   /** Why the license was rejected or revoked. */
   reason: string | null;
   /** True for a rejected license that had been approved. */
@@ -2537,13 +2206,7 @@ export type ExportedFile = {
   mimeType: string;
   content: string;
 };
-export type EventStatus =
-  | "draft"
-  | "published"
-  | "entries_closed"
-  | "running"
-  | "finished"
-  | "cancelled";
+export type EventStatus = 'draft' | 'published' | 'entries_closed' | 'running' | 'finished' | 'cancelled';
 export type ClubEvent = {
   id: string;
   title: string;
@@ -2567,23 +2230,12 @@ export type ClubEventPage = {
     cancelled: number;
   };
 };
-export type ClubEventGroup = "active" | "draft" | "finished" | "cancelled";
+export type ClubEventGroup = 'active' | 'draft' | 'finished' | 'cancelled';
 export type EventAction =
-  | "edit"
-  | "delete"
-  | "publish"
-  | "close_entries"
-  | "reopen_entries"
-  | "order_starts"
-  | "start"
-  | "finish"
-  | "cancel";
+  'edit' | 'delete' | 'publish' | 'close_entries' | 'reopen_entries' | 'order_starts' | 'start' | 'finish' | 'cancel';
 export type PublicationBlocker =
-  | "EVENT_CLUB_NOT_AFFILIATED"
-  | "EVENT_HAS_NO_TRIALS"
-  | "ENTRY_CLOSE_IN_PAST"
-  | "ENTRY_CLOSE_AFTER_START";
-export type Discipline = "agility" | "jumping";
+  'EVENT_CLUB_NOT_AFFILIATED' | 'EVENT_HAS_NO_TRIALS' | 'ENTRY_CLOSE_IN_PAST' | 'ENTRY_CLOSE_AFTER_START';
+export type Discipline = 'agility' | 'jumping';
 export type ManagedTrial = {
   id: string;
   date: string;
@@ -2706,7 +2358,7 @@ export type EventDetail = {
   description: string;
   contact: string;
   federationName: string;
-  licenseRegime: "official" | "informative";
+  licenseRegime: 'official' | 'informative';
   /** The season of the first day, such as "2027" or "2026/27". */
   seasonLabel: string;
   cancellationReason: string | null;
@@ -2829,21 +2481,16 @@ export type EnteredEvent = {
   };
 };
 export type EligibilityBlocker =
-  | "entries_closed"
-  | "trial_cancelled"
-  | "already_entered"
-  | "entry_rejected"
-  | "size_mismatch"
-  | "vaccination_missing"
-  | "license_missing"
-  | "license_pending";
+  | 'entries_closed'
+  | 'trial_cancelled'
+  | 'already_entered'
+  | 'entry_rejected'
+  | 'size_mismatch'
+  | 'vaccination_missing'
+  | 'license_missing'
+  | 'license_pending';
 export type EligibilityWarning =
-  | "size_mismatch"
-  | "vaccination_missing"
-  | "license_missing"
-  | "license_pending"
-  | "level_mismatch"
-  | "under_age";
+  'size_mismatch' | 'vaccination_missing' | 'license_missing' | 'license_pending' | 'level_mismatch' | 'under_age';
 export type TrialOption = {
   id: string;
   date: string;
@@ -2861,7 +2508,7 @@ export type TrialOption = {
 export type DogOption = {
   id: string;
   name: string;
-  sex: ("M" | "F" | null) | null;
+  sex: ('M' | 'F' | null) | null;
   sizeCategory: SizeCategory;
   photoUrl: string | null;
   handlerName: string | null;
@@ -2875,7 +2522,7 @@ export type EntryOptions = {
   event: EnteredEvent;
   dogs: DogOption[];
 };
-export type EntryStatus = "submitted" | "accepted" | "rejected" | "withdrawn";
+export type EntryStatus = 'submitted' | 'accepted' | 'rejected' | 'withdrawn';
 export type OwnEntry = {
   id: string;
   status: EntryStatus;
@@ -2903,7 +2550,7 @@ export type OwnParticipant = {
   dog: {
     id: string;
     name: string;
-    sex: ("M" | "F" | null) | null;
+    sex: ('M' | 'F' | null) | null;
     sizeCategory: SizeCategory;
     photoUrl: string | null;
   };
@@ -2963,7 +2610,7 @@ export type StartListOrder = {
 };
 export type SyncAnswer = {
   id: string;
-  status: "stored" | "held" | "refused";
+  status: 'stored' | 'held' | 'refused';
   code: ProblemCode | null;
 };
 export type SyncReceipt = {
@@ -2980,7 +2627,7 @@ export type RunUpload = {
   faults: number;
   refusals: number;
   timeSeconds: number | null;
-  manualOutcome: ("eliminated" | "dns" | null) | null;
+  manualOutcome: ('eliminated' | 'dns' | null) | null;
 };
 export type CourseFiguresUpload = {
   id: string;
@@ -2996,21 +2643,13 @@ export type SyncBatch = {
 };
 export type RunVersion = {
   id: string;
-  state: "current" | "overwritten" | "held" | "dismissed";
-  holdReason:
-    | (
-        | "entry_moved"
-        | "entry_not_accepted"
-        | "trial_cancelled"
-        | "results_published"
-        | null
-      )
-    | null;
+  state: 'current' | 'overwritten' | 'held' | 'dismissed';
+  holdReason: ('entry_moved' | 'entry_not_accepted' | 'trial_cancelled' | 'results_published' | null) | null;
   run: {
     faults: number;
     refusals: number;
     timeSeconds: number | null;
-    manualOutcome: ("eliminated" | "dns" | null) | null;
+    manualOutcome: ('eliminated' | 'dns' | null) | null;
   } | null;
   confirmedByName: string | null;
   confirmedAt: string;
@@ -3038,7 +2677,7 @@ export type RunLog = {
   histories: RunHistory[];
 };
 export type HeldRunDecision = {
-  decision: "apply" | "dismiss";
+  decision: 'apply' | 'dismiss';
 };
 export type JudgingStarter = {
   entryId: string;
@@ -3049,7 +2688,7 @@ export type JudgingStarter = {
     faults: number;
     refusals: number;
     timeSeconds: number | null;
-    manualOutcome: ("eliminated" | "dns" | null) | null;
+    manualOutcome: ('eliminated' | 'dns' | null) | null;
   } | null;
   confirmedAt: string | null;
 };
@@ -3087,8 +2726,7 @@ export type JudgingDownload = {
 export type OpenEntry = {
   entryId: string | null;
 };
-export type TrialState =
-  "scheduled" | "ready" | "live" | "complete" | "published" | "cancelled";
+export type TrialState = 'scheduled' | 'ready' | 'live' | 'complete' | 'published' | 'cancelled';
 export type LiveStartListItem = {
   entryId: string;
   dogId: string;
@@ -3118,10 +2756,9 @@ export type TrialResult = {
   handlerName: string | null;
   bib: number | null;
   rank: number | null;
-  outcome: "clean" | "faulted" | "eliminated" | "dns";
-  eliminationReason: ("refusals" | "time" | "judge" | null) | null;
-  qualification:
-    ("excellent" | "very_good" | "good" | "not_classified" | null) | null;
+  outcome: 'clean' | 'faulted' | 'eliminated' | 'dns';
+  eliminationReason: ('refusals' | 'time' | 'judge' | null) | null;
+  qualification: ('excellent' | 'very_good' | 'good' | 'not_classified' | null) | null;
   faults: number;
   refusals: number;
   timeSeconds: number | null;
@@ -3367,7 +3004,7 @@ export type ReviewParticipant = {
   dog: {
     id: string;
     name: string;
-    sex: ("M" | "F" | null) | null;
+    sex: ('M' | 'F' | null) | null;
     sizeCategory: SizeCategory;
     photoUrl: string | null;
     breed: string | null;
@@ -3418,12 +3055,12 @@ export type PasskeyRequestOptions = {
   challenge: string;
   rpId: string;
   timeout: number;
-  userVerification: "required";
+  userVerification: 'required';
 };
 export type PasskeyAssertion = {
   id: string;
   rawId: string;
-  type: "public-key";
+  type: 'public-key';
   response: {
     clientDataJSON: string;
     authenticatorData: string;
@@ -3444,7 +3081,7 @@ export type PasskeyRegistration = {
   credential: {
     id: string;
     rawId: string;
-    type: "public-key";
+    type: 'public-key';
     response: {
       clientDataJSON: string;
       attestationObject: string;
@@ -3463,18 +3100,18 @@ export type PasskeyCreationOptions = {
     displayName: string;
   };
   pubKeyCredParams: {
-    type: "public-key";
+    type: 'public-key';
     alg: number;
   }[];
   timeout: number;
   excludeCredentials: {
-    type: "public-key";
+    type: 'public-key';
     id: string;
   }[];
   authenticatorSelection: {
-    residentKey: "required";
+    residentKey: 'required';
     requireResidentKey: boolean;
-    userVerification: "required";
+    userVerification: 'required';
   };
 };
 export type DeletionBlockingClub = {

@@ -1,8 +1,10 @@
 import { expect, it, vi } from 'vitest';
 import { ReadBatcher } from './read-batcher.js';
 
+type ReadValues = (keys: string[]) => Promise<Map<string, string>>;
+
 it('reads concurrent keys in one call, without duplicates', async () => {
-  const readValues = vi.fn(async (keys: string[]) => new Map(keys.map((key) => [key, key.toUpperCase()])));
+  const readValues = vi.fn<ReadValues>(async (keys: string[]) => new Map(keys.map((key) => [key, key.toUpperCase()])));
   const batcher = new ReadBatcher(readValues);
 
   const values = await Promise.all(['a', 'b', 'a'].map((key) => batcher.readValue(key)));
@@ -25,9 +27,9 @@ it('never answers a read from a call that started before it', async () => {
 });
 
 it('reads again after a failed call', async () => {
-  const readValues = vi.fn(async () => new Map([['key', 1]])).mockRejectedValueOnce(new Error('Connection lost'));
+  const readValues = vi.fn<ReadValues>(async () => new Map([['key', 'value']])).mockRejectedValueOnce(new Error('Connection lost'));
   const batcher = new ReadBatcher(readValues);
 
   await expect(batcher.readValue('key')).rejects.toThrow('Connection lost');
-  await expect(batcher.readValue('key')).resolves.toBe(1);
+  await expect(batcher.readValue('key')).resolves.toBe('value');
 });

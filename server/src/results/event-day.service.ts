@@ -29,7 +29,7 @@ export class EventDayService {
     const now = this.clock.now();
     const sheets = await this.sheetsService.listSheets({ eventId });
     return {
-      event: { ...event, status: getEventStatus(event, now) },
+      event: { id: event.id, title: event.title, venue: event.venue, status: getEventStatus(event, now) },
       today: toLocalDate(now, event.timeZone),
       trials: sheets.map((sheet) => {
         const progress = getTrialProgress(sheet, now);

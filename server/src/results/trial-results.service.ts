@@ -28,8 +28,9 @@ export class TrialResultsService {
     const trial = await this.getTrial(trialId);
     const scheduledTrial = toScheduledTrial(sheet, getTrialProgress(sheet, this.clock.now()));
     return {
-      ...trial,
+      ...sheet.trial,
       ...scheduledTrial,
+      event: trial.event,
       judgeName: trial.judgeUser?.name ?? trial.judgeName,
       cancellationReason: trial.cancellationReason ?? trial.event.cancellationReason,
       hasCombinedResults: (await this.listCombinedSheets(sheet)).length > 0,
