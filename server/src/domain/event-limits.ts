@@ -2,5 +2,4 @@
 export const EVENT_LIMITS = {
   dayCount: 31,
   ringCount: 12,
-  courseFigure: 999.99,
 } as const;

@@ -7,7 +7,8 @@ export const EVENT_STATUSES = ['draft', 'published', 'entries_closed', 'running'
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 @Entity('events')
-@Index(['startDate', 'id'])
+@Index(['startDate', 'id', 'endDate'])
+@Index(['region', 'startDate'])
 @Index(['endDate'])
 @Index(['clubId', 'startDate'])
 @Index(['federationId', 'startDate'])

@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { dateSchema, idSchema, levelSchema, nameSchema, sizeCategorySchema } from '../common/common.schemas.js';
 import { EVENT_LIMITS } from '../domain/event-limits.js';
 import { LIMITS } from '../domain/limits.js';
+import { RUN_LIMITS } from '../domain/run-limits.js';
 import { localTimeSchema, versionSchema } from './event-editor.schemas.js';
-import { courseFigureSchema, disciplineSchema } from './trial.schemas.js';
+import { disciplineSchema } from './trial.schemas.js';
 
 export const trialIdsSchema = z.array(idSchema).min(1).max(LIMITS.trialsPerEvent);
+
+const courseFigureSchema = z.number().min(1).multipleOf(0.01);
 
 const ringSchema = z.int().min(1).max(EVENT_LIMITS.ringCount);
 
@@ -17,9 +20,9 @@ const trialSettingsSchema = z
     entryLimit: z.int().min(1).max(LIMITS.entriesPerTrial).nullable(),
     judgeUserId: idSchema.nullable(),
     judgeName: nameSchema.nullable(),
-    courseLengthM: courseFigureSchema.nullable(),
-    sctSeconds: courseFigureSchema.nullable(),
-    mctSeconds: courseFigureSchema.nullable(),
+    courseLengthM: courseFigureSchema.max(RUN_LIMITS.courseLengthM).nullable(),
+    sctSeconds: courseFigureSchema.max(RUN_LIMITS.timeSeconds).nullable(),
+    mctSeconds: courseFigureSchema.max(RUN_LIMITS.timeSeconds).nullable(),
   })
   .partial();
 export type TrialSettings = z.output<typeof trialSettingsSchema>;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, levelSchema, sizeCategorySchema } from '../common/common.schemas.js';
-import { EVENT_LIMITS } from '../domain/event-limits.js';
 import { EVENT_STATUSES } from './event.entity.js';
 import { DISCIPLINES } from './trial.entity.js';
 
@@ -16,6 +15,3 @@ export const trialSummarySchema = z.object({
   level: levelSchema,
   sizeCategory: sizeCategorySchema,
 });
-
-/** A course length in metres, or a course time in seconds. */
-export const courseFigureSchema = z.number().min(1).max(EVENT_LIMITS.courseFigure).multipleOf(0.01);

@@ -136,7 +136,10 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_e13c67b079be558c1484ed3d48" ON "events" ("end_date")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_94010d210cafef9fee2c15f92e" ON "events" ("start_date", "id")
+            CREATE INDEX "IDX_414641c43e45ef51c4ae8df244" ON "events" ("region", "start_date")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_803d9295d4143a83f8040fd9b6" ON "events" ("start_date", "id", "end_date")
         `);
     await queryRunner.query(`
             CREATE TABLE "event_follows" (
@@ -292,6 +295,32 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid,
+                "invited_email" text,
+                "org_id" uuid NOT NULL,
+                "org_type" text NOT NULL,
+                "role" text NOT NULL,
+                "status" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
+                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
+                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
+                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
+                    (status = 'active') = (user_id IS NOT NULL)
+                    AND (status = 'invited') = (invited_email IS NOT NULL)
+                ),
+                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -322,32 +351,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
             WHERE status IN ('pending', 'approved')
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid,
-                "invited_email" text,
-                "org_id" uuid NOT NULL,
-                "org_type" text NOT NULL,
-                "role" text NOT NULL,
-                "status" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
-                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
-                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
-                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
-                    (status = 'active') = (user_id IS NOT NULL)
-                    AND (status = 'invited') = (invited_email IS NOT NULL)
-                ),
-                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -538,6 +541,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -548,10 +555,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "notices"
@@ -641,9 +644,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -651,6 +651,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
@@ -743,15 +746,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
         `);
     await queryRunner.query(`
@@ -765,6 +759,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "licenses"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
         `);
     await queryRunner.query(`
             DROP TABLE "ranking_definitions"
@@ -815,7 +818,10 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "event_follows"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_94010d210cafef9fee2c15f92e"
+            DROP INDEX "public"."IDX_803d9295d4143a83f8040fd9b6"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_414641c43e45ef51c4ae8df244"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_e13c67b079be558c1484ed3d48"
