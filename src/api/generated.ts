@@ -2358,7 +2358,7 @@ export type EventDetail = {
   description: string;
   contact: string;
   federationName: string;
-  licenseRegime: 'official' | 'informative';
+  licenseRegime: LicenseRegime;
   /** The season of the first day, such as "2027" or "2026/27". */
   seasonLabel: string;
   cancellationReason: string | null;

@@ -7,22 +7,24 @@ import type { SeedContext } from './seed-context.js';
 import type { SeededEntry } from './seed-entries.js';
 import type { SeededEvent } from './seed-events.js';
 import type { SeededStartList } from './seed-start-lists.js';
+import type { SeededRandom } from './seeded-random.js';
 
 /** The `sequenceIndex` of the trial in progress in each ring of the running event. */
 const CURRENT_SEQUENCE_INDEXES = { firstRing: 5, secondRing: 6 };
 const MINUTES_BETWEEN_TRIALS = 30;
 
-/** Sets the course figures of `trial` and returns its SCT. */
-function setCourseFigures({ random }: SeedContext, trial: Trial, setAt: Date): number {
-  const courseLengthM = random.nextInteger(150, 175) + trial.level * 12;
-  const metresPerSecond = 3.3 + trial.level * 0.3 + (trial.discipline === 'jumping' ? 0.4 : 0);
+export function createCourseFigures(
+  random: SeededRandom,
+  { level, discipline }: Pick<Trial, 'level' | 'discipline'>,
+): { courseLengthM: number; sctSeconds: number; mctSeconds: number } {
+  const courseLengthM = random.nextInteger(150, 175) + level * 12;
+  const metresPerSecond = 3.3 + level * 0.3 + (discipline === 'jumping' ? 0.4 : 0);
   const sctSeconds = Math.round(courseLengthM / metresPerSecond);
-  const mctSeconds = Math.round(sctSeconds * 1.5);
-  Object.assign(trial, { courseLengthM, sctSeconds, mctSeconds, courseFiguresSetAt: setAt });
-  return sctSeconds;
+  return { courseLengthM, sctSeconds, mctSeconds: Math.round(sctSeconds * 1.5) };
 }
 
-function createRawRun({ random }: SeedContext, skill: number, sctSeconds: number): RawRun {
+/** Returns a plausible run for a dog with `skill` from 0 to 1. */
+export function createRawRun(random: SeededRandom, skill: number, sctSeconds: number): RawRun {
   const errorRate = 1.05 - skill;
   const countErrors = (attemptCount: number, probability: number): number =>
     Array.from({ length: attemptCount }).filter(() => random.nextBoolean(probability * errorRate)).length;
@@ -42,10 +44,11 @@ function seedTrialRuns(
   entries: SeededEntry[],
   startedAt: Date,
 ): void {
-  const sctSeconds = setCourseFigures(context, trial, startedAt);
+  const courseFigures = createCourseFigures(context.random, trial);
+  Object.assign(trial, courseFigures, { courseFiguresSetAt: startedAt });
   for (const [index, { record, competitor }] of entries.entries()) {
     context.addRecord(Run, {
-      ...createRawRun(context, competitor.skill, sctSeconds),
+      ...createRawRun(context.random, competitor.skill, courseFigures.sctSeconds),
       trialId: trial.id,
       entryId: record.id,
       confirmationId: context.random.nextUuid(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema, levelSchema, lineSchema } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
-import { LICENSE_REGIMES } from '../federations/federation.entity.js';
+import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 
 /** A query parameter whose only effect is to narrow the list when it is `true`. */
 const switchSchema = z.enum(['true', 'false']).optional();
@@ -104,7 +104,7 @@ export const eventDetailSchema = catalogueEventSchema
     description: z.string(),
     contact: z.string(),
     federationName: z.string(),
-    licenseRegime: z.enum(LICENSE_REGIMES),
+    licenseRegime: licenseRegimeSchema,
     seasonLabel: z.string().describe('The season of the first day, such as "2027" or "2026/27".'),
     cancellationReason: z.string().nullable(),
     sanctionRevocationReason: z.string().nullable(),
