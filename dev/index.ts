@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import { registerApp } from '@/register-app';
+import { API_URL, APP_URL } from './addresses';
+import { DemoSignIn } from './demo-sign-in';
+
+registerApp({ appUrl: APP_URL, apiUrl: API_URL, SignInAccessory: DemoSignIn });

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useTheme } from '@/hooks/use-theme';
+import type { ButtonProps } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled' | 'requiresConnection'> {
+  icon: IconName;
+  /** `raised` is the round header button; `flat` is for use inside a card or row. */
+  variant?: 'raised' | 'flat';
+  color?: ColorName;
+  badgeCount?: number;
+}
+
+export function IconButton({ icon, label, onPress, variant = 'raised', color, badgeCount = 0, isDisabled = false, requiresConnection = false }: IconButtonProps): ReactNode {
+  const { colors, shadows } = useTheme();
+  const isOffline = useIsOffline();
+  const isUnavailable = isDisabled || (requiresConnection && isOffline);
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isUnavailable}
+      aria-label={label}
+      style={[styles.button, variant === 'raised' && { backgroundColor: colors.surface, boxShadow: shadows.raised }, isUnavailable && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color={color} />
+      {badgeCount > 0 && (
+        <View style={[styles.badge, { backgroundColor: colors.primary }]}>
+          <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1}>{badgeCount > 99 ? '99+' : badgeCount}</Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.45 },
+  badge: { position: 'absolute', top: -3, right: -3, minWidth: 20, height: 20, paddingHorizontal: SPACING.xs, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Tone, TONES } from '@/constants/theme';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+interface StatTileProps {
+  value: string;
+  caption: string;
+  label?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** A card with one large figure. Put tiles in a `Row` with `align="stretch"`. */
+export function StatTile({ value, caption, label, icon, tone = 'plain', onPress }: StatTileProps): ReactNode {
+  const { foreground } = TONES[tone];
+  const secondaryColor = tone === 'plain' ? 'textSecondary' : foreground;
+  return (
+    <Card tone={tone} onPress={onPress} style={styles.tile}>
+      {!!label && (
+        <Row gap="xs">
+          {icon && <Icon name={icon} size={16} color={tone === 'plain' ? 'primary' : foreground} />}
+          <Text variant="captionStrong" color={secondaryColor} style={styles.label}>{label}</Text>
+        </Row>
+      )}
+      <Text variant={label ? 'largeTitle' : 'title'} color={foreground}>{value}</Text>
+      <Text variant="caption" color={secondaryColor}>{caption}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, gap: 2 }, label: { flexShrink: 1 } });

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useRequestCodeMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { IconButton } from '@/components/icon-button';
+import { Column } from '@/components/layout';
+import { Mascot } from '@/components/mascot';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useFieldRules } from '@/features/common/use-field-rules';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useLanguage } from '@/hooks/use-language';
+import { useDependencies } from '@/lib/dependencies';
+import { AuthFrame } from './auth-frame';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const rules = useFieldRules();
+  const { height } = useWindowDimensions();
+  const { SignInAccessory } = useDependencies();
+  const [requestCode] = useRequestCodeMutation();
+  const form = useForm({ defaultValues: { email: initialEmail } });
+  const { submit, isSubmitting } = useFormSubmit(form, async ({ email }) => {
+    await requestCode({ codeRequest: { email, language } }).unwrap();
+    onCodeSent(email.trim());
+  });
+
+  return (
+    <AuthFrame title={t('auth.signIn')} leading={router.canGoBack() && <IconButton icon="close" label={t('common.close')} onPress={router.back} />}>
+      <Column gap="none" align="center">
+        <Mascot width={Math.min(320, height * 0.36)} />
+        <Text variant="display" color="primary" role="heading">Salto</Text>
+        <Text color="textSecondary" align="center">{t('auth.tagline')}</Text>
+      </Column>
+      <FormField
+        control={form.control}
+        name="email"
+        rules={rules.required}
+        render={(field) => (
+          <TextField {...field} label={t('common.email')} placeholder={t('auth.emailPlaceholder')} icon="mail-outline" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} enterKeyHint="send" onSubmitEditing={submit} />
+        )}
+      />
+      <Column>
+        <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />
+        <Button label={t('auth.browse')} variant="quiet" size="small" onPress={() => router.dismissTo('/events')} />
+      </Column>
+      {SignInAccessory && <SignInAccessory />}
+    </AuthFrame>
+  );
+}

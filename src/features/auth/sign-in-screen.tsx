@@ -1,0 +1,17 @@
+import { type ReactNode, useState } from 'react';
+import { useProfile } from '@/hooks/use-profile';
+import { CodeStep } from './code-step';
+import { EmailStep } from './email-step';
+import { useReturnNavigation } from './return-path';
+
+export function SignInScreen(): ReactNode {
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  useReturnNavigation(useProfile() !== null);
+
+  function showCodeStep(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+  return isCodeSent ? <CodeStep email={email} onBack={() => setIsCodeSent(false)} /> : <EmailStep initialEmail={email} onCodeSent={showCodeStep} />;
+}

@@ -1,0 +1,67 @@
+import { BlurView } from 'expo-blur';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { getDestinationIcon, useActiveDestination, useOpenDestination, useRoleTabs } from './destinations';
+
+const BAR_HEIGHT = 64;
+
+/** Returns the distance from the bottom of the window to the top of the tab bar. */
+export function useTabBarHeight(): number {
+  return BAR_HEIGHT + Math.max(useSafeAreaInsets().bottom, SPACING.md);
+}
+
+export function TabBar(): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme, shadows } = useTheme();
+  const tabs = useRoleTabs();
+  const activeDestination = useActiveDestination();
+  const openDestination = useOpenDestination();
+  const bottom = useTabBarHeight() - BAR_HEIGHT;
+
+  const activeIndex = tabs.findIndex((name) => name === activeDestination);
+  const tabPercentage = 100 / tabs.length;
+  const highlightStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${Math.max(activeIndex, 0) * tabPercentage}%` as const, { duration: 220 }),
+  }));
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View style={[styles.bar, { boxShadow: shadows.floating }]}>
+        <BlurView intensity={40} tint={scheme} style={styles.background} />
+        <View style={[styles.background, styles.border, { backgroundColor: colors.translucentSurface, borderColor: colors.border }]} />
+        <View role="tablist" style={styles.tabs}>
+          {activeIndex >= 0 && <Animated.View style={[styles.highlight, { width: `${tabPercentage}%`, backgroundColor: colors.primaryContainer }, highlightStyle]} />}
+          {tabs.map((name) => {
+            const isActive = name === activeDestination;
+            const color = isActive ? 'primary' : 'textSecondary';
+            return (
+              <Touchable key={name} role="tab" aria-selected={isActive} onPress={() => openDestination(name)} style={styles.tab}>
+                <Icon name={getDestinationIcon(name, isActive)} size={22} color={color} />
+                <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.label}>{t(`navigation.destinations.${name}`)}</Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, alignItems: 'center', pointerEvents: 'box-none' },
+  bar: { width: '100%', maxWidth: 480, height: BAR_HEIGHT, padding: 5, borderRadius: RADII.full },
+  background: { position: 'absolute', inset: 0, borderRadius: RADII.full, overflow: 'hidden' },
+  border: { borderWidth: 1 },
+  tabs: { flex: 1, flexDirection: 'row' },
+  highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.full },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  label: { letterSpacing: -0.3 },
+});

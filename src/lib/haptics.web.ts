@@ -1,0 +1,5 @@
+// Browsers have no haptic engine.
+
+export function playSelectionHaptic(): void {}
+
+export function playSuccessHaptic(): void {}

@@ -1,0 +1,9 @@
+import { Platform, Share } from 'react-native';
+
+export type ShareOutcome = 'shared' | 'copied';
+
+export async function shareLink(title: string, url: string): Promise<ShareOutcome> {
+  // Android's share sheet ignores `url`.
+  await Share.share(Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` });
+  return 'shared';
+}
