@@ -22,7 +22,10 @@ export function createAppStore(apiUrl: string): AppStore {
       getDefaultMiddleware({ thunk: { extraArgument: { apiUrl } }, immutableCheck: false, serializableCheck: false })
         .prepend(createListeners())
         .concat(api.middleware),
+    // Prepended, so that the rehydration action passes through the listeners.
     enhancers: (getDefaultEnhancers) =>
-      getDefaultEnhancers().concat(rememberEnhancer(AsyncStorage, PERSISTED_SLICES, { prefix: PERSISTED_STATE_PREFIX })),
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(AsyncStorage, PERSISTED_SLICES, { prefix: PERSISTED_STATE_PREFIX }),
+      ),
   });
 }

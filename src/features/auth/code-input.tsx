@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -31,10 +31,11 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
 
   // A paste or an autofill arrives in one cell, and is spread over all of them.
   function spreadPastedText(cellText: string): void {
-    if (cellText.length > 1) inputRef.current?.setValue(cellText.length >= CODE_LENGTH ? cellText.slice(-CODE_LENGTH) : code + cellText);
+    if (cellText.length > 1)
+      inputRef.current?.setValue(cellText.length >= CODE_LENGTH ? cellText.slice(-CODE_LENGTH) : code + cellText);
   }
 
-  const cellStyle: TextStyle = { ...styles.cell, color: colors.textPrimary, backgroundColor: colors.surface };
+  const cellStyle = { ...styles.cell, color: colors.textPrimary, backgroundColor: colors.surface };
   return (
     <OtpTextInput
       ref={inputRef}
@@ -57,5 +58,18 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  cell: { flex: 1, width: 0, height: 58, margin: 0, borderWidth: 1.5, borderBottomWidth: 1.5, borderRadius: RADII.sm, fontFamily: FONTS.bold, fontWeight: 'normal', fontSize: 24, outlineWidth: 0, outlineStyle: 'solid' },
+  cell: {
+    flex: 1,
+    width: 0,
+    height: 58,
+    margin: 0,
+    borderWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderRadius: RADII.sm,
+    fontFamily: FONTS.bold,
+    fontWeight: 'normal',
+    fontSize: 24,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

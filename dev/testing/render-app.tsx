@@ -1,0 +1,60 @@
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { api, type Profile } from '@/api/generated';
+import { AppProviders } from '@/app-providers';
+import type { AppDependencies } from '@/lib/dependencies';
+import { writeSecret } from '@/lib/secret-storage';
+import { type AppStore, createAppStore } from '@/store/create-store';
+import { SESSION_STORAGE_KEY } from '@/store/session-thunks';
+import { ApiStandIn } from './api-stand-in';
+import { addDefaultRoutes, createProfile, STAND_IN_TOKEN, type StandInData } from './stand-in-routes';
+
+export const standIn = new ApiStandIn();
+export const standInData: StandInData = { profile: createProfile(), events: [] };
+
+const stores: AppStore[] = [];
+
+beforeAll(() => standIn.start());
+beforeEach(() => {
+  Object.assign(standInData, { profile: createProfile(), events: [] });
+  standIn.reset();
+  addDefaultRoutes(standIn, standInData);
+});
+afterEach(async () => {
+  // Cancels the cache's timers, which would keep the Jest worker alive.
+  await act(async () => stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState())));
+});
+afterAll(() => standIn.stop());
+
+interface RenderOptions {
+  /** Signs in with this profile. Without it, the app starts from what is stored on the device. */
+  user?: Partial<Profile>;
+  dependencies?: Partial<AppDependencies>;
+}
+
+/** Launches the whole app at `path`. Unmounting and calling it again without `user` simulates a restart. */
+export async function renderApp(path: string, { user, dependencies }: RenderOptions = {}) {
+  if (user) {
+    standInData.profile = createProfile(user);
+    await writeSecret(SESSION_STORAGE_KEY, JSON.stringify({ token: STAND_IN_TOKEN, userId: standInData.profile.id }));
+  }
+  const store = createAppStore(standIn.url);
+  stores.push(store);
+  await new Promise<void>((resolve) => store.subscribe(() => store.getState().session.isRestored && resolve()));
+
+  const appDependencies = { appUrl: 'https://salto.example', apiUrl: standIn.url, ...dependencies };
+  const result = renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <AppProviders dependencies={appDependencies} store={store}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  // renderRouter installs fake timers, under which HTTP responses never arrive.
+  await act(async () => {
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+  });
+  return Object.assign(result, { store });
+}
