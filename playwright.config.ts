@@ -1,0 +1,37 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/find-chromium';
+import { APP_URL, IS_SERVER_MANAGED, SERVER_ENVIRONMENT } from './e2e/support/environment';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Lisbon',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts', teardown: 'contact-sheets' },
+    { name: 'contact-sheets', testDir: 'e2e/screenshots', testMatch: 'contact-sheets.ts' },
+  ],
+  webServer: IS_SERVER_MANAGED
+    ? {
+        command: 'npm run dev:reset && node .build/dev/main.js',
+        cwd: 'server',
+        env: SERVER_ENVIRONMENT,
+        url: `${APP_URL}/api/health/ready`,
+        timeout: 180_000,
+      }
+    : undefined,
+});
