@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLazyExportAccountDataQuery, useRevokeOtherSessionsMutation } from '@/api/generated';
+import { useAction } from '@/features/common/use-action';
+import { useLanguage } from '@/hooks/use-language';
+import { requestConfirmation } from '@/lib/confirmation';
+import { shareFile } from '@/lib/share-file';
+import { showToast } from '@/lib/toast';
+import { useAppDispatch } from '@/store/hooks';
+import { signOut } from '@/store/session-thunks';
+import { ActionRow } from './action-row';
+
+export function DownloadDataRow(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [exportAccountData] = useLazyExportAccountDataQuery();
+  const download = useAction(async () => shareFile(await exportAccountData({ language }).unwrap()));
+  return (
+    <ActionRow
+      icon="download-outline"
+      title={t('settings.download.title')}
+      subtitle={t('settings.download.subtitle')}
+      requiresConnection
+      action={download}
+    />
+  );
+}
+
+export function OtherDevicesRow(): ReactNode {
+  const { t } = useTranslation();
+  const [revokeOtherSessions] = useRevokeOtherSessionsMutation();
+  const revocation = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.otherDevices.question'),
+      message: t('settings.otherDevices.consequence'),
+      confirmLabel: t('settings.otherDevices.confirm'),
+    });
+    if (!isConfirmed) return;
+    await revokeOtherSessions().unwrap();
+    showToast({ message: t('settings.otherDevices.done') });
+  });
+  return (
+    <ActionRow icon="laptop-outline" title={t('settings.otherDevices.title')} requiresConnection action={revocation} />
+  );
+}
+
+export function SignOutRow(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const action = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOut.question'),
+      message: t('settings.signOut.consequence'),
+      confirmLabel: t('settings.signOut.title'),
+    });
+    if (!isConfirmed) return;
+    dispatch(signOut());
+    router.replace('/sign-in');
+  });
+  return <ActionRow icon="log-out-outline" title={t('settings.signOut.title')} action={action} />;
+}
