@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { Entry } from '../src/entries/entry.entity.js';
 import { Trial } from '../src/events/trial.entity.js';
+import { Notice } from '../src/notices/notice.entity.js';
 import { Run } from '../src/runs/run.entity.js';
 import { StartPosition } from '../src/start-lists/start-position.entity.js';
 import { createFactories } from './support/factories.js';
@@ -48,6 +49,13 @@ it('holds the run of a withdrawn entry', async () => {
   expect((await ring.getRunLog()).histories).toMatchObject([
     { versions: [{ state: 'held', holdReason: 'entry_not_accepted' }] },
   ]);
+});
+
+it('notifies an organiser of a held run once, also when its upload is repeated', async () => {
+  const ring = await createRingWithHeldRun();
+  await ring.syncRuns([ring.upload]);
+
+  expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([{ type: 'runs_held' }]);
 });
 
 it('accepts the entry again and restores its start position when its held run is applied', async () => {

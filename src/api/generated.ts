@@ -2700,7 +2700,6 @@ export type JudgingTrial = {
   sizeCategory: SizeCategory;
   eventId: string;
   eventTitle: string;
-  venueDate: string;
   ring: number;
   sequenceIndex: number;
   startTime: string | null;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema } from '../common/common.schemas.js';
+import { idSchema, instantSchema } from '../common/common.schemas.js';
 import { trialSummarySchema } from '../events/trial.schemas.js';
 import { courseFiguresSchema, rawRunSchema } from './run-sync.schemas.js';
 
@@ -32,8 +32,6 @@ const judgingTrialSchema = trialSummarySchema
   .extend({
     eventId: idSchema,
     eventTitle: z.string(),
-    /** The date at the venue when the trial was downloaded. */
-    venueDate: dateSchema,
     ring: z.number(),
     sequenceIndex: z.number(),
     startTime: z.string().nullable(),

@@ -84,13 +84,11 @@ export class JudgingService {
     const startersByTrialId = await this.listStarters(
       trials.filter((trial) => trial.startListPublished).map((trial) => trial.id),
     );
-    const serverTime = this.clock.now();
     return {
-      serverTime,
+      serverTime: this.clock.now(),
       trials: trials.map((trial) =>
         Object.assign(trial, {
           eventTitle: trial.event.title,
-          venueDate: toLocalDate(serverTime, trial.event.timeZone),
           isCancelled: isTrialCancelled(trial, trial.event),
           starters: startersByTrialId.get(trial.id) ?? [],
         }),

@@ -37,13 +37,15 @@ export class ResultChangesService {
       { id: Any(trialIds), resultsPublished: true },
       { resultsAmendedAt: this.clock.now() },
     );
-    if (!affected) return;
+    if (affected) await this.notifyOrganisers(manager, event, 'results_amended');
+  }
 
+  async notifyOrganisers(manager: EntityManager, event: Event, type: 'results_amended' | 'runs_held'): Promise<void> {
     const organiserIds = await this.accessService.listPermittedUserIds(manager, event.clubId, 'events:manage');
     const params = { eventId: event.id, eventTitle: event.title };
     await this.noticesService.sendNotices(
       manager,
-      organiserIds.map((userId) => ({ userId, type: 'results_amended', params })),
+      organiserIds.map((userId) => ({ userId, type, params })),
     );
   }
 }

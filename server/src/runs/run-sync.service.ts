@@ -38,6 +38,8 @@ export class RunSyncService {
         const figuresOutcome = await storeCourseFigures(context, courseFigures);
         const changedTrialIds = [...runsOutcome.changedTrialIds, ...figuresOutcome.changedTrialIds];
         await this.resultChangesService.recordChanges(manager, context.event, changedTrialIds);
+        if (runsOutcome.hasNewHeldRuns)
+          await this.resultChangesService.notifyOrganisers(manager, context.event, 'runs_held');
 
         runs.forEach((upload, index) => answersByUpload.set(upload, runsOutcome.answers[index]));
         courseFigures.forEach((upload, index) => answersByUpload.set(upload, figuresOutcome.answers[index]));

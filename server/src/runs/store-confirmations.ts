@@ -29,7 +29,10 @@ async function insertConfirmations(manager: EntityManager, confirmations: NewCon
 }
 
 /** Stores the new, valid `uploads` of one event and answers each upload, in order. */
-export async function storeConfirmations(context: SyncContext, uploads: RunUpload[]): Promise<SyncOutcome> {
+export async function storeConfirmations(
+  context: SyncContext,
+  uploads: RunUpload[],
+): Promise<SyncOutcome & { hasNewHeldRuns: boolean }> {
   const { manager, event, trialsById, userId } = context;
   const storedConfirmations = await manager.find(RunConfirmation, {
     select: { id: true, entryId: true, confirmedBy: true, status: true },
@@ -67,9 +70,13 @@ export async function storeConfirmations(context: SyncContext, uploads: RunUploa
   }
 
   const answers = uploads.map(answerUpload);
-  if (newConfirmations.length === 0) return { answers, changedTrialIds: [] };
+  if (newConfirmations.length === 0) return { answers, changedTrialIds: [], hasNewHeldRuns: false };
 
   await insertConfirmations(manager, newConfirmations);
   const countedEntryIds = newConfirmations.filter((row) => row.status === 'counted').map((row) => row.entryId);
-  return { answers, changedTrialIds: await rebuildRuns(manager, countedEntryIds) };
+  return {
+    answers,
+    changedTrialIds: await rebuildRuns(manager, countedEntryIds),
+    hasNewHeldRuns: countedEntryIds.length < newConfirmations.length,
+  };
 }

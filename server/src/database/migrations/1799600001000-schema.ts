@@ -104,6 +104,32 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_1e0d3c0d59ad5a1a30b92b065f" ON "clubs" ("federation_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "dogs" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "owner_id" uuid NOT NULL,
+                "name" text NOT NULL,
+                "breed" text,
+                "sex" text,
+                "birth_date" date,
+                "microchip" text,
+                "height_cm" numeric(4, 1),
+                "size_category" text NOT NULL,
+                "photo_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
+                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
+                    deleted_at IS NOT NULL
+                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
+                ),
+                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
+                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "events" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "club_id" uuid NOT NULL,
@@ -154,43 +180,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "dogs" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "owner_id" uuid NOT NULL,
-                "name" text NOT NULL,
-                "breed" text,
-                "sex" text,
-                "birth_date" date,
-                "microchip" text,
-                "height_cm" numeric(4, 1),
-                "size_category" text NOT NULL,
-                "photo_id" uuid,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
-                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
-                    deleted_at IS NOT NULL
-                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
-                ),
-                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
-                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "dog_photos" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "jpeg_data" bytea NOT NULL,
-                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "health_records" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -204,6 +193,17 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "dog_photos" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "jpeg_data" bytea NOT NULL,
+                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "participants" (
@@ -295,32 +295,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid,
-                "invited_email" text,
-                "org_id" uuid NOT NULL,
-                "org_type" text NOT NULL,
-                "role" text NOT NULL,
-                "status" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
-                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
-                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
-                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
-                    (status = 'active') = (user_id IS NOT NULL)
-                    AND (status = 'invited') = (invited_email IS NOT NULL)
-                ),
-                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -351,6 +325,32 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
             WHERE status IN ('pending', 'approved')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid,
+                "invited_email" text,
+                "org_id" uuid NOT NULL,
+                "org_type" text NOT NULL,
+                "role" text NOT NULL,
+                "status" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
+                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
+                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
+                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
+                    (status = 'active') = (user_id IS NOT NULL)
+                    AND (status = 'invited') = (invited_email IS NOT NULL)
+                ),
+                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -485,6 +485,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "dogs"
+            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "events"
             ADD CONSTRAINT "FK_d54bb512a9336aa807b92d4505a" FOREIGN KEY ("club_id") REFERENCES "clubs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -501,16 +505,12 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "dogs"
-            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos"
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
@@ -541,10 +541,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -555,6 +551,10 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "notices"
@@ -644,6 +644,9 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
         `);
     await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -651,9 +654,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
@@ -677,13 +677,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
         `);
     await queryRunner.query(`
-            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
@@ -696,6 +693,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "events" DROP CONSTRAINT "FK_d54bb512a9336aa807b92d4505a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
@@ -746,6 +746,15 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
         `);
     await queryRunner.query(`
@@ -759,15 +768,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "licenses"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
         `);
     await queryRunner.query(`
             DROP TABLE "ranking_definitions"
@@ -794,22 +794,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "participants"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "health_records"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
         `);
     await queryRunner.query(`
             DROP TABLE "dog_photos"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
         `);
     await queryRunner.query(`
-            DROP TABLE "dogs"
+            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
@@ -834,6 +828,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "events"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "dogs"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_1e0d3c0d59ad5a1a30b92b065f"

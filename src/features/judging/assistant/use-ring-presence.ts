@@ -1,0 +1,24 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { api } from '@/api/generated';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useAppDispatch } from '@/store/hooks';
+
+/** Keeps the screen on, and tells the server which dog is open so that followers see it running. */
+export function useRingPresence(trialId: string, runningEntryId: string | null): void {
+  const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    // A browser may refuse the wake lock; judging works without it.
+    activateKeepAwakeAsync(trialId).catch(() => undefined);
+    return () => void deactivateKeepAwake(trialId).catch(() => undefined);
+  }, [trialId]);
+
+  useEffect(() => {
+    if (isOffline || runningEntryId === null) return;
+    void dispatch(
+      api.endpoints.setOpenEntry.initiate({ id: trialId, openEntry: { entryId: runningEntryId } }, { track: false }),
+    );
+  }, [dispatch, isOffline, runningEntryId, trialId]);
+}

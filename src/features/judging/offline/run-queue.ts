@@ -1,0 +1,133 @@
+import { randomUUID } from 'expo-crypto';
+import type { SyncAnswer } from '@/api/generated';
+import { advanceClock, calibrateClock, type ConfirmationClock, INITIAL_CLOCK } from './confirmation-clock';
+import { ObservableState } from './observable-state';
+import type { Confirmation, QueuedUpload, UploadContent } from './queued-upload';
+import { VersionedItem } from './versioned-item';
+
+interface StoredQueue {
+  /** Oldest first. */
+  uploads: QueuedUpload[];
+  clock: ConfirmationClock;
+}
+
+interface RunQueueState {
+  status: 'loading' | 'ready' | 'unreadable';
+  uploads: QueuedUpload[];
+}
+
+const EMPTY_QUEUE: StoredQueue = { uploads: [], clock: INITIAL_CLOCK };
+
+function stampUpload(content: UploadContent, id: string, clock: ConfirmationClock): QueuedUpload {
+  return { ...content, id, confirmedAt: new Date(clock.floorMs).toISOString(), syncState: 'local', refusalCode: null };
+}
+
+/**
+ * One user's confirmations that the server has not stored yet.
+ *
+ * Storage is the only source of truth. Each change reads the item, writes it, and only then updates `state`, so
+ * nothing is shown as saved before it is, an unreadable item is never overwritten, and a second browser tab's
+ * uploads are kept. A method rejects when the read or the write fails.
+ */
+export class RunQueue {
+  readonly state = new ObservableState<RunQueueState>({ status: 'loading', uploads: [] });
+  private readonly item: VersionedItem<StoredQueue>;
+  private lastChange: Promise<unknown> = Promise.resolve();
+
+  constructor(userId: string) {
+    this.item = new VersionedItem(`salto:run-queue:${userId}`, 1);
+  }
+
+  async load(): Promise<QueuedUpload[]> {
+    return (await this.change((queue) => queue)).uploads;
+  }
+
+  /** Stores all of `confirmations` or none. */
+  async add(confirmations: Confirmation[]): Promise<void> {
+    await this.change((queue) =>
+      confirmations.reduce(({ uploads, clock }, { content, correctedAt }) => {
+        // A queued version is already below the floor, unless the server refused its time as invalid.
+        const isQueued = uploads.some((upload) => upload.confirmedAt === correctedAt);
+        const nextClock = advanceClock(clock, isQueued ? null : correctedAt);
+        return { uploads: [...uploads, stampUpload(content, randomUUID(), nextClock)], clock: nextClock };
+      }, queue),
+    );
+  }
+
+  /** Removes the uploads that the server stored and marks the refused ones. An upload without an answer stays. */
+  async applyAnswers(answers: SyncAnswer[]): Promise<void> {
+    const answersById = new Map(answers.map((answer) => [answer.id, answer]));
+    await this.change((queue) => ({
+      ...queue,
+      uploads: queue.uploads.flatMap((upload): QueuedUpload[] => {
+        const answer = answersById.get(upload.id);
+        if (!answer) return [upload];
+        return answer.status === 'refused' ? [{ ...upload, syncState: 'refused', refusalCode: answer.code }] : [];
+      }),
+    }));
+  }
+
+  /** Queues refused uploads again. One refused for its time is stamped anew; the others keep their time. */
+  async retry(uploadIds: string[]): Promise<void> {
+    await this.change((queue) => {
+      let { clock } = queue;
+      const uploads = queue.uploads.map((upload): QueuedUpload => {
+        if (!uploadIds.includes(upload.id)) return upload;
+        if (upload.refusalCode !== 'RUN_CLOCK_INVALID') return { ...upload, syncState: 'local', refusalCode: null };
+        clock = advanceClock(clock, null);
+        return stampUpload(upload, upload.id, clock);
+      });
+      return { uploads, clock };
+    });
+  }
+
+  async discard(uploadId: string): Promise<void> {
+    await this.change((queue) => ({ ...queue, uploads: queue.uploads.filter((upload) => upload.id !== uploadId) }));
+  }
+
+  /** Never rejects: after a failure the previous offset stays in use. */
+  async calibrate(serverTime: string, receivedAtMs: number): Promise<void> {
+    await this.change((queue) => {
+      const clock = calibrateClock(queue.clock, serverTime, receivedAtMs);
+      return clock === queue.clock ? queue : { ...queue, clock };
+    }).catch(() => undefined);
+  }
+
+  /** Keeps an unreadable item under another key and starts an empty queue. */
+  async archive(): Promise<void> {
+    await this.runExclusively(() => this.item.archive());
+    await this.load();
+  }
+
+  async clear(): Promise<void> {
+    await this.runExclusively(() => this.item.remove());
+    await this.load();
+  }
+
+  private change(getNextQueue: (queue: StoredQueue) => StoredQueue): Promise<StoredQueue> {
+    return this.runExclusively(async () => {
+      const queue = await this.read();
+      const nextQueue = getNextQueue(queue);
+      if (nextQueue !== queue) await this.item.write(nextQueue);
+      this.state.update({ status: 'ready', uploads: nextQueue.uploads });
+      return nextQueue;
+    });
+  }
+
+  private async read(): Promise<StoredQueue> {
+    try {
+      const queue = (await this.item.read()) ?? EMPTY_QUEUE;
+      if (!Array.isArray(queue.uploads) || !queue.clock) throw new Error('The run queue lacks uploads or clock.');
+      return queue;
+    } catch (error) {
+      this.state.update({ status: 'unreadable' });
+      throw error;
+    }
+  }
+
+  private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastChange.then(operation, operation);
+    this.lastChange = result;
+    return result;
+  }
+}

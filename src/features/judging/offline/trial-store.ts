@@ -1,0 +1,92 @@
+import type { JudgingTrial } from '@/api/generated';
+import { ObservableState } from './observable-state';
+import { applyUploads, isLaterThan, toCourseFigures, type QueuedUpload } from './queued-upload';
+import { VersionedItem } from './versioned-item';
+
+interface TrialStoreState {
+  isLoaded: boolean;
+  /** Null before the first download. */
+  trials: JudgingTrial[] | null;
+  /** Whether `trials` would survive a restart without a connection. */
+  isSaved: boolean;
+}
+
+/** Keeps what is newer on the device: a response that overlapped an upload lacks the runs just stored. */
+function mergeTrial(trial: JudgingTrial, storedTrials: JudgingTrial[]): JudgingTrial {
+  const storedTrial = storedTrials.find(({ id }) => id === trial.id);
+  if (!storedTrial) return trial;
+
+  const storedStarters = new Map(storedTrial.starters.map((starter) => [starter.entryId, starter]));
+  const starters = trial.starters.map((starter) => {
+    const { run, confirmedAt } = storedStarters.get(starter.entryId) ?? starter;
+    return isLaterThan(confirmedAt, starter.confirmedAt) ? { ...starter, run, confirmedAt } : starter;
+  });
+  const figuresSource = isLaterThan(storedTrial.courseFiguresSetAt, trial.courseFiguresSetAt) ? storedTrial : trial;
+  return {
+    ...trial,
+    ...toCourseFigures(figuresSource),
+    courseFiguresSetAt: figuresSource.courseFiguresSetAt,
+    starters,
+  };
+}
+
+/** One user's downloaded trials. They can be downloaded again, so a storage failure only clears `isSaved`. */
+export class TrialStore {
+  readonly state = new ObservableState<TrialStoreState>({ isLoaded: false, trials: null, isSaved: false });
+  private readonly item: VersionedItem<JudgingTrial[]>;
+  private lastOpenedTrialId: string | null = null;
+  private loading: Promise<void> | null = null;
+
+  constructor(userId: string) {
+    this.item = new VersionedItem(`salto:judging-trials:${userId}`, 1);
+  }
+
+  load(): Promise<void> {
+    this.loading ??= this.item.read().then(
+      (trials) => this.state.update({ isLoaded: true, trials, isSaved: trials !== null }),
+      () => this.state.update({ isLoaded: true }),
+    );
+    return this.loading;
+  }
+
+  /** Replaces every trial. The one opened last is kept, because a link can open a trial outside the download. */
+  replaceAll(trials: JudgingTrial[]): Promise<void> {
+    return this.change((storedTrials) => [
+      ...trials.map((trial) => mergeTrial(trial, storedTrials)),
+      ...storedTrials.filter(({ id }) => id === this.lastOpenedTrialId && !trials.some((trial) => trial.id === id)),
+    ]);
+  }
+
+  replaceOpened(trial: JudgingTrial): Promise<void> {
+    this.lastOpenedTrialId = trial.id;
+    return this.change((storedTrials) =>
+      storedTrials.some(({ id }) => id === trial.id)
+        ? storedTrials.map((storedTrial) =>
+            storedTrial.id === trial.id ? mergeTrial(trial, storedTrials) : storedTrial,
+          )
+        : [...storedTrials, trial],
+    );
+  }
+
+  applyUploads(uploads: QueuedUpload[]): Promise<void> {
+    return this.change((storedTrials) => storedTrials.map((trial) => applyUploads(trial, uploads)));
+  }
+
+  async clear(): Promise<void> {
+    await this.item.remove();
+    this.state.update({ trials: null, isSaved: false });
+  }
+
+  private async change(getNextTrials: (trials: JudgingTrial[]) => JudgingTrial[]): Promise<void> {
+    await this.load();
+    const { trials, isSaved } = this.state.get();
+    const nextTrials = getNextTrials(trials ?? []);
+    if (isSaved && JSON.stringify(nextTrials) === JSON.stringify(trials)) return;
+
+    this.state.update({ trials: nextTrials });
+    await this.item.write(nextTrials).then(
+      () => this.state.update({ isSaved: true }),
+      () => this.state.update({ isSaved: false }),
+    );
+  }
+}

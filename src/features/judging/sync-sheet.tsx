@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { translateProblem } from '@/api/problem-message';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Column, Row } from '@/components/layout';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { SPACING } from '@/constants/theme';
+import { formatTrialName } from '@/features/common/trial-names';
+import { useFormat } from '@/hooks/use-format';
+import { requestConfirmation } from '@/lib/confirmation';
+import { useObservableValue } from '@/lib/observable-value';
+import type { QueuedUpload } from './offline/queued-upload';
+import { useJudgingSession } from './run-sync-provider';
+import { formatCompetitor, formatCourseTimes, formatRawRun } from './run-text';
+import { useStorageAction } from './use-storage-action';
+
+function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const session = useJudgingSession();
+  const title = upload.type === 'run' ? formatCompetitor(upload.competitor) : t('judging.course.title');
+  const values = upload.type === 'run' ? formatRawRun(t, upload.run) : formatCourseTimes(t, upload.figures);
+
+  const retry = useStorageAction(() => session.retry([upload.id]));
+  const discard = useStorageAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('judging.sync.discardTitle', { title }),
+      message: t('judging.sync.discardMessage', { values }),
+      confirmLabel: t('judging.sync.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await session.queue.discard(upload.id);
+  });
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Column fill gap="none">
+          <Text variant="headline">{title}</Text>
+          <Text variant="caption">{`${formatTrialName(t, upload.trial)} · ${format.date(upload.confirmedAt, 'time')}`}</Text>
+        </Column>
+        <Badge
+          tone={upload.syncState === 'refused' ? 'danger' : 'warning'}
+          label={t(`judging.sync.state.${upload.syncState}`)}
+        />
+      </Row>
+      <Text>{values}</Text>
+      {upload.syncState === 'refused' && (
+        <>
+          <Text color="danger">
+            {translateProblem(t, { code: upload.refusalCode ?? 'UNEXPECTED_ERROR', params: {} })}
+          </Text>
+          <Row justify="flex-end" wrap>
+            <Button label={t('judging.sync.discard')} variant="quiet" size="small" onPress={discard.run} />
+            <Button
+              label={t('common.retry')}
+              variant="tonal"
+              size="small"
+              isLoading={retry.isRunning}
+              onPress={retry.run}
+            />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
+
+function UnreadableQueue(): ReactNode {
+  const { t } = useTranslation();
+  const session = useJudgingSession();
+  const archive = useStorageAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('judging.sync.archiveTitle'),
+      message: t('judging.sync.archiveMessage'),
+      confirmLabel: t('judging.sync.archive'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await session.queue.archive();
+  });
+  return (
+    <>
+      <Callout tone="danger" title={t('judging.sync.unreadableTitle')} message={t('judging.sync.unreadableMessage')} />
+      <Button label={t('common.retry')} icon="refresh" onPress={() => session.sync()} />
+      <Button label={t('judging.sync.archive')} variant="quiet" onPress={archive.run} />
+    </>
+  );
+}
+
+/** Lists the confirmations that exist only on this device, refused ones first. */
+export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const session = useJudgingSession();
+  const { status, uploads } = useObservableValue(session.queue.state);
+  const { isSyncing } = useObservableValue(session.state);
+  const refusedUploads = uploads.filter((upload) => upload.syncState === 'refused');
+  const retryAll = useStorageAction(() => session.retry(refusedUploads.map((upload) => upload.id)));
+
+  if (status === 'unreadable' || uploads.length === 0) {
+    return (
+      <Sheet title={t('judging.sync.title')} onClose={onClose}>
+        {status === 'unreadable' ? (
+          <UnreadableQueue />
+        ) : (
+          <EmptyState icon="cloud-done" title={t('judging.sync.emptyTitle')} message={t('judging.sync.emptyMessage')} />
+        )}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('judging.sync.title')}
+      subtitle={t('judging.sync.subtitle')}
+      isScrollable={false}
+      onClose={onClose}
+      footer={
+        <Button label={t('judging.sync.syncNow')} icon="cloud-upload" isLoading={isSyncing} onPress={retryAll.run} />
+      }
+    >
+      <FlatList
+        data={[...refusedUploads, ...uploads.filter((upload) => upload.syncState === 'local')]}
+        keyExtractor={(upload) => upload.id}
+        renderItem={({ item }) => <UploadCard upload={item} />}
+        tabIndex={0}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm }, list: { gap: SPACING.md, paddingBottom: SPACING.lg } });
