@@ -1,0 +1,148 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { AccountDeletionCheck, ExportedFile } from '@/api/generated';
+import { THEMES } from '@/constants/theme';
+import { shareFile } from '@/lib/share-file';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+
+jest.mock('@/lib/share-file');
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
+  await pressButton(rowName);
+  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+describe('preferences', () => {
+  it('changes the screen and the tab labels to Spanish without a restart (acceptance 11)', async () => {
+    await renderApp('/settings', { user: {} });
+    await chooseOption(/Language/, 'Español');
+
+    expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+    expect(screen.getByText('Inicio')).toBeOnTheScreen();
+    expect(screen.queryByText('Settings')).toBeNull();
+  });
+
+  it('saves the language to the account', async () => {
+    await renderApp('/settings', { user: {} });
+    await chooseOption(/Language/, 'Português');
+
+    await waitFor(() => expect(standInData.profile.language).toBe('pt'));
+  });
+
+  it('applies the dark theme for a visitor', async () => {
+    await renderApp('/settings');
+    await chooseOption(/Theme/, /Dark/);
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: THEMES.dark.colors.textPrimary });
+  });
+
+  it('mutes one notice category and keeps the others', async () => {
+    await renderApp('/settings/notifications', { user: { mutedNoticeCategories: ['events'] } });
+    fireEvent.press(await screen.findByRole('switch', { name: /Reminders/ }));
+
+    await waitFor(() => expect(standInData.profile.mutedNoticeCategories).toEqual(['events', 'reminders']));
+  });
+
+  it('restores a switch whose change was not saved', async () => {
+    standIn.setProblem('PATCH /me', 503, 'SERVICE_UNAVAILABLE');
+    await renderApp('/settings/notifications', { user: {} });
+    fireEvent.press(await screen.findByRole('switch', { name: /Reminders/, checked: true }));
+    await screen.findByRole('switch', { name: /Reminders/, checked: false });
+
+    expect(await screen.findByRole('switch', { name: /Reminders/, checked: true })).toBeOnTheScreen();
+  });
+});
+
+describe('account', () => {
+  it('offers a visitor sign-in instead of the account rows', async () => {
+    await renderApp('/settings');
+
+    expect(await screen.findByText('Ready to run?')).toBeOnTheScreen();
+    expect(screen.queryByText('Delete account')).toBeNull();
+  });
+
+  it('tells a visitor who sees their data', async () => {
+    await renderApp('/settings');
+    await pressButton(/Your data/);
+
+    expect(await screen.findByText('Clubs whose events you enter')).toBeOnTheScreen();
+  });
+
+  it('shows the new name after a profile edit', async () => {
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Edit profile/);
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Inês Matos');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /Inês Matos/ })).toBeOnTheScreen();
+  });
+
+  it('shares the exported data', async () => {
+    const file: ExportedFile = { fileName: 'salto-my-data.json', mimeType: 'application/json', content: '{}' };
+    standIn.setRoute('GET /me/export', file);
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Download my data/);
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalledWith(file));
+  });
+
+  it('signs out of other devices after confirmation', async () => {
+    standIn.setRoute('DELETE /auth/other-sessions', null);
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Sign out of other devices/);
+    await pressButton('Sign them out');
+
+    expect(await screen.findByText('Signed out of other devices')).toBeOnTheScreen();
+  });
+
+  it('returns to sign-in after sign-out', async () => {
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Sign out$/);
+    await screen.findByText('Sign out of Salto?');
+    fireEvent.press(screen.getByLabelText('Sign out'));
+
+    expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  beforeEach(() => standIn.setRoute<AccountDeletionCheck>('GET /me/deletion-check', { blockingClubs: [] }));
+
+  async function requestDeletion() {
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete my account', disabled: false }));
+  }
+
+  it('ends the session and confirms the deletion', async () => {
+    const { store } = await renderApp('/settings/delete-account', { user: {} });
+    await requestDeletion();
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    expect(store.getState().session.token).toBeNull();
+  });
+
+  it('is disabled for a club’s only admin, and names the club', async () => {
+    standIn.setRoute<AccountDeletionCheck>('GET /me/deletion-check', {
+      blockingClubs: [{ id: 'club-1', name: 'Clube do Vouga' }],
+    });
+    await renderApp('/settings/delete-account', { user: {} });
+
+    expect(await screen.findByRole('button', { name: /Clube do Vouga/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  it('continues after a new code when the sign-in is not recent', async () => {
+    standIn.setProblem('DELETE /me', 409, 'RECENT_SIGN_IN_REQUIRED');
+    standIn.setRoute('POST /auth/session/reauthentication', () => standIn.setRoute('DELETE /me', null));
+    await renderApp('/settings/delete-account', { user: {} });
+    await requestDeletion();
+    await pressButton('Delete for good');
+    await pressButton('Send me a code');
+    fireEvent.changeText((await screen.findAllByLabelText('Code digit'))[0], '123456');
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+  });
+});
