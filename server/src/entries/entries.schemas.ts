@@ -94,7 +94,7 @@ const dogOptionSchema = z
   .object({
     ...enteredDogShape,
     ...participantDetailsShape,
-    heightCm: z.number().nullable(),
+    heightCm: z.number(),
     /** The license's level, else the level last entered, else null. */
     level: levelSchema.nullable(),
     /** The event's trials of the dog's size category, cancelled ones excluded. */
