@@ -2514,7 +2514,7 @@ export type DogOption = {
   handlerName: string | null;
   note: string;
   isInHeat: boolean;
-  heightCm: number | null;
+  heightCm: number;
   level: Level | null;
   trials: TrialOption[];
 };

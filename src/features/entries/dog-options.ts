@@ -36,7 +36,7 @@ export function listOfferedLevels(dog: DogOption): Level[] {
 export function getDefaultLevel(dog: DogOption): Level | null {
   const levels = listOfferedLevels(dog);
   if (dog.level !== null && levels.includes(dog.level)) return dog.level;
-  return levels.length === 1 ? levels[0] : null;
+  return levels.length > 1 ? null : (levels[0] ?? null);
 }
 
 export function summarizeDog(dog: DogOption): DogSummary {

@@ -26,7 +26,7 @@ function PassedCheck({ label }: { label: string }): ReactNode {
 interface EligibilityCardProps {
   dog: DogOption;
   federation: EnteredEvent['federation'];
-  /** The trials to report on, in order of date. At least one. */
+  /** The trials to report on, in order of date. */
   trials: TrialOption[];
 }
 
@@ -36,12 +36,18 @@ export function EligibilityCard({ dog, federation, trials }: EligibilityCardProp
   const format = useFormat();
   const { vaccinationRemedy, createLicenseRemedy } = useRemedies(dog.id, federation);
 
-  const findBlockedTrial = (blocker: RemediableBlocker): TrialOption | undefined => trials.find((trial) => trial.blockers.includes(blocker));
+  const findBlockedTrial = (blocker: RemediableBlocker): TrialOption | undefined =>
+    trials.find((trial) => trial.blockers.includes(blocker));
   const unvaccinatedTrial = findBlockedTrial('vaccination_missing');
   const unlicensedTrial = findBlockedTrial('license_missing');
   const isBlockedByPendingLicense = findBlockedTrial('license_pending') !== undefined;
-  const isLicenseApproved = !unlicensedTrial && !isBlockedByPendingLicense && !trials.some((trial) => trial.warnings.includes('license_pending'));
-  const { vaccinationEndDate, season } = trials[trials.length - 1];
+  const isLicenseApproved =
+    !unlicensedTrial &&
+    !isBlockedByPendingLicense &&
+    !trials.some((trial) => trial.warnings.includes('license_pending'));
+  const lastTrial = trials.at(-1);
+  if (!lastTrial) return null;
+  const { vaccinationEndDate, season } = lastTrial;
   const values = {
     name: dog.name,
     federation: federation.shortName,
@@ -51,13 +57,18 @@ export function EligibilityCard({ dog, federation, trials }: EligibilityCardProp
   return (
     <Card style={styles.card}>
       <PassedCheck label={t('entries.checks.size', { size: t(`sport.sizeCategory.${dog.sizeCategory}`) })} />
-      {!unvaccinatedTrial && vaccinationEndDate !== null && <PassedCheck label={t('entries.checks.vaccination', { date: format.date(vaccinationEndDate) })} />}
+      {!unvaccinatedTrial && vaccinationEndDate !== null && (
+        <PassedCheck label={t('entries.checks.vaccination', { date: format.date(vaccinationEndDate) })} />
+      )}
       {isLicenseApproved && <PassedCheck label={t('entries.checks.license', values)} />}
       {unvaccinatedTrial && (
         <Callout
           tone="danger"
           title={t('entries.warning.vaccination_missing.title')}
-          message={t('entries.checks.vaccinationMissing', { name: dog.name, date: format.date(unvaccinatedTrial.date, 'dayLongMonth') })}
+          message={t('entries.checks.vaccinationMissing', {
+            name: dog.name,
+            date: format.date(unvaccinatedTrial.date, 'dayLongMonth'),
+          })}
           action={vaccinationRemedy}
         />
       )}
@@ -69,7 +80,14 @@ export function EligibilityCard({ dog, federation, trials }: EligibilityCardProp
           action={createLicenseRemedy(unlicensedTrial.season)}
         />
       )}
-      {isBlockedByPendingLicense && <Callout tone="danger" icon="time" title={t('entries.warning.license_pending.title')} message={t('entries.checks.licensePending', values)} />}
+      {isBlockedByPendingLicense && (
+        <Callout
+          tone="danger"
+          icon="time"
+          title={t('entries.warning.license_pending.title')}
+          message={t('entries.checks.licensePending', values)}
+        />
+      )}
       <WarningCallouts dog={dog} federation={federation} entries={trials} />
     </Card>
   );

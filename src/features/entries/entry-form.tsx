@@ -1,7 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type DogOption, type EntryOptions, type Level, type OwnParticipant, useSubmitEntriesMutation } from '@/api/generated';
+import {
+  type DogOption,
+  type EntryOptions,
+  type Level,
+  type OwnParticipant,
+  useSubmitEntriesMutation,
+} from '@/api/generated';
 import { Button } from '@/components/button';
 import { RadioChipField } from '@/components/chip-fields';
 import { EmptyState } from '@/components/empty-state';
@@ -41,7 +47,9 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   const level = chosenLevel ?? getDefaultLevel(dog);
   const levels = listOfferedLevels(dog);
   // Ticked trials of another level stay visible, so that nothing hidden is submitted.
-  const visibleTrials = dog.trials.filter((trial) => trial.level === level || tickedIds.includes(trial.id) || trial.blockers.includes('already_entered'));
+  const visibleTrials = dog.trials.filter(
+    (trial) => trial.level === level || tickedIds.includes(trial.id) || trial.blockers.includes('already_entered'),
+  );
   const selectedTrials = dog.trials.filter((trial) => tickedIds.includes(trial.id) && isTrialSelectable(trial));
   const selectedIds = selectedTrials.map((trial) => trial.id);
   const checkedTrials = selectedTrials.length > 0 ? selectedTrials : visibleTrials.filter(isTrialSelectable);
@@ -50,7 +58,9 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   const { submit, isSubmitting } = useFormSubmit(
     form,
     async (values) => {
-      const receipt = await submitEntries({ entrySubmission: { ...values, dogId: dog.id, trialIds: selectedIds } }).unwrap();
+      const receipt = await submitEntries({
+        entrySubmission: { ...values, dogId: dog.id, trialIds: selectedIds },
+      }).unwrap();
       playSuccessHaptic();
       onSubmitted(receipt);
     },
@@ -66,9 +76,17 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
 
   const footer = dog.trials.length > 0 && (
     <>
-      {blocker && <Text variant="captionStrong" color="danger" align="center" aria-live="polite">{t(`entries.readiness.detail.${blocker}`)}</Text>}
+      {blocker && (
+        <Text variant="captionStrong" color="danger" align="center" aria-live="polite">
+          {t(`entries.readiness.detail.${blocker}`)}
+        </Text>
+      )}
       <Button
-        label={selectedIds.length > 0 ? t('entries.form.submit', { name: dog.name, count: selectedIds.length }) : t('entries.form.tickTrials')}
+        label={
+          selectedIds.length > 0
+            ? t('entries.form.submit', { name: dog.name, count: selectedIds.length })
+            : t('entries.form.tickTrials')
+        }
         isDisabled={selectedIds.length === 0 || blocker !== undefined}
         isLoading={isSubmitting}
         requiresConnection
@@ -81,9 +99,13 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
     <Screen {...frameProps} footer={footer}>
       <DogPicker dogs={options.dogs} value={dog.id} onChange={changeDog} />
       {dog.trials.length === 0 && (
-        <EmptyState icon="resize" title={t('entries.form.noTrialsTitle', { name: dog.name })} message={t('entries.form.noTrialsMessage', { size: t(`sport.sizeCategory.${dog.sizeCategory}`) })} />
+        <EmptyState
+          icon="resize"
+          title={t('entries.form.noTrialsTitle', { name: dog.name })}
+          message={t('entries.form.noTrialsMessage', { size: t(`sport.sizeCategory.${dog.sizeCategory}`) })}
+        />
       )}
-      {checkedTrials.length > 0 && <EligibilityCard dog={dog} federation={options.event.federation} trials={checkedTrials} />}
+      <EligibilityCard dog={dog} federation={options.event.federation} trials={checkedTrials} />
       {levels.length > 1 && (
         <RadioChipField
           label={level === null ? t('entries.form.levelQuestion', { name: dog.name }) : t('sport.level')}

@@ -14,9 +14,13 @@ import { describeReadiness } from './readiness-text';
 function describeDogs(t: TFunction, summaries: DogSummary[]): { title: string; detail: string } {
   const eligibleNames = summaries.filter(({ readiness }) => readiness === 'eligible').map(({ dog }) => dog.name);
   if (eligibleNames.length > 1) {
-    return { title: t('entries.footer.severalEligible', { dogCount: eligibleNames.length }), detail: eligibleNames.join(', ') };
+    return {
+      title: t('entries.footer.severalEligible', { dogCount: eligibleNames.length }),
+      detail: eligibleNames.join(', '),
+    };
   }
   const [summary] = summaries;
+  if (!summary) return { title: t('sport.eventStatus.published'), detail: t('entries.footer.chooseTrials') };
   const { readiness, dog } = summary;
   const state = readiness === 'eligible' || readiness === 'entered' ? readiness : 'blocked';
   return { title: t(`entries.footer.${state}`, { name: dog.name }), detail: describeReadiness(t, summary) };
@@ -29,21 +33,33 @@ export function EventEntryFooter({ event }: { event: Pick<EventDetail, 'id'> }):
   const { currentData: options } = useGetEntryOptionsQuery({ id: event.id }, { skip: !isSignedIn });
   const summaries = rankDogs(options?.dogs ?? []);
   const hasNothingLeftToEnter = summaries.at(0)?.readiness === 'entered';
-  const { title, detail } =
-    summaries.length > 0
-      ? describeDogs(t, summaries)
-      : { title: t('sport.eventStatus.published'), detail: t(isSignedIn ? 'entries.footer.chooseTrials' : 'entries.footer.visitor') };
+  const { title, detail } = isSignedIn
+    ? describeDogs(t, summaries)
+    : { title: t('sport.eventStatus.published'), detail: t('entries.footer.visitor') };
 
   return (
     <Row gap="md">
       <Column fill gap="none">
-        <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
-        <Text variant="caption" numberOfLines={2}>{detail}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {detail}
+        </Text>
       </Column>
       {hasNothingLeftToEnter ? (
-        <Button label={t('entries.list.title')} variant="tonal" onPress={() => router.navigate('/entries')} style={styles.button} />
+        <Button
+          label={t('entries.list.title')}
+          variant="tonal"
+          onPress={() => router.navigate('/entries')}
+          style={styles.button}
+        />
       ) : (
-        <Button label={t('entries.footer.enter')} onPress={() => router.push(`/events/${event.id}/enter`)} style={styles.button} />
+        <Button
+          label={t('entries.footer.enter')}
+          onPress={() => router.push(`/events/${event.id}/enter`)}
+          style={styles.button}
+        />
       )}
     </Row>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EnteredEvent, OwnParticipant } from '@/api/generated';
+import type { EnteredEvent, OwnEventEntries, OwnParticipant } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
 import { ListScreen } from '@/components/list-screen';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -28,24 +28,58 @@ export function MyEntriesScreen(): ReactNode {
 
   return (
     <>
-      <ListScreen
+      <ListScreen<OwnEventEntries>
         eyebrow={t('entries.list.eyebrow')}
         title={t('entries.list.title')}
-        toolbar={<SegmentedControl options={PERIODS.map((value) => ({ value, label: t(`entries.list.${value}.tab`) }))} value={period} onChange={setPeriod} />}
+        toolbar={
+          <SegmentedControl
+            options={PERIODS.map((value) => ({ value, label: t(`entries.list.${value}.tab`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+        }
         items={list.items}
         itemGap="lg"
         getItemKey={(item) => item.event.id}
-        renderItem={(item) => <EventEntriesCard item={item} onAction={(action, participant) => setOpenSheet({ action, event: item.event, participant })} />}
+        renderItem={(item) => (
+          <EventEntriesCard
+            item={item}
+            onAction={(action, participant) => setOpenSheet({ action, event: item.event, participant })}
+          />
+        )}
         onEndReached={list.loadMore}
         onRefresh={list.refetch}
         placeholder={
           <QueryView query={list}>
-            {() => <EmptyState icon="ticket" title={t(`entries.list.${period}.emptyTitle`)} message={t(`entries.list.${period}.emptyMessage`)} action={{ label: t('entries.list.findEvent'), icon: 'search', onPress: () => router.navigate('/events') }} />}
+            {() => (
+              <EmptyState
+                icon="ticket"
+                title={t(`entries.list.${period}.emptyTitle`)}
+                message={t(`entries.list.${period}.emptyMessage`)}
+                action={{
+                  label: t('entries.list.findEvent'),
+                  icon: 'search',
+                  onPress: () => router.navigate('/events'),
+                }}
+              />
+            )}
           </QueryView>
         }
       />
-      {openSheet?.action === 'edit' && <ParticipantSheet event={openSheet.event} participant={openSheet.participant} onClose={() => setOpenSheet(null)} />}
-      {openSheet?.action === 'withdraw' && <WithdrawalSheet event={openSheet.event} participant={openSheet.participant} onClose={() => setOpenSheet(null)} />}
+      {openSheet?.action === 'edit' && (
+        <ParticipantSheet
+          event={openSheet.event}
+          participant={openSheet.participant}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet?.action === 'withdraw' && (
+        <WithdrawalSheet
+          event={openSheet.event}
+          participant={openSheet.participant}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }

@@ -104,32 +104,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_1e0d3c0d59ad5a1a30b92b065f" ON "clubs" ("federation_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "dogs" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "owner_id" uuid NOT NULL,
-                "name" text NOT NULL,
-                "breed" text,
-                "sex" text,
-                "birth_date" date,
-                "microchip" text,
-                "height_cm" numeric(4, 1),
-                "size_category" text NOT NULL,
-                "photo_id" uuid,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
-                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
-                    deleted_at IS NOT NULL
-                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
-                ),
-                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
-                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "events" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "club_id" uuid NOT NULL,
@@ -180,6 +154,43 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_e34a1f30757694004f429bf5d5" ON "event_follows" ("event_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "dogs" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "owner_id" uuid NOT NULL,
+                "name" text NOT NULL,
+                "breed" text,
+                "sex" text,
+                "birth_date" date,
+                "microchip" text,
+                "height_cm" numeric(4, 1),
+                "size_category" text NOT NULL,
+                "photo_id" uuid,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "dogs_microchip_key" UNIQUE ("microchip"),
+                CONSTRAINT "CHK_01bc00c2f7ca5946ca8750c9a1" CHECK (
+                    deleted_at IS NOT NULL
+                    OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0
+                ),
+                CONSTRAINT "CHK_0957d2435517477b839031eecf" CHECK (microchip ~ '^[0-9]{15}$'),
+                CONSTRAINT "PK_c0911b1d44db6cdd303c6d6afc9" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "dog_photos" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "jpeg_data" bytea NOT NULL,
+                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "health_records" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -193,17 +204,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "dog_photos" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "jpeg_data" bytea NOT NULL,
-                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "participants" (
@@ -281,20 +281,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
         `);
     await queryRunner.query(`
-            CREATE TABLE "ranking_definitions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
-                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
-                "clean_run_bonus" integer NOT NULL DEFAULT '0',
-                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
-                "best_result_count" integer,
-                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
-                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -325,6 +311,20 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
             WHERE status IN ('pending', 'approved')
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "ranking_definitions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
+                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
+                "clean_run_bonus" integer NOT NULL DEFAULT '0',
+                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
+                "best_result_count" integer,
+                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
+                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "memberships" (
@@ -442,6 +442,17 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_60e0aade02ceffd283d27682dd" ON "run_confirmations" ("entry_id", "confirmed_at")
         `);
     await queryRunner.query(`
+            CREATE TABLE "start_positions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "trial_id" uuid NOT NULL,
+                "entry_id" uuid NOT NULL,
+                "order" integer NOT NULL,
+                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
+                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
+                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "runs" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
@@ -466,27 +477,12 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_965ce3ff5948a65cbae55bd8ac" ON "runs" ("trial_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "start_positions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "trial_id" uuid NOT NULL,
-                "entry_id" uuid NOT NULL,
-                "order" integer NOT NULL,
-                CONSTRAINT "UQ_cf4cf24021d23dec6c8c800b269" UNIQUE ("trial_id", "order") DEFERRABLE INITIALLY DEFERRED,
-                CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
-                CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             ALTER TABLE "sessions"
             ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs"
             ADD CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "dogs"
-            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "events"
@@ -505,12 +501,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e34a1f30757694004f429bf5d56" FOREIGN KEY ("event_id") REFERENCES "events"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records"
-            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+            ALTER TABLE "dogs"
+            ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "dog_photos"
             ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "health_records"
+            ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
@@ -537,10 +537,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions"
-            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -551,6 +547,10 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ranking_definitions"
+            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships"
@@ -589,14 +589,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_e79bc91af4c02251d61caf4d7d1" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "runs"
-            ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "runs"
-            ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "start_positions"
             ADD CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -604,20 +596,28 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "start_positions"
             ADD CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
+    await queryRunner.query(`
+            ALTER TABLE "runs"
+            ADD CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2" FOREIGN KEY ("trial_id") REFERENCES "trials"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "runs"
+            ADD CONSTRAINT "FK_f1923c7536be41993ca0ed2f322" FOREIGN KEY ("entry_id") REFERENCES "entries"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
   }
 
   public async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(`
-            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
-        `);
     await queryRunner.query(`
             ALTER TABLE "runs" DROP CONSTRAINT "FK_f1923c7536be41993ca0ed2f322"
         `);
     await queryRunner.query(`
             ALTER TABLE "runs" DROP CONSTRAINT "FK_965ce3ff5948a65cbae55bd8ac2"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_097fd0e12f6c5c19d991efb155a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "start_positions" DROP CONSTRAINT "FK_9afc1d001e0a2d99bef606bba22"
         `);
     await queryRunner.query(`
             ALTER TABLE "run_confirmations" DROP CONSTRAINT "FK_e79bc91af4c02251d61caf4d7d1"
@@ -647,6 +647,9 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
+            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -654,9 +657,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -677,10 +677,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
         `);
     await queryRunner.query(`
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
+            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
         `);
     await queryRunner.query(`
             ALTER TABLE "event_follows" DROP CONSTRAINT "FK_e34a1f30757694004f429bf5d56"
@@ -695,22 +698,19 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "events" DROP CONSTRAINT "FK_d54bb512a9336aa807b92d4505a"
         `);
     await queryRunner.query(`
-            ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
         `);
     await queryRunner.query(`
             ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
-            DROP TABLE "start_positions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_965ce3ff5948a65cbae55bd8ac"
         `);
     await queryRunner.query(`
             DROP TABLE "runs"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_60e0aade02ceffd283d27682dd"
@@ -755,6 +755,9 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "memberships"
         `);
     await queryRunner.query(`
+            DROP TABLE "ranking_definitions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
         `);
     await queryRunner.query(`
@@ -768,9 +771,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "licenses"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "ranking_definitions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
@@ -794,16 +794,22 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "participants"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "health_records"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
         `);
     await queryRunner.query(`
             DROP TABLE "dog_photos"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
         `);
     await queryRunner.query(`
-            DROP TABLE "health_records"
+            DROP TABLE "dogs"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_e34a1f30757694004f429bf5d5"
@@ -828,12 +834,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "events"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "dogs"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_1e0d3c0d59ad5a1a30b92b065f"
