@@ -105,7 +105,7 @@ export class AffiliationsService {
     return this.dataSource.transaction(async (manager) => {
       const params = { ...(await this.lockAffiliation(manager, userId, key, 'affiliated')), reason };
       await manager.update(Club, key.clubId, { affiliationStatus: 'rejected', affiliationReason: reason });
-      await this.notifyMembers(manager, key.clubId, 'club:manage', { type: 'affiliation_rejected', params });
+      await this.notifyMembers(manager, key.clubId, 'club:manage', { type: 'affiliation_revoked', params });
     });
   }
 

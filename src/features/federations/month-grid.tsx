@@ -1,0 +1,178 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SanctionedEvent } from '@/api/generated';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { MIN_TOUCH_SIZE, RADII, SPACING, TONES } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useTheme } from '@/hooks/use-theme';
+import { hasClashOn, includesDate, isSanctioned, listWeeks, toMonthKey } from './calendar-days';
+
+const MAX_DOT_COUNT = 3;
+const MAX_TITLE_COUNT = 2;
+
+interface DayCellProps {
+  date: string;
+  events: SanctionedEvent[];
+  isToday: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const isWide = useIsWide();
+  const hasClash = events.some((event) => hasClashOn(event, date));
+  const tone = TONES[hasClash ? 'warning' : events.some(isSanctioned) ? 'primary' : 'neutral'];
+  const cellStyle = [styles.cell, isWide && styles.wideCell];
+
+  const dayNumber = (
+    <View style={[styles.dayNumber, isToday && { backgroundColor: colors.textPrimary }]}>
+      <Text
+        variant={events.length > 0 ? 'bodyStrong' : 'body'}
+        color={isToday ? 'background' : 'textPrimary'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {format.date(date, 'day')}
+      </Text>
+    </View>
+  );
+  if (events.length === 0) return <View style={cellStyle}>{dayNumber}</View>;
+
+  const clashIcon = hasClash && <Icon name="warning" size={13} color="warning" />;
+  const labelParts = [
+    format.dateHeading(date, 'weekdayDayMonth'),
+    t('federations.calendar.eventCount', { count: events.length }),
+    hasClash && t('federations.calendar.clash'),
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[
+        cellStyle,
+        { backgroundColor: colors[tone.background] },
+        isSelected && { borderColor: colors.textPrimary },
+      ]}
+    >
+      {isWide ? (
+        <>
+          <Row justify="space-between">
+            {dayNumber}
+            {clashIcon}
+          </Row>
+          {events.slice(0, MAX_TITLE_COUNT).map((event) => (
+            <Text
+              key={event.id}
+              variant="label"
+              color={tone.foreground}
+              numberOfLines={events.length === 1 ? 3 : 1}
+              style={!isSanctioned(event) && styles.struck}
+            >
+              {event.title}
+            </Text>
+          ))}
+          {events.length > MAX_TITLE_COUNT && (
+            <Text variant="label" color={tone.foreground}>
+              +{events.length - MAX_TITLE_COUNT}
+            </Text>
+          )}
+        </>
+      ) : (
+        <>
+          {dayNumber}
+          <Row style={styles.markers}>
+            {clashIcon ||
+              events
+                .slice(0, MAX_DOT_COUNT)
+                .map((event) => (
+                  <View key={event.id} style={[styles.dot, { backgroundColor: colors[tone.foreground] }]} />
+                ))}
+          </Row>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+interface MonthGridProps {
+  month: Date;
+  today: string;
+  events: SanctionedEvent[];
+  selectedDate: string | null;
+  onSelectDate: (date: string | null) => void;
+}
+
+/** A month of days. Pressing a day with events selects it; pressing it again clears the selection. */
+export function MonthGrid({ month, today, events, selectedDate, onSelectDate }: MonthGridProps): ReactNode {
+  const format = useFormat();
+  const weeks = listWeeks(month);
+  return (
+    <Column gap="none">
+      <Row gap="none" aria-hidden style={styles.weekdays}>
+        {weeks[0]?.map((date) => (
+          <Text
+            key={date}
+            variant="label"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {format.dateHeading(date, 'shortWeekday')}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week[0]} gap="none" align="stretch">
+          {week.map((date) => (
+            <View key={date} style={styles.slot}>
+              {date.startsWith(toMonthKey(month)) && (
+                <DayCell
+                  date={date}
+                  events={events.filter((event) => includesDate(event, date))}
+                  isToday={date === today}
+                  isSelected={date === selectedDate}
+                  onPress={() => onSelectDate(date === selectedDate ? null : date)}
+                />
+              )}
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { paddingBottom: SPACING.xs },
+  weekday: { flex: 1 },
+  slot: { flex: 1, minWidth: 0, padding: 1 },
+  cell: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    borderRadius: RADII.sm,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  wideCell: { minHeight: 96, alignItems: 'stretch', padding: SPACING.xs },
+  dayNumber: {
+    minWidth: 26,
+    height: 26,
+    marginTop: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+  markers: { height: 13, gap: 3 },
+  dot: { width: 6, height: 6, borderRadius: RADII.full },
+  struck: { textDecorationLine: 'line-through' },
+});

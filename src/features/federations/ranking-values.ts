@@ -1,0 +1,33 @@
+import type { RankingDefinitionInput } from '@/api/generated';
+import { parseDecimal } from '@/lib/parse-decimal';
+
+/** A ranking definition as the form holds it, with its figures as typed text. */
+export interface RankingValues {
+  ranks: { points: string }[];
+  minimumQualification: RankingDefinitionInput['minimumQualification'];
+  cleanRunBonus: string;
+  excellentRunBonus: string;
+  /** Empty counts every result. */
+  bestResultCount: string;
+}
+
+export function toRankingValues(definition: RankingDefinitionInput): RankingValues {
+  return {
+    ranks: definition.pointsByRank.map((points) => ({ points: String(points) })),
+    minimumQualification: definition.minimumQualification,
+    cleanRunBonus: String(definition.cleanRunBonus),
+    excellentRunBonus: String(definition.excellentRunBonus),
+    bestResultCount: String(definition.bestResultCount ?? ''),
+  };
+}
+
+/** Reads empty or malformed points as 0. The form's rules refuse them before a save. */
+export function parseRankingValues(values: RankingValues): RankingDefinitionInput {
+  return {
+    pointsByRank: values.ranks.map(({ points }) => parseDecimal(points) ?? 0),
+    minimumQualification: values.minimumQualification,
+    cleanRunBonus: parseDecimal(values.cleanRunBonus) ?? 0,
+    excellentRunBonus: parseDecimal(values.excellentRunBonus) ?? 0,
+    bestResultCount: parseDecimal(values.bestResultCount),
+  };
+}
