@@ -26,5 +26,20 @@ export default [
   { name: 'settings-passkeys', account: 'handler', path: '/settings/passkeys' },
   { name: 'settings-privacy', path: '/settings/privacy' },
   { name: 'delete-account', account: 'handler', path: '/settings/delete-account' },
-  { name: 'delete-account-blocked', account: 'admin', path: '/settings/delete-account' },
+  {
+    name: 'delete-account-blocked',
+    account: 'admin',
+    path: '/settings/delete-account',
+    // The demo club has two admins, so the check's response is replaced.
+    async prepare(page, { t }) {
+      await page.route('**/me/deletion-check', async (route) =>
+        route.fulfill({
+          response: await route.fetch(),
+          json: { blockingClubs: [{ id: 'club', name: 'Clube Canino do Douro' }] },
+        }),
+      );
+      await page.reload();
+      await page.getByText(t('settings.deletion.blocked.message')).waitFor();
+    },
+  },
 ] satisfies ScreenDefinition[];

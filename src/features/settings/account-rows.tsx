@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLazyExportAccountDataQuery, useRevokeOtherSessionsMutation } from '@/api/generated';
 import { useAction } from '@/features/common/use-action';
+import { useUnsyncedRunCount } from '@/features/judging/use-unsynced-runs';
 import { useLanguage } from '@/hooks/use-language';
 import { requestConfirmation } from '@/lib/confirmation';
 import { shareFile } from '@/lib/share-file';
@@ -48,11 +49,16 @@ export function OtherDevicesRow(): ReactNode {
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const unsyncedRunCount = useUnsyncedRunCount();
   const action = useAction(async () => {
+    const hasUnsyncedRuns = unsyncedRunCount > 0;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.question'),
-      message: t('settings.signOut.consequence'),
+      message: hasUnsyncedRuns
+        ? t('settings.signOut.unsyncedRuns', { count: unsyncedRunCount })
+        : t('settings.signOut.consequence'),
       confirmLabel: t('settings.signOut.title'),
+      isDestructive: hasUnsyncedRuns,
     });
     if (!isConfirmed) return;
     dispatch(signOut());

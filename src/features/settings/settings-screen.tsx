@@ -15,7 +15,8 @@ import { SettingsGroup } from './settings-group';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { SettingsAccessory } = useDependencies();
-  const isSignedIn = useProfile() !== null;
+  const profile = useProfile();
+  const isSignedIn = profile !== null;
   const version = Constants.expoConfig?.version;
   return (
     <Screen eyebrow={t('settings.eyebrow')} title={t('settings.title')}>
@@ -34,9 +35,20 @@ export function SettingsScreen(): ReactNode {
       </SettingsGroup>
       {isSignedIn && (
         <>
-          <SettingsGroup title={t('settings.groups.organising')}>
+          <SettingsGroup title={t('settings.groups.organisations')}>
+            {profile.memberships.map(({ id, orgId, orgType, orgName, role }) => (
+              <ListRow
+                key={id}
+                icon={orgType === 'club' ? 'flag-outline' : 'ribbon-outline'}
+                title={orgName}
+                subtitle={t(`sport.role.${role}`)}
+                onPress={() =>
+                  router.push(orgType === 'club' ? `/clubs/${orgId}/staff` : `/federations/${orgId}/officers`)
+                }
+              />
+            ))}
             <ListRow
-              icon="flag-outline"
+              icon="add-circle-outline"
               title={t('settings.createClub.title')}
               subtitle={t('settings.createClub.subtitle')}
               onPress={() => router.push('/clubs/new')}

@@ -1,27 +1,44 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/api/generated';
+import { useDeleteAccountMutation } from '@/api/generated';
 import { type SensitiveAction, useSensitiveAction } from '@/features/auth/use-sensitive-action';
 import { useAction } from '@/features/common/use-action';
+import { useRunQueueActions } from '@/features/judging/use-unsynced-runs';
 import { requestConfirmation } from '@/lib/confirmation';
 import { useAppDispatch } from '@/store/hooks';
 import { sessionEnded } from '@/store/session-slice';
 
+/** `unsyncedRunCount` is null when the run queue is unreadable. */
+function getConfirmationMessage(t: TFunction, unsyncedRunCount: number | null): string {
+  if (unsyncedRunCount === null) return t('settings.deletion.unsyncedRuns.unreadable');
+  if (unsyncedRunCount > 0) return t('settings.deletion.unsyncedRuns.message', { count: unsyncedRunCount });
+  return t('settings.deletion.confirmation.message');
+}
+
+/** Syncs the run queue, asks for confirmation, deletes the account and ends the session. */
 export function useDeleteAccount(onDeleted: () => void): SensitiveAction {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { syncRuns, eraseJudgingData } = useRunQueueActions();
+  const [deleteAccount] = useDeleteAccountMutation();
 
   const deletion = useSensitiveAction(async () => {
-    // Untracked, because a refetch with the revoked token would report an expired session.
-    await dispatch(api.endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
+    await deleteAccount().unwrap();
     onDeleted();
+    // Ended before the next `await`, so that no 401 of the revoked token is reported as an expired session.
     dispatch(sessionEnded({ isExpired: false }));
+    await eraseJudgingData();
   });
 
   const confirmation = useAction(async () => {
+    const unsyncedRunCount = await syncRuns().catch(() => null);
     const isConfirmed = await requestConfirmation({
       title: t('settings.deletion.confirmation.title'),
-      message: t('settings.deletion.confirmation.message'),
-      confirmLabel: t('settings.deletion.confirmation.confirm'),
+      message: getConfirmationMessage(t, unsyncedRunCount),
+      confirmLabel:
+        unsyncedRunCount === 0
+          ? t('settings.deletion.confirmation.confirm')
+          : t('settings.deletion.unsyncedRuns.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) await deletion.run();
