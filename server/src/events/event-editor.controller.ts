@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, HttpStatus, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Post, Put } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
 import {
@@ -8,6 +8,8 @@ import {
   eventFieldsSchema,
   type EventUpdate,
   eventUpdateSchema,
+  type TimeZoneList,
+  timeZoneListSchema,
 } from './event-editor.schemas.js';
 import { EventEditorService } from './event-editor.service.js';
 import { type ManagedEvent, managedEventSchema } from './managed-event.schemas.js';
@@ -19,6 +21,13 @@ export class EventEditorController {
     private readonly eventEditorService: EventEditorService,
     private readonly managedEventsService: ManagedEventsService,
   ) {}
+
+  /** Hermes cannot list the IANA time zones, so the app reads them here. */
+  @Get('time-zones')
+  @RespondsWith(timeZoneListSchema)
+  listTimeZones(): TimeZoneList {
+    return { items: Intl.supportedValuesOf('timeZone') };
+  }
 
   @Post('clubs/:id/managed-events')
   @RespondsWith(managedEventSchema, HttpStatus.CREATED)

@@ -40,6 +40,9 @@ export type EventFields = z.output<typeof eventFieldsSchema>;
 export const eventUpdateSchema = z.object({ ...eventFieldsShape, version: versionSchema }).meta({ id: 'EventUpdate' });
 export type EventUpdate = z.output<typeof eventUpdateSchema>;
 
+export const timeZoneListSchema = z.object({ items: z.array(z.string()) }).meta({ id: 'TimeZoneList' });
+export type TimeZoneList = z.input<typeof timeZoneListSchema>;
+
 export const eventDuplicationSchema = z
   .object({ title: nameSchema, startDate: dateSchema })
   .meta({ id: 'EventDuplication' });

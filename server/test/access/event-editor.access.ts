@@ -1,5 +1,5 @@
 import { createEventFields } from '../support/organiser-fixture.js';
-import type { AccessFixture, AccessRequest, AccessRules } from './access-rule.js';
+import { type AccessFixture, type AccessRequest, type AccessRules, SIGNED_IN } from './access-rule.js';
 
 function createOrganiserRule(
   resource: 'club' | 'event' | 'trial',
@@ -12,6 +12,7 @@ function createOrganiserRule(
 }
 
 export default {
+  listTimeZones: { allowed: SIGNED_IN },
   listClubEvents: createOrganiserRule('club', () => ({ query: { group: 'draft' } })),
   getManagedEvent: createOrganiserRule('event'),
   createEvent: createOrganiserRule('club', ({ federation }) => ({ body: createEventFields(federation.id) })),

@@ -1,0 +1,4 @@
+export default function StartListsRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RequireSession><StartListsScreen eventId={id} /></RequireSession>;
+}

@@ -1,0 +1,4 @@
+export default function NewEventRoute(): ReactNode {
+  const { clubId } = useLocalSearchParams<{ clubId: string }>();
+  return <RequireSession><NewEventScreen clubId={clubId} /></RequireSession>;
+}

@@ -1,0 +1,4 @@
+export default function StartListBuilderRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RequireSession><StartListBuilderScreen trialId={id} /></RequireSession>;
+}

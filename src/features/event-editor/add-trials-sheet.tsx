@@ -1,0 +1,55 @@
+type TrialSelection = Pick<TrialBatch, 'dates' | 'disciplines' | 'levels' | 'sizeCategories'>;
+
+/** Adds one trial for each combination of the ticked days, disciplines, levels and sizes. */
+export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fields = useTrialFields(event);
+  const [createTrials] = useCreateTrialsMutation();
+  const initialValues = { ...toTrialFormValues([], format), ring: '1', judge: NO_JUDGE };
+  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, () => initialValues);
+  const { isDirty } = useFormState({ control: form.control });
+
+  const dayOptions = getEventDayOptions(baseEvent, format);
+  const [selection, setSelection] = useState<TrialSelection>({
+    dates: dayOptions.map((option) => option.value),
+    disciplines: [...DISCIPLINES],
+    levels: [...LEVELS],
+    sizeCategories: [...SIZE_CATEGORIES],
+  });
+  const activeTrials = baseEvent.trials.filter((trial) => trial.cancellationReason === null);
+  const newCount = getNewSlots(selection, activeTrials).length;
+  const existingCount = getNewSlots(selection, []).length - newCount;
+
+  async function addTrials(values: TrialFormValues): Promise<void> {
+    const trialBatch = { ...toTrialChanges(initialValues, values), ...selection, version: baseEvent.version };
+    await createTrials({ id: event.id, trialBatch }).unwrap();
+    onClose();
+    showToast({ message: t('eventEditor.trials.added', { count: newCount }) });
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, addTrials, handleStaleVersion);
+
+  return (
+    <Sheet
+      title={t('eventEditor.trials.add')}
+      subtitle={t('eventEditor.trials.addMessage')}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {conflictingNames && <ConflictCallout conflicts={[]} />}
+          {existingCount > 0 && <Text variant="caption" align="center">{t('eventEditor.trials.existing', { count: existingCount })}</Text>}
+          <Button label={newCount > 0 ? t('eventEditor.trials.addCount', { count: newCount }) : t('eventEditor.trials.nothingToAdd')} requiresConnection isDisabled={newCount === 0} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <CheckboxChipField label={t('eventEditor.fields.days')} options={dayOptions} value={selection.dates} onChange={(dates) => setSelection({ ...selection, dates })} />
+      <CheckboxChipField label={t('eventEditor.fields.disciplines')} options={DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) }))} value={selection.disciplines} onChange={(disciplines) => setSelection({ ...selection, disciplines })} />
+      <CheckboxChipField label={t('eventEditor.fields.levels')} options={LEVELS.map((level) => ({ value: level, label: t('sport.levelNumber', { level }) }))} value={selection.levels} onChange={(levels) => setSelection({ ...selection, levels })} />
+      <CheckboxChipField label={t('eventEditor.fields.sizes')} options={SIZE_CATEGORIES.map((value) => ({ value, label: value }))} value={selection.sizeCategories} onChange={(sizeCategories) => setSelection({ ...selection, sizeCategories })} />
+      <Divider />
+      <TrialSettingFields control={form.control} fields={fields} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { type ClubEvent, type ClubEventGroup, useListClubEventsQuery } from '@/api/generated';
+import { Button } from '@/components/button';
+import { Card, MetadataStrip } from '@/components/card';
+import { Chip } from '@/components/chip';
+import { EmptyState } from '@/components/empty-state';
+import { Column, Row } from '@/components/layout';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { QueryView } from '@/features/common/query-view';
+import { EventStatusBadge } from '@/features/common/status-badges';
+import { useFormat } from '@/hooks/use-format';
+
+const GROUPS: ClubEventGroup[] = ['active', 'draft', 'finished', 'cancelled'];
+
+function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const needsReview = event.submittedCount > 0 && event.status !== 'finished';
+
+  return (
+    <Card onPress={() => router.push(`/events/${event.id}/manage`)}>
+      <Column gap="xs">
+        <Row justify="space-between" wrap>
+          <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} ${event.endDate.slice(0, 4)}`}</Text>
+          <EventStatusBadge status={event.status} />
+        </Row>
+        <Column gap="none">
+          <Text variant="headline">{event.title}</Text>
+          <Text variant="caption">{event.venue}</Text>
+        </Column>
+      </Column>
+      <MetadataStrip
+        icon="flag-outline"
+        label={`${t('sport.trialCount', { count: event.trialCount })} · ${t('sport.entryCount', { count: event.acceptedCount + event.submittedCount })}`}
+        value={needsReview ? t('eventEditor.list.undecided', { count: event.submittedCount }) : undefined}
+      />
+    </Card>
+  );
+}
+
+function ClubEventGroupList({ clubId, group, onCreate }: { clubId: string; group: ClubEventGroup; onCreate: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const list = useEndlessList('listClubEvents', { id: clubId, group });
+  const canStartHere = group === 'active' || group === 'draft';
+
+  return (
+    <QueryView query={list}>
+      {({ groupCounts }) => (
+        <>
+          {list.items.map((event) => <ClubEventCard key={event.id} event={event} />)}
+          {list.items.length < groupCounts[group] && <Button label={t('eventEditor.list.showMore')} variant="secondary" onPress={list.loadMore} />}
+          {list.items.length === 0 && (
+            <EmptyState
+              icon="calendar"
+              title={t(`eventEditor.list.emptyTitle.${group}`)}
+              message={t(`eventEditor.list.emptyMessage.${group}`)}
+              action={canStartHere ? { label: t('eventEditor.list.create'), icon: 'add', onPress: onCreate } : undefined}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+/** A club's events by status. Each opens its workspace. */
+export function ClubEventList({ clubId }: { clubId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [chosenGroup, setChosenGroup] = useState<ClubEventGroup | null>(null);
+  const groupCounts = useListClubEventsQuery({ id: clubId, group: 'active' }).currentData?.groupCounts;
+  const hasOnlyDrafts = groupCounts?.active === 0 && groupCounts.draft > 0;
+  const group = chosenGroup ?? (hasOnlyDrafts ? 'draft' : 'active');
+
+  function openNewEvent(): void {
+    router.push({ pathname: '/events/new', params: { clubId } });
+  }
+
+  return (
+    <Section title={t('eventEditor.list.title')} action={{ label: t('eventEditor.newEvent'), icon: 'add', onPress: openNewEvent }}>
+      <Row wrap role="radiogroup" aria-label={t('eventEditor.list.title')} style={styles.chips}>
+        {GROUPS.map((value) => (
+          <Chip key={value} role="radio" label={`${t(`eventEditor.list.groups.${value}`)} ${groupCounts?.[value] ?? ''}`.trim()} isSelected={value === group} onPress={() => setChosenGroup(value)} />
+        ))}
+      </Row>
+      <ClubEventGroupList key={`${clubId}/${group}`} clubId={clubId} group={group} onCreate={openNewEvent} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

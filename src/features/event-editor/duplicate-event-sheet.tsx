@@ -1,0 +1,26 @@
+export function DuplicateEventSheet({ event, onClose }: { event: ManagedEvent; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const [duplicateEvent] = useDuplicateEventMutation();
+  const form = useForm({ defaultValues: { title: event.title, startDate: '' } });
+  const { isDirty } = useFormState({ control: form.control });
+  const { submit, isSubmitting } = useFormSubmit(form, async (eventDuplication) => {
+    const draft = await duplicateEvent({ id: event.id, eventDuplication }).unwrap();
+    onClose();
+    showToast({ message: t('eventEditor.form.created') });
+    router.push(`/events/${draft.id}/manage`);
+  });
+
+  return (
+    <Sheet
+      title={t('eventEditor.duplicate.title')}
+      subtitle={t('eventEditor.duplicate.message')}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={<Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+    >
+      <FormField control={form.control} name="title" rules={rules.name} render={(field) => <TextField {...field} label={t('eventEditor.fields.title')} autoCapitalize="words" />} />
+      <FormField control={form.control} name="startDate" rules={rules.required} render={(field) => <DateField {...field} label={t('eventEditor.fields.startDate')} minimumDate={toCalendarDate(new Date())} />} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+function toEventFields(event: ManagedEvent): EventFields {
+  const { federationId, title, startDate, endDate, entryCloseLocal, venue, country, region, timeZone, description, contact } = event;
+  return { federationId, title, startDate, endDate, entryCloseLocal, venue, country, region, timeZone, description, contact };
+}
+
+function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFields, FieldConflict> {
+  const format = createFormatter(t);
+  return {
+    federationId: { label: t('sport.federation'), text: event.federationName },
+    title: { label: t('eventEditor.fields.title'), text: event.title },
+    startDate: { label: t('eventEditor.fields.startDate'), text: format.date(event.startDate) },
+    endDate: { label: t('eventEditor.fields.endDate'), text: format.date(event.endDate) },
+    entryCloseLocal: { label: t('eventEditor.fields.closingDate'), text: format.date(event.entryCloseLocal, 'dateTime') },
+    venue: { label: t('eventEditor.fields.venue'), text: event.venue },
+    country: { label: t('common.country'), text: format.country(event.country) },
+    region: { label: t('common.region'), text: format.region(event.region) },
+    timeZone: { label: t('eventEditor.fields.timeZone'), text: getTimeZoneCity(event.timeZone) },
+    description: { label: t('eventEditor.fields.description'), text: event.description },
+    contact: { label: t('eventEditor.fields.contact'), text: event.contact },
+  };
+}
+
+function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const [updateEvent] = useUpdateEventMutation();
+  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, toEventFields);
+  const { isDirty } = useFormState({ control: form.control });
+  const disableDiscardGuard = useDiscardGuard(isDirty);
+
+  function closeScreen(): void {
+    navigateBack(`/events/${event.id}/manage`);
+  }
+
+  async function confirmHandlerNotice(fields: EventFields): Promise<boolean> {
+    const isNoticeSent = event.handlerCount > 0 && (['startDate', 'endDate', 'venue'] as const).some((name) => fields[name] !== baseEvent[name]);
+    if (!isNoticeSent) return true;
+    return requestConfirmation({
+      title: t('eventEditor.form.noticeTitle'),
+      message: t('eventEditor.form.noticeMessage', { count: event.handlerCount }),
+      confirmLabel: t('eventEditor.saveAndNotify'),
+    });
+  }
+
+  async function saveEvent(fields: EventFields): Promise<void> {
+    if (!(await confirmHandlerNotice(fields))) return;
+    await updateEvent({ id: event.id, eventUpdate: { ...fields, version: baseEvent.version } }).unwrap();
+    disableDiscardGuard();
+    showToast({ message: t('common.saved') });
+    closeScreen();
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveEvent, handleStaleVersion);
+  const isEditable = event.allowedActions.includes('edit');
+
+  return (
+    <Screen
+      eyebrow={event.title}
+      title={t('eventEditor.editEvent')}
+      backIcon="close"
+      onBack={closeScreen}
+      footer={
+        <>
+          {conflictingNames && <ConflictCallout conflicts={conflictingNames.map((name) => describeFields(t, baseEvent)[name])} />}
+          <Button label={t('common.save')} requiresConnection isDisabled={!isEditable} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      {!isEditable && <Callout tone="warning" message={t('eventEditor.form.notEditable')} />}
+      <EventFormFields form={form} status={baseEvent.status} />
+    </Screen>
+  );
+}
+
+export function EditEventScreen({ eventId }: { eventId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetManagedEventQuery({ id: eventId });
+
+  return (
+    <QueryScreen query={query} title={t('eventEditor.editEvent')} backIcon="close" skeleton="rows">
+      {(event) => <EditEventForm event={event} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+interface EditTrialsSheetProps {
+  event: ManagedEvent;
+  trialIds: string[];
+  onClose: () => void;
+}
+
+/** Edits one trial or many. Only the fields that the user changes are sent. */
+export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fields = useTrialFields(event);
+  const [updateTrials] = useUpdateTrialsMutation();
+  const selectTrials = ({ trials }: ManagedEvent): ManagedTrial[] => trials.filter((trial) => trialIds.includes(trial.id));
+  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, (version) => toTrialFormValues(selectTrials(version), format));
+  const { isDirty } = useFormState({ control: form.control });
+
+  const trials = selectTrials(baseEvent);
+  const baseValues = toTrialFormValues(trials, format);
+  const mixedNames = getMixedFieldNames(trials, format);
+  const singleTrial = trialIds.length === 1 ? trials[0] : undefined;
+  const fieldProps = { control: form.control, fields, mixedNames };
+
+  async function saveTrials(values: TrialFormValues): Promise<void> {
+    const trialsUpdate = { ...toTrialChanges(baseValues, values), trialIds, version: baseEvent.version };
+    await updateTrials({ id: event.id, trialsUpdate }).unwrap();
+    onClose();
+    showToast({ message: t('common.saved') });
+  }
+
+  function describeConflict(name: TrialFieldName): FieldConflict {
+    const { label, options } = fields[name];
+    const text = options?.find((option) => option.value === baseValues[name])?.label ?? baseValues[name];
+    return { label, text: mixedNames.includes(name) ? t('eventEditor.trials.mixed') : text };
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveTrials, handleStaleVersion);
+
+  return (
+    <Sheet
+      title={singleTrial ? formatTrialName(t, singleTrial) : t('eventEditor.trials.editCount', { count: trialIds.length })}
+      subtitle={singleTrial ? format.dateHeading(singleTrial.date, 'weekdayDayMonth') : t('eventEditor.trials.editMessage')}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {conflictingNames && <ConflictCallout conflicts={conflictingNames.map(describeConflict)} />}
+          <Button label={t('common.save')} requiresConnection isDisabled={!isDirty} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <TrialSettingFields {...fieldProps} />
+      <CourseFigureFields {...fieldProps} />
+      {event.startDate !== event.endDate && <TrialChoiceField {...fieldProps} name="date" />}
+      {singleTrial?.entryCount === 0 && (['discipline', 'level', 'sizeCategory'] as const).map((name) => <TrialChoiceField key={name} {...fieldProps} name={name} />)}
+      {singleTrial && <RemoveTrialButton event={event} trial={singleTrial} onRemoved={onClose} />}
+    </Sheet>
+  );
+}

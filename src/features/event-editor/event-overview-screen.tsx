@@ -1,0 +1,52 @@
+function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const trialCount = event.trials.filter((trial) => trial.cancellationReason === null).length;
+  const entryCount = event.trials.reduce((total, trial) => total + trial.submittedCount + trial.acceptedCount, 0);
+
+  return (
+    <Row align="stretch">
+      <StatTile value={format.number(trialCount)} caption={t('eventEditor.overview.trials', { count: trialCount })} onPress={() => router.push(`/events/${event.id}/manage/trials`)} />
+      <StatTile value={format.number(event.dogCount)} caption={t('eventEditor.overview.dogs', { count: event.dogCount })} onPress={() => openWorkspaceTab(event.id, 'entries')} />
+      <StatTile value={format.number(entryCount)} caption={t('eventEditor.overview.entries', { count: entryCount })} onPress={() => openWorkspaceTab(event.id, 'entries')} />
+    </Row>
+  );
+}
+
+function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Section title={t('eventEditor.overview.details')}>
+      <RowGroup>
+        <ListRow icon="calendar" title={format.dateRange(event.startDate, event.endDate, 'long')} subtitle={event.title} />
+        <ListRow icon="location" title={event.venue} subtitle={format.region(event.region)} />
+        <ListRow icon="time" title={format.dateHeading(event.entryCloseLocal, 'weekdayDateTime')} subtitle={t('eventEditor.overview.closing', { city: getTimeZoneCity(event.timeZone) })} />
+        <ListRow icon="ribbon" title={event.federationName} subtitle={t('sport.federation')} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode {
+  const { t } = useTranslation();
+  const frame = useWorkspaceFrame(eventId, 'overview');
+  const query = useGetManagedEventQuery({ id: eventId });
+  const status = getQueryData(query)?.status;
+
+  return (
+    <Screen {...frame} actions={status && <EventStatusBadge status={status} />} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(event) => (
+          <SplitLayout aside={<EventActionList event={event} />}>
+            <NextStepCard event={event} />
+            {event.sanctionRevocationReason !== null && <Callout tone="warning" title={t('eventEditor.overview.sanctionRevoked')} message={event.sanctionRevocationReason} />}
+            {event.status === 'draft' ? <PublicationChecklist event={event} /> : <EventFigures event={event} />}
+            <EventDetails event={event} />
+          </SplitLayout>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

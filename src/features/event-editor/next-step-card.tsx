@@ -1,0 +1,83 @@
+const STAGES = ['draft', 'entries', 'startLists', 'competition', 'results'] as const;
+
+function getStageIndex(event: ManagedEvent): number {
+  if (event.status === 'draft') return STAGES.indexOf('draft');
+  if (event.status === 'published') return STAGES.indexOf('entries');
+  if (event.status === 'finished') return STAGES.indexOf('results');
+  const isCompetitionReady = event.status === 'running' || getNextStep(event).kind === 'followDay';
+  return STAGES.indexOf(isCompetitionReady ? 'competition' : 'startLists');
+}
+
+function StageProgress({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const stageIndex = getStageIndex(event);
+  return (
+    <Column gap="sm">
+      <Text variant="eyebrow">
+        {t('eventEditor.overview.stage', { position: stageIndex + 1, total: STAGES.length, stage: t(`eventEditor.stages.${STAGES[stageIndex]}`) })}
+      </Text>
+      <Row gap="xs">
+        {STAGES.map((stage, index) => (
+          <Column key={stage} fill>
+            <ProgressBar fraction={index <= stageIndex ? 1 : 0} trackColor="surface" />
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+function useNextStepAction(event: ManagedEvent, step: NextStep): ButtonProps | null {
+  const { t } = useTranslation();
+  const shareLink = useShareLink();
+  const { publishEvent, isRunning } = useEventActions(event);
+  const { id } = event;
+
+  switch (step.kind) {
+    case 'completeDraft':
+      return event.trials.length > 0 ? null : { label: t('eventEditor.trials.add'), icon: 'add', onPress: () => router.push(`/events/${id}/manage/trials`) };
+    case 'publishEvent':
+      return { label: t('eventEditor.publish.action'), requiresConnection: true, isLoading: isRunning, onPress: publishEvent };
+    case 'awaitEntries':
+      return { label: t('eventEditor.overview.share'), icon: 'share-outline', onPress: () => shareLink(event.title, `/events/${id}`) };
+    case 'reviewEntries':
+      return { label: t('eventEditor.overview.reviewEntries'), onPress: () => openWorkspaceTab(id, 'entries') };
+    case 'generateStartLists':
+    case 'publishStartLists':
+      return { label: t('eventEditor.overview.openStartLists'), onPress: () => openWorkspaceTab(id, 'start-lists') };
+    case 'followDay':
+      return { label: t('eventEditor.overview.followDay'), onPress: () => router.push(`/events/${id}/day`) };
+    case 'publishResults':
+    case 'finished':
+      return { label: t('eventEditor.overview.openResults'), onPress: () => openWorkspaceTab(id, 'results') };
+    default:
+      return null;
+  }
+}
+
+/** Says where the event stands and what its organiser should do next. */
+export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const step = getNextStep(event);
+  const action = useNextStepAction(event, step);
+
+  if (step.kind === 'cancelled') {
+    return <Callout tone="danger" title={t('eventEditor.overview.cancelled')} message={event.cancellationReason ?? ''} />;
+  }
+  return (
+    <Card tone="primary">
+      <StageProgress event={event} />
+      <Column gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {'count' in step ? t(`eventEditor.stepTitles.${step.kind}`, { count: step.count }) : t(`eventEditor.stepTitles.${step.kind}`)}
+        </Text>
+        <Text>{t(`eventEditor.stepMessages.${step.kind}`, { closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime') })}</Text>
+      </Column>
+      {action && <Button {...action} style={isWide && styles.wideButton} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-start' } });

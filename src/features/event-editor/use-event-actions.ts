@@ -1,0 +1,39 @@
+interface EventActions {
+  publishEvent: () => void;
+  closeEntries: () => void;
+  deleteDraft: () => void;
+  isRunning: boolean;
+}
+
+/** Returns the actions that need only a confirmation. Each states its consequence first. */
+export function useEventActions(event: ManagedEvent): EventActions {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [publishEvent] = usePublishEventMutation();
+  const [closeEntries] = useCloseEntriesMutation();
+  const [deleteEvent] = useDeleteEventMutation();
+  const { id } = event;
+
+  const { run, isRunning } = useAction(async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`eventEditor.${action}.title`),
+      message: t(`eventEditor.${action}.message`, { federationName: event.federationName, closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime') }),
+      confirmLabel: t(`eventEditor.${action}.action`),
+      isDestructive: action === 'delete',
+    });
+    if (!isConfirmed) return;
+    await write();
+    showToast({ message: t(`eventEditor.${action}.done`) });
+  });
+
+  return {
+    publishEvent: () => run('publish', () => publishEvent({ id }).unwrap()),
+    closeEntries: () => run('closeEntries', () => closeEntries({ id }).unwrap()),
+    deleteDraft: () =>
+      run('delete', async () => {
+        await deleteEvent({ id }).unwrap();
+        navigateBack('/club');
+      }),
+    isRunning,
+  };
+}

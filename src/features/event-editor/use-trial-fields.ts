@@ -1,0 +1,47 @@
+export interface TrialField {
+  label: string;
+  /** Absent for a typed field. */
+  options?: Option<string>[];
+}
+
+export function getEventDayOptions({ startDate, endDate }: ManagedEvent, format: Formatter): Option<string>[] {
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) => ({ value: toCalendarDate(day), label: format.dateHeading(day, 'shortWeekdayDay') }));
+}
+
+/** Returns the label and the choices of each field of the trial form. */
+export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, TrialField> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const models = useListCompetitionModelsQuery({ id: event.federationId }).data?.items ?? [];
+  const members = useListClubMembersQuery({ id: event.clubId }).data?.items ?? [];
+
+  // A judge who has left the club stays on the trials that name them.
+  const judgeNames = new Map([
+    ...event.trials.flatMap(({ judgeUserId, judgeName }) => (judgeUserId && judgeName ? [[judgeUserId, judgeName] as const] : [])),
+    ...members.flatMap(({ userId, name }) => (userId && name ? [[userId, name] as const] : [])),
+  ]);
+  const highestRing = Math.max(1, ...event.trials.map((trial) => trial.ring));
+  const rings = Array.from({ length: Math.min(highestRing + 2, EVENT_LIMITS.ringCount) }, (_value, index) => index + 1);
+
+  return {
+    date: { label: t('eventEditor.fields.day'), options: getEventDayOptions(event, format) },
+    discipline: { label: t('eventEditor.fields.discipline'), options: DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) })) },
+    level: { label: t('sport.level'), options: LEVELS.map((level) => ({ value: String(level), label: t('sport.levelNumber', { level }) })) },
+    sizeCategory: { label: t('sport.size'), options: SIZE_CATEGORIES.map((value) => ({ value, label: value })) },
+    ring: { label: t('eventEditor.fields.ring'), options: rings.map((ring) => ({ value: String(ring), label: t('sport.ringNumber', { ring }) })) },
+    modelId: { label: t('eventEditor.fields.model'), options: models.map(({ id, name }) => ({ value: id, label: name })) },
+    judge: {
+      label: t('sport.role.judge'),
+      options: [
+        { value: NO_JUDGE, label: t('eventEditor.trials.noJudge') },
+        ...[...judgeNames].map(([value, label]) => ({ value, label })),
+        { value: GUEST_JUDGE, label: t('eventEditor.trials.guestJudge') },
+      ],
+    },
+    judgeName: { label: t('eventEditor.fields.judgeName') },
+    entryLimit: { label: t('eventEditor.fields.entryLimit') },
+    courseLengthM: { label: t('eventEditor.fields.courseLength') },
+    sctSeconds: { label: t('sport.sct') },
+    mctSeconds: { label: t('sport.mct') },
+  };
+}

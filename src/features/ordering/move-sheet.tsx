@@ -1,0 +1,37 @@
+interface MoveSheetProps {
+  name: string;
+  index: number;
+  itemCount: number;
+  onMove: (toIndex: number) => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Moves an item without dragging: for screen readers, keyboards and long lists. */
+export function MoveSheet({ name, index, itemCount, onMove, onClose, children }: MoveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const form = useForm({ defaultValues: { position: '' } });
+  const { submit } = useFormSubmit(form, async ({ position }) => {
+    if (position.trim() !== '') onMove(Number(parseDecimal(position)) - 1);
+    onClose();
+  });
+
+  return (
+    <Sheet title={name} subtitle={t('eventEditor.ordering.position', { position: index + 1, total: itemCount })} onClose={onClose} footer={<Button label={t('common.done')} onPress={submit} />}>
+      {children}
+      <Row>
+        <Button label={t('eventEditor.ordering.moveUp')} icon="arrow-up" variant="tonal" size="small" isDisabled={index === 0} onPress={() => onMove(index - 1)} style={styles.button} />
+        <Button label={t('eventEditor.ordering.moveDown')} icon="arrow-down" variant="tonal" size="small" isDisabled={index === itemCount - 1} onPress={() => onMove(index + 1)} style={styles.button} />
+      </Row>
+      <FormField
+        control={form.control}
+        name="position"
+        rules={rules.number({ min: 1, max: itemCount, isInteger: true, isOptional: true })}
+        render={(field) => <TextField {...field} label={t('eventEditor.ordering.moveToPosition')} placeholder={`1–${itemCount}`} inputMode="numeric" enterKeyHint="done" onSubmitEditing={submit} />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,53 @@
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+/** A near-instant long press. Unlike `onPressIn`, it cannot start a drag after the finger has lifted. */
+const HANDLE_PRESS_DELAY_MS = 10;
+
+interface OrderRowProps {
+  name: string;
+  index: number;
+  itemCount: number;
+  isEditable: boolean;
+  onMove: (toIndex: number) => void;
+  onOpen: () => void;
+  children: ReactNode;
+}
+
+export function OrderRow({ name, index, itemCount, isEditable, onMove, onOpen, children }: OrderRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isWide = useIsWide();
+  const startDrag = useReorderableDrag();
+
+  function beginDrag(): void {
+    playSelectionHaptic();
+    startDrag();
+  }
+
+  return (
+    <Row gap="none" style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Touchable disabled={!isEditable} onPress={onOpen} onLongPress={beginDrag} style={styles.content}>
+        <Text variant="bodyStrong" color="textSecondary" align="center" style={styles.position}>{index + 1}</Text>
+        {children}
+      </Touchable>
+      {isEditable && isWide && (
+        <>
+          <IconButton icon="arrow-up" variant="flat" color="textSecondary" label={t('eventEditor.ordering.moveItemUp', { name })} isDisabled={index === 0} onPress={() => onMove(index - 1)} />
+          <IconButton icon="arrow-down" variant="flat" color="textSecondary" label={t('eventEditor.ordering.moveItemDown', { name })} isDisabled={index === itemCount - 1} onPress={() => onMove(index + 1)} />
+        </>
+      )}
+      {isEditable && (
+        <Pressable role="button" aria-label={t('eventEditor.ordering.moveItem', { name })} delayLongPress={HANDLE_PRESS_DELAY_MS} onLongPress={beginDrag} onPress={onOpen} style={styles.handle}>
+          <Icon name="reorder-three" size={26} color="textSecondary" />
+        </Pressable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: RADII.md, borderWidth: 1, marginBottom: SPACING.sm },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 58, padding: SPACING.sm },
+  position: { minWidth: 26 },
+  handle: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,40 @@
+interface PrintStartListsButtonProps {
+  event: ManagedEvent;
+  /** The trials to print, in page order. Each must have a start list. */
+  trials: ManagedTrial[];
+  isDisabled?: boolean;
+}
+
+const LAYOUT_ICONS = { startList: 'list', scribeSheet: 'clipboard' } as const;
+
+/** Prints the saved order of `trials` as start lists or as scribe sheets. */
+export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartListsButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [isOpen, setIsOpen] = useState(false);
+  const [fetchStartLists] = useLazyListManagedStartListsQuery();
+
+  const { run: printLayout, isRunning } = useAction(async (layout: PrintLayout) => {
+    const { items } = await fetchStartLists({ id: event.id }).unwrap();
+    const startersByTrialId = new Map(items.map((startList) => [startList.trialId, startList.starters]));
+    // The sheet stays open meanwhile: iOS cannot present the print dialog while a modal is closing.
+    await printTables(trials.map((trial) => createStartListTable(t, layout, event.title, trial, startersByTrialId.get(trial.id) ?? [])));
+    setIsOpen(false);
+  });
+  const buttonProps = { label: t('common.print'), icon: 'print-outline', requiresConnection: true, isDisabled, onPress: () => setIsOpen(true) } as const;
+
+  return (
+    <>
+      {isWide ? <Button {...buttonProps} variant="secondary" size="small" /> : <IconButton {...buttonProps} />}
+      {isOpen && (
+        <Sheet title={t('common.print')} subtitle={t('startLists.print.message', { count: trials.length })} onClose={() => setIsOpen(false)}>
+          <RowGroup>
+            {(['startList', 'scribeSheet'] as const).map((layout) => (
+              <ListRow key={layout} leading={<IconTile name={LAYOUT_ICONS[layout]} />} title={t(`startLists.print.layouts.${layout}`)} subtitle={t(`startLists.print.descriptions.${layout}`)} disabled={isRunning} onPress={() => printLayout(layout)} />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

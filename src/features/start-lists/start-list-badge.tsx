@@ -1,0 +1,6 @@
+export function StartListBadge({ trial }: { trial: ManagedTrial }): ReactNode {
+  const { t } = useTranslation();
+  if (trial.startListPublished) return <Badge tone="success" label={t('startLists.status.published')} />;
+  if (trial.startListVersion > 0) return <Badge tone="warning" label={t('startLists.status.draft')} />;
+  return <Badge label={t('startLists.status.missing')} />;
+}

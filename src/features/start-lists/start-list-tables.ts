@@ -1,0 +1,37 @@
+export type PrintLayout = 'startList' | 'scribeSheet';
+
+const BLANK_FIGURE = '______';
+
+function formatCourseFigures(t: TFunction, trial: ManagedTrial): string[] {
+  const formatFigure = (figure: number | null): string => (figure === null ? BLANK_FIGURE : createFormatter(t).number(figure));
+  return [`${formatFigure(trial.courseLengthM)} m`, `${t('sport.sct')} ${formatFigure(trial.sctSeconds)} s`, `${t('sport.mct')} ${formatFigure(trial.mctSeconds)} s`];
+}
+
+/** Builds one printed page: the start list to post at the ring, or the sheet that a scribe fills in by hand. */
+export function createStartListTable(t: TFunction, layout: PrintLayout, eventTitle: string, trial: ManagedTrial, starters: ManagedStarter[]): PrintedTable {
+  const isWorksheet = layout === 'scribeSheet';
+  const subtitleParts = [
+    eventTitle,
+    createFormatter(t).date(trial.date, 'weekdayDayMonth'),
+    t('sport.ringNumber', { ring: trial.ring }),
+    trial.startTime,
+    trial.judgeName && `${t('sport.role.judge')}: ${trial.judgeName}`,
+    ...(isWorksheet ? formatCourseFigures(t, trial) : []),
+    !trial.startListPublished && t('startLists.print.provisional'),
+  ];
+  const scoreColumns = (['faults', 'refusals', 'time', 'outcome'] as const).map((name) => t(`startLists.print.columns.${name}`));
+
+  return {
+    title: formatTrialName(t, trial),
+    subtitle: subtitleParts.filter(Boolean).join(' · '),
+    isWorksheet,
+    columns: [t('startLists.print.columns.order'), t('sport.bib'), t('sport.dog'), t('sport.role.handler'), ...(isWorksheet ? scoreColumns : [t('startLists.print.columns.breed')])],
+    rows: starters.map((starter, index) => [
+      index + 1,
+      starter.bib ?? '',
+      starter.isInHeat ? `${starter.dogName} (${t('startLists.inHeat')})` : starter.dogName,
+      starter.handlerName ?? t('sport.withdrawnHandler'),
+      ...(isWorksheet ? scoreColumns.map(() => '') : [starter.breed ?? '']),
+    ]),
+  };
+}

@@ -1,0 +1,39 @@
+/** Two dogs of one handler need at least this many dogs between them for the handler to change over. */
+const MIN_DOGS_BETWEEN = 2;
+
+/** Returns the entry ids of the starters that run too soon after another dog of their handler. */
+export function findTightEntryIds(starters: ManagedStarter[]): Set<string> {
+  const handlerKeys = starters.map(getHandlerKey);
+  const tightStarters = starters.filter((starter, index) => handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)));
+  return new Set(tightStarters.map((starter) => starter.entryId));
+}
+
+export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; isTight: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <>
+      <View style={[styles.bib, { backgroundColor: colors.textPrimary }]}>
+        <Text variant="bodyStrong" color="background">{starter.bib ?? '–'}</Text>
+      </View>
+      <Column fill gap="none" style={styles.names}>
+        <Text variant="bodyStrong">{starter.dogName}</Text>
+        <Text variant="caption">{starter.handlerName ?? t('sport.withdrawnHandler')}</Text>
+        {(starter.isInHeat || isTight || starter.hasRun) && (
+          <Row wrap gap="xs" style={styles.badges}>
+            {starter.hasRun && <Badge tone="success" icon="checkmark" label={t('startLists.hasRun')} />}
+            {starter.isInHeat && <Badge tone="info" label={t('startLists.inHeat')} />}
+            {isTight && !starter.hasRun && <Badge tone="warning" label={t('startLists.tight')} />}
+          </Row>
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bib: { minWidth: 42, minHeight: 38, paddingHorizontal: SPACING.xs, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+  names: { marginLeft: SPACING.xs },
+  badges: { marginTop: SPACING.xs },
+});
