@@ -519,6 +519,10 @@ const injectedRtkApi = api
         }),
         providesTags: ['ManagedEvents'],
       }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+        query: () => ({ url: `/time-zones` }),
+        providesTags: ['EventEditor'],
+      }),
       updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
@@ -1325,6 +1329,8 @@ export type GetManagedEventApiResponse = /** status 200  */ ManagedEvent;
 export type GetManagedEventApiArg = {
   id: string;
 };
+export type ListTimeZonesApiResponse = /** status 200  */ TimeZoneList;
+export type ListTimeZonesApiArg = void;
 export type UpdateEventApiResponse = /** status 200  */ ManagedEvent;
 export type UpdateEventApiArg = {
   id: string;
@@ -2301,6 +2307,9 @@ export type EventFields = {
   description: string;
   contact: string;
 };
+export type TimeZoneList = {
+  items: string[];
+};
 export type EventUpdate = {
   federationId: string;
   title: string;
@@ -3213,6 +3222,8 @@ export const {
   useCreateEventMutation,
   useGetManagedEventQuery,
   useLazyGetManagedEventQuery,
+  useListTimeZonesQuery,
+  useLazyListTimeZonesQuery,
   useUpdateEventMutation,
   useDeleteEventMutation,
   useGetEventQuery,

@@ -1,3 +1,23 @@
+import { getNewSlots } from '@domain/trial-slots';
+import { type ReactNode, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, type TrialBatch, useCreateTrialsMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { CheckboxChipField } from '@/components/chip-fields';
+import { Divider } from '@/components/layout';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { DISCIPLINES, LEVELS, SIZE_CATEGORIES } from '@/features/common/trial-names';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useFormat } from '@/hooks/use-format';
+import { showToast } from '@/lib/toast';
+import { ConflictCallout } from './conflict-callout';
+import { TrialSettingFields } from './trial-form-fields';
+import { NO_JUDGE, toTrialChanges, toTrialFormValues, type TrialFormValues } from './trial-form-values';
+import { getEventDayOptions, useTrialFields } from './use-trial-fields';
+import { useVersionedForm } from './use-versioned-form';
+
 type TrialSelection = Pick<TrialBatch, 'dates' | 'disciplines' | 'levels' | 'sizeCategories'>;
 
 /** Adds one trial for each combination of the ticked days, disciplines, levels and sizes. */
@@ -39,15 +59,49 @@ export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClos
       footer={
         <>
           {conflictingNames && <ConflictCallout conflicts={[]} />}
-          {existingCount > 0 && <Text variant="caption" align="center">{t('eventEditor.trials.existing', { count: existingCount })}</Text>}
-          <Button label={newCount > 0 ? t('eventEditor.trials.addCount', { count: newCount }) : t('eventEditor.trials.nothingToAdd')} requiresConnection isDisabled={newCount === 0} isLoading={isSubmitting} onPress={submit} />
+          {existingCount > 0 && (
+            <Text variant="caption" align="center">
+              {t('eventEditor.trials.existing', { count: existingCount })}
+            </Text>
+          )}
+          <Button
+            label={
+              newCount > 0
+                ? t('eventEditor.trials.addCount', { count: newCount })
+                : t('eventEditor.trials.nothingToAdd')
+            }
+            requiresConnection
+            isDisabled={newCount === 0}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >
-      <CheckboxChipField label={t('eventEditor.fields.days')} options={dayOptions} value={selection.dates} onChange={(dates) => setSelection({ ...selection, dates })} />
-      <CheckboxChipField label={t('eventEditor.fields.disciplines')} options={DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) }))} value={selection.disciplines} onChange={(disciplines) => setSelection({ ...selection, disciplines })} />
-      <CheckboxChipField label={t('eventEditor.fields.levels')} options={LEVELS.map((level) => ({ value: level, label: t('sport.levelNumber', { level }) }))} value={selection.levels} onChange={(levels) => setSelection({ ...selection, levels })} />
-      <CheckboxChipField label={t('eventEditor.fields.sizes')} options={SIZE_CATEGORIES.map((value) => ({ value, label: value }))} value={selection.sizeCategories} onChange={(sizeCategories) => setSelection({ ...selection, sizeCategories })} />
+      <CheckboxChipField
+        label={t('eventEditor.fields.days')}
+        options={dayOptions}
+        value={selection.dates}
+        onChange={(dates) => setSelection({ ...selection, dates })}
+      />
+      <CheckboxChipField
+        label={t('eventEditor.fields.disciplines')}
+        options={DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) }))}
+        value={selection.disciplines}
+        onChange={(disciplines) => setSelection({ ...selection, disciplines })}
+      />
+      <CheckboxChipField
+        label={t('eventEditor.fields.levels')}
+        options={LEVELS.map((level) => ({ value: level, label: t('sport.levelNumber', { level }) }))}
+        value={selection.levels}
+        onChange={(levels) => setSelection({ ...selection, levels })}
+      />
+      <CheckboxChipField
+        label={t('eventEditor.fields.sizes')}
+        options={SIZE_CATEGORIES.map((value) => ({ value, label: value }))}
+        value={selection.sizeCategories}
+        onChange={(sizeCategories) => setSelection({ ...selection, sizeCategories })}
+      />
       <Divider />
       <TrialSettingFields control={form.control} fields={fields} />
     </Sheet>

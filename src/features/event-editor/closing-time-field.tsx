@@ -1,3 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/date-field';
+import type { FieldProps } from '@/components/field-frame';
+import { FieldPair } from './field-pair';
+import { getTimeZoneCity } from './time-zone-field';
+
 /** No date yet, and the end of the day as the suggested time. */
 export const EMPTY_CLOSING_TIME = 'T23:59';
 
@@ -14,14 +21,37 @@ interface ClosingTimeFieldProps extends Omit<FieldProps, 'label'> {
   maximumDate?: string;
 }
 
-export function ClosingTimeField({ value, onChange, timeZone, maximumDate, hint, error, isDisabled }: ClosingTimeFieldProps): ReactNode {
+export function ClosingTimeField({
+  value,
+  onChange,
+  timeZone,
+  maximumDate,
+  hint,
+  error,
+  isDisabled,
+}: ClosingTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const [date = '', time = ''] = value.split('T');
 
   return (
     <FieldPair>
-      <DateField label={t('eventEditor.fields.closingDate')} value={date} onChange={(newDate) => onChange(`${newDate}T${time}`)} maximumDate={maximumDate} hint={hint} error={error} isDisabled={isDisabled} />
-      <DateField mode="time" label={t('eventEditor.fields.closingTime')} value={time} onChange={(newTime) => onChange(`${date}T${newTime}`)} hint={t('eventEditor.form.venueTime', { city: getTimeZoneCity(timeZone) })} isDisabled={isDisabled} />
+      <DateField
+        label={t('eventEditor.fields.closingDate')}
+        value={date}
+        onChange={(newDate) => onChange(`${newDate}T${time}`)}
+        maximumDate={maximumDate}
+        hint={hint}
+        error={error}
+        isDisabled={isDisabled}
+      />
+      <DateField
+        mode="time"
+        label={t('eventEditor.fields.closingTime')}
+        value={time}
+        onChange={(newTime) => onChange(`${date}T${newTime}`)}
+        hint={t('eventEditor.form.venueTime', { city: getTimeZoneCity(timeZone) })}
+        isDisabled={isDisabled}
+      />
     </FieldPair>
   );
 }

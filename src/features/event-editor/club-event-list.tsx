@@ -12,6 +12,7 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { useEndlessList } from '@/features/common/use-endless-list';
 import { useFormat } from '@/hooks/use-format';
 
 const GROUPS: ClubEventGroup[] = ['active', 'draft', 'finished', 'cancelled'];
@@ -42,7 +43,15 @@ function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
   );
 }
 
-function ClubEventGroupList({ clubId, group, onCreate }: { clubId: string; group: ClubEventGroup; onCreate: () => void }): ReactNode {
+function ClubEventGroupList({
+  clubId,
+  group,
+  onCreate,
+}: {
+  clubId: string;
+  group: ClubEventGroup;
+  onCreate: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const list = useEndlessList('listClubEvents', { id: clubId, group });
   const canStartHere = group === 'active' || group === 'draft';
@@ -51,14 +60,20 @@ function ClubEventGroupList({ clubId, group, onCreate }: { clubId: string; group
     <QueryView query={list}>
       {({ groupCounts }) => (
         <>
-          {list.items.map((event) => <ClubEventCard key={event.id} event={event} />)}
-          {list.items.length < groupCounts[group] && <Button label={t('eventEditor.list.showMore')} variant="secondary" onPress={list.loadMore} />}
+          {list.items.map((event) => (
+            <ClubEventCard key={event.id} event={event} />
+          ))}
+          {list.items.length < groupCounts[group] && (
+            <Button label={t('eventEditor.list.showMore')} variant="secondary" onPress={list.loadMore} />
+          )}
           {list.items.length === 0 && (
             <EmptyState
               icon="calendar"
               title={t(`eventEditor.list.emptyTitle.${group}`)}
               message={t(`eventEditor.list.emptyMessage.${group}`)}
-              action={canStartHere ? { label: t('eventEditor.list.create'), icon: 'add', onPress: onCreate } : undefined}
+              action={
+                canStartHere ? { label: t('eventEditor.list.create'), icon: 'add', onPress: onCreate } : undefined
+              }
             />
           )}
         </>
@@ -80,10 +95,19 @@ export function ClubEventList({ clubId }: { clubId: string }): ReactNode {
   }
 
   return (
-    <Section title={t('eventEditor.list.title')} action={{ label: t('eventEditor.newEvent'), icon: 'add', onPress: openNewEvent }}>
+    <Section
+      title={t('eventEditor.list.title')}
+      action={{ label: t('eventEditor.newEvent'), icon: 'add', onPress: openNewEvent }}
+    >
       <Row wrap role="radiogroup" aria-label={t('eventEditor.list.title')} style={styles.chips}>
         {GROUPS.map((value) => (
-          <Chip key={value} role="radio" label={`${t(`eventEditor.list.groups.${value}`)} ${groupCounts?.[value] ?? ''}`.trim()} isSelected={value === group} onPress={() => setChosenGroup(value)} />
+          <Chip
+            key={value}
+            role="radio"
+            label={`${t(`eventEditor.list.groups.${value}`)} ${groupCounts?.[value] ?? ''}`.trim()}
+            isSelected={value === group}
+            onPress={() => setChosenGroup(value)}
+          />
         ))}
       </Row>
       <ClubEventGroupList key={`${clubId}/${group}`} clubId={clubId} group={group} onCreate={openNewEvent} />

@@ -1,3 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, useDuplicateEventMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { DateField } from '@/components/date-field';
+import { FormField } from '@/components/form-field';
+import { Sheet } from '@/components/sheet';
+import { TextField } from '@/components/text-field';
+import { useFieldRules } from '@/features/common/use-field-rules';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { toCalendarDate } from '@/lib/dates';
+import { showToast } from '@/lib/toast';
+
 export function DuplicateEventSheet({ event, onClose }: { event: ManagedEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
@@ -17,10 +32,24 @@ export function DuplicateEventSheet({ event, onClose }: { event: ManagedEvent; o
       subtitle={t('eventEditor.duplicate.message')}
       hasChanges={isDirty}
       onClose={onClose}
-      footer={<Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />
+      }
     >
-      <FormField control={form.control} name="title" rules={rules.name} render={(field) => <TextField {...field} label={t('eventEditor.fields.title')} autoCapitalize="words" />} />
-      <FormField control={form.control} name="startDate" rules={rules.required} render={(field) => <DateField {...field} label={t('eventEditor.fields.startDate')} minimumDate={toCalendarDate(new Date())} />} />
+      <FormField
+        control={form.control}
+        name="title"
+        rules={rules.name}
+        render={(field) => <TextField {...field} label={t('eventEditor.fields.title')} autoCapitalize="words" />}
+      />
+      <FormField
+        control={form.control}
+        name="startDate"
+        rules={rules.required}
+        render={(field) => (
+          <DateField {...field} label={t('eventEditor.fields.startDate')} minimumDate={toCalendarDate(new Date())} />
+        )}
+      />
     </Sheet>
   );
 }

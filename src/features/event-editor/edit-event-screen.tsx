@@ -1,6 +1,50 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type EventFields, type ManagedEvent, useGetManagedEventQuery, useUpdateEventMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Screen } from '@/components/screen';
+import { QueryScreen } from '@/features/common/query-view';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createFormatter } from '@/i18n/formatter';
+import { requestConfirmation } from '@/lib/confirmation';
+import { navigateBack } from '@/lib/navigate-back';
+import { showToast } from '@/lib/toast';
+import { ConflictCallout, type FieldConflict } from './conflict-callout';
+import { EventFormFields } from './event-form-fields';
+import { getTimeZoneCity } from './time-zone-field';
+import { useVersionedForm } from './use-versioned-form';
+
 function toEventFields(event: ManagedEvent): EventFields {
-  const { federationId, title, startDate, endDate, entryCloseLocal, venue, country, region, timeZone, description, contact } = event;
-  return { federationId, title, startDate, endDate, entryCloseLocal, venue, country, region, timeZone, description, contact };
+  const {
+    federationId,
+    title,
+    startDate,
+    endDate,
+    entryCloseLocal,
+    venue,
+    country,
+    region,
+    timeZone,
+    description,
+    contact,
+  } = event;
+  return {
+    federationId,
+    title,
+    startDate,
+    endDate,
+    entryCloseLocal,
+    venue,
+    country,
+    region,
+    timeZone,
+    description,
+    contact,
+  };
 }
 
 function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFields, FieldConflict> {
@@ -10,7 +54,10 @@ function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFi
     title: { label: t('eventEditor.fields.title'), text: event.title },
     startDate: { label: t('eventEditor.fields.startDate'), text: format.date(event.startDate) },
     endDate: { label: t('eventEditor.fields.endDate'), text: format.date(event.endDate) },
-    entryCloseLocal: { label: t('eventEditor.fields.closingDate'), text: format.date(event.entryCloseLocal, 'dateTime') },
+    entryCloseLocal: {
+      label: t('eventEditor.fields.closingDate'),
+      text: format.date(event.entryCloseLocal, 'dateTime'),
+    },
     venue: { label: t('eventEditor.fields.venue'), text: event.venue },
     country: { label: t('common.country'), text: format.country(event.country) },
     region: { label: t('common.region'), text: format.region(event.region) },
@@ -32,7 +79,9 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
   }
 
   async function confirmHandlerNotice(fields: EventFields): Promise<boolean> {
-    const isNoticeSent = event.handlerCount > 0 && (['startDate', 'endDate', 'venue'] as const).some((name) => fields[name] !== baseEvent[name]);
+    const isNoticeSent =
+      event.handlerCount > 0 &&
+      (['startDate', 'endDate', 'venue'] as const).some((name) => fields[name] !== baseEvent[name]);
     if (!isNoticeSent) return true;
     return requestConfirmation({
       title: t('eventEditor.form.noticeTitle'),
@@ -60,8 +109,16 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
       onBack={closeScreen}
       footer={
         <>
-          {conflictingNames && <ConflictCallout conflicts={conflictingNames.map((name) => describeFields(t, baseEvent)[name])} />}
-          <Button label={t('common.save')} requiresConnection isDisabled={!isEditable} isLoading={isSubmitting} onPress={submit} />
+          {conflictingNames && (
+            <ConflictCallout conflicts={conflictingNames.map((name) => describeFields(t, baseEvent)[name])} />
+          )}
+          <Button
+            label={t('common.save')}
+            requiresConnection
+            isDisabled={!isEditable}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >

@@ -1,3 +1,26 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, type ManagedTrial, useUpdateTrialsMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { Sheet } from '@/components/sheet';
+import { formatTrialName } from '@/features/common/trial-names';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useFormat } from '@/hooks/use-format';
+import { showToast } from '@/lib/toast';
+import { ConflictCallout, type FieldConflict } from './conflict-callout';
+import { RemoveTrialButton } from './remove-trial-button';
+import { CourseFigureFields, TrialChoiceField, TrialSettingFields } from './trial-form-fields';
+import {
+  getMixedFieldNames,
+  toTrialChanges,
+  toTrialFormValues,
+  type TrialFieldName,
+  type TrialFormValues,
+} from './trial-form-values';
+import { useTrialFields } from './use-trial-fields';
+import { useVersionedForm } from './use-versioned-form';
+
 interface EditTrialsSheetProps {
   event: ManagedEvent;
   trialIds: string[];
@@ -10,8 +33,11 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
   const format = useFormat();
   const fields = useTrialFields(event);
   const [updateTrials] = useUpdateTrialsMutation();
-  const selectTrials = ({ trials }: ManagedEvent): ManagedTrial[] => trials.filter((trial) => trialIds.includes(trial.id));
-  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, (version) => toTrialFormValues(selectTrials(version), format));
+  const selectTrials = ({ trials }: ManagedEvent): ManagedTrial[] =>
+    trials.filter((trial) => trialIds.includes(trial.id));
+  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, (version) =>
+    toTrialFormValues(selectTrials(version), format),
+  );
   const { isDirty } = useFormState({ control: form.control });
 
   const trials = selectTrials(baseEvent);
@@ -37,21 +63,34 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
 
   return (
     <Sheet
-      title={singleTrial ? formatTrialName(t, singleTrial) : t('eventEditor.trials.editCount', { count: trialIds.length })}
-      subtitle={singleTrial ? format.dateHeading(singleTrial.date, 'weekdayDayMonth') : t('eventEditor.trials.editMessage')}
+      title={
+        singleTrial ? formatTrialName(t, singleTrial) : t('eventEditor.trials.editCount', { count: trialIds.length })
+      }
+      subtitle={
+        singleTrial ? format.dateHeading(singleTrial.date, 'weekdayDayMonth') : t('eventEditor.trials.editMessage')
+      }
       hasChanges={isDirty}
       onClose={onClose}
       footer={
         <>
           {conflictingNames && <ConflictCallout conflicts={conflictingNames.map(describeConflict)} />}
-          <Button label={t('common.save')} requiresConnection isDisabled={!isDirty} isLoading={isSubmitting} onPress={submit} />
+          <Button
+            label={t('common.save')}
+            requiresConnection
+            isDisabled={!isDirty}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >
       <TrialSettingFields {...fieldProps} />
       <CourseFigureFields {...fieldProps} />
       {event.startDate !== event.endDate && <TrialChoiceField {...fieldProps} name="date" />}
-      {singleTrial?.entryCount === 0 && (['discipline', 'level', 'sizeCategory'] as const).map((name) => <TrialChoiceField key={name} {...fieldProps} name={name} />)}
+      {singleTrial?.entryCount === 0 &&
+        (['discipline', 'level', 'sizeCategory'] as const).map((name) => (
+          <TrialChoiceField key={name} {...fieldProps} name={name} />
+        ))}
       {singleTrial && <RemoveTrialButton event={event} trial={singleTrial} onRemoved={onClose} />}
     </Sheet>
   );

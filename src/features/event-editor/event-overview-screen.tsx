@@ -1,3 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, useGetManagedEventQuery } from '@/api/generated';
+import { Callout } from '@/components/callout';
+import { Row, SplitLayout } from '@/components/layout';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { StatTile } from '@/components/stat-tile';
+import { getQueryData, QueryView } from '@/features/common/query-view';
+import { EventStatusBadge } from '@/features/common/status-badges';
+import { useFormat } from '@/hooks/use-format';
+import { EventActionList } from './event-action-list';
+import { NextStepCard } from './next-step-card';
+import { PublicationChecklist } from './publication-checklist';
+import { getTimeZoneCity } from './time-zone-field';
+import { openWorkspaceTab, useWorkspaceFrame } from './use-workspace-frame';
+
 function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -6,9 +25,21 @@ function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
 
   return (
     <Row align="stretch">
-      <StatTile value={format.number(trialCount)} caption={t('eventEditor.overview.trials', { count: trialCount })} onPress={() => router.push(`/events/${event.id}/manage/trials`)} />
-      <StatTile value={format.number(event.dogCount)} caption={t('eventEditor.overview.dogs', { count: event.dogCount })} onPress={() => openWorkspaceTab(event.id, 'entries')} />
-      <StatTile value={format.number(entryCount)} caption={t('eventEditor.overview.entries', { count: entryCount })} onPress={() => openWorkspaceTab(event.id, 'entries')} />
+      <StatTile
+        value={format.number(trialCount)}
+        caption={t('eventEditor.overview.trials', { count: trialCount })}
+        onPress={() => router.push(`/events/${event.id}/manage/trials`)}
+      />
+      <StatTile
+        value={format.number(event.dogCount)}
+        caption={t('eventEditor.overview.dogs', { count: event.dogCount })}
+        onPress={() => openWorkspaceTab(event.id, 'entries')}
+      />
+      <StatTile
+        value={format.number(entryCount)}
+        caption={t('eventEditor.overview.entries', { count: entryCount })}
+        onPress={() => openWorkspaceTab(event.id, 'entries')}
+      />
     </Row>
   );
 }
@@ -20,9 +51,17 @@ function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
   return (
     <Section title={t('eventEditor.overview.details')}>
       <RowGroup>
-        <ListRow icon="calendar" title={format.dateRange(event.startDate, event.endDate, 'long')} subtitle={event.title} />
+        <ListRow
+          icon="calendar"
+          title={format.dateRange(event.startDate, event.endDate, 'long')}
+          subtitle={event.title}
+        />
         <ListRow icon="location" title={event.venue} subtitle={format.region(event.region)} />
-        <ListRow icon="time" title={format.dateHeading(event.entryCloseLocal, 'weekdayDateTime')} subtitle={t('eventEditor.overview.closing', { city: getTimeZoneCity(event.timeZone) })} />
+        <ListRow
+          icon="time"
+          title={format.dateHeading(event.entryCloseLocal, 'weekdayDateTime')}
+          subtitle={t('eventEditor.overview.closing', { city: getTimeZoneCity(event.timeZone) })}
+        />
         <ListRow icon="ribbon" title={event.federationName} subtitle={t('sport.federation')} />
       </RowGroup>
     </Section>
@@ -41,7 +80,13 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
         {(event) => (
           <SplitLayout aside={<EventActionList event={event} />}>
             <NextStepCard event={event} />
-            {event.sanctionRevocationReason !== null && <Callout tone="warning" title={t('eventEditor.overview.sanctionRevoked')} message={event.sanctionRevocationReason} />}
+            {event.sanctionRevocationReason !== null && (
+              <Callout
+                tone="warning"
+                title={t('eventEditor.overview.sanctionRevoked')}
+                message={event.sanctionRevocationReason}
+              />
+            )}
             {event.status === 'draft' ? <PublicationChecklist event={event} /> : <EventFigures event={event} />}
             <EventDetails event={event} />
           </SplitLayout>

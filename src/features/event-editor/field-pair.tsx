@@ -1,3 +1,7 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/layout';
+
 const MIN_FIELD_WIDTH = 200;
 
 /** Puts two fields side by side when both fit, and one above the other otherwise. */

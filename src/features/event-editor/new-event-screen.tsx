@@ -1,3 +1,26 @@
+import { isRegionCode, REGION_TIME_ZONES } from '@domain/regions';
+import { getCalendars } from 'expo-localization';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  type ClubWorkspace,
+  type EventFields,
+  useCreateEventMutation,
+  useGetClubWorkspaceQuery,
+} from '@/api/generated';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Screen } from '@/components/screen';
+import { QueryScreen } from '@/features/common/query-view';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { navigateBack } from '@/lib/navigate-back';
+import { showToast } from '@/lib/toast';
+import { EMPTY_CLOSING_TIME } from './closing-time-field';
+import { EventFormFields } from './event-form-fields';
+
 function getDefaultFields({ federation, country, region, contact }: ClubWorkspace): EventFields {
   return {
     federationId: federation?.id ?? '',
@@ -33,7 +56,9 @@ function NewEventForm({ club }: { club: ClubWorkspace }): ReactNode {
       title={t('eventEditor.newEvent')}
       backIcon="close"
       onBack={() => navigateBack('/club')}
-      footer={<Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />
+      }
     >
       {club.affiliationStatus !== 'affiliated' && <Callout message={t('eventEditor.form.notAffiliated')} />}
       <EventFormFields form={form} status="draft" />

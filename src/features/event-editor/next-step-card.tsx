@@ -1,20 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ManagedEvent } from '@/api/generated';
+import { Button, type ButtonProps } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { ProgressBar } from '@/components/progress-bar';
+import { Text } from '@/components/text';
+import { useShareLink } from '@/features/common/use-share-link';
+import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { getNextStep, type NextStep } from './next-step';
+import { useEventActions } from './use-event-actions';
+import { openWorkspaceTab } from './use-workspace-frame';
+
 const STAGES = ['draft', 'entries', 'startLists', 'competition', 'results'] as const;
 
-function getStageIndex(event: ManagedEvent): number {
-  if (event.status === 'draft') return STAGES.indexOf('draft');
-  if (event.status === 'published') return STAGES.indexOf('entries');
-  if (event.status === 'finished') return STAGES.indexOf('results');
-  const isCompetitionReady = event.status === 'running' || getNextStep(event).kind === 'followDay';
-  return STAGES.indexOf(isCompetitionReady ? 'competition' : 'startLists');
+function getStage(event: ManagedEvent): (typeof STAGES)[number] {
+  if (event.status === 'draft') return 'draft';
+  if (event.status === 'published') return 'entries';
+  if (event.status === 'finished') return 'results';
+  return event.status === 'running' || getNextStep(event).kind === 'followDay' ? 'competition' : 'startLists';
 }
 
 function StageProgress({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
-  const stageIndex = getStageIndex(event);
+  const currentStage = getStage(event);
+  const stageIndex = STAGES.indexOf(currentStage);
   return (
     <Column gap="sm">
       <Text variant="eyebrow">
-        {t('eventEditor.overview.stage', { position: stageIndex + 1, total: STAGES.length, stage: t(`eventEditor.stages.${STAGES[stageIndex]}`) })}
+        {t('eventEditor.overview.stage', {
+          position: stageIndex + 1,
+          total: STAGES.length,
+          stage: t(`eventEditor.stages.${currentStage}`),
+        })}
       </Text>
       <Row gap="xs">
         {STAGES.map((stage, index) => (
@@ -35,11 +57,26 @@ function useNextStepAction(event: ManagedEvent, step: NextStep): ButtonProps | n
 
   switch (step.kind) {
     case 'completeDraft':
-      return event.trials.length > 0 ? null : { label: t('eventEditor.trials.add'), icon: 'add', onPress: () => router.push(`/events/${id}/manage/trials`) };
+      return event.trials.length > 0
+        ? null
+        : {
+            label: t('eventEditor.trials.add'),
+            icon: 'add',
+            onPress: () => router.push(`/events/${id}/manage/trials`),
+          };
     case 'publishEvent':
-      return { label: t('eventEditor.publish.action'), requiresConnection: true, isLoading: isRunning, onPress: publishEvent };
+      return {
+        label: t('eventEditor.publish.action'),
+        requiresConnection: true,
+        isLoading: isRunning,
+        onPress: publishEvent,
+      };
     case 'awaitEntries':
-      return { label: t('eventEditor.overview.share'), icon: 'share-outline', onPress: () => shareLink(event.title, `/events/${id}`) };
+      return {
+        label: t('eventEditor.overview.share'),
+        icon: 'share-outline',
+        onPress: () => shareLink(event.title, `/events/${id}`),
+      };
     case 'reviewEntries':
       return { label: t('eventEditor.overview.reviewEntries'), onPress: () => openWorkspaceTab(id, 'entries') };
     case 'generateStartLists':
@@ -64,16 +101,24 @@ export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
   const action = useNextStepAction(event, step);
 
   if (step.kind === 'cancelled') {
-    return <Callout tone="danger" title={t('eventEditor.overview.cancelled')} message={event.cancellationReason ?? ''} />;
+    return (
+      <Callout tone="danger" title={t('eventEditor.overview.cancelled')} message={event.cancellationReason ?? ''} />
+    );
   }
   return (
     <Card tone="primary">
       <StageProgress event={event} />
       <Column gap="xs">
         <Text variant="title" role="heading" aria-level={2}>
-          {'count' in step ? t(`eventEditor.stepTitles.${step.kind}`, { count: step.count }) : t(`eventEditor.stepTitles.${step.kind}`)}
+          {'count' in step
+            ? t(`eventEditor.stepTitles.${step.kind}`, { count: step.count })
+            : t(`eventEditor.stepTitles.${step.kind}`)}
         </Text>
-        <Text>{t(`eventEditor.stepMessages.${step.kind}`, { closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime') })}</Text>
+        <Text>
+          {t(`eventEditor.stepMessages.${step.kind}`, {
+            closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime'),
+          })}
+        </Text>
       </Column>
       {action && <Button {...action} style={isWide && styles.wideButton} />}
     </Card>

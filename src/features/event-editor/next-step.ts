@@ -1,5 +1,16 @@
+import type { ManagedEvent, ManagedTrial } from '@/api/generated';
+
 export type NextStep =
-  | { kind: 'completeDraft' | 'publishEvent' | 'awaitEntries' | 'noAcceptedEntries' | 'followDay' | 'finished' | 'cancelled' }
+  | {
+      kind:
+        | 'completeDraft'
+        | 'publishEvent'
+        | 'awaitEntries'
+        | 'noAcceptedEntries'
+        | 'followDay'
+        | 'finished'
+        | 'cancelled';
+    }
   | { kind: 'reviewEntries' | 'generateStartLists' | 'publishStartLists' | 'publishResults'; count: number };
 
 /** Returns the trials that will be run: those that are not cancelled and have an accepted entry. */
@@ -11,7 +22,10 @@ export function getRunnableTrials({ trials }: ManagedEvent): ManagedTrial[] {
 export function countReviewableEntries({ trials }: ManagedEvent): number {
   return trials
     .filter((trial) => !trial.resultsPublished)
-    .reduce((total, trial) => total + Math.min(trial.submittedCount, (trial.entryLimit ?? Infinity) - trial.acceptedCount), 0);
+    .reduce(
+      (total, trial) => total + Math.min(trial.submittedCount, (trial.entryLimit ?? Infinity) - trial.acceptedCount),
+      0,
+    );
 }
 
 function getCompetitionStep(event: ManagedEvent): NextStep {

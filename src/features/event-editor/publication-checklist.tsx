@@ -1,3 +1,11 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ManagedEvent, PublicationBlocker } from '@/api/generated';
+import { Icon } from '@/components/icon';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Section } from '@/components/section';
+
 interface Requirement {
   name: 'affiliation' | 'trials' | 'closing';
   blockers: PublicationBlocker[];
@@ -22,7 +30,13 @@ export function PublicationChecklist({ event }: { event: ManagedEvent }): ReactN
           return (
             <ListRow
               key={name}
-              leading={<Icon name={blocker ? 'alert-circle' : 'checkmark-circle'} size={24} color={blocker ? 'warning' : 'success'} />}
+              leading={
+                <Icon
+                  name={blocker ? 'alert-circle' : 'checkmark-circle'}
+                  size={24}
+                  color={blocker ? 'warning' : 'success'}
+                />
+              }
               title={t(`eventEditor.checklist.${name}`)}
               subtitle={blocker ? t(`problems.${blocker}`) : t('eventEditor.checklist.ready')}
               onPress={blocker && (() => router.push(href))}

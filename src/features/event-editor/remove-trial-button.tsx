@@ -1,3 +1,12 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, type ManagedTrial, useCancelTrialMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { ReasonSheet } from '@/features/common/reason-sheet';
+import { formatTrialName } from '@/features/common/trial-names';
+import { showToast } from '@/lib/toast';
+import { useDeleteTrials } from './use-delete-trials';
+
 interface RemoveTrialButtonProps {
   event: ManagedEvent;
   trial: ManagedTrial;
@@ -18,11 +27,27 @@ export function RemoveTrialButton({ event, trial, onRemoved }: RemoveTrialButton
   }
 
   if (trial.entryCount === 0) {
-    return <Button label={t('eventEditor.trials.delete')} icon="trash-outline" variant="danger" size="small" requiresConnection onPress={() => deleteTrials([trial.id])} />;
+    return (
+      <Button
+        label={t('eventEditor.trials.delete')}
+        icon="trash-outline"
+        variant="danger"
+        size="small"
+        requiresConnection
+        onPress={() => deleteTrials([trial.id])}
+      />
+    );
   }
   return (
     <>
-      <Button label={t('eventEditor.cancelTrial.action')} icon="close-circle-outline" variant="danger" size="small" requiresConnection onPress={() => setIsCancelling(true)} />
+      <Button
+        label={t('eventEditor.cancelTrial.action')}
+        icon="close-circle-outline"
+        variant="danger"
+        size="small"
+        requiresConnection
+        onPress={() => setIsCancelling(true)}
+      />
       {isCancelling && (
         <ReasonSheet
           title={t('eventEditor.cancelTrial.title', { trialName: formatTrialName(t, trial) })}

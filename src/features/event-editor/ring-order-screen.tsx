@@ -1,3 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type ManagedEvent,
+  type ManagedTrial,
+  useGetManagedEventQuery,
+  useSaveRingOrderMutation,
+} from '@/api/generated';
+import { Badge } from '@/components/badge';
+import { DateField } from '@/components/date-field';
+import { EmptyState } from '@/components/empty-state';
+import { Column } from '@/components/layout';
+import { Text } from '@/components/text';
+import { QueryScreen } from '@/features/common/query-view';
+import { formatTrialName } from '@/features/common/trial-names';
+import { OrderScreen } from '@/features/ordering/order-screen';
+import { useOrderDraft } from '@/features/ordering/use-order-draft';
+import { navigateBack } from '@/lib/navigate-back';
+import { formatRingName } from './ring-rows';
+
 interface RingOrderProps {
   date: string;
   ring: number;
@@ -7,11 +27,18 @@ function getTrialKey(trial: ManagedTrial): string {
   return trial.id;
 }
 
-function RingOrderEditor({ event, date, ring, refetch }: RingOrderProps & { event: ManagedEvent; refetch: () => unknown }): ReactNode {
+function RingOrderEditor({
+  event,
+  date,
+  ring,
+  refetch,
+}: RingOrderProps & { event: ManagedEvent; refetch: () => unknown }): ReactNode {
   const { t } = useTranslation();
   const [saveRingOrder] = useSaveRingOrderMutation();
   const draft = useOrderDraft({
-    savedItems: event.trials.filter((trial) => trial.date === date && trial.ring === ring && trial.cancellationReason === null),
+    savedItems: event.trials.filter(
+      (trial) => trial.date === date && trial.ring === ring && trial.cancellationReason === null,
+    ),
     version: event.version,
     getItemKey: getTrialKey,
     refetch,
@@ -24,7 +51,9 @@ function RingOrderEditor({ event, date, ring, refetch }: RingOrderProps & { even
   const [firstTrial] = draft.items;
 
   function changeStartTime(trialId: string, startTime: string): void {
-    draft.setItems(draft.items.map((trial) => (trial.id === trialId ? { ...trial, startTime: startTime || null } : trial)));
+    draft.setItems(
+      draft.items.map((trial) => (trial.id === trialId ? { ...trial, startTime: startTime || null } : trial)),
+    );
   }
 
   return (
@@ -37,7 +66,13 @@ function RingOrderEditor({ event, date, ring, refetch }: RingOrderProps & { even
       getItemKey={getTrialKey}
       getItemName={(trial) => formatTrialName(t, trial)}
       listHeader={firstTrial && <Text color="textSecondary">{t('eventEditor.ringOrder.hint')}</Text>}
-      placeholder={<EmptyState icon="flag" title={t('eventEditor.ringOrder.emptyTitle')} message={t('eventEditor.ringOrder.emptyMessage')} />}
+      placeholder={
+        <EmptyState
+          icon="flag"
+          title={t('eventEditor.ringOrder.emptyTitle')}
+          message={t('eventEditor.ringOrder.emptyMessage')}
+        />
+      }
       renderItem={(trial) => (
         <>
           <Column fill gap="none">
@@ -48,7 +83,14 @@ function RingOrderEditor({ event, date, ring, refetch }: RingOrderProps & { even
         </>
       )}
       renderItemFields={(trial) => (
-        <DateField mode="time" label={t('eventEditor.fields.startTime')} hint={t('eventEditor.ringOrder.timeHint')} value={trial.startTime ?? ''} onChange={(startTime) => changeStartTime(trial.id, startTime)} isClearable />
+        <DateField
+          mode="time"
+          label={t('eventEditor.fields.startTime')}
+          hint={t('eventEditor.ringOrder.timeHint')}
+          value={trial.startTime ?? ''}
+          onChange={(startTime) => changeStartTime(trial.id, startTime)}
+          isClearable
+        />
       )}
     />
   );

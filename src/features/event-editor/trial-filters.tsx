@@ -1,3 +1,8 @@
+import type { ReactNode } from 'react';
+import type { ManagedEvent, ManagedTrial } from '@/api/generated';
+import { Chip, ChipScroller } from '@/components/chip';
+import { useTrialFields } from './use-trial-fields';
+
 const FILTER_NAMES = ['date', 'discipline', 'level', 'sizeCategory'] as const;
 
 /** At most one value per field, as text. */
@@ -16,13 +21,21 @@ interface TrialFiltersProps {
 /** Narrows the list, so that "Select all" picks a day, a discipline, a level or a size. */
 export function TrialFilters({ event, filter, onChange }: TrialFiltersProps): ReactNode {
   const fields = useTrialFields(event);
-  const names = FILTER_NAMES.filter((name) => filter[name] !== undefined || new Set(event.trials.map((trial) => trial[name])).size > 1);
+  const names = FILTER_NAMES.filter(
+    (name) => filter[name] !== undefined || new Set(event.trials.map((trial) => trial[name])).size > 1,
+  );
 
   return (
     <ChipScroller>
       {names.flatMap((name) =>
         fields[name].options?.map(({ value, label }) => (
-          <Chip key={`${name}/${value}`} role="checkbox" label={label} isSelected={filter[name] === value} onPress={() => onChange({ ...filter, [name]: filter[name] === value ? undefined : value })} />
+          <Chip
+            key={`${name}/${value}`}
+            role="checkbox"
+            label={label}
+            isSelected={filter[name] === value}
+            onPress={() => onChange({ ...filter, [name]: filter[name] === value ? undefined : value })}
+          />
         )),
       )}
     </ChipScroller>

@@ -1,3 +1,18 @@
+import { LIMITS } from '@domain/limits';
+import { RUN_LIMITS } from '@domain/run-limits';
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RadioChipField } from '@/components/chip-fields';
+import { FormField } from '@/components/form-field';
+import { Column, Row } from '@/components/layout';
+import { SelectField } from '@/components/select-field';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useFieldRules } from '@/features/common/use-field-rules';
+import { GUEST_JUDGE, type TrialFieldName, type TrialFormValues } from './trial-form-values';
+import type { TrialField } from './use-trial-fields';
+
 interface TrialFieldsProps {
   control: Control<TrialFormValues>;
   fields: Record<TrialFieldName, TrialField>;
@@ -7,7 +22,13 @@ interface TrialFieldsProps {
 
 export function TrialChoiceField({ control, fields, name }: TrialFieldsProps & { name: TrialFieldName }): ReactNode {
   const { label, options = [] } = fields[name];
-  return <FormField control={control} name={name} render={(field) => <RadioChipField {...field} label={label} options={options} />} />;
+  return (
+    <FormField
+      control={control}
+      name={name}
+      render={(field) => <RadioChipField {...field} label={label} options={options} />}
+    />
+  );
 }
 
 /** Ring, judge, competition model and entry limit. */
@@ -20,25 +41,59 @@ export function TrialSettingFields({ control, fields, mixedNames = [] }: TrialFi
   return (
     <>
       <TrialChoiceField control={control} fields={fields} name="ring" />
-      <FormField control={control} name="judge" render={(field) => <SelectField {...field} label={fields.judge.label} options={fields.judge.options ?? []} placeholder={mixedText} />} />
+      <FormField
+        control={control}
+        name="judge"
+        render={(field) => (
+          <SelectField
+            {...field}
+            label={fields.judge.label}
+            options={fields.judge.options ?? []}
+            placeholder={mixedText}
+          />
+        )}
+      />
       {judge === GUEST_JUDGE && (
         <FormField
           control={control}
           name="judgeName"
           rules={mixedNames.includes('judgeName') ? rules.optionalName : rules.name}
-          render={(field) => <TextField {...field} label={fields.judgeName.label} placeholder={mixedNames.includes('judgeName') ? mixedText : undefined} autoCapitalize="words" enterKeyHint="done" />}
+          render={(field) => (
+            <TextField
+              {...field}
+              label={fields.judgeName.label}
+              placeholder={mixedNames.includes('judgeName') ? mixedText : undefined}
+              autoCapitalize="words"
+              enterKeyHint="done"
+            />
+          )}
         />
       )}
       <FormField
         control={control}
         name="modelId"
-        render={(field) => <SelectField {...field} label={fields.modelId.label} options={fields.modelId.options ?? []} placeholder={mixedNames.includes('modelId') ? mixedText : fields.modelId.options?.[0]?.label} />}
+        render={(field) => (
+          <SelectField
+            {...field}
+            label={fields.modelId.label}
+            options={fields.modelId.options ?? []}
+            placeholder={mixedNames.includes('modelId') ? mixedText : fields.modelId.options?.[0]?.label}
+          />
+        )}
       />
       <FormField
         control={control}
         name="entryLimit"
         rules={rules.number({ min: 1, max: LIMITS.entriesPerTrial, isInteger: true, isOptional: true })}
-        render={(field) => <TextField {...field} label={fields.entryLimit.label} placeholder={mixedNames.includes('entryLimit') ? mixedText : t('eventEditor.trials.noLimit')} hint={t('eventEditor.trials.limitHint')} inputMode="numeric" />}
+        render={(field) => (
+          <TextField
+            {...field}
+            label={fields.entryLimit.label}
+            placeholder={mixedNames.includes('entryLimit') ? mixedText : t('eventEditor.trials.noLimit')}
+            hint={t('eventEditor.trials.limitHint')}
+            inputMode="numeric"
+          />
+        )}
       />
     </>
   );
@@ -63,7 +118,15 @@ export function CourseFigureFields({ control, fields, mixedNames = [] }: TrialFi
               control={control}
               name={name}
               rules={rules.number({ min: 1, max, isOptional: true })}
-              render={(field) => <TextField {...field} label={fields[name].label} suffix={unit} placeholder={mixedNames.includes(name) ? t('eventEditor.trials.mixed') : undefined} inputMode="decimal" />}
+              render={(field) => (
+                <TextField
+                  {...field}
+                  label={fields[name].label}
+                  suffix={unit}
+                  placeholder={mixedNames.includes(name) ? t('eventEditor.trials.mixed') : undefined}
+                  inputMode="decimal"
+                />
+              )}
             />
           </Column>
         ))}

@@ -1,3 +1,7 @@
+import type { Discipline, Level, ManagedTrial, SizeCategory, TrialsUpdate } from '@/api/generated';
+import type { Formatter } from '@/i18n/formatter';
+import { parseDecimal } from '@/lib/parse-decimal';
+
 /** Choices of the judge field, beside the members' user ids. */
 export const NO_JUDGE = 'none';
 export const GUEST_JUDGE = 'guest';
@@ -5,7 +9,20 @@ export const GUEST_JUDGE = 'guest';
 /** The trial form's text values. A field in which the edited trials differ is empty. */
 export type TrialFormValues = Record<TrialFieldName, string>;
 
-const TRIAL_FIELD_NAMES = ['date', 'discipline', 'level', 'sizeCategory', 'ring', 'modelId', 'judge', 'judgeName', 'entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
+const TRIAL_FIELD_NAMES = [
+  'date',
+  'discipline',
+  'level',
+  'sizeCategory',
+  'ring',
+  'modelId',
+  'judge',
+  'judgeName',
+  'entryLimit',
+  'courseLengthM',
+  'sctSeconds',
+  'mctSeconds',
+] as const;
 export type TrialFieldName = (typeof TRIAL_FIELD_NAMES)[number];
 
 const OPTIONAL_NUMBER_NAMES = ['entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
@@ -27,7 +44,10 @@ export function getMixedFieldNames(trials: ManagedTrial[], format: Formatter): T
 export function toTrialFormValues(trials: ManagedTrial[], format: Formatter): TrialFormValues {
   const [firstTrial] = trials;
   const mixedNames = getMixedFieldNames(trials, format);
-  const entries = TRIAL_FIELD_NAMES.map((name) => [name, firstTrial && !mixedNames.includes(name) ? getFieldText(firstTrial, name, format) : '']);
+  const entries = TRIAL_FIELD_NAMES.map((name) => [
+    name,
+    firstTrial && !mixedNames.includes(name) ? getFieldText(firstTrial, name, format) : '',
+  ]);
   return Object.fromEntries(entries) as TrialFormValues;
 }
 

@@ -1,3 +1,26 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { type ManagedEvent, useGetManagedEventQuery } from '@/api/generated';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/layout';
+import { ListScreen } from '@/components/list-screen';
+import { SelectionBar } from '@/components/selection-bar';
+import { Text } from '@/components/text';
+import { SPACING } from '@/constants/theme';
+import { QueryScreen } from '@/features/common/query-view';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { navigateBack } from '@/lib/navigate-back';
+import { AddTrialsSheet } from './add-trials-sheet';
+import { EditTrialsSheet } from './edit-trials-sheet';
+import { formatRingName, type RingRow, RingSegment, toRingRows } from './ring-rows';
+import { matchesTrialFilter, type TrialFilter, TrialFilters } from './trial-filters';
+import { TrialRow } from './trial-row';
+import { useDeleteTrials } from './use-delete-trials';
+
 function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () => unknown }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -10,7 +33,9 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
   const isEventEditable = event.allowedActions.includes('edit');
   const hasTrials = event.trials.length > 0;
   const visibleTrials = event.trials.filter((trial) => matchesTrialFilter(trial, filter));
-  const editableTrials = visibleTrials.filter((trial) => isEventEditable && trial.cancellationReason === null && !trial.resultsPublished);
+  const editableTrials = visibleTrials.filter(
+    (trial) => isEventEditable && trial.cancellationReason === null && !trial.resultsPublished,
+  );
   const selectedTrials = editableTrials.filter((trial) => tickedIds.includes(trial.id));
   const selectedIds = selectedTrials.map((trial) => trial.id);
   const isAllSelected = selectedIds.length === editableTrials.length;
@@ -35,7 +60,9 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
           trial={row.trial}
           isEditable={editableTrials.includes(row.trial)}
           isSelected={selectedIds.includes(id)}
-          onSelect={(isSelected) => setTickedIds(isSelected ? [...selectedIds, id] : selectedIds.filter((selectedId) => selectedId !== id))}
+          onSelect={(isSelected) =>
+            setTickedIds(isSelected ? [...selectedIds, id] : selectedIds.filter((selectedId) => selectedId !== id))
+          }
           onEdit={() => setEditedIds([id])}
         />
       </RingSegment>
@@ -44,7 +71,15 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
 
   const selectionBar = (
     <SelectionBar label={t('sport.trialCount', { count: selectedIds.length })}>
-      {selectedTrials.every((trial) => trial.entryCount === 0) && <Button label={t('common.delete')} variant="tonal" size="small" requiresConnection onPress={() => deleteTrials(selectedIds)} />}
+      {selectedTrials.every((trial) => trial.entryCount === 0) && (
+        <Button
+          label={t('common.delete')}
+          variant="tonal"
+          size="small"
+          requiresConnection
+          onPress={() => deleteTrials(selectedIds)}
+        />
+      )}
       <Button label={t('common.edit')} size="small" onPress={() => setEditedIds(selectedIds)} />
     </SelectionBar>
   );
@@ -57,14 +92,23 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
         title={t('eventEditor.trials.title')}
         onBack={() => navigateBack(`/events/${event.id}/manage`)}
         onRefresh={onRefresh}
-        actions={isEventEditable && hasTrials && (isWide ? <Button {...addAction} size="small" /> : <IconButton {...addAction} />)}
+        actions={
+          isEventEditable &&
+          hasTrials &&
+          (isWide ? <Button {...addAction} size="small" /> : <IconButton {...addAction} />)
+        }
         toolbar={hasTrials && <TrialFilters event={event} filter={filter} onChange={changeFilter} />}
         footer={selectedIds.length > 0 && selectionBar}
         listHeader={
           editableTrials.length > 0 && (
             <Row justify="space-between">
               <Text color="textSecondary">{t('sport.trialCount', { count: visibleTrials.length })}</Text>
-              <Button label={t(isAllSelected ? 'eventEditor.trials.selectNone' : 'eventEditor.trials.selectAll')} variant="tonal" size="small" onPress={() => setTickedIds(isAllSelected ? [] : editableTrials.map((trial) => trial.id))} />
+              <Button
+                label={t(isAllSelected ? 'eventEditor.trials.selectNone' : 'eventEditor.trials.selectAll')}
+                variant="tonal"
+                size="small"
+                onPress={() => setTickedIds(isAllSelected ? [] : editableTrials.map((trial) => trial.id))}
+              />
             </Row>
           )
         }
@@ -74,9 +118,23 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
         itemGap="none"
         placeholder={
           hasTrials ? (
-            <EmptyState icon="search" title={t('eventEditor.trials.noMatchTitle')} message={t('eventEditor.trials.noMatchMessage')} action={{ label: t('eventEditor.trials.clearFilters'), variant: 'secondary', onPress: () => changeFilter({}) }} />
+            <EmptyState
+              icon="search"
+              title={t('eventEditor.trials.noMatchTitle')}
+              message={t('eventEditor.trials.noMatchMessage')}
+              action={{
+                label: t('eventEditor.trials.clearFilters'),
+                variant: 'secondary',
+                onPress: () => changeFilter({}),
+              }}
+            />
           ) : (
-            <EmptyState icon="flag" title={t('eventEditor.trials.emptyTitle')} message={t('eventEditor.trials.emptyMessage')} action={addAction} />
+            <EmptyState
+              icon="flag"
+              title={t('eventEditor.trials.emptyTitle')}
+              message={t('eventEditor.trials.emptyMessage')}
+              action={addAction}
+            />
           )
         }
       />

@@ -1,3 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, useDeleteTrialsMutation, useLazyGetManagedEventQuery } from '@/api/generated';
+import { useAction } from '@/features/common/use-action';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showToast } from '@/lib/toast';
+
 /** Returns an action that deletes trials after a confirmation, then calls `onDeleted`. */
 export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (trialIds: string[]) => Promise<void> {
   const { t } = useTranslation();

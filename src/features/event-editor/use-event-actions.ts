@@ -1,3 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import {
+  type ManagedEvent,
+  useCloseEntriesMutation,
+  useDeleteEventMutation,
+  usePublishEventMutation,
+} from '@/api/generated';
+import { useAction } from '@/features/common/use-action';
+import { useFormat } from '@/hooks/use-format';
+import { requestConfirmation } from '@/lib/confirmation';
+import { navigateBack } from '@/lib/navigate-back';
+import { showToast } from '@/lib/toast';
+
 interface EventActions {
   publishEvent: () => void;
   closeEntries: () => void;
@@ -14,17 +27,22 @@ export function useEventActions(event: ManagedEvent): EventActions {
   const [deleteEvent] = useDeleteEventMutation();
   const { id } = event;
 
-  const { run, isRunning } = useAction(async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
-    const isConfirmed = await requestConfirmation({
-      title: t(`eventEditor.${action}.title`),
-      message: t(`eventEditor.${action}.message`, { federationName: event.federationName, closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime') }),
-      confirmLabel: t(`eventEditor.${action}.action`),
-      isDestructive: action === 'delete',
-    });
-    if (!isConfirmed) return;
-    await write();
-    showToast({ message: t(`eventEditor.${action}.done`) });
-  });
+  const { run, isRunning } = useAction(
+    async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
+      const isConfirmed = await requestConfirmation({
+        title: t(`eventEditor.${action}.title`),
+        message: t(`eventEditor.${action}.message`, {
+          federationName: event.federationName,
+          closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime'),
+        }),
+        confirmLabel: t(`eventEditor.${action}.action`),
+        isDestructive: action === 'delete',
+      });
+      if (!isConfirmed) return;
+      await write();
+      showToast({ message: t(`eventEditor.${action}.done`) });
+    },
+  );
 
   return {
     publishEvent: () => run('publish', () => publishEvent({ id }).unwrap()),

@@ -1,3 +1,15 @@
+import { EVENT_LIMITS } from '@domain/event-limits';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, useListClubMembersQuery, useListCompetitionModelsQuery } from '@/api/generated';
+import type { Option } from '@/components/option';
+import { DISCIPLINES, LEVELS, SIZE_CATEGORIES } from '@/features/common/trial-names';
+import { useFormat } from '@/hooks/use-format';
+import type { Formatter } from '@/i18n/formatter';
+import { toCalendarDate } from '@/lib/dates';
+import { GUEST_JUDGE, NO_JUDGE, type TrialFieldName } from './trial-form-values';
+
 export interface TrialField {
   label: string;
   /** Absent for a typed field. */
@@ -5,7 +17,10 @@ export interface TrialField {
 }
 
 export function getEventDayOptions({ startDate, endDate }: ManagedEvent, format: Formatter): Option<string>[] {
-  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) => ({ value: toCalendarDate(day), label: format.dateHeading(day, 'shortWeekdayDay') }));
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) => ({
+    value: toCalendarDate(day),
+    label: format.dateHeading(day, 'shortWeekdayDay'),
+  }));
 }
 
 /** Returns the label and the choices of each field of the trial form. */
@@ -17,7 +32,9 @@ export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, Tria
 
   // A judge who has left the club stays on the trials that name them.
   const judgeNames = new Map([
-    ...event.trials.flatMap(({ judgeUserId, judgeName }) => (judgeUserId && judgeName ? [[judgeUserId, judgeName] as const] : [])),
+    ...event.trials.flatMap(({ judgeUserId, judgeName }) =>
+      judgeUserId && judgeName ? [[judgeUserId, judgeName] as const] : [],
+    ),
     ...members.flatMap(({ userId, name }) => (userId && name ? [[userId, name] as const] : [])),
   ]);
   const highestRing = Math.max(1, ...event.trials.map((trial) => trial.ring));
@@ -25,11 +42,23 @@ export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, Tria
 
   return {
     date: { label: t('eventEditor.fields.day'), options: getEventDayOptions(event, format) },
-    discipline: { label: t('eventEditor.fields.discipline'), options: DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) })) },
-    level: { label: t('sport.level'), options: LEVELS.map((level) => ({ value: String(level), label: t('sport.levelNumber', { level }) })) },
+    discipline: {
+      label: t('eventEditor.fields.discipline'),
+      options: DISCIPLINES.map((value) => ({ value, label: t(`sport.discipline.${value}`) })),
+    },
+    level: {
+      label: t('sport.level'),
+      options: LEVELS.map((level) => ({ value: String(level), label: t('sport.levelNumber', { level }) })),
+    },
     sizeCategory: { label: t('sport.size'), options: SIZE_CATEGORIES.map((value) => ({ value, label: value })) },
-    ring: { label: t('eventEditor.fields.ring'), options: rings.map((ring) => ({ value: String(ring), label: t('sport.ringNumber', { ring }) })) },
-    modelId: { label: t('eventEditor.fields.model'), options: models.map(({ id, name }) => ({ value: id, label: name })) },
+    ring: {
+      label: t('eventEditor.fields.ring'),
+      options: rings.map((ring) => ({ value: String(ring), label: t('sport.ringNumber', { ring }) })),
+    },
+    modelId: {
+      label: t('eventEditor.fields.model'),
+      options: models.map(({ id, name }) => ({ value: id, label: name })),
+    },
     judge: {
       label: t('sport.role.judge'),
       options: [

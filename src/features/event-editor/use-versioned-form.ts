@@ -1,3 +1,10 @@
+import { useState } from 'react';
+import { type DefaultValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { ApiError } from '@/api/api-error';
+import { type ManagedEvent, useLazyGetManagedEventQuery } from '@/api/generated';
+import { useAction } from '@/features/common/use-action';
+import { type FormValues, mergeFormValues } from './merge-form-values';
+
 interface VersionedForm<Values extends FormValues> {
   form: UseFormReturn<Values>;
   /** The state of the event that the form's values are based on. Send its `version` with the save. */
@@ -11,7 +18,10 @@ interface VersionedForm<Values extends FormValues> {
  * A form over one version of an event. When a save is refused as stale, it loads the current version and merges it
  * under the typed values, for the user to check and save again.
  */
-export function useVersionedForm<Values extends FormValues>(event: ManagedEvent, toValues: (event: ManagedEvent) => Values): VersionedForm<Values> {
+export function useVersionedForm<Values extends FormValues>(
+  event: ManagedEvent,
+  toValues: (event: ManagedEvent) => Values,
+): VersionedForm<Values> {
   const [baseEvent, setBaseEvent] = useState(event);
   const [conflictingNames, setConflictingNames] = useState<(keyof Values)[] | null>(null);
   const [fetchEvent] = useLazyGetManagedEventQuery();

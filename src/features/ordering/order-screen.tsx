@@ -1,5 +1,15 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { Column } from '@/components/layout';
+import { ScreenFrame, type ScreenFrameProps } from '@/components/screen-frame';
+import { SPACING } from '@/constants/theme';
+import { MoveSheet } from './move-sheet';
+import { OrderDraftActions } from './order-draft-actions';
+import { OrderRow } from './order-row';
+import type { OrderDraft } from './use-order-draft';
 
 interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'> {
   draft: OrderDraft<Item>;
@@ -14,7 +24,18 @@ interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'> {
 }
 
 /** A screen that reorders a list by dragging or through a sheet. `footer` shows while nothing is unsaved. */
-export function OrderScreen<Item>({ draft, isEditable, getItemKey, getItemName, renderItem, renderItemFields, listHeader, placeholder, footer, ...frameProps }: OrderScreenProps<Item>): ReactNode {
+export function OrderScreen<Item>({
+  draft,
+  isEditable,
+  getItemKey,
+  getItemName,
+  renderItem,
+  renderItemFields,
+  listHeader,
+  placeholder,
+  footer,
+  ...frameProps
+}: OrderScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [openItemKey, setOpenItemKey] = useState<string | null>(null);
   // The horizontal offset leaves the back swipe to the navigator.
@@ -24,9 +45,11 @@ export function OrderScreen<Item>({ draft, isEditable, getItemKey, getItemName, 
   const openItem = items[openIndex];
 
   function moveItem(fromIndex: number, toIndex: number): void {
-    if (fromIndex === toIndex) return;
+    if (fromIndex === toIndex || draft.isSaving) return;
     draft.setItems(reorderItems(items, fromIndex, toIndex));
-    AccessibilityInfo.announceForAccessibility(t('eventEditor.ordering.position', { position: toIndex + 1, total: items.length }));
+    AccessibilityInfo.announceForAccessibility(
+      t('eventEditor.ordering.position', { position: toIndex + 1, total: items.length }),
+    );
   }
 
   return (
@@ -37,13 +60,21 @@ export function OrderScreen<Item>({ draft, isEditable, getItemKey, getItemName, 
             data={items}
             keyExtractor={getItemKey}
             panGesture={panGesture}
+            dragEnabled={isEditable && !draft.isSaving}
             onReorder={({ from, to }) => moveItem(from, to)}
             initialNumToRender={20}
             contentContainerStyle={[columnStyle, { paddingBottom: bottomPadding }]}
             ListHeaderComponent={<Column style={styles.listHeader}>{listHeader}</Column>}
             ListEmptyComponent={<View>{placeholder}</View>}
             renderItem={({ item, index }) => (
-              <OrderRow name={getItemName(item)} index={index} itemCount={items.length} isEditable={isEditable && !draft.isSaving} onMove={(toIndex) => moveItem(index, toIndex)} onOpen={() => setOpenItemKey(getItemKey(item))}>
+              <OrderRow
+                name={getItemName(item)}
+                index={index}
+                itemCount={items.length}
+                isEditable={isEditable}
+                onMove={(toIndex) => moveItem(index, toIndex)}
+                onOpen={() => setOpenItemKey(getItemKey(item))}
+              >
                 {renderItem(item)}
               </OrderRow>
             )}
@@ -51,7 +82,13 @@ export function OrderScreen<Item>({ draft, isEditable, getItemKey, getItemName, 
         )}
       </ScreenFrame>
       {openItem && (
-        <MoveSheet name={getItemName(openItem)} index={openIndex} itemCount={items.length} onMove={(toIndex) => moveItem(openIndex, toIndex)} onClose={() => setOpenItemKey(null)}>
+        <MoveSheet
+          name={getItemName(openItem)}
+          index={openIndex}
+          itemCount={items.length}
+          onMove={(toIndex) => moveItem(openIndex, toIndex)}
+          onClose={() => setOpenItemKey(null)}
+        >
           {renderItemFields?.(openItem)}
         </MoveSheet>
       )}

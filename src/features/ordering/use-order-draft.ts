@@ -1,3 +1,9 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/features/common/use-action';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { showToast } from '@/lib/toast';
+
 interface Draft<Item> {
   items: Item[];
   /** The version of the saved order when the first change was made. */
@@ -30,11 +36,20 @@ interface OrderDraftOptions<Item> {
 function reconcileItems<Item>(draftItems: Item[], savedItems: Item[], getItemKey: (item: Item) => string): Item[] {
   const savedKeys = new Set(savedItems.map(getItemKey));
   const draftKeys = new Set(draftItems.map(getItemKey));
-  return [...draftItems.filter((item) => savedKeys.has(getItemKey(item))), ...savedItems.filter((item) => !draftKeys.has(getItemKey(item)))];
+  return [
+    ...draftItems.filter((item) => savedKeys.has(getItemKey(item))),
+    ...savedItems.filter((item) => !draftKeys.has(getItemKey(item))),
+  ];
 }
 
 /** Holds an unsaved order. It survives a refused save, and guards the screen against closing. */
-export function useOrderDraft<Item>({ savedItems, version, getItemKey, saveOrder, refetch }: OrderDraftOptions<Item>): OrderDraft<Item> {
+export function useOrderDraft<Item>({
+  savedItems,
+  version,
+  getItemKey,
+  saveOrder,
+  refetch,
+}: OrderDraftOptions<Item>): OrderDraft<Item> {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft<Item> | null>(null);
   const items = draft ? reconcileItems(draft.items, savedItems, getItemKey) : savedItems;

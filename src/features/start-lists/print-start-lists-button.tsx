@@ -1,3 +1,16 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ManagedEvent, type ManagedTrial, useLazyListManagedStartListsQuery } from '@/api/generated';
+import { Button } from '@/components/button';
+import { IconTile } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
+import { useAction } from '@/features/common/use-action';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { printTables } from '@/lib/print-tables';
+import { createStartListTable, type PrintLayout } from './start-list-tables';
+
 interface PrintStartListsButtonProps {
   event: ManagedEvent;
   /** The trials to print, in page order. Each must have a start list. */
@@ -18,19 +31,38 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
     const { items } = await fetchStartLists({ id: event.id }).unwrap();
     const startersByTrialId = new Map(items.map((startList) => [startList.trialId, startList.starters]));
     // The sheet stays open meanwhile: iOS cannot present the print dialog while a modal is closing.
-    await printTables(trials.map((trial) => createStartListTable(t, layout, event.title, trial, startersByTrialId.get(trial.id) ?? [])));
+    await printTables(
+      trials.map((trial) => createStartListTable(t, layout, event.title, trial, startersByTrialId.get(trial.id) ?? [])),
+    );
     setIsOpen(false);
   });
-  const buttonProps = { label: t('common.print'), icon: 'print-outline', requiresConnection: true, isDisabled, onPress: () => setIsOpen(true) } as const;
+  const buttonProps = {
+    label: t('common.print'),
+    icon: 'print-outline',
+    requiresConnection: true,
+    isDisabled,
+    onPress: () => setIsOpen(true),
+  } as const;
 
   return (
     <>
       {isWide ? <Button {...buttonProps} variant="secondary" size="small" /> : <IconButton {...buttonProps} />}
       {isOpen && (
-        <Sheet title={t('common.print')} subtitle={t('startLists.print.message', { count: trials.length })} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t('common.print')}
+          subtitle={t('startLists.print.message', { count: trials.length })}
+          onClose={() => setIsOpen(false)}
+        >
           <RowGroup>
             {(['startList', 'scribeSheet'] as const).map((layout) => (
-              <ListRow key={layout} leading={<IconTile name={LAYOUT_ICONS[layout]} />} title={t(`startLists.print.layouts.${layout}`)} subtitle={t(`startLists.print.descriptions.${layout}`)} disabled={isRunning} onPress={() => printLayout(layout)} />
+              <ListRow
+                key={layout}
+                leading={<IconTile name={LAYOUT_ICONS[layout]} />}
+                title={t(`startLists.print.layouts.${layout}`)}
+                subtitle={t(`startLists.print.descriptions.${layout}`)}
+                disabled={isRunning}
+                onPress={() => printLayout(layout)}
+              />
             ))}
           </RowGroup>
         </Sheet>

@@ -1,3 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ManagedTrial } from '@/api/generated';
+import { Badge } from '@/components/badge';
+
 export function StartListBadge({ trial }: { trial: ManagedTrial }): ReactNode {
   const { t } = useTranslation();
   if (trial.startListPublished) return <Badge tone="success" label={t('startLists.status.published')} />;

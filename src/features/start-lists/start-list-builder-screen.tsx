@@ -1,3 +1,31 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type ManagedEvent,
+  type ManagedStarter,
+  type ManagedStartList,
+  type ManagedTrial,
+  useGetManagedEventQuery,
+  useGetManagedStartListQuery,
+  useSaveStartListMutation,
+} from '@/api/generated';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { QueryScreen } from '@/features/common/query-view';
+import { formatTrialName } from '@/features/common/trial-names';
+import { formatRingName } from '@/features/event-editor/ring-rows';
+import { OrderScreen } from '@/features/ordering/order-screen';
+import { useOrderDraft } from '@/features/ordering/use-order-draft';
+import { requestConfirmation } from '@/lib/confirmation';
+import { navigateBack } from '@/lib/navigate-back';
+import { PrintStartListsButton } from './print-start-lists-button';
+import { StartListBadge } from './start-list-badge';
+import { findTightEntryIds, StarterSummary } from './starter-summary';
+import { useStartListActions } from './use-start-list-actions';
+
 interface StartListBuilderProps {
   event: ManagedEvent;
   trial: ManagedTrial;
@@ -21,18 +49,34 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
 
   async function saveOrder(starters: ManagedStarter[], version: number): Promise<boolean> {
     const count = trial.startListPublished ? countMovedHandlers(startList.starters, starters) : 0;
-    const confirmation = { title: t('startLists.saveTitle'), message: t('startLists.saveMessage', { count }), confirmLabel: t('eventEditor.saveAndNotify') };
+    const confirmation = {
+      title: t('startLists.saveTitle'),
+      message: t('startLists.saveMessage', { count }),
+      confirmLabel: t('eventEditor.saveAndNotify'),
+    };
     if (count > 0 && !(await requestConfirmation(confirmation))) return false;
     await saveStartList({ id: trial.id, startListOrder: { version, entryIds: starters.map(getStarterKey) } }).unwrap();
     return true;
   }
 
-  const draft = useOrderDraft({ savedItems: startList.starters, version: startList.version, getItemKey: getStarterKey, saveOrder, refetch });
+  const draft = useOrderDraft({
+    savedItems: startList.starters,
+    version: startList.version,
+    getItemKey: getStarterKey,
+    saveOrder,
+    refetch,
+  });
   const tightEntryIds = findTightEntryIds(draft.items);
   const hasStarters = draft.items.length > 0;
-  const isEditable = event.allowedActions.includes('order_starts') && trial.cancellationReason === null && !trial.resultsPublished;
+  const isEditable =
+    event.allowedActions.includes('order_starts') && trial.cancellationReason === null && !trial.resultsPublished;
   const areEntriesOpen = event.status === 'published';
-  const generateAction = { requiresConnection: true, icon: 'shuffle', isLoading: isGenerating, onPress: () => generateLists([trial]) } as const;
+  const generateAction = {
+    requiresConnection: true,
+    icon: 'shuffle',
+    isLoading: isGenerating,
+    onPress: () => generateLists([trial]),
+  } as const;
 
   return (
     <OrderScreen
@@ -51,9 +95,19 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
             <Row wrap justify="space-between">
               <Row>
                 <StartListBadge trial={trial} />
-                <Text variant="captionStrong" color="textSecondary">{t('sport.dogCount', { count: draft.items.length })}</Text>
+                <Text variant="captionStrong" color="textSecondary">
+                  {t('sport.dogCount', { count: draft.items.length })}
+                </Text>
               </Row>
-              {isEditable && trial.runCount === 0 && <Button {...generateAction} label={t('startLists.regenerate.action')} variant="text" size="small" isDisabled={draft.hasChanges} />}
+              {isEditable && trial.runCount === 0 && (
+                <Button
+                  {...generateAction}
+                  label={t('startLists.regenerate.action')}
+                  variant="text"
+                  size="small"
+                  isDisabled={draft.hasChanges}
+                />
+              )}
             </Row>
             <Text variant="caption">{t(isEditable ? 'startLists.dragHint' : 'startLists.locked')}</Text>
           </Column>
@@ -61,16 +115,33 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
       }
       placeholder={
         isEditable && trial.acceptedCount > 0 ? (
-          <EmptyState icon="shuffle" title={t('startLists.notGeneratedTitle', { count: trial.acceptedCount })} message={t('startLists.drawRules')} action={{ ...generateAction, label: t('startLists.generate') }} />
+          <EmptyState
+            icon="shuffle"
+            title={t('startLists.notGeneratedTitle', { count: trial.acceptedCount })}
+            message={t('startLists.drawRules')}
+            action={{ ...generateAction, label: t('startLists.generate') }}
+          />
         ) : (
           <EmptyState icon="list" title={t('startLists.emptyTitle')} message={t('startLists.emptyMessage')} />
         )
       }
       footer={
-        isEditable && hasStarters && !trial.startListPublished && (
+        isEditable &&
+        hasStarters &&
+        !trial.startListPublished && (
           <>
-            {areEntriesOpen && <Text variant="caption" align="center">{t('problems.START_LIST_ENTRIES_STILL_OPEN')}</Text>}
-            <Button label={t('startLists.publish.action')} requiresConnection isDisabled={areEntriesOpen} isLoading={isPublishing} onPress={() => publishLists([trial])} />
+            {areEntriesOpen && (
+              <Text variant="caption" align="center">
+                {t('problems.START_LIST_ENTRIES_STILL_OPEN')}
+              </Text>
+            )}
+            <Button
+              label={t('startLists.publish.action')}
+              requiresConnection
+              isDisabled={areEntriesOpen}
+              isLoading={isPublishing}
+              onPress={() => publishLists([trial])}
+            />
           </>
         )
       }

@@ -1,14 +1,31 @@
+import type { TFunction } from 'i18next';
+import type { ManagedStarter, ManagedTrial } from '@/api/generated';
+import { formatTrialName } from '@/features/common/trial-names';
+import { createFormatter } from '@/i18n/formatter';
+import type { PrintedTable } from '@/lib/print-tables';
+
 export type PrintLayout = 'startList' | 'scribeSheet';
 
 const BLANK_FIGURE = '______';
 
 function formatCourseFigures(t: TFunction, trial: ManagedTrial): string[] {
-  const formatFigure = (figure: number | null): string => (figure === null ? BLANK_FIGURE : createFormatter(t).number(figure));
-  return [`${formatFigure(trial.courseLengthM)} m`, `${t('sport.sct')} ${formatFigure(trial.sctSeconds)} s`, `${t('sport.mct')} ${formatFigure(trial.mctSeconds)} s`];
+  const formatFigure = (figure: number | null): string =>
+    figure === null ? BLANK_FIGURE : createFormatter(t).number(figure);
+  return [
+    `${formatFigure(trial.courseLengthM)} m`,
+    `${t('sport.sct')} ${formatFigure(trial.sctSeconds)} s`,
+    `${t('sport.mct')} ${formatFigure(trial.mctSeconds)} s`,
+  ];
 }
 
 /** Builds one printed page: the start list to post at the ring, or the sheet that a scribe fills in by hand. */
-export function createStartListTable(t: TFunction, layout: PrintLayout, eventTitle: string, trial: ManagedTrial, starters: ManagedStarter[]): PrintedTable {
+export function createStartListTable(
+  t: TFunction,
+  layout: PrintLayout,
+  eventTitle: string,
+  trial: ManagedTrial,
+  starters: ManagedStarter[],
+): PrintedTable {
   const isWorksheet = layout === 'scribeSheet';
   const subtitleParts = [
     eventTitle,
@@ -19,13 +36,21 @@ export function createStartListTable(t: TFunction, layout: PrintLayout, eventTit
     ...(isWorksheet ? formatCourseFigures(t, trial) : []),
     !trial.startListPublished && t('startLists.print.provisional'),
   ];
-  const scoreColumns = (['faults', 'refusals', 'time', 'outcome'] as const).map((name) => t(`startLists.print.columns.${name}`));
+  const scoreColumns = (['faults', 'refusals', 'time', 'outcome'] as const).map((name) =>
+    t(`startLists.print.columns.${name}`),
+  );
 
   return {
     title: formatTrialName(t, trial),
     subtitle: subtitleParts.filter(Boolean).join(' · '),
     isWorksheet,
-    columns: [t('startLists.print.columns.order'), t('sport.bib'), t('sport.dog'), t('sport.role.handler'), ...(isWorksheet ? scoreColumns : [t('startLists.print.columns.breed')])],
+    columns: [
+      t('startLists.print.columns.order'),
+      t('sport.bib'),
+      t('sport.dog'),
+      t('sport.role.handler'),
+      ...(isWorksheet ? scoreColumns : [t('startLists.print.columns.breed')]),
+    ],
     rows: starters.map((starter, index) => [
       index + 1,
       starter.bib ?? '',

@@ -1,3 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetManagedEventQuery } from '@/api/generated';
+import { EmptyState } from '@/components/empty-state';
+import { ListRow } from '@/components/list-row';
+import { ListScreen } from '@/components/list-screen';
+import { getQueryData, QueryView } from '@/features/common/query-view';
+import { formatTrialName } from '@/features/common/trial-names';
+import { getRunnableTrials } from '@/features/event-editor/next-step';
+import { RingSegment, toRingRows } from '@/features/event-editor/ring-rows';
+import { openWorkspaceTab, useWorkspaceFrame } from '@/features/event-editor/use-workspace-frame';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { PrintStartListsButton } from './print-start-lists-button';
+import { StartListBadge } from './start-list-badge';
+import { StartListsSummary } from './start-lists-summary';
+
 export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -22,7 +39,9 @@ export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
         <RingSegment row={row}>
           <ListRow
             title={formatTrialName(t, row.trial)}
-            subtitle={[row.trial.startTime, t('sport.dogCount', { count: row.trial.acceptedCount })].filter(Boolean).join(' · ')}
+            subtitle={[row.trial.startTime, t('sport.dogCount', { count: row.trial.acceptedCount })]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={<StartListBadge trial={row.trial} />}
             onPress={() => router.push(`/trials/${row.trial.id}/start-list`)}
           />
@@ -30,7 +49,18 @@ export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
       )}
       placeholder={
         <QueryView query={query} skeleton="rows">
-          {() => <EmptyState icon="list" title={t('startLists.emptyTitle')} message={t('startLists.emptyMessage')} action={{ label: t('startLists.openEntries'), variant: 'secondary', onPress: () => openWorkspaceTab(eventId, 'entries') }} />}
+          {() => (
+            <EmptyState
+              icon="list"
+              title={t('startLists.emptyTitle')}
+              message={t('startLists.emptyMessage')}
+              action={{
+                label: t('startLists.openEntries'),
+                variant: 'secondary',
+                onPress: () => openWorkspaceTab(eventId, 'entries'),
+              }}
+            />
+          )}
         </QueryView>
       }
     />

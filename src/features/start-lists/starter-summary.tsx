@@ -1,10 +1,23 @@
+import { getHandlerKey } from '@domain/handler-key';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ManagedStarter } from '@/api/generated';
+import { Badge } from '@/components/badge';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
 /** Two dogs of one handler need at least this many dogs between them for the handler to change over. */
 const MIN_DOGS_BETWEEN = 2;
 
 /** Returns the entry ids of the starters that run too soon after another dog of their handler. */
 export function findTightEntryIds(starters: ManagedStarter[]): Set<string> {
   const handlerKeys = starters.map(getHandlerKey);
-  const tightStarters = starters.filter((starter, index) => handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)));
+  const tightStarters = starters.filter((starter, index) =>
+    handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)),
+  );
   return new Set(tightStarters.map((starter) => starter.entryId));
 }
 
@@ -15,7 +28,9 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
   return (
     <>
       <View style={[styles.bib, { backgroundColor: colors.textPrimary }]}>
-        <Text variant="bodyStrong" color="background">{starter.bib ?? '–'}</Text>
+        <Text variant="bodyStrong" color="background">
+          {starter.bib ?? '–'}
+        </Text>
       </View>
       <Column fill gap="none" style={styles.names}>
         <Text variant="bodyStrong">{starter.dogName}</Text>
@@ -33,7 +48,14 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
 }
 
 const styles = StyleSheet.create({
-  bib: { minWidth: 42, minHeight: 38, paddingHorizontal: SPACING.xs, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+  bib: {
+    minWidth: 42,
+    minHeight: 38,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   names: { marginLeft: SPACING.xs },
   badges: { marginTop: SPACING.xs },
 });

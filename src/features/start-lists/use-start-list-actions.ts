@@ -1,3 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import {
+  type ManagedEvent,
+  type ManagedTrial,
+  useGenerateStartListsMutation,
+  usePublishStartListsMutation,
+} from '@/api/generated';
+import { useAction } from '@/features/common/use-action';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showToast } from '@/lib/toast';
+
 interface StartListActions {
   generateLists: (trials: ManagedTrial[]) => Promise<void>;
   publishLists: (trials: ManagedTrial[]) => Promise<void>;
@@ -14,7 +25,11 @@ export function useStartListActions(event: ManagedEvent, refetch: () => unknown)
   function confirmReplacement(trials: ManagedTrial[]): Promise<boolean> {
     return requestConfirmation({
       title: t('startLists.regenerate.title'),
-      message: t(trials.some((trial) => trial.startListPublished) ? 'startLists.regenerate.publishedMessage' : 'startLists.regenerate.message'),
+      message: t(
+        trials.some((trial) => trial.startListPublished)
+          ? 'startLists.regenerate.publishedMessage'
+          : 'startLists.regenerate.message',
+      ),
       confirmLabel: t('startLists.regenerate.action'),
       isDestructive: true,
     });
@@ -35,7 +50,10 @@ export function useStartListActions(event: ManagedEvent, refetch: () => unknown)
       confirmLabel: t('startLists.publish.confirm'),
     });
     if (!isConfirmed) return;
-    await publishStartLists({ id: event.id, startListPublication: { trialIds: trials.map((trial) => trial.id) } }).unwrap();
+    await publishStartLists({
+      id: event.id,
+      startListPublication: { trialIds: trials.map((trial) => trial.id) },
+    }).unwrap();
     showToast({ message: t('startLists.publish.done', { count }) });
   }
 

@@ -327,6 +327,32 @@ export class Schema1799600001000 implements MigrationInterface {
             WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
+            CREATE TABLE "memberships" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid,
+                "invited_email" text,
+                "org_id" uuid NOT NULL,
+                "org_type" text NOT NULL,
+                "role" text NOT NULL,
+                "status" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
+                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
+                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
+                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
+                    (status = 'active') = (user_id IS NOT NULL)
+                    AND (status = 'invited') = (invited_email IS NOT NULL)
+                ),
+                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "notices" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid NOT NULL,
@@ -358,32 +384,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "memberships" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid,
-                "invited_email" text,
-                "org_id" uuid NOT NULL,
-                "org_type" text NOT NULL,
-                "role" text NOT NULL,
-                "status" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "memberships_org_invited_email_key" UNIQUE ("org_id", "invited_email"),
-                CONSTRAINT "memberships_org_user_key" UNIQUE ("org_id", "user_id"),
-                CONSTRAINT "CHK_4faf2e7368ac0a22937888713b" CHECK ((org_type = 'federation') = (role = 'officer')),
-                CONSTRAINT "CHK_c97656680b4ee4f773ced5ae9e" CHECK (
-                    (status = 'active') = (user_id IS NOT NULL)
-                    AND (status = 'invited') = (invited_email IS NOT NULL)
-                ),
-                CONSTRAINT "PK_25d28bd932097a9e90495ede7b4" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_9ba92b78fe676ccee32dc607fc" ON "memberships" ("invited_email")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -553,16 +553,16 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "memberships"
+            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "notices"
             ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "passkeys"
             ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships"
-            ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -638,13 +638,13 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
@@ -734,15 +734,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "memberships"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
@@ -753,6 +744,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "notices"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_9ba92b78fe676ccee32dc607fc"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "memberships"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."licenses_active_key"
