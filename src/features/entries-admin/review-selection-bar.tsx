@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { SelectionBar } from '@/components/selection-bar';
+import type { Rejection } from './rejection-sheet';
+import { getDecidableEntries, listEntries, type ReviewRow } from './review-rows';
+import { useEntryDecisions } from './use-entry-decisions';
+
+interface ReviewSelectionBarProps {
+  eventId: string;
+  rows: ReviewRow[];
+  onDecided: () => void;
+  onReject: (rejection: Rejection) => void;
+}
+
+export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: ReviewSelectionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { accept, reinstate, isRunning } = useEntryDecisions(eventId, onDecided);
+  const { acceptable, rejectable, reinstatable } = getDecidableEntries(listEntries(rows));
+  const buttonProps = { size: 'small', requiresConnection: true } as const;
+  return (
+    <SelectionBar label={t('entriesAdmin.table.selected', { count: rows.length })}>
+      {rejectable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.reject.label')} variant="tonal" onPress={() => onReject({ entries: rejectable })} />}
+      {acceptable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.accept.confirm', { count: acceptable.length })} isLoading={isRunning} onPress={() => accept(acceptable)} />}
+      {reinstatable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.reinstate.confirm', { count: reinstatable.length })} isLoading={isRunning} onPress={() => reinstate(reinstatable)} />}
+    </SelectionBar>
+  );
+}

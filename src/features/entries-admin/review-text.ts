@@ -1,0 +1,24 @@
+import type { TFunction } from 'i18next';
+import type { ReviewEntry, ReviewParticipant, ReviewTrial } from '@/api/generated';
+import { getWaitlistPosition } from './review-rows';
+
+export function getHandlerName(t: TFunction, { handlerName, owner }: ReviewParticipant): string {
+  return handlerName ?? owner.name ?? t('sport.withdrawnHandler');
+}
+
+/** Returns "4 trials", or "1 trial · Waitlist 2". */
+export function describeEntries(t: TFunction, entries: ReviewEntry[]): string {
+  const position = getWaitlistPosition(entries);
+  const trialCount = t('sport.trialCount', { count: entries.length });
+  return position === null ? trialCount : `${trialCount} · ${t('entries.waitlistPosition', { position })}`;
+}
+
+/** Returns "Agility 2 · M". */
+export function formatShortTrialName(t: TFunction, { discipline, level, sizeCategory }: ReviewTrial): string {
+  return `${t(`sport.discipline.${discipline}`)} ${level} · ${sizeCategory}`;
+}
+
+/** Returns "18 / 30", or "18" for a trial without a limit. */
+export function formatEntryCount({ activeCount, entryLimit }: ReviewTrial): string {
+  return entryLimit === null ? String(activeCount) : `${activeCount} / ${entryLimit}`;
+}
