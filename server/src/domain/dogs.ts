@@ -16,8 +16,3 @@ export function suggestSizeCategory(heightCm: number): 'S' | 'M' | 'I' | 'L' {
   if (heightCm < SIZE_THRESHOLDS_CM.L) return 'I';
   return 'L';
 }
-
-/** Groups the digits for reading. Hyphens also stop a spreadsheet from showing the value as 9.41E+14. */
-export function formatMicrochip(microchip: string): string {
-  return microchip.replace(/^(\d{3})(\d{4})(\d{4})(\d{4})$/, '$1-$2-$3-$4');
-}

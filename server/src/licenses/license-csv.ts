@@ -1,6 +1,6 @@
 import type { ExportedFile, Language } from '../common/common.schemas.js';
 import { createCsvFile, type CsvCell } from '../common/csv.js';
-import { formatMicrochip } from '../domain/dogs.js';
+import { formatMicrochip } from '../domain/format-microchip.js';
 import { formatSeason } from '../domain/seasons.js';
 import type { Federation } from '../federations/federation.entity.js';
 import { getTranslator } from '../i18n/translator.js';

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import type { OwnDog } from '../../src/api/generated';
+import { callApi } from '../support/accounts';
+import type { ScreenContext, ScreenDefinition } from './screen-definition';
+
+function createDogPath(dogName: string, suffix = '') {
+  return async ({ user }: ScreenContext) => {
+    const { items }: { items: OwnDog[] } = await callApi(user, 'GET /dogs');
+    return `/dogs/${items.find((dog) => dog.name === dogName)?.id}${suffix}`;
+  };
+}
+
+async function getRegisterPath({ user }: ScreenContext) {
+  const { memberships } = await callApi(user, 'GET /me');
+  return `/federations/${memberships[0].orgId}/licenses`;
+}
+
+function clickButton(key: string) {
+  return (page: Page, { t }: ScreenContext) => page.getByRole('button', { name: t(key), exact: true }).click();
+}
+
+function selectAllRequests(page: Page, { t }: ScreenContext) {
+  return page.getByRole('checkbox', { name: t('licenses.queue.selectAll') }).click();
+}
+
+function openFirstLicense(page: Page) {
+  return page
+    .getByRole('button', { name: /20\d\d/ })
+    .first()
+    .click();
+}
+
+export default [
+  { name: 'dogs', account: 'handler', path: '/dogs' },
+  { name: 'dogs-empty', account: 'newcomer', path: '/dogs' },
+  { name: 'dog-new', account: 'handler', path: '/dogs/new' },
+  { name: 'dog-new-errors', account: 'handler', path: '/dogs/new', prepare: clickButton('common.save') },
+  { name: 'dog-edit', account: 'handler', path: createDogPath('Faísca', '/edit') },
+  {
+    name: 'dog-deletion-blocked',
+    account: 'handler',
+    path: createDogPath('Faísca', '/edit'),
+    prepare: clickButton('dogs.deletion.action'),
+  },
+  { name: 'dog-health', account: 'handler', path: createDogPath('Bóris') },
+  { name: 'dog-health-record', account: 'handler', path: createDogPath('Bóris', '/health-record') },
+  { name: 'dog-licenses', account: 'handler', path: createDogPath('Faísca', '?tab=licenses') },
+  { name: 'dog-licenses-pending', account: 'handler', path: createDogPath('Bóris', '?tab=licenses') },
+  { name: 'license-request', account: 'handler', path: '/licenses/request' },
+  { name: 'license-request-no-dog', account: 'newcomer', path: '/licenses/request' },
+  { name: 'queue', account: 'officer', path: '/queue' },
+  { name: 'queue-selection', account: 'officer', path: '/queue', prepare: selectAllRequests },
+  { name: 'queue-review', account: 'officer', path: '/queue', prepare: openFirstLicense },
+  {
+    name: 'queue-bulk-approval',
+    account: 'officer',
+    path: '/queue',
+    async prepare(page, context) {
+      await selectAllRequests(page, context);
+      await clickButton('licenses.decision.approve')(page, context);
+    },
+  },
+  { name: 'license-register', account: 'officer', path: getRegisterPath },
+  {
+    name: 'license-amendment',
+    account: 'officer',
+    path: getRegisterPath,
+    async prepare(page, { t }) {
+      await page.getByRole('checkbox', { name: t('licenses.status.approved') }).click();
+      await page
+        .getByRole('button', { name: t('licenses.status.approved') })
+        .first()
+        .click();
+    },
+  },
+] satisfies ScreenDefinition[];

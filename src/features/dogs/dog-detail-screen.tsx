@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addTagTypes, api, type OwnDog, useGetDogQuery } from '@/api/generated';
+import { IconButton } from '@/components/icon-button';
+import { Column, Row } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+import { DogAvatar } from '@/features/common/dog-avatar';
+import { QueryScreen } from '@/features/common/query-view';
+import { DogLicenses } from '@/features/licenses/dog-licenses';
+import { useDocumentTitle } from '@/hooks/use-document-title';
+import { navigateBack } from '@/lib/navigate-back';
+import { useAppDispatch } from '@/store/hooks';
+import { DogBadges } from './dog-badges';
+import { DogHealth } from './dog-health';
+import { formatDogSummary } from './dog-summary';
+
+const TABS = ['health', 'history', 'licenses'] as const;
+
+function DogHeader({ dog }: { dog: OwnDog }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md">
+      <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={84} />
+      <Column fill gap="sm">
+        <Column gap="none">
+          <Text variant="largeTitle" role="heading">
+            {dog.name}
+          </Text>
+          <Text variant="caption">{formatDogSummary(t, dog)}</Text>
+        </Column>
+        <DogBadges dog={dog} />
+      </Column>
+    </Row>
+  );
+}
+
+export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const query = useGetDogQuery({ id: dogId });
+  const activeTab = TABS.find((candidate) => candidate === tab) ?? 'health';
+  useDocumentTitle(query.data?.name);
+
+  /** Each tab has its own queries, so every mounted one is refetched. */
+  function refreshContent(): Promise<unknown> {
+    dispatch(api.util.invalidateTags([...addTagTypes]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+  return (
+    <QueryScreen query={query}>
+      {(dog) => (
+        <Screen
+          onBack={() => navigateBack('/dogs')}
+          onRefresh={refreshContent}
+          actions={
+            <IconButton
+              icon="create-outline"
+              label={t('dogs.editDog')}
+              requiresConnection
+              onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+            />
+          }
+        >
+          <DogHeader dog={dog} />
+          <SegmentedControl
+            options={TABS.map((value) => ({ value, label: t(`dogs.tabs.${value}`) }))}
+            value={activeTab}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+          {activeTab === 'health' && <DogHealth dog={dog} />}
+          {activeTab === 'licenses' && <DogLicenses dog={dog} />}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

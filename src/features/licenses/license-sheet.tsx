@@ -1,0 +1,193 @@
+import { formatSeason } from '@domain/seasons';
+import { type ReactNode, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAmendLicenseMutation, useRevokeLicenseMutation } from '@/api/generated';
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { Row } from '@/components/layout';
+import { Sheet } from '@/components/sheet';
+import { ReasonSheet } from '@/features/common/reason-sheet';
+import { useFieldRules } from '@/features/common/use-field-rules';
+import { useFormSubmit } from '@/features/common/use-form-submit';
+import { showToast } from '@/lib/toast';
+import { RejectionSheet } from './decision-sheets';
+import { LicenseDetails, type LicenseViewProps } from './license-details';
+import { LevelField, LicenseNumberField } from './license-fields';
+import { useLicenseDecisions } from './use-license-decisions';
+
+interface LicenseSheetProps extends LicenseViewProps {
+  federationId: string;
+  onClose: () => void;
+}
+
+interface DetailsSheetProps extends LicenseSheetProps {
+  hasChanges?: boolean;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+function DetailsSheet({
+  license,
+  seasonStartMonth,
+  hasChanges,
+  actions,
+  onClose,
+  children,
+}: DetailsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const subtitle = t('licenses.details.subtitle', { season: formatSeason(license.season, seasonStartMonth) });
+  return (
+    <Sheet
+      title={license.dog.name}
+      subtitle={subtitle}
+      hasChanges={hasChanges}
+      onClose={onClose}
+      footer={actions && <Row>{actions}</Row>}
+    >
+      <LicenseDetails license={license} seasonStartMonth={seasonStartMonth} />
+      {children}
+    </Sheet>
+  );
+}
+
+function ReviewSheet(props: LicenseSheetProps): ReactNode {
+  const { license, federationId, onClose } = props;
+  const { t } = useTranslation();
+  const { approveLicenses } = useLicenseDecisions(federationId);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const form = useForm({ defaultValues: { number: '', level: license.previousLicense?.level ?? null } });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const { submit, isSubmitting } = useFormSubmit(form, async ({ number, level }) => {
+    await approveLicenses({ licenseIds: [license.id], number: number.trim() || undefined, level });
+    onClose();
+  });
+  const numberHint = t(
+    license.previousLicense ? 'licenses.decision.renewalNumberHint' : 'licenses.decision.newNumberHint',
+  );
+  return (
+    <DetailsSheet
+      {...props}
+      hasChanges={isDirty}
+      actions={
+        <>
+          <Button
+            label={t('licenses.decision.reject')}
+            variant="danger"
+            requiresConnection
+            onPress={() => setIsRejecting(true)}
+            style={styles.action}
+          />
+          <Button
+            label={t('licenses.decision.approve')}
+            requiresConnection
+            isLoading={isSubmitting}
+            onPress={submit}
+            style={styles.action}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="level"
+        render={({ value, onChange }) => <LevelField value={value} onChange={onChange} />}
+      />
+      <FormField
+        control={control}
+        name="number"
+        render={(field) => (
+          <LicenseNumberField {...field} placeholder={t('licenses.decision.automatic')} hint={numberHint} />
+        )}
+      />
+      {isRejecting && (
+        <RejectionSheet
+          federationId={federationId}
+          licenses={[license]}
+          onRejected={onClose}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </DetailsSheet>
+  );
+}
+
+function AmendmentSheet(props: LicenseSheetProps): ReactNode {
+  const { license, onClose } = props;
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const [amendLicense] = useAmendLicenseMutation();
+  const [revokeLicense] = useRevokeLicenseMutation();
+  const [isRevoking, setIsRevoking] = useState(false);
+  const form = useForm({ defaultValues: { number: license.number ?? '', level: license.level } });
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const { submit, isSubmitting } = useFormSubmit(form, async (licenseAmendment) => {
+    await amendLicense({ id: license.id, licenseAmendment }).unwrap();
+    showToast({ tone: 'success', message: t('common.saved') });
+    onClose();
+  });
+
+  async function confirmRevocation(reason: string): Promise<void> {
+    await revokeLicense({ id: license.id, licenseRevocation: { reason } }).unwrap();
+    showToast({ tone: 'success', message: t('licenses.register.revoked') });
+    onClose();
+  }
+  return (
+    <DetailsSheet
+      {...props}
+      hasChanges={isDirty}
+      actions={
+        <>
+          <Button
+            label={t('licenses.register.revoke')}
+            variant="danger"
+            requiresConnection
+            onPress={() => setIsRevoking(true)}
+            style={styles.action}
+          />
+          <Button
+            label={t('common.save')}
+            requiresConnection
+            isDisabled={!isDirty}
+            isLoading={isSubmitting}
+            onPress={submit}
+            style={styles.action}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="level"
+        render={({ value, onChange }) => <LevelField value={value} onChange={onChange} />}
+      />
+      <FormField
+        control={control}
+        name="number"
+        rules={rules.required}
+        render={(field) => <LicenseNumberField {...field} />}
+      />
+      {isRevoking && (
+        <ReasonSheet
+          title={t('licenses.register.revokeTitle', { name: license.dog.name })}
+          message={t('licenses.register.revokeMessage')}
+          confirmLabel={t('licenses.register.revokeConfirm')}
+          onConfirm={confirmRevocation}
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
+    </DetailsSheet>
+  );
+}
+
+/** Shows an officer a license, with the actions that its status allows. */
+export function LicenseSheet(props: LicenseSheetProps): ReactNode {
+  if (props.license.status === 'pending') return <ReviewSheet {...props} />;
+  if (props.license.status === 'approved') return <AmendmentSheet {...props} />;
+  return <DetailsSheet {...props} />;
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

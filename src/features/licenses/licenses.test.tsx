@@ -1,0 +1,189 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { OwnLicense, OwnMembership, RegisteredLicense, RegisteredLicensePage } from '@/api/generated';
+import { createOwnDog } from '@/features/dogs/dogs.fixtures';
+import { shareFile } from '@/lib/share-file';
+import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createOwnLicense, createRegisteredLicense, FEDERATION } from './licenses.fixtures';
+
+jest.mock('@/lib/share-file', () => ({ shareFile: jest.fn() }));
+
+const APPROVAL_ROUTE = 'POST /federations/:id/license-approvals';
+const REJECTION_ROUTE = 'POST /federations/:id/license-rejections';
+
+async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', { name });
+  // A sheet's button follows the screen's button of the same name.
+  fireEvent.press(buttons[buttons.length - 1]);
+}
+
+async function waitForRequest(route: string) {
+  await waitFor(() => expect(standIn.listRequests(route)).toHaveLength(1));
+  return standIn.listRequests(route)[0];
+}
+
+describe('handler', () => {
+  function renderAsHandler(path: string, licenses: OwnLicense[]) {
+    standIn.setRoute('GET /dogs', { items: [createOwnDog()] });
+    standIn.setRoute('GET /dogs/:id', createOwnDog());
+    standIn.setRoute('GET /dogs/:id/licenses', { items: licenses });
+    standIn.setRoute('GET /federations', { items: [FEDERATION] });
+    standIn.setRoute('POST /licenses', createOwnLicense());
+    return renderApp(path, { user: {} });
+  }
+
+  it('requests the license named in the link', async () => {
+    await renderAsHandler('/licenses/request?dogId=dog-1&federationId=federation-1&season=2028', []);
+    await pressButton('Send request');
+
+    expect((await waitForRequest('POST /licenses')).body).toEqual({
+      dogId: 'dog-1',
+      federationId: 'federation-1',
+      season: 2028,
+    });
+  });
+
+  it('preselects the next season when the dog holds the current one', async () => {
+    await renderAsHandler('/licenses/request', [createOwnLicense()]);
+
+    await waitFor(() => expect(screen.getByRole('radio', { name: '2028' })).toBeChecked());
+  });
+
+  it('returns to the previous screen after a request', async () => {
+    const app = await renderAsHandler('/dogs/dog-1?tab=licenses', []);
+    await pressButton('Request a license');
+    await pressButton('Send request');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/dogs/dog-1'));
+  });
+
+  it('shows the number of an approved license', async () => {
+    await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense({ status: 'approved', number: '0042' })]);
+
+    expect(await screen.findByText('0042')).toBeOnTheScreen();
+  });
+
+  it('renews in one step', async () => {
+    await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense({ status: 'approved', renewalSeason: 2028 })]);
+    await pressButton('Renew for 2028');
+
+    expect((await waitForRequest('POST /licenses')).body).toMatchObject({ season: 2028 });
+  });
+
+  it('withdraws a pending request after confirmation', async () => {
+    standIn.setRoute('POST /licenses/:id/withdrawal', null);
+    await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense()]);
+    await pressButton('Withdraw request');
+    await pressButton('Withdraw');
+
+    expect((await waitForRequest('POST /licenses/:id/withdrawal')).params).toEqual({ id: 'license-1' });
+  });
+
+  it('shows the reason of a rejection', async () => {
+    await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense({ status: 'rejected', reason: 'Fee unpaid' })]);
+
+    expect(await screen.findByText('Fee unpaid')).toBeOnTheScreen();
+  });
+});
+
+describe('officer', () => {
+  const membership: OwnMembership = {
+    id: 'membership-1',
+    orgId: FEDERATION.id,
+    orgType: 'federation',
+    orgName: FEDERATION.name,
+    role: 'officer',
+  };
+  const approvedLicense = createRegisteredLicense({ status: 'approved', number: '0042', level: 1 });
+
+  function setLicenses(items: RegisteredLicense[]) {
+    standIn.setRoute<RegisteredLicensePage>('GET /federations/:id/licenses', {
+      items,
+      nextCursor: null,
+      totalCount: items.length,
+      currentSeason: 2027,
+      seasonStartMonth: 1,
+    });
+  }
+
+  function renderAsOfficer(path: string, licenses = [createRegisteredLicense()]) {
+    setLicenses(licenses);
+    standIn.setRoute(APPROVAL_ROUTE, { decidedCount: 1, skippedCount: 0 });
+    standIn.setRoute(REJECTION_ROUTE, { decidedCount: 1, skippedCount: 0 });
+    return renderApp(path, { user: { memberships: [membership] } });
+  }
+
+  it('approves with a typed number and level', async () => {
+    await renderAsOfficer('/queue');
+    await pressButton(/Tiago Nunes/);
+    fireEvent.changeText(await screen.findByLabelText('License number'), 'FA-7');
+    fireEvent.press(screen.getByRole('radio', { name: '2' }));
+    await pressButton('Approve');
+
+    expect((await waitForRequest(APPROVAL_ROUTE)).body).toEqual({
+      licenseIds: ['license-1'],
+      number: 'FA-7',
+      level: 2,
+    });
+  });
+
+  it('rejects with a reason', async () => {
+    await renderAsOfficer('/queue');
+    await pressButton('Reject Faísca');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Fee unpaid');
+    await pressButton('Reject');
+
+    expect((await waitForRequest(REJECTION_ROUTE)).body).toEqual({ licenseIds: ['license-1'], reason: 'Fee unpaid' });
+  });
+
+  it('approves only the selected requests', async () => {
+    await renderAsOfficer('/queue', [
+      createRegisteredLicense(),
+      createRegisteredLicense({ id: 'license-2', dog: createOwnDog({ name: 'Kira' }) }),
+    ]);
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Select Kira' }));
+    await pressButton('Approve');
+    await pressButton('Approve 1 license');
+
+    expect((await waitForRequest(APPROVAL_ROUTE)).body).toEqual({ licenseIds: ['license-2'] });
+  });
+
+  it('reloads the queue when another officer decided first', async () => {
+    await renderAsOfficer('/queue');
+    await screen.findByText('Faísca');
+    setLicenses([]);
+    standIn.setProblem(APPROVAL_ROUTE, 409, 'LICENSE_ALREADY_DECIDED');
+    await pressButton('Approve Faísca');
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  });
+
+  it('shows a duplicate number at its field', async () => {
+    standIn.setProblem('PATCH /licenses/:id', 409, 'LICENSE_NUMBER_IN_USE', { field: 'number' });
+    await renderAsOfficer('/federations/federation-1/licenses', [approvedLicense]);
+    await pressButton(/Tiago Nunes/);
+    fireEvent.changeText(await screen.findByLabelText('License number'), '0001');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Another license has this number in the same season.')).toBeOnTheScreen();
+  });
+
+  it('revokes with a reason', async () => {
+    standIn.setRoute('POST /licenses/:id/revocation', null);
+    await renderAsOfficer('/federations/federation-1/licenses', [approvedLicense]);
+    await pressButton(/Tiago Nunes/);
+    await pressButton('Revoke');
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Suspended');
+    await pressButton('Revoke license');
+
+    expect((await waitForRequest('POST /licenses/:id/revocation')).body).toEqual({ reason: 'Suspended' });
+  });
+
+  it('shares the export of the filtered register', async () => {
+    standIn.setRoute('GET /federations/:id/licenses/export', ({ query }) => ({ fileName: `${query.status}.csv` }));
+    await renderAsOfficer('/federations/federation-1/licenses', [approvedLicense]);
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Approved' }));
+    await pressButton('Export CSV');
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalledWith({ fileName: 'approved.csv' }));
+  });
+});

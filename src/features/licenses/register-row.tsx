@@ -1,0 +1,85 @@
+import { formatSeason } from '@domain/seasons';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CardSegment } from '@/components/card-segment';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { SPACING } from '@/constants/theme';
+import { useIsWide } from '@/hooks/use-is-wide';
+import type { LicenseViewProps } from './license-details';
+import { LicenseStatusBadge } from './license-status-badge';
+import { Cell, DogCell, HeaderCell } from './table-cells';
+
+const COLUMN_FLEX = { dog: 6, number: 3, season: 3, level: 2, size: 3, status: 3 };
+
+const NO_VALUE = '–';
+
+function RegisterHeaderRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CardSegment isFirst isLast={false}>
+      <Row style={styles.row}>
+        <HeaderCell flex={COLUMN_FLEX.dog} label={t('sport.dog')} />
+        <HeaderCell flex={COLUMN_FLEX.number} label={t('licenses.number')} />
+        <HeaderCell flex={COLUMN_FLEX.season} label={t('sport.season')} />
+        <HeaderCell flex={COLUMN_FLEX.level} label={t('sport.level')} />
+        <HeaderCell flex={COLUMN_FLEX.size} label={t('sport.size')} />
+        <HeaderCell flex={COLUMN_FLEX.status} label={t('licenses.register.status')} />
+      </Row>
+    </CardSegment>
+  );
+}
+
+interface RegisterRowProps extends LicenseViewProps {
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: () => void;
+}
+
+export function RegisterRow({ license, seasonStartMonth, isFirst, isLast, onOpen }: RegisterRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const season = formatSeason(license.season, seasonStartMonth);
+  return (
+    <>
+      {isWide && isFirst && <RegisterHeaderRow />}
+      <CardSegment isFirst={isFirst && !isWide} isLast={isLast}>
+        <Touchable onPress={onOpen}>
+          <Row style={styles.row}>
+            <DogCell flex={COLUMN_FLEX.dog} license={license} />
+            {isWide ? (
+              <>
+                <Cell flex={COLUMN_FLEX.number}>
+                  <Text variant="bodyStrong">{license.number ?? NO_VALUE}</Text>
+                </Cell>
+                <Cell flex={COLUMN_FLEX.season}>
+                  <Text>{season}</Text>
+                </Cell>
+                <Cell flex={COLUMN_FLEX.level}>
+                  <Text>{license.level ?? NO_VALUE}</Text>
+                </Cell>
+                <Cell flex={COLUMN_FLEX.size}>
+                  <Text>{t(`sport.sizeCategory.${license.dog.sizeCategory}`)}</Text>
+                </Cell>
+                <Cell flex={COLUMN_FLEX.status}>
+                  <LicenseStatusBadge license={license} />
+                </Cell>
+              </>
+            ) : (
+              <Column gap="xs" align="flex-end" style={styles.phoneStatus}>
+                <LicenseStatusBadge license={license} />
+                <Text variant="caption" numberOfLines={1}>
+                  {license.number ? `${license.number} · ${season}` : season}
+                </Text>
+              </Column>
+            )}
+          </Row>
+        </Touchable>
+      </CardSegment>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, phoneStatus: { maxWidth: '50%' } });

@@ -1,0 +1,120 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type RegisteredLicense, useLazyExportFederationLicensesQuery } from '@/api/generated';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { ListScreen } from '@/components/list-screen';
+import { SearchField } from '@/components/search-field';
+import { Text } from '@/components/text';
+import { getQueryData, QueryView } from '@/features/common/query-view';
+import { useAction } from '@/features/common/use-action';
+import { useEndlessList } from '@/features/common/use-endless-list';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useLanguage } from '@/hooks/use-language';
+import { useProfile } from '@/hooks/use-profile';
+import { navigateBack } from '@/lib/navigate-back';
+import { shareFile } from '@/lib/share-file';
+import { LicenseSheet } from './license-sheet';
+import { type RegisterFilter, RegisterFilters } from './register-filters';
+import { RegisterRow } from './register-row';
+
+export function RegisterScreen({ federationId }: { federationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const language = useLanguage();
+  const membership = useProfile()?.memberships.find(({ orgId }) => orgId === federationId);
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<RegisterFilter>({});
+  const [openLicense, setOpenLicense] = useState<RegisteredLicense | null>(null);
+  const search = useDebouncedValue(searchText).trim() || undefined;
+  const queryArguments = { id: federationId, search, ...filter };
+  const list = useEndlessList('listFederationLicenses', queryArguments);
+  const [exportLicenses] = useLazyExportFederationLicensesQuery();
+  const csvExport = useAction(async () => shareFile(await exportLicenses({ ...queryArguments, language }).unwrap()));
+
+  const page = getQueryData(list);
+  const licenses: RegisteredLicense[] = page ? list.items : [];
+  const seasonStartMonth = page?.seasonStartMonth ?? 1;
+  const isFiltered = !!(search || filter.status || filter.season);
+  const exportAction = {
+    label: t('common.exportCsv'),
+    icon: 'download-outline',
+    requiresConnection: true,
+    isDisabled: licenses.length === 0 || csvExport.isRunning,
+    onPress: csvExport.run,
+  } as const;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilter({});
+  }
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t('licenses.noMatchesTitle')}
+      message={t('common.noMatches')}
+      action={{ label: t('licenses.register.clearFilters'), variant: 'secondary', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState icon="ribbon" title={t('licenses.own.emptyTitle')} message={t('licenses.register.emptyMessage')} />
+  );
+  return (
+    <>
+      <ListScreen
+        width="wide"
+        eyebrow={membership?.orgName}
+        title={t('licenses.register.title')}
+        onBack={() => navigateBack('/queue')}
+        actions={
+          membership &&
+          (isWide ? <Button {...exportAction} variant="secondary" size="small" /> : <IconButton {...exportAction} />)
+        }
+        toolbar={
+          membership && <SearchField label={t('licenses.searchLabel')} value={searchText} onChange={setSearchText} />
+        }
+        listHeader={
+          page && (
+            <>
+              <RegisterFilters value={filter} onChange={setFilter} federation={page} />
+              {licenses.length > 0 && (
+                <Text variant="caption" aria-live="polite">
+                  {t('licenses.register.count', { count: page.totalCount })}
+                </Text>
+              )}
+            </>
+          )
+        }
+        items={licenses}
+        getItemKey={({ id }) => id}
+        renderItem={(license, index) => (
+          <RegisterRow
+            license={license}
+            seasonStartMonth={seasonStartMonth}
+            isFirst={index === 0}
+            isLast={index === licenses.length - 1}
+            onOpen={() => setOpenLicense(license)}
+          />
+        )}
+        itemGap="none"
+        onEndReached={list.loadMore}
+        onRefresh={list.refetch}
+        placeholder={
+          <QueryView query={list} skeleton="rows">
+            {() => emptyState}
+          </QueryView>
+        }
+      />
+      {openLicense && (
+        <LicenseSheet
+          federationId={federationId}
+          license={openLicense}
+          seasonStartMonth={seasonStartMonth}
+          onClose={() => setOpenLicense(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { toApiError } from '@/api/api-error';
+import {
+  api,
+  type LicenseApproval,
+  type LicenseDecisionOutcome,
+  type LicenseRejection,
+  useApproveLicensesMutation,
+  useRejectLicensesMutation,
+} from '@/api/generated';
+import { showToast } from '@/lib/toast';
+import { useAppDispatch } from '@/store/hooks';
+
+interface LicenseDecisions {
+  approveLicenses: (approval: LicenseApproval) => Promise<void>;
+  rejectLicenses: (rejection: LicenseRejection) => Promise<void>;
+}
+
+/** Sends a decision and reports its outcome. A request that another officer decided first is not a failure. */
+export function useLicenseDecisions(federationId: string): LicenseDecisions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [sendApproval] = useApproveLicensesMutation();
+  const [sendRejection] = useRejectLicensesMutation();
+
+  function reportOutcome(
+    decision: 'approved' | 'rejected',
+    { decidedCount, skippedCount }: LicenseDecisionOutcome,
+  ): void {
+    const messages = [t(`licenses.decision.${decision}`, { count: decidedCount })];
+    if (skippedCount > 0) messages.push(t('licenses.decision.skipped', { count: skippedCount }));
+    showToast({ tone: 'success', message: messages.join(' ') });
+  }
+
+  function handleStaleRequests(error: unknown): void {
+    if (toApiError(error).code !== 'LICENSE_ALREADY_DECIDED') throw error;
+    dispatch(api.util.invalidateTags(['LicenseRegister']));
+    showToast({ tone: 'info', message: t('problems.LICENSE_ALREADY_DECIDED') });
+  }
+
+  return {
+    approveLicenses: (licenseApproval) =>
+      sendApproval({ id: federationId, licenseApproval })
+        .unwrap()
+        .then((outcome) => reportOutcome('approved', outcome), handleStaleRequests),
+    rejectLicenses: (licenseRejection) =>
+      sendRejection({ id: federationId, licenseRejection })
+        .unwrap()
+        .then((outcome) => reportOutcome('rejected', outcome), handleStaleRequests),
+  };
+}
