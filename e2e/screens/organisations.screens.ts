@@ -1,0 +1,91 @@
+import type { CompetitionModelList, FederationProfile, Profile } from '../../src/api/generated';
+import { callApi } from '../support/accounts';
+import type { ScreenContext, ScreenDefinition } from './screen-definition';
+
+async function findOrganisationId({ user }: ScreenContext) {
+  const { memberships }: Profile = await callApi(user, 'GET /me');
+  return memberships[0].orgId;
+}
+
+function createClubPath(subpath: string) {
+  return async (context: ScreenContext) => `/clubs/${await findOrganisationId(context)}/${subpath}`;
+}
+
+function createFederationPath(subpath: string) {
+  return async (context: ScreenContext) => `/federations/${await findOrganisationId(context)}/${subpath}`;
+}
+
+async function findModelPath(context: ScreenContext) {
+  const federationPath = `/federations/${await findOrganisationId(context)}`;
+  const { items }: CompetitionModelList = await callApi(null, `GET ${federationPath}/competition-models`);
+  return `${federationPath}/models/${items[0].id}`;
+}
+
+async function findRankingRulesPath(context: ScreenContext) {
+  const federationPath = `/federations/${await findOrganisationId(context)}`;
+  const { currentSeason }: FederationProfile = await callApi(null, `GET ${federationPath}`);
+  return `${federationPath}/ranking-rules/${currentSeason}`;
+}
+
+function createButtonPress(labelKey: string): ScreenDefinition['prepare'] {
+  return (page, { t }) =>
+    page
+      .getByRole('button', { name: t(labelKey) })
+      .first()
+      .click();
+}
+
+export default [
+  { name: 'club', account: 'admin', path: '/club' },
+  { name: 'club-without-membership', account: 'newcomer', path: '/club' },
+  { name: 'club-new', account: 'newcomer', path: '/clubs/new' },
+  { name: 'club-profile', account: 'admin', path: createClubPath('profile') },
+  { name: 'club-affiliation', account: 'admin', path: createClubPath('affiliation') },
+  { name: 'club-staff', account: 'admin', path: createClubPath('staff') },
+  {
+    name: 'club-staff-invite',
+    account: 'admin',
+    path: createClubPath('staff'),
+    prepare: createButtonPress('clubs.members.invite.club'),
+  },
+  {
+    name: 'club-staff-member',
+    account: 'admin',
+    path: createClubPath('staff'),
+    prepare: createButtonPress('sport.role.judge'),
+  },
+  { name: 'federation', account: 'officer', path: '/federation' },
+  {
+    name: 'federation-regime-change',
+    account: 'officer',
+    path: '/federation',
+    prepare: (page, { t }) => page.getByRole('radio', { name: t('federations.regime.informative.label') }).click(),
+  },
+  { name: 'federation-profile', account: 'officer', path: createFederationPath('profile') },
+  { name: 'federation-officers', account: 'officer', path: createFederationPath('officers') },
+  { name: 'federation-clubs', account: 'officer', path: createFederationPath('clubs') },
+  {
+    name: 'federation-clubs-reject',
+    account: 'officer',
+    path: createFederationPath('clubs'),
+    prepare: createButtonPress('federations.requests.reject'),
+  },
+  {
+    name: 'federation-clubs-club',
+    account: 'officer',
+    path: createFederationPath('clubs'),
+    prepare: (page) => page.getByRole('button', { name: 'do Douro' }).last().click(),
+  },
+  { name: 'federation-models', account: 'officer', path: createFederationPath('models') },
+  { name: 'federation-model-new', account: 'officer', path: createFederationPath('models/new') },
+  { name: 'federation-model-locked', account: 'officer', path: findModelPath },
+  { name: 'federation-ranking-rules', account: 'officer', path: createFederationPath('ranking-rules') },
+  { name: 'federation-ranking-editor', account: 'officer', path: findRankingRulesPath },
+  { name: 'federation-calendar', account: 'officer', path: '/calendar' },
+  {
+    name: 'federation-calendar-event',
+    account: 'officer',
+    path: '/calendar',
+    prepare: (page) => page.getByRole('button', { name: 'Taça Cidade do Porto' }).first().click(),
+  },
+] satisfies ScreenDefinition[];
