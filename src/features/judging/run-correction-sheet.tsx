@@ -43,7 +43,7 @@ function CorrectionForm({
   const draft = editedDraft ?? createDraft(starter.run);
   const run = toRawRun(draft);
 
-  const editDraft = (action: DraftAction) =>
+  const editDraft = (action: DraftAction): void =>
     setEditedDraft((currentDraft) => reduceDraft(currentDraft ?? draft, action));
 
   async function finishChange(isRecorded: boolean): Promise<void> {

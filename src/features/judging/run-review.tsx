@@ -132,7 +132,9 @@ function RunLogSections({ log }: { log: RunLog }): ReactNode {
   const { t } = useTranslation();
   const heldHistories = log.histories.filter(findHeldVersion);
   const settledHistories = log.histories.filter((history) => !findHeldVersion(history));
-  const renderCard = (history: RunHistory) => <HistoryCard key={history.entryId} history={history} log={log} />;
+  const renderCard = (history: RunHistory): ReactNode => (
+    <HistoryCard key={history.entryId} history={history} log={log} />
+  );
   return (
     <Column gap="lg">
       {heldHistories.length > 0 && (

@@ -22,7 +22,8 @@ function sendBatchAs(userId: string, syncBatch: SyncBatch): AppThunk<Promise<Syn
 }
 
 function announceAnswers(answers: SyncAnswer[]): void {
-  const countAnswers = (status: SyncAnswer['status']) => answers.filter((answer) => answer.status === status).length;
+  const countAnswers = (status: SyncAnswer['status']): number =>
+    answers.filter((answer) => answer.status === status).length;
   if (countAnswers('refused') > 0) {
     showToast({ tone: 'danger', message: i18n.t('judging.sync.refusedToast', { count: countAnswers('refused') }) });
   } else if (countAnswers('held') > 0) {

@@ -31,6 +31,6 @@ export function formatRawRun(t: TFunction, run: RawRun | null): string {
 
 /** Returns "SCT 40 · MCT 72". */
 export function formatCourseTimes(t: TFunction, { sctSeconds, mctSeconds }: CourseFigures): string {
-  const formatTime = (seconds: number | null) => (seconds === null ? '–' : createFormatter(t).number(seconds));
+  const formatTime = (seconds: number | null): string => (seconds === null ? '–' : createFormatter(t).number(seconds));
   return `${t('sport.sct')} ${formatTime(sctSeconds)} · ${t('sport.mct')} ${formatTime(mctSeconds)}`;
 }

@@ -51,11 +51,9 @@ function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
         />
       </Row>
       <Text>{values}</Text>
-      {upload.syncState === 'refused' && (
+      {upload.refusalCode && (
         <>
-          <Text color="danger">
-            {translateProblem(t, { code: upload.refusalCode ?? 'UNEXPECTED_ERROR', params: {} })}
-          </Text>
+          <Text color="danger">{translateProblem(t, { code: upload.refusalCode, params: {} })}</Text>
           <Row justify="flex-end" wrap>
             <Button label={t('judging.sync.discard')} variant="quiet" size="small" onPress={discard.run} />
             <Button

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { JudgingTrial } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { QueryScreen } from '@/features/common/query-view';
@@ -10,13 +11,18 @@ import { useJudgingSession } from '../run-sync-provider';
 import { useJudgingTrial, useJudgingTrials } from '../use-judging-trials';
 import { JudgeAssistant } from './judge-assistant';
 
+function getEmptyReason(trial: JudgingTrial): 'cancelled' | 'noDogs' | 'noStartList' {
+  if (trial.isCancelled) return 'cancelled';
+  return trial.startListPublished ? 'noDogs' : 'noStartList';
+}
+
 export function JudgeAssistantScreen({ trialId }: { trialId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useJudgingTrial(trialId);
   const trials = useJudgingTrials().data ?? [];
   const { isLoaded, rings } = useObservableValue(useJudgingSession().drafts.state);
   const hasDraft = rings.some((ring) => ring.trialId === trialId && Object.values(ring.draftsByEntryId).some(Boolean));
-  const goBack = () => navigateBack('/judging');
+  const goBack = (): void => navigateBack('/judging');
 
   return (
     <QueryScreen
@@ -29,7 +35,7 @@ export function JudgeAssistantScreen({ trialId }: { trialId: string }): ReactNod
         // A run in progress can be confirmed even after the office has emptied the list.
         if (trial.starters.length > 0 || hasDraft)
           return <JudgeAssistant key={trial.id} trial={trial} trials={trials} />;
-        const reason = trial.isCancelled ? 'cancelled' : trial.startListPublished ? 'noDogs' : 'noStartList';
+        const reason = getEmptyReason(trial);
         return (
           <Screen
             eyebrow={trial.eventTitle}

@@ -42,7 +42,7 @@ export function JudgeAssistant({ trial, trials }: { trial: JudgingTrial; trials:
 
   const draft = openStarter && getDraft(ring.state, openStarter);
   const lastStarter = getLastStarter(trial.starters, openStarter);
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <View

@@ -17,7 +17,7 @@ export function createRingState(trialId: string): RingState {
 
 /** Returns the dogs without a run in the order that they open: started drafts, the start list, then skipped dogs. */
 function listWaitingStarters(ring: RingState, starters: JudgingStarter[]): JudgingStarter[] {
-  const getPriority = ({ entryId }: JudgingStarter) => {
+  const getPriority = ({ entryId }: JudgingStarter): number => {
     const skipIndex = ring.skippedEntryIds.indexOf(entryId);
     if (skipIndex >= 0) return 2 + skipIndex;
     return ring.draftsByEntryId[entryId] ? 0 : 1;

@@ -78,10 +78,10 @@ function StarterRow({ trial, ring, starter, onDone }: StarterListProps & { start
 
 /** Returns the matches of `search`, with an exact bib first. */
 function searchStarters(starters: JudgingStarter[], search: string): JudgingStarter[] {
-  const isExactBib = ({ bib }: JudgingStarter) => Number(String(bib) === search.trim());
+  const getPriority = ({ bib }: JudgingStarter): number => (String(bib) === search.trim() ? 0 : 1);
   return starters
     .filter(({ bib, dogName, handlerName }) => matchesSearch([bib, dogName, handlerName].join(' '), search))
-    .sort((a, b) => isExactBib(b) - isExactBib(a));
+    .sort((a, b) => getPriority(a) - getPriority(b));
 }
 
 /** Jumps to any dog, and skips or voids the open one. */

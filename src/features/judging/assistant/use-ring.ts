@@ -43,7 +43,7 @@ export function useRing(trial: JudgingTrial): Ring {
   const openStarter = getOpenStarter(state, trial.starters);
 
   // Commands read the store, not `state`: two key presses can arrive before the next render.
-  const getCurrentState = () => findRing(drafts.state.get().rings, trial.id);
+  const getCurrentState = (): RingState => findRing(drafts.state.get().rings, trial.id);
 
   // Pinning the dog on screen keeps it there when the office reorders the start list.
   useEffect(() => {

@@ -37,7 +37,7 @@ export function CourseFiguresSheet({ trial, trials, onClose }: CourseFiguresShee
   const siblingTrials = listSiblingTrials(trial, trials);
   const bestSeconds = getBestSeconds(trial);
 
-  const toText = (figure: number | null) => (figure === null ? '' : format.number(figure));
+  const toText = (figure: number | null): string => (figure === null ? '' : format.number(figure));
   const form = useForm<CourseFormValues>({
     defaultValues: {
       length: toText(trial.courseLengthM),
