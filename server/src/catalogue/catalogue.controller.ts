@@ -1,6 +1,5 @@
 import { Controller, Delete, Get, Put, Query } from '@nestjs/common';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
-import { Clock } from '../common/clock.js';
 import {
   type ExportedFile,
   exportedFileSchema,
@@ -25,7 +24,6 @@ import {
 import { EventDetailService } from './event-detail.service.js';
 import { EventFollowsService } from './event-follows.service.js';
 import { EventSearchService } from './event-search.service.js';
-import { createICalendarFile } from './icalendar-file.js';
 
 @Controller('events')
 export class CatalogueController {
@@ -33,7 +31,6 @@ export class CatalogueController {
     private readonly eventSearchService: EventSearchService,
     private readonly eventDetailService: EventDetailService,
     private readonly eventFollowsService: EventFollowsService,
-    private readonly clock: Clock,
   ) {}
 
   @Get()
@@ -73,13 +70,12 @@ export class CatalogueController {
   @Get(':id/icalendar')
   @Public()
   @RespondsWith(exportedFileSchema)
-  async exportEventCalendar(
+  exportEventCalendar(
     @CurrentUserId() userId: string | null,
     @IdParam() eventId: string,
     @Query({ schema: languageQuerySchema }) { language }: LanguageQuery,
   ): Promise<ExportedFile> {
-    const event = await this.eventDetailService.getEventDetail(userId, eventId);
-    return createICalendarFile(event, language, this.clock.now());
+    return this.eventDetailService.exportCalendar(userId, eventId, language);
   }
 
   @Put(':id/follow')

@@ -108,7 +108,6 @@ export const eventDetailSchema = catalogueEventSchema
     seasonLabel: z.string().describe('The season of the first day, such as "2027" or "2026/27".'),
     cancellationReason: z.string().nullable(),
     sanctionRevocationReason: z.string().nullable(),
-    webUrl: z.string().describe('The link to share. It opens the app where that is installed.'),
     trials: z.array(catalogueTrialSchema),
   })
   .meta({ id: 'EventDetail' });

@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import type { ExportedFile, Language } from '../common/common.schemas.js';
 import { Clock } from '../common/clock.js';
 import { CONFIGURATION, type Configuration } from '../configuration/configuration.js';
 import { formatSeason, getSeason } from '../domain/seasons.js';
@@ -10,6 +11,7 @@ import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { loadCatalogueEvents } from './catalogue-events.js';
 import type { CatalogueTrial, EventDetail } from './catalogue.schemas.js';
+import { createICalendarFile } from './icalendar-file.js';
 
 function createNotFoundProblem(eventId: string): ProblemException {
   return new ProblemException('NOT_FOUND', `Event ${eventId} does not exist or is not visible to the user.`);
@@ -55,9 +57,13 @@ export class EventDetailService {
       seasonLabel: formatSeason(getSeason(event.startDate, seasonStartMonth), seasonStartMonth),
       cancellationReason: event.cancellationReason,
       sanctionRevocationReason: event.sanctionRevocationReason,
-      webUrl: new URL(`/events/${eventId}`, this.configuration.APP_URL).href,
       trials,
     };
+  }
+
+  async exportCalendar(userId: string | null, eventId: string, language: Language): Promise<ExportedFile> {
+    const eventUrl = new URL(`/events/${eventId}`, this.configuration.APP_URL).href;
+    return createICalendarFile(await this.getEventDetail(userId, eventId), eventUrl, language, this.clock.now());
   }
 
   private async listTrials(eventId: string): Promise<CatalogueTrial[]> {

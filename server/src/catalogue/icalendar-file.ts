@@ -5,7 +5,7 @@ import { addCalendarDays } from '../common/time-zones.js';
 import { getTranslator, LOCALE_TAGS } from '../i18n/translator.js';
 import type { EventDetail } from './catalogue.schemas.js';
 
-function formatDescription(event: EventDetail, language: Language): string {
+function formatDescription(event: EventDetail, eventUrl: string, language: Language): string {
   const t = getTranslator(language);
   const closingTime = event.entryClose.toLocaleString(LOCALE_TAGS[language], {
     dateStyle: 'long',
@@ -15,13 +15,13 @@ function formatDescription(event: EventDetail, language: Language): string {
   const summary = [
     t('catalogue.organiser', { clubName: event.clubName }),
     t('catalogue.entryClose', { closingTime }),
-    event.webUrl,
+    eventUrl,
   ].join('\n');
   return [summary, event.description].filter(Boolean).join('\n\n');
 }
 
 /** Creates an all-day iCalendar event. Its UID is the event's id, so importing it again updates the earlier copy. */
-export function createICalendarFile(event: EventDetail, language: Language, now: Date): ExportedFile {
+export function createICalendarFile(event: EventDetail, eventUrl: string, language: Language, now: Date): ExportedFile {
   const calendar = new ICalCalendar({ prodId: { company: 'Salto', product: 'Salto', language } });
   calendar.createEvent({
     id: event.id,
@@ -32,8 +32,8 @@ export function createICalendarFile(event: EventDetail, language: Language, now:
     end: new Date(`${addCalendarDays(event.endDate, 1)}T00:00Z`),
     summary: event.title,
     location: event.venue,
-    description: formatDescription(event, language),
-    url: event.webUrl,
+    description: formatDescription(event, eventUrl, language),
+    url: eventUrl,
     status: event.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
   return { fileName: createFileName(event.title, 'ics'), mimeType: 'text/calendar', content: calendar.toString() };

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type EventDetail, useLazyExportEventCalendarQuery } from '@/api/generated';
+import { IconButton } from '@/components/icon-button';
+import { useAction } from '@/features/common/use-action';
+import { useShareLink } from '@/features/common/use-share-link';
+import { useLanguage } from '@/hooks/use-language';
+import { useOrganisationRole } from '@/hooks/use-roles';
+import { shareFile } from '@/lib/share-file';
+
+/** The header buttons of the event detail. */
+export function EventActions({ event }: { event: EventDetail }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const shareLink = useShareLink();
+  const clubRole = useOrganisationRole(event.clubId);
+  const [exportEventCalendar] = useLazyExportEventCalendarQuery();
+  const addToCalendar = useAction(async () => shareFile(await exportEventCalendar({ id: event.id, language }).unwrap()));
+  const isPublic = event.status !== 'draft';
+  return (
+    <>
+      {(clubRole === 'admin' || clubRole === 'staff') && <IconButton icon="briefcase-outline" label={t('events.detail.manage')} onPress={() => router.push(`/events/${event.id}/manage`)} />}
+      {clubRole === 'judge' && isPublic && event.isUpcoming && <IconButton icon="stopwatch-outline" label={t('events.detail.judge')} onPress={() => router.dismissTo('/judging')} />}
+      {isPublic && event.isUpcoming && event.status !== 'cancelled' && <IconButton icon="calendar-outline" label={t('events.detail.addToCalendar')} requiresConnection onPress={addToCalendar.run} />}
+      {isPublic && <IconButton icon="share-outline" label={t('common.share')} onPress={() => shareLink(event.title, `/events/${event.id}`)} />}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type EventDetail, type EventStatus, useGetEventQuery } from '@/api/generated';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Row, SplitLayout } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { QueryScreen } from '@/features/common/query-view';
+import { EventStatusBadge } from '@/features/common/status-badges';
+import { EventEntryFooter } from '@/features/entries/event-entry-footer';
+import { useNow } from '@/hooks/use-now';
+import { getDisplayStatus } from './display-status';
+import { EntryRequirements, EventAbout } from './event-about';
+import { EventActions } from './event-actions';
+import { EventCallouts } from './event-callouts';
+import { EnteredBadge } from './event-card';
+import { EventFacts } from './event-facts';
+import { TrialSchedule } from './trial-schedule';
+
+const EVENT_DAY_ICONS = { live: 'radio', results: 'trophy', startLists: 'list' } as const;
+
+/** Returns what the event day screen has to show, or null while it has nothing. */
+function getEventDayContent({ trials }: EventDetail, status: EventStatus): keyof typeof EVENT_DAY_ICONS | null {
+  if (status === 'running') return 'live';
+  if (trials.some((trial) => trial.resultsPublished)) return 'results';
+  return status !== 'cancelled' && trials.some((trial) => trial.startListPublished) ? 'startLists' : null;
+}
+
+function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: () => unknown }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const status = getDisplayStatus(event, now);
+  const acceptsEntries = status === 'published' || status === 'draft';
+
+  function renderFooter(): ReactNode {
+    if (status === 'published') return <EventEntryFooter event={event} />;
+    const content = getEventDayContent(event, status);
+    if (content) return <Button label={t(`events.detail.eventDay.${content}`)} icon={EVENT_DAY_ICONS[content]} onPress={() => router.push(`/events/${event.id}/day`)} />;
+    return event.isEntered && <Button label={t('events.detail.myEntries')} icon="ticket" variant="tonal" onPress={() => router.dismissTo('/entries')} />;
+  }
+
+  return (
+    <Screen
+      width="wide"
+      eyebrow={`${event.federationShortName} · ${event.clubName}`}
+      title={event.title}
+      actions={<EventActions event={event} />}
+      hero={
+        <Row wrap>
+          <EventStatusBadge status={status} />
+          {event.isEntered && <EnteredBadge />}
+          {acceptsEntries && <Badge tone="plain" label={t(`events.requirements.badge.${event.licenseRegime}`)} />}
+        </Row>
+      }
+      footer={renderFooter()}
+      onRefresh={onRefresh}
+    >
+      <EventCallouts event={event} />
+      <SplitLayout
+        aside={
+          <>
+            {acceptsEntries && <EntryRequirements event={event} />}
+            <EventAbout event={event} />
+          </>
+        }
+      >
+        <EventFacts event={event} status={status} now={now} />
+        <TrialSchedule trials={event.trials} eventStatus={status} />
+      </SplitLayout>
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
+  const query = useGetEventQuery({ id: eventId });
+  return <QueryScreen query={query} skeleton="rows">{(event) => <EventDetailView event={event} onRefresh={query.refetch} />}</QueryScreen>;
+}
