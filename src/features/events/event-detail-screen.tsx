@@ -8,6 +8,7 @@ import { Row, SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { QueryScreen } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { EventDogEligibility } from '@/features/entries/event-dog-eligibility';
 import { EventEntryFooter } from '@/features/entries/event-entry-footer';
 import { useNow } from '@/hooks/use-now';
 import { getDisplayStatus } from './display-status';
@@ -66,6 +67,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
         }
       >
         <EventFacts event={event} status={status} now={now} />
+        <EventDogEligibility event={{ id: event.id, status }} />
         <TrialSchedule trials={event.trials} eventStatus={status} />
       </SplitLayout>
     </Screen>
