@@ -2372,8 +2372,6 @@ export type EventDetail = {
   seasonLabel: string;
   cancellationReason: string | null;
   sanctionRevocationReason: string | null;
-  /** The link to share. It opens the app where that is installed. */
-  webUrl: string;
   trials: CatalogueTrial[];
 };
 export type EventDuplication = {

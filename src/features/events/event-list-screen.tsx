@@ -20,11 +20,17 @@ interface EventListScreenProps extends ScreenFrameProps {
 }
 
 /** An endless list of the events that match `queryArguments`. */
-export function EventListScreen({ queryArguments, isGroupedByMonth = true, emptyState, listEnd, ...screenProps }: EventListScreenProps): ReactNode {
+export function EventListScreen({
+  queryArguments,
+  isGroupedByMonth = true,
+  emptyState,
+  listEnd,
+  ...screenProps
+}: EventListScreenProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const list = useEndlessList('listEvents', queryArguments);
-  const monthCounts = list.pages.flatMap((page) => page.monthCounts);
+  const monthCounts = list.data?.monthCounts ?? [];
 
   function renderRow(row: EventRow): ReactNode {
     if (row.type === 'event') return <EventCard event={row.event} />;
@@ -42,7 +48,7 @@ export function EventListScreen({ queryArguments, isGroupedByMonth = true, empty
       onEndReached={list.loadMore}
       onRefresh={list.refetch}
       placeholder={<QueryView query={list}>{() => emptyState}</QueryView>}
-      listFooter={list.pages.at(-1)?.nextCursor === null && listEnd}
+      listFooter={!!list.data && !list.isLoadingMore && listEnd}
     />
   );
 }
