@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { api, type Profile } from '@/api/generated';
 import { AppProviders } from '@/app-providers';
@@ -20,9 +20,10 @@ beforeEach(() => {
   standIn.reset();
   addDefaultRoutes(standIn, standInData);
 });
-afterEach(async () => {
+afterEach(() => {
+  cleanup();
   // Cancels the cache's timers, which would keep the Jest worker alive.
-  await act(async () => stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState())));
+  stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
 });
 afterAll(() => standIn.stop());
 
@@ -51,10 +52,8 @@ export async function renderApp(path: string, { user, dependencies }: RenderOpti
       </AppProviders>
     ),
   });
-  // renderRouter installs fake timers, under which HTTP responses never arrive.
-  await act(async () => {
-    jest.runOnlyPendingTimers();
-    jest.useRealTimers();
-  });
+  // renderRouter enables fake timers, which would make findBy queries skip ahead of HTTP responses.
+  jest.useRealTimers();
+  await act(async () => {});
   return Object.assign(result, { store });
 }

@@ -36,6 +36,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
 
 /** `data` is the first page; `items` holds the items of every loaded page. */
 interface EndlessList<ListPage extends Page> extends QueryResult<ListPage> {
+  pages: ListPage[];
   items: ListPage['items'];
   loadMore: () => void;
   isLoadingMore: boolean;
@@ -54,6 +55,7 @@ export function useEndlessList<Name extends PagedEndpointName>(
   const pages = (query.error ? query.currentData : query.data)?.pages as (PageOf<Name> & Page)[] | undefined;
   return {
     data: pages?.[0],
+    pages: pages ?? [],
     items: (pages?.flatMap((page): unknown[] => page.items) ?? []) as (PageOf<Name> & Page)['items'],
     error: query.error,
     refetch: query.refetch,
