@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { PasskeySignInButton } from '@/features/passkeys/passkey-sign-in-button';
 import { useLanguage } from '@/hooks/use-language';
 import { useDependencies } from '@/lib/dependencies';
 import { AuthFrame } from './auth-frame';
@@ -36,22 +37,41 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   });
 
   return (
-    <AuthFrame title={t('auth.signIn')} leading={router.canGoBack() && <IconButton icon="close" label={t('common.close')} onPress={router.back} />}>
+    <AuthFrame
+      title={t('auth.signIn')}
+      leading={router.canGoBack() && <IconButton icon="close" label={t('common.close')} onPress={router.back} />}
+    >
       <Column gap="none" align="center">
         <Mascot width={Math.min(320, height * 0.36)} />
-        <Text variant="display" color="primary" role="heading">Salto</Text>
-        <Text color="textSecondary" align="center">{t('auth.tagline')}</Text>
+        <Text variant="display" color="primary" role="heading">
+          Salto
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('auth.tagline')}
+        </Text>
       </Column>
       <FormField
         control={form.control}
         name="email"
         rules={rules.required}
         render={(field) => (
-          <TextField {...field} label={t('common.email')} placeholder={t('auth.emailPlaceholder')} icon="mail-outline" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} enterKeyHint="send" onSubmitEditing={submit} />
+          <TextField
+            {...field}
+            label={t('common.email')}
+            placeholder={t('auth.emailPlaceholder')}
+            icon="mail-outline"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={submit}
+          />
         )}
       />
       <Column>
         <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />
+        <PasskeySignInButton />
         <Button label={t('auth.browse')} variant="quiet" size="small" onPress={() => router.dismissTo('/events')} />
       </Column>
       {SignInAccessory && <SignInAccessory />}

@@ -38,6 +38,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
 interface EndlessList<ListPage extends Page> extends QueryResult<ListPage> {
   pages: ListPage[];
   items: ListPage['items'];
+  hasMore: boolean;
   loadMore: () => void;
   isLoadingMore: boolean;
   /** True while the items are still those of the previous arguments. */
@@ -59,6 +60,7 @@ export function useEndlessList<Name extends PagedEndpointName>(
     items: (pages?.flatMap((page): unknown[] => page.items) ?? []) as (PageOf<Name> & Page)['items'],
     error: query.error,
     refetch: query.refetch,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     isStale: query.data !== query.currentData,
     loadMore: () => {

@@ -41,6 +41,8 @@ export function getDestinationIcon(name: DestinationName, isActive: boolean): Ic
 export function useActiveDestination(): DestinationName | undefined {
   const pathname = usePathname();
   if (/^\/events\/(new|[^/]+\/(manage|edit))|\/start-list$/.test(pathname)) return 'club';
+  if (/^\/clubs\/[^/]+\/./.test(pathname)) return 'club';
+  if (/^\/federations\/[^/]+\/./.test(pathname)) return 'federation';
   if (pathname.endsWith('/judge')) return 'judging';
   const rootPath = `/${pathname.split('/')[1]}`;
   return (Object.keys(DESTINATIONS) as DestinationName[]).find((name) => DESTINATIONS[name].href === rootPath);
