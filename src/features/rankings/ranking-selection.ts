@@ -1,0 +1,36 @@
+import type { FederationProfile, RankingClass } from '@/api/generated';
+import { LEVELS, SIZE_CATEGORIES } from '@/features/common/trial-names';
+
+/** The route's parameters. Any of them may be missing or malformed. */
+export type RankingParams = Partial<Record<'federationId' | 'season' | 'level' | 'sizeCategory', string>>;
+
+/** Returns the current season and every season with results, latest first. */
+export function listSeasons(federation: FederationProfile, classes: RankingClass[]): number[] {
+  return [...new Set([federation.currentSeason, ...classes.map((item) => item.season)])].sort(
+    (left, right) => right - left,
+  );
+}
+
+/** Completes `params`, preferring a season, level and size that have results. `classes` is sorted latest season first. */
+export function selectRankingClass(
+  params: RankingParams,
+  federation: FederationProfile,
+  classes: RankingClass[],
+): RankingClass {
+  const season =
+    listSeasons(federation, classes).find((option) => String(option) === params.season) ??
+    classes[0]?.season ??
+    federation.currentSeason;
+  const seasonClasses = classes.filter((item) => item.season === season);
+  const level =
+    LEVELS.find((option) => String(option) === params.level) ??
+    LEVELS.find((option) => seasonClasses.some((item) => item.level === option)) ??
+    1;
+  const sizeCategory =
+    SIZE_CATEGORIES.find((option) => option === params.sizeCategory) ??
+    SIZE_CATEGORIES.find((option) =>
+      seasonClasses.some((item) => item.level === level && item.sizeCategory === option),
+    ) ??
+    'S';
+  return { season, level, sizeCategory };
+}

@@ -1,0 +1,176 @@
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type FederationProfile,
+  type RankingClass,
+  type RankingItem,
+  useListFederationsQuery,
+  useListRankingClassesQuery,
+} from '@/api/generated';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { ListScreen } from '@/components/list-screen';
+import { Screen } from '@/components/screen';
+import type { ScreenFrameProps } from '@/components/screen-frame';
+import { SectionHeader } from '@/components/section';
+import { Text } from '@/components/text';
+import { QueryScreen, QueryView } from '@/features/common/query-view';
+import { useEndlessList } from '@/features/common/use-endless-list';
+import { useShareLink } from '@/features/common/use-share-link';
+import { CompetitorRow } from '@/features/results/competitor-row';
+import type { CompetitorTable } from '@/features/results/competitor-table';
+import { Podium } from '@/features/results/podium';
+import { useProfile } from '@/hooks/use-profile';
+import { CountedResultsSheet } from './counted-results-sheet';
+import { RankingFilters } from './ranking-filters';
+import { listSeasons, type RankingParams, selectRankingClass } from './ranking-selection';
+
+function getFrameProps(t: TFunction): ScreenFrameProps {
+  return { eyebrow: t('sport.season'), title: t('rankings.title') };
+}
+
+function createRankingTable(t: TFunction, items: RankingItem[]): CompetitorTable {
+  return {
+    isRanked: true,
+    figuresLabel: t('results.column.points'),
+    columns: [t('rankings.resultsColumn'), t('results.column.points')],
+    rows: items.map((item) => ({
+      ...item,
+      position: item.rank,
+      figures: [t('results.pointCount', { count: item.points })],
+      cells: [String(item.countedResultCount), String(item.points)],
+    })),
+  };
+}
+
+function EmptyRanking(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="trophy"
+      title={t('rankings.emptyTitle')}
+      message={t('rankings.emptyMessage')}
+      action={{ label: t('results.findEvent'), variant: 'secondary', onPress: () => router.navigate('/events') }}
+    />
+  );
+}
+
+interface FederationRankingProps {
+  params: RankingParams;
+  federations: FederationProfile[];
+  federation: FederationProfile;
+}
+
+function RankingList({
+  params,
+  federations,
+  federation,
+  classes,
+}: FederationRankingProps & { classes: RankingClass[] }): ReactNode {
+  const { t } = useTranslation();
+  const shareLink = useShareLink();
+  const [selectedDogId, setSelectedDogId] = useState<string | null>(null);
+  const rankingClass = selectRankingClass(params, federation, classes);
+  const { season, level, sizeCategory } = rankingClass;
+  const ranking = useEndlessList('getRanking', { id: federation.id, ...rankingClass });
+  // The previous class's rows must not appear under the new selection.
+  const firstPage = ranking.isStale ? undefined : ranking.data;
+  const table = createRankingTable(t, firstPage ? ranking.items : []);
+  const selectedStanding = ranking.items.find((item) => item.dogId === selectedDogId);
+  const className = `${t('sport.levelNumber', { level })} · ${t(`sport.sizeCategory.${sizeCategory}`)}`;
+  const path = `/rankings?federationId=${federation.id}&season=${season}&level=${level}&sizeCategory=${sizeCategory}`;
+  return (
+    <>
+      <ListScreen
+        {...getFrameProps(t)}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => shareLink(`${federation.shortName} · ${className}`, path)}
+          />
+        }
+        onRefresh={ranking.refetch}
+        listHeader={
+          <>
+            <RankingFilters
+              federations={federations}
+              federation={federation}
+              seasons={listSeasons(federation, classes)}
+              rankingClass={rankingClass}
+            />
+            <Podium rows={table.rows} />
+            {!!firstPage?.dogCount && (
+              <SectionHeader title={className} detail={t('sport.dogCount', { count: firstPage.dogCount })} />
+            )}
+            {!!firstPage?.dogCount && !!firstPage.bestResultCount && (
+              <Text variant="caption">{t('rankings.bestResults', { count: firstPage.bestResultCount })}</Text>
+            )}
+          </>
+        }
+        items={table.rows}
+        getItemKey={(row) => row.dogId}
+        itemGap="none"
+        renderItem={(row, index) => (
+          <CompetitorRow
+            table={table}
+            row={row}
+            isOwn={!!ranking.items[index]?.isOwnDog}
+            onPress={() => setSelectedDogId(row.dogId)}
+          />
+        )}
+        onEndReached={ranking.loadMore}
+        placeholder={
+          <QueryView query={{ ...ranking, data: firstPage }} skeleton="rows">
+            {() => <EmptyRanking />}
+          </QueryView>
+        }
+      />
+      {selectedStanding && (
+        <CountedResultsSheet
+          federationId={federation.id}
+          rankingClass={rankingClass}
+          standing={selectedStanding}
+          onClose={() => setSelectedDogId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function FederationRanking(props: FederationRankingProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useListRankingClassesQuery({ id: props.federation.id });
+  return (
+    <QueryScreen {...getFrameProps(t)} query={query} skeleton="rows">
+      {({ items }) => <RankingList {...props} classes={items} />}
+    </QueryScreen>
+  );
+}
+
+export function RankingsScreen({ params }: { params: RankingParams }): ReactNode {
+  const { t } = useTranslation();
+  const country = useProfile()?.country;
+  const query = useListFederationsQuery();
+  return (
+    <QueryScreen {...getFrameProps(t)} query={query} skeleton="rows">
+      {({ items: federations }) => {
+        const federation =
+          federations.find(({ id }) => id === params.federationId) ??
+          federations.find((option) => option.country === country) ??
+          federations[0];
+        if (!federation)
+          return (
+            <Screen {...getFrameProps(t)}>
+              <EmptyRanking />
+            </Screen>
+          );
+        return (
+          <FederationRanking key={federation.id} params={params} federations={federations} federation={federation} />
+        );
+      }}
+    </QueryScreen>
+  );
+}

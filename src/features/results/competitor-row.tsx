@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { CardSegment } from '@/components/card-segment';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { RunResultBadge } from '@/features/common/status-badges';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useTheme } from '@/hooks/use-theme';
+import { type CompetitorTable, type CompetitorTableRow, formatHandlerName } from './competitor-table';
+import { POSITION_MARKER_SIZE, PositionMarker } from './position-marker';
+
+function TableHeader({ table }: { table: CompetitorTable }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row align="flex-end" style={[styles.header, { borderColor: colors.border }]}>
+      <Text variant="label" color="textSecondary" style={styles.name}>
+        {t('sport.dog')}
+      </Text>
+      {table.columns.map((column, index) => (
+        <Text key={index} variant="label" color="textSecondary" align="right" style={styles.cell}>
+          {column}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function RowContent({ row, isOwn }: { row: CompetitorTableRow; isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const handlerName = formatHandlerName(t, row.handlerName);
+  const [mainFigure, secondFigure] = row.figures;
+  return (
+    <>
+      <Column fill gap="none">
+        <Row justify="space-between">
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {row.dogName}
+          </Text>
+          {row.result && <RunResultBadge result={row.result} />}
+          {row.badge && <Badge {...row.badge} />}
+        </Row>
+        <Text variant="caption" numberOfLines={1}>
+          {isOwn ? t('results.ownDog', { handlerName }) : handlerName}
+        </Text>
+      </Column>
+      {isWide ? (
+        row.cells.map((cell, index) => (
+          <Text key={index} align="right" style={styles.cell}>
+            {cell}
+          </Text>
+        ))
+      ) : (
+        <Column gap="none" align="flex-end" style={styles.figures}>
+          <Text variant="bodyStrong">{mainFigure}</Text>
+          {!!secondFigure && <Text variant="caption">{secondFigure}</Text>}
+        </Column>
+      )}
+    </>
+  );
+}
+
+interface CompetitorRowProps {
+  table: CompetitorTable;
+  row: CompetitorTableRow;
+  isOwn: boolean;
+  onPress?: () => void;
+}
+
+/** One row of `table`: two figures on a phone, and every column under a header on a wide screen. */
+export function CompetitorRow({ table, row, isOwn, onPress }: CompetitorRowProps): ReactNode {
+  const { colors } = useTheme();
+  const isWide = useIsWide();
+  const isFirst = row === table.rows[0];
+  const isLast = row === table.rows.at(-1);
+  const rowStyle = [styles.row, isOwn && { backgroundColor: colors.primaryContainer, borderColor: colors.primary }];
+  const content = (
+    <>
+      <PositionMarker position={row.position} isRanked={table.isRanked} />
+      <RowContent row={row} isOwn={isOwn} />
+    </>
+  );
+  return (
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      style={[styles.segment, isFirst && styles.first, isLast ? styles.last : styles.undivided]}
+    >
+      {isFirst && isWide && <TableHeader table={table} />}
+      {onPress ? (
+        <Touchable onPress={onPress} style={rowStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { paddingHorizontal: SPACING.xs, paddingVertical: 1 },
+  first: { paddingTop: 6 },
+  last: { paddingBottom: 6 },
+  undivided: { borderBottomWidth: 0 },
+  header: {
+    paddingVertical: SPACING.sm,
+    paddingLeft: POSITION_MARKER_SIZE + SPACING.lg + 1,
+    paddingRight: SPACING.md + 1,
+    marginBottom: SPACING.xs,
+    borderBottomWidth: 1,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.md + 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  name: { flex: 1 },
+  cell: { width: '8%' },
+  figures: { minWidth: 44 },
+});

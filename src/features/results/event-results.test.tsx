@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { EventDay, ResultsOverview, ResultsOverviewTrial } from '@/api/generated';
+import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createCompetitor, createOwnRun, createResult, createScheduledTrial } from './results.fixtures';
+
+describe('event day', () => {
+  function openEventDay(values: Partial<EventDay> = {}) {
+    standIn.setRoute<EventDay>('GET /events/:id/day', {
+      event: { id: 'event-1', title: 'Taça da Primavera', venue: 'Lisboa', status: 'running' },
+      today: '2027-03-13',
+      trials: [
+        { ...createScheduledTrial({ id: 'trial-0', date: '2027-03-12', level: 1, state: 'published' }), runningDog: null },
+        { ...createScheduledTrial(), runningDog: createCompetitor('Luna', 31) },
+      ],
+      ownRuns: [],
+      ...values,
+    });
+    return renderApp('/events/event-1/day', { user: {} });
+  }
+
+  it('leads with the handler’s next run', async () => {
+    await openEventDay({ ownRuns: [createOwnRun()] });
+
+    expect(await screen.findByRole('button', { name: /Your next run/ })).toHaveTextContent(/4dogs before Faísca.*about 5 min/);
+  });
+
+  it('shows the provisional rank of a run that is scored', async () => {
+    await openEventDay({ ownRuns: [createOwnRun({ result: createResult('Faísca', { rank: 3 }) })] });
+
+    expect(await screen.findByText('3rd, provisional')).toBeOnTheScreen();
+  });
+
+  it('opens on the current day at the venue', async () => {
+    await openEventDay();
+
+    expect(await screen.findAllByText('Running: 31 · Luna')).not.toHaveLength(0);
+    expect(screen.queryByText('Agility · Level 1 · M')).not.toBeOnTheScreen();
+  });
+
+  it('switches to another day', async () => {
+    await openEventDay();
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Fri 12 March' }));
+
+    expect(screen.getByText('Agility · Level 1 · M')).toBeOnTheScreen();
+  });
+});
+
+describe('the organiser’s Results tab', () => {
+  const PUBLISH_ROUTE = 'POST /events/:id/results/publish';
+
+  function openResultsTab(...trialValues: Partial<ResultsOverviewTrial>[]) {
+    const trials = trialValues.map((values) => ({
+      ...createScheduledTrial({ state: 'complete', runCount: 4 }),
+      hasCourseTimes: true,
+      isAmended: false,
+      heldRunCount: 0,
+      overwrittenRunCount: 0,
+      competitorsWithoutRun: [],
+      ...values,
+    }));
+    standIn.setRoute<ResultsOverview>('GET /events/:id/results', { trials });
+    standIn.setRoute(PUBLISH_ROUTE, null);
+    return renderApp('/events/event-1/manage/results', { user: {} });
+  }
+
+  async function confirmPublication() {
+    fireEvent.press(await screen.findByRole('button', { name: 'Publish' }));
+    await waitFor(() => expect(standIn.listRequests(PUBLISH_ROUTE)).toHaveLength(1));
+    return standIn.listRequests(PUBLISH_ROUTE)[0].body;
+  }
+
+  it('publishes only the complete trials that need no decision', async () => {
+    await openResultsTab({ id: 'ready' }, { id: 'held', heldRunCount: 1 }, { id: 'unmeasured', hasCourseTimes: false }, { id: 'live', state: 'live' });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Publish 1 complete trial' }));
+
+    expect(await confirmPublication()).toEqual({ trialIds: ['ready'], allowsMissingRuns: false });
+  });
+
+  it('names the dogs without a run before publishing them as DNS', async () => {
+    await openResultsTab({ state: 'live', competitorsWithoutRun: [createCompetitor('Zeus')] });
+    fireEvent.press(await screen.findByText('Agility · Level 2 · M'));
+    expect(screen.getByText('Zeus')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Publish results' }));
+
+    expect(await screen.findByText(/1 dog has no run/)).toBeOnTheScreen();
+    expect(await confirmPublication()).toEqual({ trialIds: ['trial-1'], allowsMissingRuns: true });
+  });
+
+  it('blocks publication until the course times are set', async () => {
+    await openResultsTab({ hasCourseTimes: false });
+
+    fireEvent.press(await screen.findByText('Agility · Level 2 · M'));
+
+    expect(screen.getByRole('button', { name: 'Publish results' })).toBeDisabled();
+  });
+});

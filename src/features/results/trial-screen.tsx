@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TrialOverview, useGetTrialOverviewQuery } from '@/api/generated';
+import { IconButton } from '@/components/icon-button';
+import { Column, Row } from '@/components/layout';
+import { ListScreen } from '@/components/list-screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+import { QueryScreen } from '@/features/common/query-view';
+import { formatTrialName } from '@/features/common/trial-names';
+import { useIsWide } from '@/hooks/use-is-wide';
+import { useProfile } from '@/hooks/use-profile';
+import { navigateBack } from '@/lib/navigate-back';
+import { CompetitorRow } from './competitor-row';
+import { Podium } from './podium';
+import { ResultSheet } from './result-sheet';
+import { TrialActionsSheet } from './trial-actions-sheet';
+import { TrialPlaceholder } from './trial-placeholder';
+import { TrialStatusCard } from './trial-status-card';
+import { TRIAL_TABS, type TrialContent, type TrialTab, useTrialContent } from './use-trial-content';
+
+function getDefaultTab({ state, runCount, canSeeProvisionalResults }: TrialOverview, isVisitor: boolean): TrialTab {
+  const hasVisibleResults = state === 'published' || (canSeeProvisionalResults && runCount > 0);
+  return isVisitor || hasVisibleResults ? 'results' : 'startList';
+}
+
+function TableSummary({ content: { table, status } }: { content: TrialContent }): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  if (!table?.rows.length) return null;
+  return (
+    <>
+      {(status === 'published' || status === 'amended') && <Podium rows={table.rows} />}
+      <Row align="flex-end">
+        <Column fill>
+          <Text variant="caption">{t(`results.status.${status}`)}</Text>
+        </Column>
+        {!isWide && <Text variant="caption">{table.figuresLabel}</Text>}
+      </Row>
+    </>
+  );
+}
+
+function LoadedTrialScreen({ overview, initialTab }: { overview: TrialOverview; initialTab?: string }): ReactNode {
+  const { t } = useTranslation();
+  const isVisitor = useProfile() === null;
+  const tabs = TRIAL_TABS.filter((option) => option !== 'combined' || overview.hasCombinedResults);
+  const [tab, setTab] = useState(tabs.find((option) => option === initialTab) ?? getDefaultTab(overview, isVisitor));
+  const [selectedDogId, setSelectedDogId] = useState<string | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const content = useTrialContent(overview, tab);
+  const { trial, table } = content;
+  const selectedResult = table?.rows.find((row) => row.dogId === selectedDogId)?.result;
+  return (
+    <>
+      <ListScreen
+        width="wide"
+        eyebrow={trial.event.title}
+        title={formatTrialName(t, trial)}
+        actions={
+          <IconButton icon="share-outline" label={t('results.shareOrPrint')} onPress={() => setIsSharing(true)} />
+        }
+        onBack={() => navigateBack(`/events/${trial.event.id}/day`)}
+        onRefresh={table && content.query.refetch}
+        listHeader={
+          <>
+            <TrialStatusCard trial={trial} startList={content.startList} />
+            <SegmentedControl
+              options={tabs.map((value) => ({ value, label: t(`results.tab.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+            <TableSummary content={content} />
+          </>
+        }
+        items={table?.rows ?? []}
+        getItemKey={(row) => row.dogId}
+        itemGap="none"
+        renderItem={(row) =>
+          table && (
+            <CompetitorRow
+              table={table}
+              row={row}
+              isOwn={trial.ownDogIds.includes(row.dogId)}
+              onPress={row.result && (() => setSelectedDogId(row.dogId))}
+            />
+          )
+        }
+        placeholder={<TrialPlaceholder tab={tab} content={content} />}
+      />
+      {isSharing && <TrialActionsSheet tab={tab} content={content} onClose={() => setIsSharing(false)} />}
+      {selectedResult && <ResultSheet trial={trial} result={selectedResult} onClose={() => setSelectedDogId(null)} />}
+    </>
+  );
+}
+
+export function TrialScreen({ trialId, initialTab }: { trialId: string; initialTab?: string }): ReactNode {
+  const query = useGetTrialOverviewQuery({ id: trialId });
+  return (
+    <QueryScreen query={query} skeleton="rows" width="wide">
+      {(overview) => <LoadedTrialScreen key={overview.id} overview={overview} initialTab={initialTab} />}
+    </QueryScreen>
+  );
+}

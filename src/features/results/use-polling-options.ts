@@ -1,0 +1,23 @@
+import { useIsFocused } from 'expo-router';
+import { useIsOffline } from '@/hooks/use-is-offline';
+
+const POLLING_INTERVAL_MS = 3000;
+
+/** Leaves out the request status, so that a poll with an unchanged response re-renders nothing. */
+export function selectResponse<Data>({ data, error }: { data?: Data; error?: unknown }): {
+  data?: Data;
+  error?: unknown;
+} {
+  return { data, error };
+}
+
+/** Returns query options that poll only while the screen is focused, the app is in the foreground and online. */
+export function usePollingOptions(): { pollingInterval: number; skipPollingIfUnfocused: true } {
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  return {
+    pollingInterval: isFocused && !isOffline ? POLLING_INTERVAL_MS : 0,
+    // RTK Query's "unfocused" is the app in the background.
+    skipPollingIfUnfocused: true,
+  };
+}
