@@ -9,7 +9,7 @@ import { useEntryDecisions } from './use-entry-decisions';
 
 const BUTTON_STYLES = {
   reject: { icon: 'close', color: 'textSecondary', variant: 'quiet' },
-  accept: { icon: 'checkmark-circle', color: 'primary', variant: 'text' },
+  accept: { icon: 'checkmark-sharp', color: 'primary', variant: 'text' },
   reinstate: { icon: 'arrow-undo', color: 'primary', variant: 'text' },
 } as const;
 
@@ -23,7 +23,13 @@ interface DecisionButtonsProps {
 }
 
 /** The decisions that apply to `entries`, all of one dog. */
-export function DecisionButtons({ eventId, entries, dogName, isCompact = false, onReject }: DecisionButtonsProps): ReactNode {
+export function DecisionButtons({
+  eventId,
+  entries,
+  dogName,
+  isCompact = false,
+  onReject,
+}: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { accept, reinstate, isRunning } = useEntryDecisions(eventId);
   const { acceptable, rejectable, reinstatable } = getDecidableEntries(entries);
@@ -33,7 +39,15 @@ export function DecisionButtons({ eventId, entries, dogName, isCompact = false, 
     const accessibleLabel = t(`entriesAdmin.${decision}.dog`, { name: dogName });
     const props = { onPress, isDisabled: isRunning, requiresConnection: true };
     if (isCompact) return <IconButton {...props} icon={icon} color={color} variant="flat" label={accessibleLabel} />;
-    return <Button {...props} label={t(`entriesAdmin.${decision}.label`)} aria-label={accessibleLabel} variant={variant} size="small" />;
+    return (
+      <Button
+        {...props}
+        label={t(`entriesAdmin.${decision}.label`)}
+        aria-label={accessibleLabel}
+        variant={variant}
+        size="small"
+      />
+    );
   }
 
   return (

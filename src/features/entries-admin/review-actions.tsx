@@ -1,16 +1,36 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type EntryReview, useLazyExportEntriesQuery } from '@/api/generated';
+import {
+  type EntryReview,
+  type ManagedEvent,
+  useGetManagedEventQuery,
+  useLazyExportEntriesQuery,
+} from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/features/common/use-action';
+import { useEventActions } from '@/features/event-editor/use-event-actions';
 import { useLanguage } from '@/hooks/use-language';
 import { printTables } from '@/lib/print-tables';
 import { shareFile } from '@/lib/share-file';
 import { createEntriesPrintout } from './entries-printout';
 import { MessageSheet } from './message-sheet';
 import type { ReviewRow } from './review-rows';
+
+function CloseEntriesButton({ event, size }: { event: ManagedEvent } & Pick<ButtonProps, 'size'>): ReactNode {
+  const { t } = useTranslation();
+  const { closeEntries, isRunning } = useEventActions(event);
+  return (
+    <Button
+      label={t('eventEditor.closeEntries.action')}
+      size={size}
+      requiresConnection
+      isLoading={isRunning}
+      onPress={closeEntries}
+    />
+  );
+}
 
 interface ReviewActionsProps {
   eventId: string;
@@ -24,20 +44,36 @@ interface ReviewActionsProps {
 export function ReviewActions({ eventId, review, rows, isCompact }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { data: event } = useGetManagedEventQuery({ id: eventId });
   const [exportEntries] = useLazyExportEntriesQuery();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isMessageOpen, setIsMessageOpen] = useState(false);
   const csvExport = useAction(async () => shareFile(await exportEntries({ id: eventId, language }).unwrap()));
   const printing = useAction(() => printTables([createEntriesPrintout(t, review, rows)]));
 
+  const size = isCompact ? 'regular' : 'small';
   const actions: ButtonProps[] = [
-    { label: t('common.exportCsv'), icon: 'download-outline', requiresConnection: true, isLoading: csvExport.isRunning, onPress: csvExport.run },
+    {
+      label: t('common.exportCsv'),
+      icon: 'download-outline',
+      requiresConnection: true,
+      isLoading: csvExport.isRunning,
+      onPress: csvExport.run,
+    },
     { label: t('common.print'), icon: 'print-outline', isDisabled: rows.length === 0, onPress: printing.run },
-    { label: t('entriesAdmin.message.title'), icon: 'megaphone-outline', requiresConnection: true, onPress: () => setIsMessageOpen(true) },
+    {
+      label: t('entriesAdmin.message.title'),
+      icon: 'megaphone-outline',
+      requiresConnection: true,
+      onPress: () => setIsMessageOpen(true),
+    },
   ];
   const content = (
     <>
-      {actions.map((action) => <Button key={action.label} {...action} variant="secondary" size={isCompact ? 'regular' : 'small'} />)}
+      {actions.map((action) => (
+        <Button key={action.label} {...action} variant="secondary" size={size} />
+      ))}
+      {event?.allowedActions.includes('close_entries') && <CloseEntriesButton event={event} size={size} />}
       {isMessageOpen && <MessageSheet eventId={eventId} onClose={() => setIsMessageOpen(false)} />}
     </>
   );
@@ -46,7 +82,15 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('entriesAdmin.actions')} onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && <Sheet title={t('entriesAdmin.actions')} subtitle={t('entriesAdmin.actionsHint')} onClose={() => setIsMenuOpen(false)}>{content}</Sheet>}
+      {isMenuOpen && (
+        <Sheet
+          title={t('entriesAdmin.actions')}
+          subtitle={t('entriesAdmin.actionsHint')}
+          onClose={() => setIsMenuOpen(false)}
+        >
+          {content}
+        </Sheet>
+      )}
     </>
   );
 }

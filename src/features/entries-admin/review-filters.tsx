@@ -27,9 +27,23 @@ function StatusChips({ review, filters, onChange }: FilterBarProps): ReactNode {
   const chips = STATUS_FILTERS.map((status) => {
     const entryCount = listEntries(filterRows(review.participants, { ...filters, status })).length;
     if (entryCount === 0 && status !== filters.status && !PERMANENT_STATUSES.includes(status)) return null;
-    return <Chip key={status} role="radio" label={t(`entriesAdmin.filter.${status}`, { entryCount: format.number(entryCount) })} isSelected={status === filters.status} onPress={() => onChange({ ...filters, status })} />;
+    return (
+      <Chip
+        key={status}
+        role="radio"
+        label={t(`entriesAdmin.filter.${status}`, { entryCount: format.number(entryCount) })}
+        isSelected={status === filters.status}
+        onPress={() => onChange({ ...filters, status })}
+      />
+    );
   });
-  return useIsWide() ? <Row wrap style={styles.chips}>{chips}</Row> : <ChipScroller>{chips}</ChipScroller>;
+  return useIsWide() ? (
+    <Row wrap style={styles.chips}>
+      {chips}
+    </Row>
+  ) : (
+    <ChipScroller>{chips}</ChipScroller>
+  );
 }
 
 function TrialChip({ review, filters, onChange }: FilterBarProps): ReactNode {
@@ -45,13 +59,25 @@ function TrialChip({ review, filters, onChange }: FilterBarProps): ReactNode {
 
   if (trial) {
     const label = `${format.dateHeading(trial.date, 'shortWeekday')} · ${formatShortTrialName(t, trial)}`;
-    return <Chip label={label} aria-label={t('entriesAdmin.filter.removeTrial', { trial: label })} trailingIcon="close" isSelected onPress={() => selectTrial(null)} />;
+    return (
+      <Chip
+        label={label}
+        aria-label={t('entriesAdmin.filter.removeTrial', { trial: label })}
+        trailingIcon="close"
+        isSelected
+        onPress={() => selectTrial(null)}
+      />
+    );
   }
   return (
     <>
       <Chip label={t('entriesAdmin.filter.trials')} icon="stats-chart" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
-        <Sheet title={t('entriesAdmin.perTrial')} subtitle={t('entriesAdmin.filter.trialHint')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={t('entriesAdmin.perTrial')}
+          subtitle={t('entriesAdmin.filter.trialHint')}
+          onClose={() => setIsSheetOpen(false)}
+        >
           <TrialCounts trials={review.trials} selectedTrialId={null} onSelect={selectTrial} />
         </Sheet>
       )}
@@ -62,17 +88,25 @@ function TrialChip({ review, filters, onChange }: FilterBarProps): ReactNode {
 interface ReviewFilterBarProps extends FilterBarProps {
   search: string;
   onSearch: (search: string) => void;
+  /** True when the trial counts, which also filter, are shown beside the list. */
+  hasAside: boolean;
+  /** Shown beside the search field when `hasAside` is true, otherwise below the chips. */
+  action: ReactNode;
 }
 
-export function ReviewFilterBar({ search, onSearch, ...props }: ReviewFilterBarProps): ReactNode {
+export function ReviewFilterBar({ search, onSearch, hasAside, action, ...props }: ReviewFilterBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="xs">
       <Row wrap style={styles.chips}>
-        <Column style={styles.search}><SearchField label={t('entriesAdmin.filter.search')} value={search} onChange={onSearch} /></Column>
-        <TrialChip {...props} />
+        <Column style={styles.search}>
+          <SearchField label={t('entriesAdmin.filter.search')} value={search} onChange={onSearch} />
+        </Column>
+        {(!hasAside || props.filters.trialId !== null) && <TrialChip {...props} />}
+        {hasAside && action}
       </Row>
       <StatusChips {...props} />
+      {!hasAside && action}
     </Column>
   );
 }

@@ -28,7 +28,11 @@ function getInitialFilters({ trials }: EntryReview): ReviewFilters {
   return { status: hasAcceptedEntries ? 'accepted' : 'all', trialId: null };
 }
 
-export function ReviewList({ eventId, review, ...frameProps }: ScreenFrameProps & { eventId: string; review: EntryReview }): ReactNode {
+export function ReviewList({
+  eventId,
+  review,
+  ...frameProps
+}: ScreenFrameProps & { eventId: string; review: EntryReview }): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [filters, setFilters] = useState(() => getInitialFilters(review));
@@ -38,6 +42,7 @@ export function ReviewList({ eventId, review, ...frameProps }: ScreenFrameProps 
   const [rejection, setRejection] = useState<Rejection | null>(null);
 
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS;
+  const hasAside = width >= MIN_WIDTH_FOR_ASIDE;
   const filteredRows = filterRows(review.participants, filters);
   const rows = searchRows(filteredRows, useDeferredValue(search));
   const selectableIds = rows.filter(isRowDecidable).map((row) => row.participant.id);
@@ -55,7 +60,9 @@ export function ReviewList({ eventId, review, ...frameProps }: ScreenFrameProps 
   }
 
   function selectDog(participantId: string, isSelected: boolean): void {
-    setSelectedIds((ids) => new Set(isSelected ? [...ids, participantId] : [...ids].filter((id) => id !== participantId)));
+    setSelectedIds(
+      (ids) => new Set(isSelected ? [...ids, participantId] : [...ids].filter((id) => id !== participantId)),
+    );
   }
 
   function showAllEntries(): void {
@@ -66,7 +73,14 @@ export function ReviewList({ eventId, review, ...frameProps }: ScreenFrameProps 
   function renderItem(item: ReviewRow | typeof TABLE_HEADER, index: number): ReactNode {
     if (item === TABLE_HEADER) {
       const areAllSelected = selectableIds.length > 0 ? selectableIds.every((id) => selectedIds.has(id)) : null;
-      return <ReviewTableHeader hasColumns={hasColumns} dogCount={rows.length} areAllSelected={areAllSelected} onSelectAll={(isSelected) => setSelectedIds(new Set(isSelected ? selectableIds : []))} />;
+      return (
+        <ReviewTableHeader
+          hasColumns={hasColumns}
+          dogCount={rows.length}
+          areAllSelected={areAllSelected}
+          onSelectAll={(isSelected) => setSelectedIds(new Set(isSelected ? selectableIds : []))}
+        />
+      );
     }
     return (
       <ReviewTableRow
@@ -83,29 +97,74 @@ export function ReviewList({ eventId, review, ...frameProps }: ScreenFrameProps 
     );
   }
 
-  const emptyReason = filters.status === 'submitted' && filters.trialId === null && filteredRows.length === 0 ? 'reviewed' : 'noMatch';
+  const emptyReason =
+    filters.status === 'submitted' && filters.trialId === null && filteredRows.length === 0 ? 'reviewed' : 'noMatch';
   return (
     <>
       <ListScreen<ReviewRow | typeof TABLE_HEADER>
         {...frameProps}
-        actions={<ReviewActions eventId={eventId} review={review} rows={rows} isCompact={width < MIN_WIDTH_FOR_ASIDE} />}
+        actions={<ReviewActions eventId={eventId} review={review} rows={rows} isCompact={!hasAside} />}
         listHeader={
-          <>
-            <ReviewFilterBar review={review} filters={filters} onChange={changeFilters} search={search} onSearch={setSearch} />
-            <AcceptAllButton eventId={eventId} rows={rows} />
-          </>
+          <ReviewFilterBar
+            review={review}
+            filters={filters}
+            onChange={changeFilters}
+            search={search}
+            onSearch={setSearch}
+            hasAside={hasAside}
+            action={<AcceptAllButton eventId={eventId} rows={rows} />}
+          />
         }
         items={rows.length > 0 ? [TABLE_HEADER, ...rows] : []}
         itemGap="none"
         getItemKey={(item) => (item === TABLE_HEADER ? item : item.participant.id)}
         getItemType={(item) => (item === TABLE_HEADER ? item : 'row')}
         renderItem={renderItem}
-        placeholder={<EmptyState icon={emptyReason === 'reviewed' ? 'checkmark-done' : 'search'} title={t(`entriesAdmin.empty.${emptyReason}.title`)} message={t(`entriesAdmin.empty.${emptyReason}.message`)} action={{ label: t('entriesAdmin.empty.showAll'), variant: 'secondary', onPress: showAllEntries }} />}
-        aside={width >= MIN_WIDTH_FOR_ASIDE && <TrialCounts title={t('entriesAdmin.perTrial')} trials={review.trials} selectedTrialId={filters.trialId} onSelect={(trialId) => changeFilters({ ...filters, trialId })} />}
-        footer={selectedRows.length > 0 && <ReviewSelectionBar eventId={eventId} rows={selectedRows} onDecided={clearSelection} onReject={setRejection} />}
+        placeholder={
+          <EmptyState
+            icon={emptyReason === 'reviewed' ? 'checkmark-done' : 'search'}
+            title={t(`entriesAdmin.empty.${emptyReason}.title`)}
+            message={t(`entriesAdmin.empty.${emptyReason}.message`)}
+            action={{ label: t('entriesAdmin.empty.showAll'), variant: 'secondary', onPress: showAllEntries }}
+          />
+        }
+        aside={
+          hasAside && (
+            <TrialCounts
+              title={t('entriesAdmin.perTrial')}
+              trials={review.trials}
+              selectedTrialId={filters.trialId}
+              onSelect={(trialId) => changeFilters({ ...filters, trialId })}
+            />
+          )
+        }
+        footer={
+          selectedRows.length > 0 && (
+            <ReviewSelectionBar
+              eventId={eventId}
+              rows={selectedRows}
+              onDecided={clearSelection}
+              onReject={setRejection}
+            />
+          )
+        }
       />
-      {openParticipant && <ParticipantReviewSheet eventId={eventId} participant={openParticipant} trials={review.trials} onClose={() => setOpenParticipantId(null)} />}
-      {rejection && <RejectionSheet {...rejection} eventId={eventId} onRejected={rejection.dogName === undefined ? clearSelection : undefined} onClose={() => setRejection(null)} />}
+      {openParticipant && (
+        <ParticipantReviewSheet
+          eventId={eventId}
+          participant={openParticipant}
+          trials={review.trials}
+          onClose={() => setOpenParticipantId(null)}
+        />
+      )}
+      {rejection && (
+        <RejectionSheet
+          {...rejection}
+          eventId={eventId}
+          onRejected={rejection.dogName === undefined ? clearSelection : undefined}
+          onClose={() => setRejection(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
+import { Row } from '@/components/layout';
 import { SelectionBar } from '@/components/selection-bar';
 import type { Rejection } from './rejection-sheet';
 import { getDecidableEntries, listEntries, type ReviewRow } from './review-rows';
@@ -20,9 +22,34 @@ export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: Revie
   const buttonProps = { size: 'small', requiresConnection: true } as const;
   return (
     <SelectionBar label={t('entriesAdmin.table.selected', { count: rows.length })}>
-      {rejectable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.reject.label')} variant="tonal" onPress={() => onReject({ entries: rejectable })} />}
-      {acceptable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.accept.confirm', { count: acceptable.length })} isLoading={isRunning} onPress={() => accept(acceptable)} />}
-      {reinstatable.length > 0 && <Button {...buttonProps} label={t('entriesAdmin.reinstate.confirm', { count: reinstatable.length })} isLoading={isRunning} onPress={() => reinstate(reinstatable)} />}
+      <Row wrap justify="flex-end" style={styles.buttons}>
+        {rejectable.length > 0 && (
+          <Button
+            {...buttonProps}
+            label={t('entriesAdmin.reject.label')}
+            variant="tonal"
+            onPress={() => onReject({ entries: rejectable })}
+          />
+        )}
+        {acceptable.length > 0 && (
+          <Button
+            {...buttonProps}
+            label={t('entriesAdmin.accept.confirm', { count: acceptable.length })}
+            isLoading={isRunning}
+            onPress={() => accept(acceptable)}
+          />
+        )}
+        {reinstatable.length > 0 && (
+          <Button
+            {...buttonProps}
+            label={t('entriesAdmin.reinstate.confirm', { count: reinstatable.length })}
+            isLoading={isRunning}
+            onPress={() => reinstate(reinstatable)}
+          />
+        )}
+      </Row>
     </SelectionBar>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { maxWidth: '100%' } });

@@ -55,5 +55,9 @@ export function summarizeDog(dog: DogOption): DogSummary {
 export function rankDogs(dogs: DogOption[]): DogSummary[] {
   return dogs
     .map(summarizeDog)
-    .sort((left, right) => READINESS_ORDER.indexOf(left.readiness) - READINESS_ORDER.indexOf(right.readiness));
+    .sort(
+      (left, right) =>
+        READINESS_ORDER.indexOf(left.readiness) - READINESS_ORDER.indexOf(right.readiness) ||
+        right.trialCount - left.trialCount,
+    );
 }

@@ -13,7 +13,7 @@ import { EntryConfirmation } from './entry-confirmation';
 import { EntryForm } from './entry-form';
 
 function openDogForm(): void {
-  router.push('/dogs/new?origin=entry');
+  router.push('/dogs/new');
 }
 
 interface EntryStepsProps extends ScreenFrameProps {
@@ -45,23 +45,44 @@ function EntrySteps({ options, initialDogId, ...frameProps }: EntryStepsProps): 
     else addDog();
   }
 
-  if (receipt) return <EntryConfirmation {...frameProps} event={event} receipt={receipt} onEnterAnotherDog={enterAnotherDog} />;
+  if (receipt)
+    return <EntryConfirmation {...frameProps} event={event} receipt={receipt} onEnterAnotherDog={enterAnotherDog} />;
   if (event.status !== 'published') {
     const reason = event.status === 'cancelled' ? 'cancelled' : 'closed';
     return (
       <Screen {...frameProps}>
-        <EmptyState icon="lock-closed" title={t(`entries.form.${reason}.title`)} message={t(`entries.form.${reason}.message`)} action={{ label: t('entries.form.backToEvent'), variant: 'secondary', onPress: frameProps.onBack }} />
+        <EmptyState
+          icon="lock-closed"
+          title={t(`entries.form.${reason}.title`)}
+          message={t(`entries.form.${reason}.message`)}
+          action={{ label: t('entries.form.backToEvent'), variant: 'secondary', onPress: frameProps.onBack }}
+        />
       </Screen>
     );
   }
   if (!dog) {
     return (
       <Screen {...frameProps}>
-        <EmptyState icon="paw" title={t('entries.form.noDogsTitle')} message={t('entries.form.noDogsMessage')} action={{ label: t('entries.form.addDog'), icon: 'add', requiresConnection: true, onPress: addDog }} />
+        <EmptyState
+          icon="paw"
+          title={t('entries.form.noDogsTitle')}
+          message={t('entries.form.noDogsMessage')}
+          action={{ label: t('entries.form.addDog'), icon: 'add', requiresConnection: true, onPress: addDog }}
+        />
       </Screen>
     );
   }
-  return <EntryForm key={dog.id} {...frameProps} options={options} dog={dog} onChangeDog={setDogId} onSubmitted={setReceipt} actions={<IconButton icon="add" label={t('entries.form.addDog')} requiresConnection onPress={openDogForm} />} />;
+  return (
+    <EntryForm
+      key={dog.id}
+      {...frameProps}
+      options={options}
+      dog={dog}
+      onChangeDog={setDogId}
+      onSubmitted={setReceipt}
+      actions={<IconButton icon="add" label={t('entries.form.addDog')} requiresConnection onPress={openDogForm} />}
+    />
+  );
 }
 
 export function EntryScreen({ eventId, dogId }: { eventId: string; dogId?: string }): ReactNode {

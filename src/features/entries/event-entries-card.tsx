@@ -9,6 +9,7 @@ import { Column, Divider, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { DateTile } from '@/features/events/date-tile';
 import { useFormat } from '@/hooks/use-format';
 import { type ParticipantAction, ParticipantEntries } from './participant-entries';
 
@@ -20,31 +21,58 @@ interface EventEntriesCardProps {
 export function EventEntriesCard({ item: { event, participants }, onAction }: EventEntriesCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasStartList = participants.some(({ entries }) => entries.some(({ status, trial }) => status === 'accepted' && trial.startListPublished));
+  const hasStartList = participants.some(({ entries }) =>
+    entries.some(({ status, trial }) => status === 'accepted' && trial.startListPublished),
+  );
 
   return (
     <Card>
       <Touchable role="link" onPress={() => router.push(`/events/${event.id}`)}>
-        <Row justify="space-between" wrap>
-          <Text variant="eyebrow">{`${event.federation.shortName} · ${format.dateRange(event.startDate, event.endDate)}`}</Text>
-          <EventStatusBadge status={event.status} />
+        <Row gap="md" align="flex-start">
+          <DateTile date={event.startDate} />
+          <Column fill gap="none">
+            <Row justify="space-between" gap="xs" wrap>
+              <Text variant="eyebrow">{event.federation.shortName}</Text>
+              <EventStatusBadge status={event.status} />
+            </Row>
+            <Text variant="headline">{event.title}</Text>
+            <Text variant="caption">{event.venue}</Text>
+          </Column>
         </Row>
-        <Column gap="none">
-          <Text variant="heading">{event.title}</Text>
-          <Text variant="caption">{event.venue}</Text>
-        </Column>
       </Touchable>
-      {event.cancellationReason !== null && <Callout tone="neutral" icon="close-circle" title={t('entries.form.cancelled.title')} message={event.cancellationReason} />}
+      {event.cancellationReason !== null && (
+        <Callout
+          tone="neutral"
+          icon="close-circle"
+          title={t('entries.form.cancelled.title')}
+          message={event.cancellationReason}
+        />
+      )}
       {hasStartList && (
-        <Button label={t(event.status === 'finished' ? 'entries.list.results' : 'entries.list.eventDay')} icon={event.status === 'finished' ? 'trophy-outline' : 'pulse'} variant={event.status === 'running' ? 'primary' : 'secondary'} size="small" onPress={() => router.push(`/events/${event.id}/day`)} />
+        <Button
+          label={t(event.status === 'finished' ? 'entries.list.results' : 'entries.list.eventDay')}
+          icon={event.status === 'finished' ? 'trophy-outline' : 'pulse'}
+          variant={event.status === 'running' ? 'primary' : 'secondary'}
+          size="small"
+          onPress={() => router.push(`/events/${event.id}/day`)}
+        />
       )}
       {participants.map((participant) => (
         <Fragment key={participant.id}>
           <Divider />
-          <ParticipantEntries event={event} participant={participant} onAction={(action) => onAction(action, participant)} />
+          <ParticipantEntries
+            event={event}
+            participant={participant}
+            onAction={(action) => onAction(action, participant)}
+          />
         </Fragment>
       ))}
-      {event.status === 'published' && <MetadataStrip icon="time-outline" label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })} />}
+      {event.status === 'published' && (
+        <MetadataStrip
+          icon="time-outline"
+          label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })}
+        />
+      )}
     </Card>
   );
 }
