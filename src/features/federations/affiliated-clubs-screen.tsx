@@ -90,11 +90,13 @@ function AffiliatedClubs({ federation }: { federation: FederationSetup }): React
   const format = useFormat();
   const isWide = useIsWide();
   const query = useListAffiliationsQuery({ id: federation.id, status: 'affiliated' });
+  const hasRequests = !!useListAffiliationsQuery({ id: federation.id, status: 'pending' }).data?.items.length;
   const [search, setSearch] = useState('');
   const [openClub, setOpenClub] = useState<ClubAffiliation | null>(null);
   const allClubs = query.data?.items ?? [];
   const clubs = allClubs.filter((club) => matchesSearch(`${club.name} ${format.region(club.region)}`, search));
 
+  const requests = <AffiliationRequests federationId={federation.id} />;
   const emptyState =
     search === '' ? (
       <EmptyState icon="flag" title={t('federations.clubs.emptyTitle')} message={t('federations.clubs.emptyMessage')} />
@@ -115,7 +117,7 @@ function AffiliatedClubs({ federation }: { federation: FederationSetup }): React
         onRefresh={query.refetch}
         listHeader={
           <>
-            <AffiliationRequests federationId={federation.id} />
+            {!isWide && requests}
             {allClubs.length > 0 && (
               <>
                 <SectionHeader
@@ -127,6 +129,7 @@ function AffiliatedClubs({ federation }: { federation: FederationSetup }): React
             )}
           </>
         }
+        aside={isWide && hasRequests && requests}
         items={clubs}
         itemGap="none"
         getItemKey={(club) => club.id}

@@ -7,6 +7,7 @@ import { Chip } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
+import { SectionHeader } from '@/components/section';
 import { Text } from '@/components/text';
 import { EventStatusBadge } from '@/features/common/status-badges';
 import { useFormat } from '@/hooks/use-format';
@@ -70,23 +71,16 @@ export function CalendarAgenda({ events, selectedDate, onClearDate }: CalendarAg
   const openEvent = events.find(({ id }) => id === openEventId);
   return (
     <Column>
-      <Row wrap>
-        {selectedDate === null ? (
-          <Chip
-            label={t('federations.calendar.eventCount', { count: events.length })}
-            isSelected={!showsOnlyClashes}
-            onPress={() => setIsClashFilterOn(false)}
-          />
-        ) : (
-          <Chip
-            label={format.dateHeading(selectedDate, 'shortWeekdayDayMonth')}
-            aria-label={t('federations.calendar.showMonth')}
-            trailingIcon="close"
-            isSelected
-            onPress={onClearDate}
-          />
-        )}
-        {clashingEvents.length > 0 && (
+      <SectionHeader
+        title={
+          selectedDate === null
+            ? t('federations.calendar.eventCount', { count: events.length })
+            : format.dateHeading(selectedDate, 'shortWeekdayDayMonth')
+        }
+        action={selectedDate === null ? undefined : { label: t('common.seeAll'), onPress: onClearDate }}
+      />
+      {clashingEvents.length > 0 && (
+        <Row>
           <Chip
             role="checkbox"
             icon="warning"
@@ -94,8 +88,8 @@ export function CalendarAgenda({ events, selectedDate, onClearDate }: CalendarAg
             isSelected={showsOnlyClashes}
             onPress={() => setIsClashFilterOn(!showsOnlyClashes)}
           />
-        )}
-      </Row>
+        </Row>
+      )}
       {(showsOnlyClashes ? clashingEvents : eventsInRange).map((event) => (
         <AgendaCard key={event.id} event={event} onPress={() => setOpenEventId(event.id)} />
       ))}

@@ -10,6 +10,7 @@ import { TextField } from '@/components/text-field';
 import { CountryField } from '@/features/common/location-fields';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { TimeZoneField } from '@/features/event-editor/time-zone-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
@@ -76,6 +77,11 @@ function ProfileForm({
         name="country"
         rules={rules.required}
         render={(field) => <CountryField {...field} />}
+      />
+      <FormField
+        control={control}
+        name="timeZone"
+        render={(field) => <TimeZoneField {...field} hint={t('federations.profile.timeZoneHint')} />}
       />
       <FormField
         control={control}

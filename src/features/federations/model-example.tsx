@@ -2,16 +2,19 @@ import { rankRuns } from '@scoring/rank-runs';
 import { type RawRun, scoreRun } from '@scoring/score-run';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CompetitionModelInput } from '@/api/generated';
 import { Callout } from '@/components/callout';
-import { RowGroup } from '@/components/list-row';
+import { Column } from '@/components/layout';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { RunResultBadge } from '@/features/common/status-badges';
 import { useFormat } from '@/hooks/use-format';
-import { ExampleRow } from './example-row';
 
 const COURSE = { sctSeconds: 40, mctSeconds: 60 };
 
-/** Under the default model the last but one and the run before it tie on total faults, which shows the ranking rule. */
+/** Under the default model the third and fourth runs tie on total faults, which shows the ranking rule. */
 const EXAMPLE_RUNS = [
   { faults: 1, refusals: 0, timeSeconds: 38.4, manualOutcome: null },
   { faults: 0, refusals: 1, timeSeconds: 43.2, manualOutcome: null },
@@ -28,7 +31,7 @@ function ExampleTable({ model }: { model: CompetitionModelInput }): ReactNode {
     model.rankingRule,
   );
 
-  function formatErrors({ faults, refusals }: RawRun): string {
+  function formatCourseFaults({ faults, refusals }: RawRun): string {
     return [
       faults > 0 && t('federations.models.example.faultCount', { count: faults }),
       refusals > 0 && t('federations.models.example.refusalCount', { count: refusals }),
@@ -46,12 +49,21 @@ function ExampleTable({ model }: { model: CompetitionModelInput }): ReactNode {
           timeFaults: format.number(result.timeFaults ?? 0),
         });
         return (
-          <ExampleRow
+          <ListRow
             key={run.timeSeconds}
-            result={result}
-            title={formatErrors(run)}
+            leading={
+              <Text variant="heading" color="primary" align="center" style={styles.rank}>
+                {result.rank ?? '–'}
+              </Text>
+            }
+            title={formatCourseFaults(run)}
             subtitle={result.timeFaults ? `${time} · ${sum}` : time}
-            figure={result.totalFaults === null ? undefined : format.number(result.totalFaults, 2)}
+            trailing={
+              <Column gap="none" align="flex-end">
+                {result.totalFaults !== null && <Text variant="headline">{format.number(result.totalFaults, 2)}</Text>}
+                <RunResultBadge result={result} />
+              </Column>
+            }
           />
         );
       })}
@@ -71,3 +83,5 @@ export function ModelExample({ model }: { model: CompetitionModelInput | null })
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ rank: { minWidth: 18 } });

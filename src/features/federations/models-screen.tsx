@@ -30,14 +30,16 @@ function ModelCard({ model, onPress }: { model: CompetitionModelDetails; onPress
         {model.isInUse && !model.isLocked && <Badge tone="success" label={t('federations.models.inUse')} />}
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>
-      <Row align="flex-start" gap="xs">
+      <Row wrap gap="none">
         {MODEL_FIGURES.map((figure) => (
-          <Column key={figure} fill gap="none">
+          <Row key={figure} style={styles.figure}>
             <Text variant="title" color="primary">
               {format.number(model[figure])}
             </Text>
-            <Text variant="caption">{t(`federations.models.captions.${figure}`)}</Text>
-          </Column>
+            <Text variant="caption" style={styles.caption}>
+              {t(`federations.models.captions.${figure}`)}
+            </Text>
+          </Row>
         ))}
       </Row>
       <MetadataStrip icon="podium-outline" label={t(`federations.models.rankingRules.${model.rankingRule}.label`)} />
@@ -94,4 +96,8 @@ export function ModelsScreen({ federationId }: { federationId: string }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  figure: { width: '50%', paddingVertical: 2 },
+  caption: { flex: 1 },
+});

@@ -43,7 +43,13 @@ function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): 
       </Text>
     </View>
   );
-  if (events.length === 0) return <View style={cellStyle}>{dayNumber}</View>;
+  if (events.length === 0) {
+    return (
+      <View style={[cellStyle, isWide && { backgroundColor: colors.background }]}>
+        <Row>{dayNumber}</Row>
+      </View>
+    );
+  }
 
   const clashIcon = hasClash && <Icon name="warning" size={13} color="warning" />;
   const labelParts = [
@@ -112,6 +118,7 @@ interface MonthGridProps {
 /** A month of days. Pressing a day with events selects it; pressing it again clears the selection. */
 export function MonthGrid({ month, today, events, selectedDate, onSelectDate }: MonthGridProps): ReactNode {
   const format = useFormat();
+  const isWide = useIsWide();
   const weeks = listWeeks(month);
   return (
     <Column gap="none">
@@ -132,7 +139,7 @@ export function MonthGrid({ month, today, events, selectedDate, onSelectDate }: 
       {weeks.map((week) => (
         <Row key={week[0]} gap="none" align="stretch">
           {week.map((date) => (
-            <View key={date} style={styles.slot}>
+            <View key={date} style={[styles.slot, isWide && styles.wideSlot]}>
               {date.startsWith(toMonthKey(month)) && (
                 <DayCell
                   date={date}
@@ -154,6 +161,7 @@ const styles = StyleSheet.create({
   weekdays: { paddingBottom: SPACING.xs },
   weekday: { flex: 1 },
   slot: { flex: 1, minWidth: 0, padding: 1 },
+  wideSlot: { padding: 2 },
   cell: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -162,12 +170,12 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  wideCell: { minHeight: 96, alignItems: 'stretch', padding: SPACING.xs },
+  wideCell: { minHeight: 104, alignItems: 'stretch', padding: SPACING.xs },
   dayNumber: {
     minWidth: 26,
     height: 26,
     marginTop: 1,
-    alignSelf: 'center',
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,

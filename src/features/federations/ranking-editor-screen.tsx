@@ -2,6 +2,7 @@ import { formatSeason } from '@domain/seasons';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   type FederationSetup,
   type SeasonRankingDefinition,
@@ -13,6 +14,7 @@ import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { AccessRefusal, QueryScreen } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useFormSubmit } from '@/features/common/use-form-submit';
@@ -43,7 +45,8 @@ function RankingForm({
   const [deleteDefinition] = useDeleteRankingDefinitionMutation();
   const form = useForm({ defaultValues: toRankingValues(definition) });
   const { control } = form;
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm(): void {
     disableDiscardGuard();
@@ -70,11 +73,16 @@ function RankingForm({
   const saveButton = (
     <Button
       label={t('federations.ranking.save')}
-      size={isWide ? 'small' : 'regular'}
+      style={isWide && styles.wideButton}
       requiresConnection
       isLoading={isSubmitting}
       onPress={submit}
     />
+  );
+  const recalculationNote = isDirty && season <= currentSeason && (
+    <Text variant="caption" color="warning" align={isWide ? 'right' : 'center'}>
+      {t('federations.ranking.recalculationNote')}
+    </Text>
   );
   const aside = (
     <>
@@ -96,8 +104,12 @@ function RankingForm({
       backIcon="close"
       eyebrow={t('federations.ranking.title')}
       title={t('federations.season.name', { season: formatSeason(season, seasonStartMonth) })}
-      actions={isWide && saveButton}
-      footer={!isWide && saveButton}
+      footer={
+        <>
+          {recalculationNote}
+          {saveButton}
+        </>
+      }
     >
       <SplitLayout aside={aside}>
         {inheritedFromSeason !== null && (
@@ -108,7 +120,7 @@ function RankingForm({
             })}
           />
         )}
-        {season <= currentSeason && <Callout tone="warning" message={t('federations.ranking.recalculationNote')} />}
+
         <RankPointsFields control={control} />
         <CountingFields control={control} />
       </SplitLayout>
@@ -139,3 +151,5 @@ export function RankingEditorScreen({ federationId, season }: { federationId: st
     </SetupScreen>
   );
 }
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-end' } });

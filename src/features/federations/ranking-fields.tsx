@@ -4,15 +4,14 @@ import { type Control, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
-import { RadioChipField } from '@/components/chip-fields';
 import { FormField } from '@/components/form-field';
 import { Column, Row } from '@/components/layout';
 import { Section } from '@/components/section';
+import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
 import { SPACING } from '@/constants/theme';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormat } from '@/hooks/use-format';
-import { useIsWide } from '@/hooks/use-is-wide';
 import type { RankingValues } from './ranking-values';
 
 const QUALIFICATIONS = ['excellent', 'very_good', 'good', 'not_classified'] as const;
@@ -23,13 +22,12 @@ export function RankPointsFields({ control }: { control: Control<RankingValues> 
   const { t } = useTranslation();
   const format = useFormat();
   const rules = useFieldRules();
-  const isWide = useIsWide();
   const { fields, append, remove } = useFieldArray({ control, name: 'ranks' });
   return (
     <Section title={t('federations.ranking.pointsByRank')}>
       <View style={styles.grid}>
         {fields.map(({ id }, index) => (
-          <View key={id} style={[styles.cell, isWide && styles.wideCell]}>
+          <View key={id} style={styles.cell}>
             <FormField
               control={control}
               name={`ranks.${index}.points`}
@@ -76,7 +74,7 @@ export function CountingFields({ control }: { control: Control<RankingValues> })
         control={control}
         name="minimumQualification"
         render={(field) => (
-          <RadioChipField
+          <SelectField
             {...field}
             label={t('federations.ranking.minimumQualification')}
             options={qualificationOptions}
@@ -123,6 +121,5 @@ export function CountingFields({ control }: { control: Control<RankingValues> })
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: '25%', padding: SPACING.xs },
-  wideCell: { width: '20%' },
+  cell: { width: '20%', padding: SPACING.xs },
 });
