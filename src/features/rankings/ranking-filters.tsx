@@ -39,20 +39,22 @@ export function RankingFilters({ federations, federation, seasons, rankingClass 
         label={getSeasonLabel(rankingClass.season)}
         onPress={() => setOpenSheet('season')}
       />
-      <Column style={styles.control}>
-        <SegmentedControl
-          options={LEVELS.map((level) => ({ value: level, label: t('sport.levelNumber', { level }) }))}
-          value={rankingClass.level}
-          onChange={(level) => changeClass({ level })}
-        />
-      </Column>
-      <Column style={styles.control}>
-        <SegmentedControl
-          options={SIZE_CATEGORIES.map((value) => ({ value, label: value }))}
-          value={rankingClass.sizeCategory}
-          onChange={(sizeCategory) => changeClass({ sizeCategory })}
-        />
-      </Column>
+      <Row wrap style={styles.controls}>
+        <Column style={styles.control}>
+          <SegmentedControl
+            options={LEVELS.map((level) => ({ value: level, label: t('sport.levelNumber', { level }) }))}
+            value={rankingClass.level}
+            onChange={(level) => changeClass({ level })}
+          />
+        </Column>
+        <Column style={styles.control}>
+          <SegmentedControl
+            options={SIZE_CATEGORIES.map((value) => ({ value, label: value }))}
+            value={rankingClass.sizeCategory}
+            onChange={(sizeCategory) => changeClass({ sizeCategory })}
+          />
+        </Column>
+      </Row>
       {openSheet === 'federation' && (
         <OptionSheet
           title={t('sport.federation')}
@@ -75,4 +77,4 @@ export function RankingFilters({ federations, federation, seasons, rankingClass 
   );
 }
 
-const styles = StyleSheet.create({ control: { flexGrow: 1, flexBasis: 260 } });
+const styles = StyleSheet.create({ controls: { width: '100%' }, control: { flexGrow: 1, flexBasis: 260 } });

@@ -1,17 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { CardSegment } from '@/components/card-segment';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, WIDE_LAYOUT_MIN_WIDTH } from '@/constants/theme';
 import { RunResultBadge } from '@/features/common/status-badges';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
 import { type CompetitorTable, type CompetitorTableRow, formatHandlerName } from './competitor-table';
 import { POSITION_MARKER_SIZE, PositionMarker } from './position-marker';
+
+const CELL_WIDTH = 66;
+/** The columns that fit beside the names in the narrowest wide layout. */
+const BASE_COLUMN_COUNT = 4;
+
+export function useHasRoomForColumns(table: CompetitorTable | undefined): boolean {
+  const extraColumnCount = Math.max(0, (table?.columns.length ?? 0) - BASE_COLUMN_COUNT);
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH + extraColumnCount * (CELL_WIDTH + SPACING.sm);
+}
 
 function TableHeader({ table }: { table: CompetitorTable }): ReactNode {
   const { t } = useTranslation();
@@ -30,15 +38,22 @@ function TableHeader({ table }: { table: CompetitorTable }): ReactNode {
   );
 }
 
-function RowContent({ row, isOwn }: { row: CompetitorTableRow; isOwn: boolean }): ReactNode {
+function RowContent({
+  row,
+  isOwn,
+  showsColumns,
+}: {
+  row: CompetitorTableRow;
+  isOwn: boolean;
+  showsColumns: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const handlerName = formatHandlerName(t, row.handlerName);
   const [mainFigure, secondFigure] = row.figures;
   return (
     <>
       <Column fill gap="none">
-        <Row justify="space-between">
+        <Row wrap gap="xs">
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {row.dogName}
           </Text>
@@ -49,7 +64,7 @@ function RowContent({ row, isOwn }: { row: CompetitorTableRow; isOwn: boolean })
           {isOwn ? t('results.ownDog', { handlerName }) : handlerName}
         </Text>
       </Column>
-      {isWide ? (
+      {showsColumns ? (
         row.cells.map((cell, index) => (
           <Text key={index} align="right" style={styles.cell}>
             {cell}
@@ -75,14 +90,14 @@ interface CompetitorRowProps {
 /** One row of `table`: two figures on a phone, and every column under a header on a wide screen. */
 export function CompetitorRow({ table, row, isOwn, onPress }: CompetitorRowProps): ReactNode {
   const { colors } = useTheme();
-  const isWide = useIsWide();
+  const showsColumns = useHasRoomForColumns(table);
   const isFirst = row === table.rows[0];
   const isLast = row === table.rows.at(-1);
   const rowStyle = [styles.row, isOwn && { backgroundColor: colors.primaryContainer, borderColor: colors.primary }];
   const content = (
     <>
       <PositionMarker position={row.position} isRanked={table.isRanked} />
-      <RowContent row={row} isOwn={isOwn} />
+      <RowContent row={row} isOwn={isOwn} showsColumns={showsColumns} />
     </>
   );
   return (
@@ -91,7 +106,7 @@ export function CompetitorRow({ table, row, isOwn, onPress }: CompetitorRowProps
       isLast={isLast}
       style={[styles.segment, isFirst && styles.first, isLast ? styles.last : styles.undivided]}
     >
-      {isFirst && isWide && <TableHeader table={table} />}
+      {isFirst && showsColumns && <TableHeader table={table} />}
       {onPress ? (
         <Touchable onPress={onPress} style={rowStyle}>
           {content}
@@ -127,7 +142,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  name: { flex: 1 },
-  cell: { width: '8%' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  cell: { width: CELL_WIDTH },
   figures: { minWidth: 44 },
 });

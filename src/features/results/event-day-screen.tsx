@@ -29,18 +29,27 @@ function DaySchedule({ eventDay, date }: { eventDay: EventDay; date: string }): 
   const columnStyle = isWide ? styles.wideColumn : styles.column;
   return (
     <>
-      {nextRun && <NextRunCard run={nextRun} />}
-      {otherRuns.length > 0 && (
-        <Section title={t('results.day.ownRuns')}>
-          <RowGroup>
-            {otherRuns.map((run) => (
-              <OwnRunRow key={run.entryId} run={run} />
-            ))}
-          </RowGroup>
-        </Section>
+      {ownRuns.length > 0 && (
+        <Row wrap gap="lg" align="stretch">
+          {nextRun && (
+            <Column style={columnStyle}>
+              <NextRunCard run={nextRun} />
+            </Column>
+          )}
+          {otherRuns.length > 0 && (
+            <Column style={columnStyle}>
+              <Section title={t('results.day.ownRuns')}>
+                <RowGroup>
+                  {otherRuns.map((run) => (
+                    <OwnRunRow key={run.entryId} run={run} />
+                  ))}
+                </RowGroup>
+              </Section>
+            </Column>
+          )}
+        </Row>
       )}
-      {/* A phone stacks the rings, which would put a second ring's live trial far below the first screen. */}
-      {!isWide && <LiveTrials trials={trials.filter((trial) => trial.state === 'live')} />}
+      <LiveTrials trials={trials.filter((trial) => trial.state === 'live')} />
       <Row wrap gap="lg" align="flex-start">
         {rings.map((ring) => (
           <Column key={ring} style={columnStyle}>

@@ -58,6 +58,7 @@ function ExportButton({ eventId }: { eventId: string }): ReactNode {
 
 export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const frameProps = useWorkspaceFrame(eventId, 'results');
   const isAdmin = useOrganisationRole(useGetManagedEventQuery({ id: eventId }).data?.clubId) === 'admin';
   const query = useGetResultsOverviewQuery(
@@ -71,6 +72,14 @@ export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode
   const trials = STATE_ORDER.flatMap((state) => allTrials.filter((trial) => trial.state === state));
   const readyTrials = trials.filter(isReadyToPublish);
   const selectedTrial = trials.find((trial) => trial.id === selectedTrialId);
+  const publishButton = readyTrials.length > 0 && (
+    <Button
+      label={t('results.publish.all', { count: readyTrials.length })}
+      requiresConnection
+      isLoading={isPublishing}
+      onPress={() => publishTrials(readyTrials)}
+    />
+  );
 
   function renderTrial(trial: ResultsOverviewTrial): ReactNode {
     const group = trials.filter(({ state }) => state === trial.state);
@@ -94,7 +103,12 @@ export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode
     <>
       <ListScreen
         {...frameProps}
-        actions={trials.some((trial) => trial.runCount > 0) && <ExportButton eventId={eventId} />}
+        actions={
+          <>
+            {trials.some((trial) => trial.runCount > 0) && <ExportButton eventId={eventId} />}
+            {isWide && publishButton}
+          </>
+        }
         onRefresh={query.refetch}
         items={trials}
         getItemKey={(trial) => trial.id}
@@ -115,16 +129,7 @@ export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode
             )}
           </QueryView>
         }
-        footer={
-          readyTrials.length > 0 && (
-            <Button
-              label={t('results.publish.all', { count: readyTrials.length })}
-              requiresConnection
-              isLoading={isPublishing}
-              onPress={() => publishTrials(readyTrials)}
-            />
-          )
-        }
+        footer={!isWide && publishButton}
       />
       {selectedTrial && (
         <TrialReviewSheet

@@ -45,12 +45,12 @@ export function NextRunCard({ run }: { run: OwnRun }): ReactNode {
   const { trial } = run;
   const isLive = trial.state === 'live';
   const timing = isLive ? [formatWait(t, run)] : [format.date(trial.date, 'dayMonth'), trial.startTime];
-  const location = [
-    t('sport.ringNumber', { ring: trial.ring }),
-    run.bib && t('results.bibNumber', { bib: run.bib }),
-  ];
+  const location = [t('sport.ringNumber', { ring: trial.ring }), run.bib && t('results.bibNumber', { bib: run.bib })];
   return (
-    <Card onPress={() => router.push(`/trials/${trial.id}?tab=startList`)} style={{ backgroundColor: colors.primary }}>
+    <Card
+      onPress={() => router.push(`/trials/${trial.id}?tab=startList`)}
+      style={[styles.card, { backgroundColor: colors.primary }]}
+    >
       <Row>
         <Text variant="eyebrow" color="onPrimary" style={styles.fill}>
           {t('results.nextRun')}
@@ -64,8 +64,13 @@ export function NextRunCard({ run }: { run: OwnRun }): ReactNode {
       {isLive && <ProgressBar fraction={trial.runCount / trial.entryCount} color="onPrimary" trackColor="backdrop" />}
       <Row>
         <Column fill gap="none">
-<Text variant="bodyStrong" color="onPrimary">{location.filter(Boolean).join(' · ')}</Text>
-<Text variant="caption" color="onPrimary" numberOfLines={1}>{run.event.title}</Text></Column>
+          <Text variant="bodyStrong" color="onPrimary">
+            {location.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" color="onPrimary" numberOfLines={1}>
+            {run.event.title}
+          </Text>
+        </Column>
         <View style={[styles.arrow, { backgroundColor: colors.onPrimary }]}>
           <Icon name="arrow-forward" size={16} color="primary" />
         </View>
@@ -75,6 +80,7 @@ export function NextRunCard({ run }: { run: OwnRun }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
   fill: { flex: 1 },
   arrow: { width: 26, height: 26, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
 });

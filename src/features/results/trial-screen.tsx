@@ -11,7 +11,7 @@ import { formatTrialName } from '@/features/common/trial-names';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useProfile } from '@/hooks/use-profile';
 import { navigateBack } from '@/lib/navigate-back';
-import { CompetitorRow } from './competitor-row';
+import { CompetitorRow, useHasRoomForColumns } from './competitor-row';
 import { Podium } from './podium';
 import { ResultSheet } from './result-sheet';
 import { TrialActionsSheet } from './trial-actions-sheet';
@@ -24,19 +24,30 @@ function getDefaultTab({ state, runCount, canSeeProvisionalResults }: TrialOverv
   return isVisitor || hasVisibleResults ? 'results' : 'startList';
 }
 
-function TableSummary({ content: { table, status } }: { content: TrialContent }): ReactNode {
+function TrialHeader({ content, tabControl }: { content: TrialContent; tabControl: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const { trial, startList, table, status } = content;
   const isWide = useIsWide();
-  if (!table?.rows.length) return null;
+  const showsColumns = useHasRoomForColumns(table);
+  const podium = table && (status === 'published' || status === 'amended') && <Podium rows={table.rows} />;
   return (
     <>
-      {(status === 'published' || status === 'amended') && <Podium rows={table.rows} />}
-      <Row align="flex-end">
+      <Row gap="lg" align="stretch">
         <Column fill>
-          <Text variant="caption">{t(`results.status.${status}`)}</Text>
+          <TrialStatusCard trial={trial} startList={startList} />
+          {tabControl}
         </Column>
-        {!isWide && <Text variant="caption">{table.figuresLabel}</Text>}
+        {isWide && podium && <Column fill>{podium}</Column>}
       </Row>
+      {!isWide && podium}
+      {!!table?.rows.length && (
+        <Row align="flex-end">
+          <Column fill>
+            <Text variant="caption">{t(`results.status.${status}`)}</Text>
+          </Column>
+          {!showsColumns && <Text variant="caption">{table.figuresLabel}</Text>}
+        </Row>
+      )}
     </>
   );
 }
@@ -63,15 +74,16 @@ function LoadedTrialScreen({ overview, initialTab }: { overview: TrialOverview; 
         onBack={() => navigateBack(`/events/${trial.event.id}/day`)}
         onRefresh={table && content.query.refetch}
         listHeader={
-          <>
-            <TrialStatusCard trial={trial} startList={content.startList} />
-            <SegmentedControl
-              options={tabs.map((value) => ({ value, label: t(`results.tab.${value}`) }))}
-              value={tab}
-              onChange={setTab}
-            />
-            <TableSummary content={content} />
-          </>
+          <TrialHeader
+            content={content}
+            tabControl={
+              <SegmentedControl
+                options={tabs.map((value) => ({ value, label: t(`results.tab.${value}`) }))}
+                value={tab}
+                onChange={setTab}
+              />
+            }
+          />
         }
         items={table?.rows ?? []}
         getItemKey={(row) => row.dogId}

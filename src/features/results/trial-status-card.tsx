@@ -95,7 +95,7 @@ export function TrialStatusCard({ trial, startList }: { trial: TrialOverview; st
   const runningItem = startList?.items.find((item) => item.entryId === startList.runningEntryId);
   const ownTurns = startList ? listOwnTurns(startList, trial.ownDogIds) : [];
   return (
-    <Card>
+    <Card style={styles.card}>
       {runningItem ? <RunningDog item={runningItem} trial={trial} /> : <TrialSchedule trial={trial} />}
       {trial.state === 'cancelled' ? (
         <Callout tone="danger" title={t('results.trialCancelled')} message={trial.cancellationReason ?? ''} />
@@ -122,6 +122,7 @@ export function TrialStatusCard({ trial, startList }: { trial: TrialOverview; st
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
   bib: {
     minWidth: 48,
     minHeight: 44,
