@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { addTagTypes, api, type OwnDog, useGetDogQuery } from '@/api/generated';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
@@ -10,6 +11,7 @@ import { Text } from '@/components/text';
 import { DogAvatar } from '@/features/common/dog-avatar';
 import { QueryScreen } from '@/features/common/query-view';
 import { DogLicenses } from '@/features/licenses/dog-licenses';
+import { DogHistory } from '@/features/results/dog-history';
 import { useDocumentTitle } from '@/hooks/use-document-title';
 import { navigateBack } from '@/lib/navigate-back';
 import { useAppDispatch } from '@/store/hooks';
@@ -19,21 +21,28 @@ import { formatDogSummary } from './dog-summary';
 
 const TABS = ['health', 'history', 'licenses'] as const;
 
+/** Below this window width the badges do not fit beside the photo. */
+const INLINE_BADGES_MIN_WINDOW_WIDTH = 390;
+
 function DogHeader({ dog }: { dog: OwnDog }): ReactNode {
   const { t } = useTranslation();
+  const hasInlineBadges = useWindowDimensions().width >= INLINE_BADGES_MIN_WINDOW_WIDTH;
   return (
-    <Row gap="md">
-      <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={84} />
-      <Column fill gap="sm">
-        <Column gap="none">
-          <Text variant="largeTitle" role="heading">
-            {dog.name}
-          </Text>
-          <Text variant="caption">{formatDogSummary(t, dog)}</Text>
+    <Column>
+      <Row gap="md">
+        <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={hasInlineBadges ? 84 : 72} />
+        <Column fill gap="sm">
+          <Column gap="none">
+            <Text variant="largeTitle" role="heading">
+              {dog.name}
+            </Text>
+            <Text variant="caption">{formatDogSummary(t, dog)}</Text>
+          </Column>
+          {hasInlineBadges && <DogBadges dog={dog} />}
         </Column>
-        <DogBadges dog={dog} />
-      </Column>
-    </Row>
+      </Row>
+      {!hasInlineBadges && <DogBadges dog={dog} />}
+    </Column>
   );
 }
 
@@ -71,6 +80,7 @@ export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string })
             onChange={(value) => router.setParams({ tab: value })}
           />
           {activeTab === 'health' && <DogHealth dog={dog} />}
+          {activeTab === 'history' && <DogHistory dogId={dog.id} />}
           {activeTab === 'licenses' && <DogLicenses dog={dog} />}
         </Screen>
       )}

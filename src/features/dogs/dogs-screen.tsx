@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type OwnDog, useListDogsQuery } from '@/api/generated';
-import { Button } from '@/components/button';
+
 import { Card, MetadataStrip } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { ListScreen } from '@/components/list-screen';
 import { Text } from '@/components/text';
@@ -56,11 +57,7 @@ export function DogsScreen(): ReactNode {
     <ListScreen
       eyebrow={t('dogs.list.eyebrow')}
       title={t('dogs.list.title')}
-      actions={
-        dogs.length > 0 && (
-          <Button {...addAction} label={t('common.add')} aria-label={addAction.label} variant="tonal" size="small" />
-        )
-      }
+      actions={dogs.length > 0 && <IconButton {...addAction} color="primary" />}
       items={dogs}
       getItemKey={(dog) => dog.id}
       renderItem={(dog) => <DogCard dog={dog} />}

@@ -1,10 +1,10 @@
-import { HEIGHT_RANGE_CM, suggestSizeCategory } from '@domain/dogs';
+import { HEIGHT_RANGE_CM, SIZE_THRESHOLDS_CM, suggestSizeCategory } from '@domain/dogs';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SizeCategory } from '@/api/generated';
-import { RadioChipField } from '@/components/chip-fields';
 import { FormField } from '@/components/form-field';
+import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
 import { SIZE_CATEGORIES } from '@/features/common/trial-names';
 import { useFieldRules } from '@/features/common/use-field-rules';
@@ -23,10 +23,10 @@ export function SizeFields({ form, isLocked }: { form: UseFormReturn<DogFormValu
   const { control } = form;
   const [heightText, sizeCategory] = useWatch({ control, name: ['heightCm', 'sizeCategory'] });
   const suggestion = findSuggestion(heightText);
-  const options = SIZE_CATEGORIES.filter((value) => !isLocked || value === sizeCategory).map((value) => ({
+  const options = SIZE_CATEGORIES.map((value) => ({
     value,
     label: t(`sport.sizeCategory.${value}`),
-    icon: isLocked ? ('lock-closed' as const) : undefined,
+    description: t(`dogs.form.sizeRanges.${value}`, { replace: SIZE_THRESHOLDS_CM }),
   }));
   const suggestionHint = suggestion
     ? t('dogs.form.suggestedSize', { size: t(`sport.sizeCategory.${suggestion}`) })
@@ -63,7 +63,8 @@ export function SizeFields({ form, isLocked }: { form: UseFormReturn<DogFormValu
         name="sizeCategory"
         rules={rules.required}
         render={(field) => (
-          <RadioChipField
+          <SelectField
+            isDisabled={isLocked}
             {...field}
             label={t('sport.size')}
             options={options}

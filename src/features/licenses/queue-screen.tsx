@@ -2,22 +2,25 @@ import { LIMITS } from '@domain/limits';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type OwnMembership, type RegisteredLicense, useListAffiliationsQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { Screen } from '@/components/screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
 import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SelectionBar } from '@/components/selection-bar';
+import { SPACING } from '@/constants/theme';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useEndlessList } from '@/features/common/use-endless-list';
 import { AffiliationRequests } from '@/features/federations/affiliation-requests';
 import { OfficerTab } from '@/features/federations/officer-tab';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { BulkApprovalSheet, RejectionSheet } from './decision-sheets';
 import { LicenseSheet } from './license-sheet';
 import { QueueHeaderRow, QueueRow } from './queue-row';
@@ -31,6 +34,7 @@ type OpenSheet =
 
 function FederationQueue({ membership: { orgId: federationId, orgName } }: { membership: OwnMembership }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { width: windowWidth } = useWindowDimensions();
   const affiliationsQuery = useListAffiliationsQuery({ id: federationId, status: 'pending' });
   const [section, setSection] = useState<'licenses' | 'affiliations'>('licenses');
@@ -57,7 +61,11 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
   // Decided and filtered-out requests leave the selection with the list.
   const selection = licenses.filter(({ id }) => selectedIds.includes(id));
   const closeSheet = (): void => setOpenSheet(null);
-  const openRegister = (): void => router.push(`/federations/${federationId}/licenses`);
+  const registerAction = {
+    label: t('licenses.queue.register'),
+    icon: 'albums-outline',
+    onPress: () => router.push(`/federations/${federationId}/licenses`),
+  } as const;
 
   const sectionOptions = [
     { value: 'licenses', label: t('licenses.queue.licenses') },
@@ -68,14 +76,10 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
     eyebrow: orgName,
     title: t('navigation.destinations.queue'),
     subtitle: page && !search ? t('licenses.queue.count', { count: page.totalCount }) : undefined,
-    actions: (
-      <Button
-        label={t('licenses.queue.register')}
-        icon="albums-outline"
-        variant="secondary"
-        size="small"
-        onPress={openRegister}
-      />
+    actions: isWide ? (
+      <Button {...registerAction} variant="secondary" size="small" />
+    ) : (
+      <IconButton {...registerAction} />
     ),
     onRefresh: () => Promise.all([list.refetch(), affiliationsQuery.refetch()]),
     toolbar: hasSections && <SegmentedControl options={[...sectionOptions]} value={section} onChange={setSection} />,
@@ -127,7 +131,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
       icon="checkmark-done"
       title={t('licenses.queue.emptyTitle')}
       message={t('licenses.queue.emptyMessage')}
-      action={{ label: t('licenses.queue.openRegister'), variant: 'secondary', onPress: openRegister }}
+      action={{ ...registerAction, variant: 'secondary' }}
     />
   );
   return (
@@ -149,10 +153,22 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
             {() => emptyState}
           </QueryView>
         }
-        aside={hasAside && <AffiliationRequests federationId={federationId} />}
+        aside={
+          hasAside && (
+            <View style={styles.aside}>
+              <AffiliationRequests federationId={federationId} />
+            </View>
+          )
+        }
         footer={
           selection.length > 0 && (
-            <SelectionBar label={t('licenses.queue.selected', { count: selection.length })}>
+            <SelectionBar
+              label={
+                isWide
+                  ? t('licenses.queue.selected', { count: selection.length })
+                  : `${selection.length} / ${licenses.length}`
+              }
+            >
               <Button
                 label={t('licenses.decision.reject')}
                 variant="tonal"
@@ -196,3 +212,5 @@ export function QueueScreen(): ReactNode {
     </OfficerTab>
   );
 }
+
+const styles = StyleSheet.create({ aside: { paddingTop: SPACING.xxl } });
