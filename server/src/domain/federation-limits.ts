@@ -4,6 +4,6 @@ export const FEDERATION_LIMITS = {
   faultPoints: 100,
   maxRefusals: 20,
   rankCount: 50,
-  rankingPoints: 1000,
+  rankingPoints: 999,
   bestResultCount: 200,
 } as const;

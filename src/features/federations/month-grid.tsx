@@ -78,7 +78,7 @@ function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): 
               key={event.id}
               variant="label"
               color={tone.foreground}
-              numberOfLines={events.length === 1 ? 3 : 1}
+              numberOfLines={events.length === 1 ? 4 : 2}
               style={!isSanctioned(event) && styles.struck}
             >
               {event.title}

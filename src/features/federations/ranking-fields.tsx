@@ -18,10 +18,10 @@ const QUALIFICATIONS = ['excellent', 'very_good', 'good', 'not_classified'] as c
 const BONUS_FIELDS = ['cleanRunBonus', 'excellentRunBonus'] as const;
 const POINTS_RANGE = { min: 0, max: FEDERATION_LIMITS.rankingPoints, isInteger: true };
 
+/** A cell is too narrow for an error message, so it admits only valid text. An empty one means 0. */
 export function RankPointsFields({ control }: { control: Control<RankingValues> }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const rules = useFieldRules();
   const { fields, append, remove } = useFieldArray({ control, name: 'ranks' });
   return (
     <Section title={t('federations.ranking.pointsByRank')}>
@@ -31,9 +31,17 @@ export function RankPointsFields({ control }: { control: Control<RankingValues> 
             <FormField
               control={control}
               name={`ranks.${index}.points`}
-              rules={rules.number(POINTS_RANGE)}
+
               render={(field) => (
-                <TextField {...field} label={format.ordinal(index + 1)} inputMode="numeric" selectTextOnFocus />
+                <TextField
+                  {...field}
+                  label={format.ordinal(index + 1)}
+                  onChange={(text) => field.onChange(text.replace(/\D/g, ''))}
+                  maxLength={String(FEDERATION_LIMITS.rankingPoints).length}
+                  placeholder="0"
+                  inputMode="numeric"
+                  selectTextOnFocus
+                />
               )}
             />
           </View>

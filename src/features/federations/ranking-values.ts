@@ -21,7 +21,7 @@ export function toRankingValues(definition: RankingDefinitionInput): RankingValu
   };
 }
 
-/** Reads empty or malformed points as 0. The form's rules refuse them before a save. */
+/** Reads empty or malformed points as 0. */
 export function parseRankingValues(values: RankingValues): RankingDefinitionInput {
   return {
     pointsByRank: values.ranks.map(({ points }) => parseDecimal(points) ?? 0),
