@@ -10,8 +10,9 @@ import { Column, Row } from '@/components/layout';
 import { SectionHeader } from '@/components/section';
 import { Text } from '@/components/text';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { DateTile } from '@/features/events/date-tile';
 import { useFormat } from '@/hooks/use-format';
-import { includesDate, isSanctioned } from './calendar-days';
+import { includesDate, isSanctioned } from './calendar-events';
 import { SanctionSheet } from './sanction-sheet';
 
 function AgendaCard({ event, onPress }: { event: SanctionedEvent; onPress: () => void }): ReactNode {
@@ -20,6 +21,7 @@ function AgendaCard({ event, onPress }: { event: SanctionedEvent; onPress: () =>
   return (
     <Card onPress={onPress}>
       <Row gap="md">
+        <DateTile date={event.startDate} tone={isSanctioned(event) ? 'primary' : 'neutral'} />
         <Column fill gap="none">
           <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} · ${format.region(event.region)}`}</Text>
           <Text variant="headline">{event.title}</Text>

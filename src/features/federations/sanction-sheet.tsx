@@ -10,7 +10,7 @@ import { ReasonSheet } from '@/features/common/reason-sheet';
 import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { showToast } from '@/lib/toast';
-import { isSanctioned } from './calendar-days';
+import { isSanctioned } from './calendar-events';
 
 export function SanctionSheet({ event, onClose }: { event: SanctionedEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

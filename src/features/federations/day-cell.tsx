@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SanctionedEvent } from '@/api/generated';
 import { Icon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TONES } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
-import { hasClashOn, includesDate, isSanctioned, listWeeks, toMonthKey } from './calendar-days';
+import { hasClashOn, isSanctioned } from './calendar-events';
 
 const MAX_DOT_COUNT = 3;
 const MAX_TITLE_COUNT = 2;
@@ -23,7 +23,8 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): ReactNode {
+/** One day of the federation's calendar. Only a day with `events` can be pressed. */
+export function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
@@ -107,70 +108,17 @@ function DayCell({ date, events, isToday, isSelected, onPress }: DayCellProps): 
   );
 }
 
-interface MonthGridProps {
-  month: Date;
-  today: string;
-  events: SanctionedEvent[];
-  selectedDate: string | null;
-  onSelectDate: (date: string | null) => void;
-}
-
-/** A month of days. Pressing a day with events selects it; pressing it again clears the selection. */
-export function MonthGrid({ month, today, events, selectedDate, onSelectDate }: MonthGridProps): ReactNode {
-  const format = useFormat();
-  const isWide = useIsWide();
-  const weeks = listWeeks(month);
-  return (
-    <Column gap="none">
-      <Row gap="none" aria-hidden style={styles.weekdays}>
-        {weeks[0]?.map((date) => (
-          <Text
-            key={date}
-            variant="label"
-            color="textSecondary"
-            align="center"
-            numberOfLines={1}
-            style={styles.weekday}
-          >
-            {format.dateHeading(date, 'shortWeekday')}
-          </Text>
-        ))}
-      </Row>
-      {weeks.map((week) => (
-        <Row key={week[0]} gap="none" align="stretch">
-          {week.map((date) => (
-            <View key={date} style={[styles.slot, isWide && styles.wideSlot]}>
-              {date.startsWith(toMonthKey(month)) && (
-                <DayCell
-                  date={date}
-                  events={events.filter((event) => includesDate(event, date))}
-                  isToday={date === today}
-                  isSelected={date === selectedDate}
-                  onPress={() => onSelectDate(date === selectedDate ? null : date)}
-                />
-              )}
-            </View>
-          ))}
-        </Row>
-      ))}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
-  weekdays: { paddingBottom: SPACING.xs },
-  weekday: { flex: 1 },
-  slot: { flex: 1, minWidth: 0, padding: 1 },
-  wideSlot: { padding: 2 },
   cell: {
     flexGrow: 1,
+    margin: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     borderRadius: RADII.sm,
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  wideCell: { minHeight: 104, alignItems: 'stretch', padding: SPACING.xs },
+  wideCell: { minHeight: 104, margin: 2, alignItems: 'stretch', padding: SPACING.xs },
   dayNumber: {
     minWidth: 26,
     height: 26,
