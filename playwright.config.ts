@@ -22,8 +22,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts', teardown: 'contact-sheets' },
-    { name: 'contact-sheets', testDir: 'e2e/screenshots', testMatch: 'contact-sheets.ts' },
+    { name: 'demo-sessions', testDir: 'e2e/screens', testMatch: '*.setup.ts' },
+    { name: 'accessibility', testDir: 'e2e/screens', testMatch: '*.check.ts', dependencies: ['demo-sessions'] },
+    { name: 'screenshots', testDir: 'e2e/screens', testMatch: '*.capture.ts', dependencies: ['demo-sessions'], teardown: 'contact-sheets' },
+    { name: 'contact-sheets', testDir: 'e2e/screens', testMatch: '*.teardown.ts' },
   ],
   webServer: IS_SERVER_MANAGED
     ? {

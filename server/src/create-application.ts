@@ -8,6 +8,8 @@ import { AppModule } from './app.module.js';
 import { Clock } from './common/clock.js';
 import type { Configuration } from './configuration/configuration.js';
 import { LIMITS } from './domain/limits.js';
+import { SECURITY_HEADERS } from './web/security-headers.js';
+import { serveWebExport } from './web/serve-web-export.js';
 
 export async function createApplication(
   configuration: Configuration,
@@ -36,7 +38,7 @@ export async function createApplication(
   application.setGlobalPrefix('api', {
     exclude: ['.well-known/apple-app-site-association', '.well-known/assetlinks.json'],
   });
-  application.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  application.useSecurityHeaders(SECURITY_HEADERS);
   application.enableCors({
     origin: new URL(configuration.APP_URL).origin,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -48,5 +50,6 @@ export async function createApplication(
     reply.header('Cache-Control', 'no-store');
     done();
   });
+  if (configuration.WEB_DIRECTORY) await serveWebExport(application, configuration.WEB_DIRECTORY);
   return application;
 }

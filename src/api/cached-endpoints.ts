@@ -6,7 +6,7 @@ export const CACHED_ENDPOINTS: readonly string[] = [
   'getClub',
   'getClubWorkspace',
   'getCombinedResults',
-  'getDashboard',
+  'getClubDashboard','getFederationDashboard','getHandlerDashboard',
   'getDog',
   'getDogStatistics',
   'getEntryOptions',

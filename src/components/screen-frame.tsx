@@ -23,6 +23,8 @@ export interface ScreenFrameProps {
   subtitle?: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
+  /** A row above the titles. */
+  topBar?: ReactNode;
   /** Content fixed below the header, such as a segmented control. */
   toolbar?: ReactNode;
   /** Moves the titles into a tinted block that scrolls, with this content (such as badges) beneath them. */
@@ -69,7 +71,7 @@ function useRefreshControl(onRefresh: ScreenFrameProps['onRefresh']): ScreenLayo
 
 /** Safe areas, header, offline banner, keyboard avoidance and footer. `Screen` and `ListScreen` add the scrolling. */
 export function ScreenFrame({ children, ...props }: ScreenFrameProps & { children: (layout: ScreenLayout) => ReactNode }): ReactNode {
-  const { actions, toolbar, hero, footer, backIcon = 'back', onBack = () => navigateBack(), width = 'narrow' } = props;
+  const { actions, topBar, toolbar, hero, footer, backIcon = 'back', onBack = () => navigateBack(), width = 'narrow' } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -86,6 +88,7 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
 
   const header = (
     <Column style={[columnStyle, styles.header, (isWide || isTab) && styles.spaciousHeader]}>
+      {topBar}
       <Row gap="md">
         {!isTab && <IconButton icon={backIcon === 'close' ? 'close' : 'chevron-back'} label={t(`common.${backIcon}`)} onPress={onBack} />}
         <Column fill gap="none">{!hasHero && <Titles {...props} isLarge={isTab || isWide} />}</Column>

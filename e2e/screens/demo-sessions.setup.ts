@@ -1,0 +1,4 @@
+import { test } from '@playwright/test';
+import { storeDemoSessions } from './open-screen';
+
+test('sign in to the demo accounts', storeDemoSessions);

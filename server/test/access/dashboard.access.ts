@@ -1,0 +1,7 @@
+import { type AccessRules, SIGNED_IN } from './access-rule.js';
+
+export default {
+  getHandlerDashboard: { allowed: SIGNED_IN },
+  getClubDashboard: { allowed: ['admin', 'staff'], createRequest: ({ club }) => ({ params: { id: club.id } }) },
+  getFederationDashboard: { allowed: ['officer'], createRequest: ({ federation }) => ({ params: { id: federation.id } }) },
+} satisfies AccessRules;

@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ClubDashboard, FederationDashboard, HandlerDashboard, OwnMembership } from '@/api/generated';
+import { renderApp, standIn } from '../../../dev/testing/render-app';
+
+const EMPTY_DASHBOARD: HandlerDashboard = { dogs: [], hasEntries: false, nextRuns: [], latestResults: [], rankingPositions: [], enteredEvents: [], closingEvents: [], pendingLicenses: [] };
+
+function createMember(role: OwnMembership['role']) {
+  const orgType = role === 'officer' ? 'federation' : 'club';
+  return { memberships: [{ id: 'membership-1', orgId: 'org-1', orgType, orgName: 'Douro', role }] satisfies OwnMembership[] };
+}
+
+function setClubTasks(tasks: ClubDashboard['tasks']) {
+  standIn.setRoute<ClubDashboard>('GET /clubs/:id/dashboard', { affiliationStatus: 'affiliated', tasks, upcomingEvents: [] });
+}
+
+beforeEach(() => standIn.setRoute('GET /me/dashboard', EMPTY_DASHBOARD));
+
+it('leads a new user from the checklist to the dog form', async () => {
+  const app = await renderApp('/', { user: {} });
+  fireEvent.press(await screen.findByText('Add your dog'));
+
+  expect(app.getPathname()).toBe('/dogs/new');
+});
+
+it('opens the workspace tab that resolves a club task', async () => {
+  setClubTasks([{ kind: 'entries', count: 23, eventId: 'event-1', eventTitle: 'Open do Douro' }]);
+  const app = await renderApp('/', { user: createMember('staff') });
+  fireEvent.press(await screen.findByText('23 entries to review'));
+
+  expect(app.getPathname()).toBe('/events/event-1/manage/entries');
+});
+
+it('shows an officer the size of the queue', async () => {
+  standIn.setRoute<FederationDashboard>('GET /federations/:id/dashboard', { pendingLicenseCount: 12, oldestRequestAt: '2027-01-01T10:00:00Z', approvedLicenseCount: 80, pendingAffiliationCount: 0, affiliatedClubCount: 5, upcomingEvents: [] });
+  await renderApp('/', { user: createMember('officer') });
+
+  expect(await screen.findByText('12 license requests')).toBeOnTheScreen();
+});
+
+it('tells a judge when there is nothing to score', async () => {
+  standIn.setRoute('GET /judging/trials', { serverTime: new Date().toISOString(), trials: [] });
+  await renderApp('/', { user: createMember('judge') });
+
+  expect(await screen.findByText('Nothing to judge right now')).toBeOnTheScreen();
+});
+
+it('changes the tabs with the role', async () => {
+  setClubTasks([]);
+  await renderApp('/', { user: createMember('staff') });
+  fireEvent.press(await screen.findByRole('button', { name: /Switch role/ }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Handler' }));
+
+  expect(await screen.findByRole('tab', { name: 'Dogs' })).toBeOnTheScreen();
+});
