@@ -15,7 +15,10 @@ export const SCREENS: ScreenDefinition[] = readdirSync(__dirname)
   .flatMap((fileName) => module.require(`./${fileName}`).default);
 
 const i18n = createInstance();
-void i18n.init({ resources: { en: { translation: en }, pt: { translation: pt }, es: { translation: es } }, interpolation: { escapeValue: false } });
+void i18n.init({
+  resources: { en: { translation: en }, 'pt-PT': { translation: pt }, es: { translation: es } },
+  interpolation: { escapeValue: false },
+});
 
 const DEMO_ACCOUNTS = ['handler', 'admin', 'staff', 'judge', 'officer', 'everyone'];
 
@@ -58,7 +61,11 @@ async function waitUntilLoaded(page: Page) {
 /** Opens `screen`. The page's locale must match `language`, which is what a visitor's app follows. */
 export async function openScreen(page: Page, screen: ScreenDefinition, language: Language) {
   const user = screen.account ? readDemoSession(screen.account) : null;
-  const context: ScreenContext = { user, findEventId, t: i18n.getFixedT(language) as ScreenContext['t'] };
+  const context: ScreenContext = {
+    user,
+    findEventId,
+    t: i18n.getFixedT(language === 'pt' ? 'pt-PT' : language) as ScreenContext['t'],
+  };
   const screenPath = typeof screen.path === 'string' ? screen.path : await screen.path(context);
 
   await overrideAccountLanguage(page, language);

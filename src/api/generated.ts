@@ -32,6 +32,7 @@ export const addTagTypes = [
   'EventLifecycle',
   'EntryReview',
   'Passkeys',
+  'Dashboard',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1030,6 +1031,22 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/deletion-check` }),
         providesTags: ['Account'],
       }),
+      getHandlerDashboard: build.query<GetHandlerDashboardApiResponse, GetHandlerDashboardApiArg>({
+        query: () => ({ url: `/me/dashboard` }),
+        providesTags: ['Dashboard'],
+      }),
+      getClubDashboard: build.query<GetClubDashboardApiResponse, GetClubDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.id))}/dashboard`,
+        }),
+        providesTags: ['Dashboard'],
+      }),
+      getFederationDashboard: build.query<GetFederationDashboardApiResponse, GetFederationDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/dashboard`,
+        }),
+        providesTags: ['Dashboard'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1647,6 +1664,16 @@ export type ExportAccountDataApiArg = {
 };
 export type CheckAccountDeletionApiResponse = /** status 200  */ AccountDeletionCheck;
 export type CheckAccountDeletionApiArg = void;
+export type GetHandlerDashboardApiResponse = /** status 200  */ HandlerDashboard;
+export type GetHandlerDashboardApiArg = void;
+export type GetClubDashboardApiResponse = /** status 200  */ ClubDashboard;
+export type GetClubDashboardApiArg = {
+  id: string;
+};
+export type GetFederationDashboardApiResponse = /** status 200  */ FederationDashboard;
+export type GetFederationDashboardApiArg = {
+  id: string;
+};
 export type Language = 'pt' | 'en' | 'es';
 export type ThemePreference = 'system' | 'light' | 'dark';
 export type NoticeCategory = 'entries' | 'events' | 'competition' | 'licenses' | 'organisation' | 'reminders';
@@ -3128,6 +3155,44 @@ export type AccountDeletionCheck = {
   /** The clubs whose only admin is the user. */
   blockingClubs: DeletionBlockingClub[];
 };
+export type HandlerDashboard = {
+  dogs: OwnDog[];
+  /** Whether the user has ever made an entry. */
+  hasEntries: boolean;
+  nextRuns: OwnRun[];
+  latestResults: OwnRun[];
+  rankingPositions: RankingPosition[];
+  /** Upcoming events with a submitted or accepted entry. */
+  enteredEvents: CatalogueEvent[];
+  /** Open events for the user's dogs, not yet entered, that close soonest. */
+  closingEvents: CatalogueEvent[];
+  pendingLicenses: {
+    id: string;
+    dogId: string;
+    federationShortName: string;
+    seasonLabel: string;
+  }[];
+};
+export type ClubTask = {
+  kind: 'heldRuns' | 'results' | 'overwrittenRuns' | 'entries' | 'startLists' | 'draft';
+  count: number;
+  eventId: string;
+  eventTitle: string;
+};
+export type ClubDashboard = {
+  affiliationStatus: 'none' | 'pending' | 'affiliated' | 'rejected';
+  tasks: ClubTask[];
+  upcomingEvents: CatalogueEvent[];
+};
+export type FederationDashboard = {
+  pendingLicenseCount: number;
+  oldestRequestAt: string | null;
+  /** In the current season. */
+  approvedLicenseCount: number;
+  pendingAffiliationCount: number;
+  affiliatedClubCount: number;
+  upcomingEvents: CatalogueEvent[];
+};
 export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
@@ -3318,4 +3383,10 @@ export const {
   useLazyExportAccountDataQuery,
   useCheckAccountDeletionQuery,
   useLazyCheckAccountDeletionQuery,
+  useGetHandlerDashboardQuery,
+  useLazyGetHandlerDashboardQuery,
+  useGetClubDashboardQuery,
+  useLazyGetClubDashboardQuery,
+  useGetFederationDashboardQuery,
+  useLazyGetFederationDashboardQuery,
 } = injectedRtkApi;

@@ -1,6 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, type RefreshControlProps, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  type RefreshControlProps,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useDocumentTitle } from '@/hooks/use-document-title';
@@ -47,12 +54,33 @@ interface ScreenLayout {
   refreshControl: ReactElement<RefreshControlProps> | undefined;
 }
 
+/** A long title steps down a size so that it fits on one line beside the header's buttons. */
+function getCompactTitleVariant(title: string): 'title' | 'heading' {
+  return title.length > 17 ? 'heading' : 'title';
+}
+
 function Titles({ title, eyebrow, subtitle, isLarge }: ScreenFrameProps & { isLarge: boolean }): ReactNode {
   return (
     <>
-      {!!eyebrow && <Text variant="eyebrow" numberOfLines={isLarge ? 2 : 1}>{eyebrow}</Text>}
-      {!!title && <Text variant={isLarge ? 'largeTitle' : 'title'} role="heading" numberOfLines={isLarge ? undefined : 2}>{title}</Text>}
-      {!!subtitle && <Text variant={isLarge ? 'body' : 'caption'} color="textSecondary">{subtitle}</Text>}
+      {!!eyebrow && (
+        <Text variant="eyebrow" numberOfLines={isLarge ? 2 : 1}>
+          {eyebrow}
+        </Text>
+      )}
+      {!!title && (
+        <Text
+          variant={isLarge ? 'largeTitle' : getCompactTitleVariant(title)}
+          role="heading"
+          numberOfLines={isLarge ? undefined : 2}
+        >
+          {title}
+        </Text>
+      )}
+      {!!subtitle && (
+        <Text variant={isLarge ? 'body' : 'caption'} color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
     </>
   );
 }
@@ -66,12 +94,34 @@ function useRefreshControl(onRefresh: ScreenFrameProps['onRefresh']): ScreenLayo
     await onRefresh?.();
     setIsRefreshing(false);
   }
-  return onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />;
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
 }
 
 /** Safe areas, header, offline banner, keyboard avoidance and footer. `Screen` and `ListScreen` add the scrolling. */
-export function ScreenFrame({ children, ...props }: ScreenFrameProps & { children: (layout: ScreenLayout) => ReactNode }): ReactNode {
-  const { actions, topBar, toolbar, hero, footer, backIcon = 'back', onBack = () => navigateBack(), width = 'narrow' } = props;
+export function ScreenFrame({
+  children,
+  ...props
+}: ScreenFrameProps & { children: (layout: ScreenLayout) => ReactNode }): ReactNode {
+  const {
+    actions,
+    topBar,
+    toolbar,
+    hero,
+    footer,
+    backIcon = 'back',
+    onBack = () => navigateBack(),
+    width = 'narrow',
+  } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -84,14 +134,27 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
   const hasHero = hero !== undefined;
   const headerColor = hasHero ? colors.primaryContainer : colors.background;
   const bottomInset = tabBarHeight || insets.bottom;
-  const columnStyle: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center', paddingHorizontal: isWide ? SPACING.xxxl : SPACING.xl };
+  const columnStyle: ViewStyle = {
+    width: '100%',
+    maxWidth: MAX_WIDTHS[width],
+    alignSelf: 'center',
+    paddingHorizontal: isWide ? SPACING.xxxl : SPACING.xl,
+  };
 
   const header = (
     <Column style={[columnStyle, styles.header, (isWide || isTab) && styles.spaciousHeader]}>
       {topBar}
       <Row gap="md">
-        {!isTab && <IconButton icon={backIcon === 'close' ? 'close' : 'chevron-back'} label={t(`common.${backIcon}`)} onPress={onBack} />}
-        <Column fill gap="none">{!hasHero && <Titles {...props} isLarge={isTab || isWide} />}</Column>
+        {!isTab && (
+          <IconButton
+            icon={backIcon === 'close' ? 'close' : 'chevron-back'}
+            label={t(`common.${backIcon}`)}
+            onPress={onBack}
+          />
+        )}
+        <Column fill gap="none">
+          {!hasHero && <Titles {...props} isLarge={isTab || isWide} />}
+        </Column>
         {!!actions && <Row>{actions}</Row>}
       </Row>
       {toolbar}
@@ -100,7 +163,9 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
   const heroBlock = hasHero && (
     <View style={[styles.hero, { backgroundColor: headerColor }]}>
       <Column style={columnStyle}>
-        <View><Titles {...props} isLarge /></View>
+        <View>
+          <Titles {...props} isLarge />
+        </View>
         {hero}
       </Column>
     </View>
@@ -112,10 +177,22 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
         <OfflineBanner />
         {!isTab && header}
       </View>
-      {children({ columnStyle, refreshControl, scrollingHeader: isTab ? header : heroBlock, bottomPadding: SPACING.xxl + (footer ? 0 : bottomInset) })}
+      {children({
+        columnStyle,
+        refreshControl,
+        scrollingHeader: isTab ? header : heroBlock,
+        bottomPadding: SPACING.xxl + (footer ? 0 : bottomInset),
+      })}
       {!!footer && (
-        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: bottomInset + SPACING.md }]}>
-          <Column gap="sm" style={columnStyle}>{footer}</Column>
+        <View
+          style={[
+            styles.footer,
+            { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: bottomInset + SPACING.md },
+          ]}
+        >
+          <Column gap="sm" style={columnStyle}>
+            {footer}
+          </Column>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -126,6 +203,11 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   header: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   spaciousHeader: { paddingTop: SPACING.xxl },
-  hero: { paddingBottom: SPACING.xl, marginBottom: SPACING.xs, borderBottomLeftRadius: 32, borderBottomRightRadius: 32 },
+  hero: {
+    paddingBottom: SPACING.xl,
+    marginBottom: SPACING.xs,
+    borderBottomLeftRadius: 32,
+    borderBottomRightRadius: 32,
+  },
   footer: { borderTopWidth: 1, paddingTop: SPACING.md },
 });

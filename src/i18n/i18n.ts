@@ -16,7 +16,8 @@ export const i18n = createInstance();
 
 void i18n.init({
   lng: LOCALE_TAGS[getDeviceLanguage()],
-  resources: { en: { translation: en }, pt: { translation: pt }, es: { translation: es } },
+  // Under the key `pt`, i18next would apply the Brazilian plural rule, in which zero is singular.
+  resources: { en: { translation: en }, 'pt-PT': { translation: pt }, es: { translation: es } },
   initAsync: false,
   // React renders the result as text, and printed HTML escapes it.
   interpolation: { escapeValue: false },

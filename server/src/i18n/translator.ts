@@ -12,7 +12,8 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en }, pt: { translation: pt }, es: { translation: es } },
+  // Under the key `pt`, i18next would apply the Brazilian plural rule, in which zero is singular.
+  resources: { en: { translation: en }, 'pt-PT': { translation: pt }, es: { translation: es } },
   // Output is plain text; the mail template escapes it for HTML.
   interpolation: { escapeValue: false },
 });
