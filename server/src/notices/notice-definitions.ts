@@ -12,7 +12,7 @@ export interface NoticeFormatter {
   formatTrial: (trial: TrialClass) => string;
 }
 
-export interface NoticeDefinition<Params> {
+interface NoticeDefinition<Params> {
   category: NoticeGroup;
   /** Returns the app route that shows the notice's subject. */
   getPath: (params: Params) => string;

@@ -63,7 +63,7 @@ describe('notice list', () => {
     await screen.findByText('New');
     fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
-    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('New')).not.toBeOnTheScreen());
   });
 
   it('counts the unread notices on Home', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { AccountDeletionCheck, ExportedFile } from '@/api/generated';
 import { THEMES } from '@/constants/theme';
+import { RunQueue } from '@/features/judging/offline/run-queue';
 import { shareFile } from '@/lib/share-file';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 
@@ -13,6 +14,17 @@ async function pressButton(name: string | RegExp) {
 async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);
   fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+/** Queues one run for the stand-in's user, and makes its upload fail. */
+async function queueUnsyncedRun() {
+  standIn.setProblem('POST /runs/sync', 503, 'SERVICE_UNAVAILABLE');
+  const queue = new RunQueue(standInData.profile.id);
+  const trial = { id: 'trial-1', discipline: 'agility', level: 1, sizeCategory: 'M' } as const;
+  const competitor = { entryId: 'entry-1', bib: 1, dogName: 'Faísca', handlerName: 'Rui Matos' };
+  const run = { faults: 0, refusals: 0, timeSeconds: 38, manualOutcome: null };
+  await queue.add([{ content: { type: 'run', trial, competitor, run }, correctedAt: null }]);
+  return queue;
 }
 
 describe('preferences', () => {
@@ -106,6 +118,14 @@ describe('account', () => {
 
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
   });
+
+  it('warns of unsynced runs before sign-out', async () => {
+    await queueUnsyncedRun();
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Sign out$/);
+
+    expect(await screen.findByText(/1 run you judged hasn’t synced/)).toBeOnTheScreen();
+  });
 });
 
 describe('account deletion', () => {
@@ -122,6 +142,17 @@ describe('account deletion', () => {
 
     expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
     expect(store.getState().session.token).toBeNull();
+  });
+
+  it('discards an unsynced run only after asking', async () => {
+    const queue = await queueUnsyncedRun();
+    await renderApp('/settings/delete-account', { user: {} });
+    await requestDeletion();
+    await screen.findByText(/1 run you judged couldn’t be synced/);
+    expect(await queue.load()).toHaveLength(1);
+
+    await pressButton('Discard and delete');
+    await waitFor(async () => expect(await queue.load()).toEqual([]));
   });
 
   it('is disabled for a club’s only admin, and names the club', async () => {
