@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/date-field';
 import type { FieldProps } from '@/components/field-frame';
 import { FieldPair } from './field-pair';
-import { getTimeZoneCity } from './time-zone-field';
+import { formatTimeZone } from './time-zone-field';
 
 /** No date yet, and the end of the day as the suggested time. */
 export const EMPTY_CLOSING_TIME = 'T23:59';
@@ -49,7 +49,7 @@ export function ClosingTimeField({
         label={t('eventEditor.fields.closingTime')}
         value={time}
         onChange={(newTime) => onChange(`${date}T${newTime}`)}
-        hint={t('eventEditor.form.venueTime', { city: getTimeZoneCity(timeZone) })}
+        hint={t('eventEditor.form.venueTime', { timeZone: formatTimeZone(t, timeZone) })}
         isDisabled={isDisabled}
       />
     </FieldPair>

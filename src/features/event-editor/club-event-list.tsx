@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { DateTile } from '@/features/events/date-tile';
 import { useFormat } from '@/hooks/use-format';
 
 const GROUPS: ClubEventGroup[] = ['active', 'draft', 'finished', 'cancelled'];
@@ -24,16 +25,17 @@ function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
 
   return (
     <Card onPress={() => router.push(`/events/${event.id}/manage`)}>
-      <Column gap="xs">
-        <Row justify="space-between" wrap>
-          <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} ${event.endDate.slice(0, 4)}`}</Text>
-          <EventStatusBadge status={event.status} />
-        </Row>
-        <Column gap="none">
+      <Row gap="md" align="flex-start">
+        <DateTile date={event.startDate} />
+        <Column fill gap="none">
+          <Row justify="space-between" wrap gap="xs">
+            <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} ${event.endDate.slice(0, 4)}`}</Text>
+            <EventStatusBadge status={event.status} />
+          </Row>
           <Text variant="headline">{event.title}</Text>
           <Text variant="caption">{event.venue}</Text>
         </Column>
-      </Column>
+      </Row>
       <MetadataStrip
         icon="flag-outline"
         label={`${t('sport.trialCount', { count: event.trialCount })} · ${t('sport.entryCount', { count: event.acceptedCount + event.submittedCount })}`}

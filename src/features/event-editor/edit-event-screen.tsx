@@ -15,7 +15,7 @@ import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
 import { ConflictCallout, type FieldConflict } from './conflict-callout';
 import { EventFormFields } from './event-form-fields';
-import { getTimeZoneCity } from './time-zone-field';
+import { formatTimeZone } from './time-zone-field';
 import { useVersionedForm } from './use-versioned-form';
 
 function toEventFields(event: ManagedEvent): EventFields {
@@ -61,7 +61,7 @@ function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFi
     venue: { label: t('eventEditor.fields.venue'), text: event.venue },
     country: { label: t('common.country'), text: format.country(event.country) },
     region: { label: t('common.region'), text: format.region(event.region) },
-    timeZone: { label: t('eventEditor.fields.timeZone'), text: getTimeZoneCity(event.timeZone) },
+    timeZone: { label: t('eventEditor.fields.timeZone'), text: formatTimeZone(t, event.timeZone) },
     description: { label: t('eventEditor.fields.description'), text: event.description },
     contact: { label: t('eventEditor.fields.contact'), text: event.contact },
   };

@@ -11,10 +11,11 @@ import { StatTile } from '@/components/stat-tile';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { EventActionList } from './event-action-list';
 import { NextStepCard } from './next-step-card';
 import { PublicationChecklist } from './publication-checklist';
-import { getTimeZoneCity } from './time-zone-field';
+import { formatTimeZone } from './time-zone-field';
 import { openWorkspaceTab, useWorkspaceFrame } from './use-workspace-frame';
 
 function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
@@ -60,7 +61,7 @@ function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
         <ListRow
           icon="time"
           title={format.dateHeading(event.entryCloseLocal, 'weekdayDateTime')}
-          subtitle={t('eventEditor.overview.closing', { city: getTimeZoneCity(event.timeZone) })}
+          subtitle={t('eventEditor.overview.closing', { timeZone: formatTimeZone(t, event.timeZone) })}
         />
         <ListRow icon="ribbon" title={event.federationName} subtitle={t('sport.federation')} />
       </RowGroup>
@@ -70,15 +71,23 @@ function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
 
 export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const frame = useWorkspaceFrame(eventId, 'overview');
   const query = useGetManagedEventQuery({ id: eventId });
   const status = getQueryData(query)?.status;
 
   return (
-    <Screen {...frame} actions={status && <EventStatusBadge status={status} />} onRefresh={query.refetch}>
+    <Screen {...frame} actions={isWide && status && <EventStatusBadge status={status} />} onRefresh={query.refetch}>
       <QueryView query={query}>
         {(event) => (
-          <SplitLayout aside={<EventActionList event={event} />}>
+          <SplitLayout
+            aside={
+              <>
+                <EventActionList event={event} />
+                {!isWide && <EventDetails event={event} />}
+              </>
+            }
+          >
             <NextStepCard event={event} />
             {event.sanctionRevocationReason !== null && (
               <Callout
@@ -88,7 +97,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
               />
             )}
             {event.status === 'draft' ? <PublicationChecklist event={event} /> : <EventFigures event={event} />}
-            <EventDetails event={event} />
+            {isWide && <EventDetails event={event} />}
           </SplitLayout>
         )}
       </QueryView>

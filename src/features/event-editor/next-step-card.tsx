@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ManagedEvent } from '@/api/generated';
@@ -12,6 +12,7 @@ import { Text } from '@/components/text';
 import { useShareLink } from '@/features/common/use-share-link';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { AddTrialsSheet } from './add-trials-sheet';
 import { getNextStep, type NextStep } from './next-step';
 import { useEventActions } from './use-event-actions';
 import { openWorkspaceTab } from './use-workspace-frame';
@@ -49,7 +50,7 @@ function StageProgress({ event }: { event: ManagedEvent }): ReactNode {
   );
 }
 
-function useNextStepAction(event: ManagedEvent, step: NextStep): ButtonProps | null {
+function useNextStepAction(event: ManagedEvent, step: NextStep, onAddTrials: () => void): ButtonProps | null {
   const { t } = useTranslation();
   const shareLink = useShareLink();
   const { publishEvent, isRunning } = useEventActions(event);
@@ -62,7 +63,7 @@ function useNextStepAction(event: ManagedEvent, step: NextStep): ButtonProps | n
         : {
             label: t('eventEditor.trials.add'),
             icon: 'add',
-            onPress: () => router.push(`/events/${id}/manage/trials`),
+            onPress: onAddTrials,
           };
     case 'publishEvent':
       return {
@@ -98,7 +99,8 @@ export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
   const format = useFormat();
   const isWide = useIsWide();
   const step = getNextStep(event);
-  const action = useNextStepAction(event, step);
+  const [isAddingTrials, setIsAddingTrials] = useState(false);
+  const action = useNextStepAction(event, step, () => setIsAddingTrials(true));
 
   if (step.kind === 'cancelled') {
     return (
@@ -121,6 +123,7 @@ export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
         </Text>
       </Column>
       {action && <Button {...action} style={isWide && styles.wideButton} />}
+      {isAddingTrials && <AddTrialsSheet event={event} onClose={() => setIsAddingTrials(false)} />}
     </Card>
   );
 }

@@ -1,12 +1,14 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListTimeZonesQuery } from '@/api/generated';
 import { SelectField, type SelectFieldProps } from '@/components/select-field';
 import { useFormat } from '@/hooks/use-format';
 
-/** Returns "Sao Paulo" for "America/Sao_Paulo". */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+/** Returns the location in a zone's IANA name: translated in Portugal and Spain, else as in "Sao Paulo". */
+export function formatTimeZone(t: TFunction, timeZone: string): string {
+  const location = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  return t(`eventEditor.timeZones.${location}`, { defaultValue: location });
 }
 
 export function TimeZoneField({
@@ -19,7 +21,7 @@ export function TimeZoneField({
   const format = useFormat();
   const timeZones = useListTimeZonesQuery().data?.items ?? [];
   const options = [...new Set([value, ...timeZones])]
-    .map((timeZone) => ({ value: timeZone, label: getTimeZoneCity(timeZone) }))
+    .map((timeZone) => ({ value: timeZone, label: formatTimeZone(t, timeZone) }))
     .sort((left, right) => format.compare(left.label, right.label));
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, useDeleteTrialsMutation, useLazyGetManagedEventQuery } from '@/api/generated';
-import { useAction } from '@/features/common/use-action';
+import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
 
@@ -24,10 +24,5 @@ export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (tr
     showToast({ message: t('eventEditor.trials.deleted', { count }) });
   }
 
-  function refetchAfterRefusal(): boolean {
-    void fetchEvent({ id: event.id });
-    return false;
-  }
-
-  return useAction(confirmAndDelete, refetchAfterRefusal).run;
+  return useRefetchingAction(confirmAndDelete, () => fetchEvent({ id: event.id })).run;
 }

@@ -53,7 +53,7 @@ export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, Tria
     sizeCategory: { label: t('sport.size'), options: SIZE_CATEGORIES.map((value) => ({ value, label: value })) },
     ring: {
       label: t('eventEditor.fields.ring'),
-      options: rings.map((ring) => ({ value: String(ring), label: t('sport.ringNumber', { ring }) })),
+      options: rings.map((ring) => ({ value: String(ring), label: String(ring) })),
     },
     modelId: {
       label: t('eventEditor.fields.model'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/features/common/use-action';
+import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { showToast } from '@/lib/toast';
 
@@ -62,12 +62,7 @@ export function useOrderDraft<Item>({
     showToast({ message: t('eventEditor.ordering.saved') });
   }
 
-  function refetchAfterRefusal(): boolean {
-    void refetch();
-    return false;
-  }
-
-  const { run, isRunning } = useAction(saveDraft, refetchAfterRefusal);
+  const { run, isRunning } = useRefetchingAction(saveDraft, refetch);
 
   return {
     items,

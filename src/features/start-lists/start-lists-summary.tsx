@@ -25,7 +25,7 @@ export function StartListsSummary({ event, refetch }: { event: ManagedEvent; ref
   return (
     <>
       <Card>
-        <Text variant="headline">{t('startLists.progress', { count: publishedCount, total: trials.length })}</Text>
+        <Text variant="headline">{t('startLists.progress', { publishedCount, total: trials.length })}</Text>
         <ProgressBar
           fraction={publishedCount / trials.length}
           color={publishedCount === trials.length ? 'success' : 'primary'}

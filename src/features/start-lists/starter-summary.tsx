@@ -15,8 +15,10 @@ const MIN_DOGS_BETWEEN = 2;
 /** Returns the entry ids of the starters that run too soon after another dog of their handler. */
 export function findTightEntryIds(starters: ManagedStarter[]): Set<string> {
   const handlerKeys = starters.map(getHandlerKey);
-  const tightStarters = starters.filter((starter, index) =>
-    handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)),
+  const tightStarters = starters.filter(
+    (starter, index) =>
+      !starter.hasRun &&
+      handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)),
   );
   return new Set(tightStarters.map((starter) => starter.entryId));
 }
@@ -35,14 +37,14 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
       <Column fill gap="none" style={styles.names}>
         <Text variant="bodyStrong">{starter.dogName}</Text>
         <Text variant="caption">{starter.handlerName ?? t('sport.withdrawnHandler')}</Text>
-        {(starter.isInHeat || isTight || starter.hasRun) && (
+        {(starter.isInHeat || isTight) && (
           <Row wrap gap="xs" style={styles.badges}>
-            {starter.hasRun && <Badge tone="success" icon="checkmark" label={t('startLists.hasRun')} />}
             {starter.isInHeat && <Badge tone="info" label={t('startLists.inHeat')} />}
-            {isTight && !starter.hasRun && <Badge tone="warning" label={t('startLists.tight')} />}
+            {isTight && <Badge tone="warning" label={t('startLists.tight')} />}
           </Row>
         )}
       </Column>
+      {starter.hasRun && <Badge tone="success" label={t('startLists.hasRun')} />}
     </>
   );
 }

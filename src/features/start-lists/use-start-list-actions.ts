@@ -5,7 +5,7 @@ import {
   useGenerateStartListsMutation,
   usePublishStartListsMutation,
 } from '@/api/generated';
-import { useAction } from '@/features/common/use-action';
+import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
 
@@ -57,14 +57,9 @@ export function useStartListActions(event: ManagedEvent, refetch: () => unknown)
     showToast({ message: t('startLists.publish.done', { count }) });
   }
 
-  function refetchAfterRefusal(): boolean {
-    void refetch();
-    return false;
-  }
-
   return {
-    generateLists: useAction(generateLists, refetchAfterRefusal).run,
-    publishLists: useAction(publishLists, refetchAfterRefusal).run,
+    generateLists: useRefetchingAction(generateLists, refetch).run,
+    publishLists: useRefetchingAction(publishLists, refetch).run,
     isGenerating: generation.isLoading,
     isPublishing: publication.isLoading,
   };

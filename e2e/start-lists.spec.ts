@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import type { ManagedStartList } from '../src/api/generated';
+import { callApi, createUser, openAs } from './support/accounts';
+import { createEvent, enterDogsAndClose, publishStartLists, type TestClub } from './support/factories';
+import { test } from './support/fixtures';
+
+async function createClosedEvent(club: TestClub) {
+  const event = await createEvent(club);
+  await enterDogsAndClose(club, event, await createUser(), ['Faísca', 'Kira', 'Nala', 'Zeus']);
+  return event;
+}
+
+async function getSavedDogNames(club: TestClub, trialId: string) {
+  const { starters }: ManagedStartList = await callApi(club.admin, `GET /trials/${trialId}/start-order`);
+  return starters.map((starter) => starter.dogName);
+}
+
+async function dragDog(page: Page, dogName: string, targetName: string) {
+  const getHandle = (name: string) => page.getByRole('button', { name: `Move ${name}`, exact: true });
+  const target = (await getHandle(targetName).boundingBox())!;
+  await getHandle(dogName).hover();
+  await page.mouse.down();
+  // The dragged row turns translucent once the drag has started.
+  await expect(page.locator('[style*="opacity: 0.7"]').filter({ has: getHandle(dogName) })).toBeVisible();
+  await page.mouse.move(target.x + target.width / 2, target.y + 10, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('generates and publishes every start list of an event', async ({ page, club }) => {
+  const event = await createClosedEvent(club);
+  await openAs(page, club.admin, `/events/${event.id}/manage`);
+
+  await page.getByRole('button', { name: 'Open start lists' }).click();
+  await page.getByRole('button', { name: 'Generate 2 lists' }).click();
+  await page.getByRole('button', { name: 'Publish 2 lists' }).click();
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+
+  await expect(page.getByText('2 of 2 published')).toBeVisible();
+});
+
+test('saves the order after a dog is dragged first', async ({ page, club }) => {
+  const event = await createClosedEvent(club);
+  await publishStartLists(club, event);
+  const trialId = event.trials[0]!.id;
+  const [first, second, third, fourth] = await getSavedDogNames(club, trialId);
+  await openAs(page, club.admin, `/trials/${trialId}/start-list`);
+
+  await dragDog(page, third!, first!);
+  await page.getByRole('button', { name: 'Save order' }).click();
+  await page.getByRole('button', { name: 'Save and notify' }).click();
+
+  await expect(page.getByText('Order saved')).toBeVisible();
+  expect(await getSavedDogNames(club, trialId)).toEqual([third, first, second, fourth]);
+});

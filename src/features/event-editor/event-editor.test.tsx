@@ -1,0 +1,150 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { ClubWorkspace, ManagedEvent } from '@/api/generated';
+import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createManagedEvent, createManagedTrial, ORGANISER } from './managed-event.fixtures';
+
+const TWO_TRIALS = [
+  createManagedTrial({ sctSeconds: 40 }),
+  createManagedTrial({ id: 'trial-2', level: 2, sequenceIndex: 1, sctSeconds: 44 }),
+];
+
+function serveEvent(values: Partial<ManagedEvent> = {}) {
+  standIn.setRoute('GET /events/:id/management', createManagedEvent(values));
+}
+
+function openEvent(path: string, values: Partial<ManagedEvent> = {}) {
+  serveEvent(values);
+  return renderApp(`/events/event-1/${path}`, { user: ORGANISER });
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+}
+
+async function waitForRequestBody(route: string) {
+  await waitFor(() => expect(standIn.listRequests(route)).not.toHaveLength(0));
+  return standIn.listRequests(route).at(-1)?.body;
+}
+
+describe('overview', () => {
+  it('names what a draft is missing', async () => {
+    await openEvent('manage', { publicationBlockers: ['ENTRY_CLOSE_IN_PAST'] });
+
+    expect(await screen.findByText('The closing date has passed. Choose a future one.')).toBeOnTheScreen();
+  });
+
+  it('states the consequence before publishing', async () => {
+    await openEvent('manage');
+
+    await pressButton('Publish event');
+
+    expect(await screen.findByText(/handlers can enter until Sat 20 March, 23:59/)).toBeOnTheScreen();
+  });
+
+  it('cancels the event with a reason', async () => {
+    standIn.setRoute('POST /events/:id/cancel', null);
+    await openEvent('manage', { status: 'published', allowedActions: ['cancel'] });
+    await pressButton(/Cancel event/);
+
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Storm warning');
+    await pressButton('Cancel event');
+
+    expect(await waitForRequestBody('POST /events/:id/cancel')).toEqual({ reason: 'Storm warning' });
+  });
+
+  it('refuses a user from another club', async () => {
+    standIn.setProblem('GET /events/:id/management', 403, 'FORBIDDEN');
+
+    await renderApp('/events/event-1/manage', { user: {} });
+
+    expect(await screen.findByText('This isn’t open to you')).toBeOnTheScreen();
+  });
+});
+
+describe('event form', () => {
+  it('asks for the closing date of a new event', async () => {
+    const club: Partial<ClubWorkspace> = {
+      id: 'club-1',
+      name: 'Clube do Douro',
+      country: 'PT',
+      region: 'PT-13',
+      contact: '',
+      federation: null,
+    };
+    standIn.setRoute('GET /clubs/:id/workspace', club);
+    await renderApp('/events/new?clubId=club-1', { user: ORGANISER });
+
+    await pressButton('Create draft');
+
+    expect(await screen.findByText('Choose the closing date and time.')).toBeOnTheScreen();
+  });
+
+  async function saveTitleOverChange(remoteChanges: Partial<ManagedEvent>) {
+    await openEvent('edit');
+    fireEvent.changeText(await screen.findByLabelText('Event name'), 'Taça do Douro');
+    serveEvent({ ...remoteChanges, version: 2 });
+    standIn.setProblem('PUT /events/:id', 409, 'EVENT_VERSION_STALE');
+    await pressButton('Save');
+    await screen.findByText('Someone else changed this event');
+  }
+
+  it("saves both editors' changes after a version conflict", async () => {
+    await saveTitleOverChange({ venue: 'Parque da Cidade' });
+    standIn.setRoute('PUT /events/:id', createManagedEvent());
+
+    await pressButton('Save');
+
+    await screen.findByText('Changes saved');
+    expect(await waitForRequestBody('PUT /events/:id')).toMatchObject({
+      title: 'Taça do Douro',
+      venue: 'Parque da Cidade',
+      version: 2,
+    });
+  });
+
+  it("shows the other editor's value of a field that both changed", async () => {
+    await saveTitleOverChange({ title: 'Troféu do Douro' });
+
+    expect(screen.getByText(/Event name: Troféu do Douro/)).toBeOnTheScreen();
+  });
+});
+
+describe('trials', () => {
+  it('counts only the combinations that the event lacks', async () => {
+    await openEvent('manage/trials', { trials: TWO_TRIALS });
+
+    await pressButton('Add trials');
+
+    expect(await screen.findByRole('button', { name: 'Add 46 trials' })).toBeEnabled();
+  });
+
+  it('sends only the changed field for the selected trials', async () => {
+    standIn.setRoute('PATCH /events/:id/trials', createManagedEvent());
+    await openEvent('manage/trials', { trials: TWO_TRIALS });
+    await pressButton('Select all');
+    await pressButton('Edit');
+
+    fireEvent.changeText(await screen.findByLabelText('Entry limit'), '30');
+    await pressButton('Save');
+
+    expect(await waitForRequestBody('PATCH /events/:id/trials')).toEqual({
+      version: 1,
+      trialIds: ['trial-1', 'trial-2'],
+      entryLimit: 30,
+    });
+  });
+
+  it("saves a ring's new order", async () => {
+    standIn.setRoute('PUT /events/:id/ring-order', createManagedEvent());
+    await openEvent('manage/ring-order?date=2027-03-27&ring=1', { trials: TWO_TRIALS });
+    await pressButton('Move Agility · Level 2 · M');
+    await pressButton('Move up');
+    await pressButton('Done');
+
+    await pressButton('Save order');
+
+    expect(await waitForRequestBody('PUT /events/:id/ring-order')).toMatchObject({
+      trials: [{ id: 'trial-2' }, { id: 'trial-1' }],
+    });
+  });
+});
