@@ -5,19 +5,45 @@ import { RADII, type Tone, TONES } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 
+interface DateTileProps {
+  date: string;
+  /** Shows the days as a range when it differs from `date`. */
+  endDate?: string;
+  tone?: Tone;
+}
+
 /** The month and day of a calendar `date` on a tinted square. */
-export function DateTile({ date, tone = 'primary' }: { date: string; tone?: Tone }): ReactNode {
+export function DateTile({ date, endDate = date, tone = 'primary' }: DateTileProps): ReactNode {
   const format = useFormat();
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const day = format.date(date, 'day');
+  const isRange = endDate !== date;
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Text variant="eyebrow" color={foreground} maxFontSizeMultiplier={1.2}>{format.date(date, 'shortMonth')}</Text>
-      <Text variant="title" color={foreground} maxFontSizeMultiplier={1.2}>{format.date(date, 'day')}</Text>
+    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+      <Text variant="eyebrow" color={foreground} maxFontSizeMultiplier={1.2}>
+        {format.date(date, 'shortMonth')}
+      </Text>
+      <Text
+        variant={isRange ? 'heading' : 'title'}
+        color={foreground}
+        maxFontSizeMultiplier={1.2}
+        style={isRange && styles.range}
+      >
+        {isRange ? `${day}–${format.date(endDate, 'day')}` : day}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 58, minHeight: 58, borderRadius: RADII.md, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    minWidth: 60,
+    minHeight: 58,
+    paddingHorizontal: 2,
+    borderRadius: RADII.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  range: { fontSize: 18, lineHeight: 29 },
 });

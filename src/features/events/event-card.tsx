@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { CatalogueEvent, EventStatus, Level } from '@/api/generated';
 import { Badge } from '@/components/badge';
 import { Card, MetadataStrip } from '@/components/card';
+import type { IconName } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { EventStatusBadge } from '@/features/common/status-badges';
@@ -23,9 +24,16 @@ function formatLevels(t: TFunction, levels: Level[]): string | undefined {
   return isConsecutive ? t('events.card.levelRange', { first, last }) : t('events.card.levelPair', { first, last });
 }
 
+/** The open and closed labels are shorter than elsewhere, so that the region fits beside them on a small phone. */
 function CardBadge({ status, isEntered }: { status: EventStatus; isEntered: boolean }): ReactNode {
-  const isAwaitingStart = status === 'published' || status === 'entries_closed';
-  return isEntered && isAwaitingStart ? <EnteredBadge /> : <EventStatusBadge status={status} />;
+  const { t } = useTranslation();
+  if (status !== 'published' && status !== 'entries_closed') return <EventStatusBadge status={status} />;
+  if (isEntered) return <EnteredBadge />;
+  return status === 'published' ? (
+    <Badge label={t('events.card.open')} tone="success" />
+  ) : (
+    <Badge label={t('events.card.closed')} />
+  );
 }
 
 export function EnteredBadge(): ReactNode {
@@ -40,31 +48,44 @@ export function EventCard({ event }: { event: CatalogueEvent }): ReactNode {
   const now = useNow();
   const status = getDisplayStatus(event, now);
 
-  function getStripNote(): string {
-    if (status === 'published') return t('events.card.closes', { relativeTime: format.relativeTime(event.entryClose, now) });
-    if (!event.isSanctioned) return t('events.notSanctioned');
-    if (!event.isEntered) return '';
-    return status === 'entries_closed' ? t('sport.eventStatus.entries_closed') : t('events.entered');
+  function getStripNote(): { icon: IconName; label: string } {
+    if (status === 'published') {
+      const label = t('events.card.closes', { relativeTime: format.relativeTime(event.entryClose, now) });
+      return { icon: event.isFollowed ? 'notifications' : 'time-outline', label };
+    }
+    if (!event.isSanctioned) return { icon: 'alert-circle-outline', label: t('events.notSanctioned') };
+    if (status === 'entries_closed')
+      return { icon: 'lock-closed-outline', label: t('sport.eventStatus.entries_closed') };
+    if (event.isEntered) return { icon: 'checkmark-circle-outline', label: t('events.entered') };
+    return { icon: 'people-outline', label: event.clubName };
   }
 
   return (
     <Card onPress={() => router.push(`/events/${event.id}`)}>
       <Row gap="md" align="flex-start">
-        <DateTile date={event.startDate} tone={event.isUpcoming && status !== 'cancelled' ? 'primary' : 'neutral'} />
+        <DateTile
+          date={event.startDate}
+          endDate={event.endDate}
+          tone={event.isUpcoming && status !== 'cancelled' ? 'primary' : 'neutral'}
+        />
         <Column fill gap="none">
           <Row>
-            <Text variant="eyebrow" numberOfLines={1} style={styles.eyebrow}>{`${event.federationShortName} · ${format.region(event.region)}`}</Text>
+            <Text
+              variant="eyebrow"
+              numberOfLines={1}
+              style={styles.eyebrow}
+            >{`${event.federationShortName} · ${format.region(event.region)}`}</Text>
             <CardBadge status={status} isEntered={event.isEntered} />
           </Row>
-          <Text variant="headline" numberOfLines={2}>{event.title}</Text>
-          <Text variant="caption" numberOfLines={2}>{event.venue}</Text>
+          <Text variant="headline" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {event.venue}
+          </Text>
         </Column>
       </Row>
-      <MetadataStrip
-        icon={event.isFollowed && status === 'published' ? 'notifications' : 'time-outline'}
-        label={[format.dateRange(event.startDate, event.endDate), getStripNote()].filter(Boolean).join(' · ')}
-        value={formatLevels(t, event.levels)}
-      />
+      <MetadataStrip {...getStripNote()} value={formatLevels(t, event.levels)} />
     </Card>
   );
 }

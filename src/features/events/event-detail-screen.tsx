@@ -32,13 +32,29 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
   const { t } = useTranslation();
   const now = useNow();
   const status = getDisplayStatus(event, now);
+  const eventDayContent = getEventDayContent(event, status);
   const acceptsEntries = status === 'published' || status === 'draft';
 
   function renderFooter(): ReactNode {
     if (status === 'published') return <EventEntryFooter event={event} />;
-    const content = getEventDayContent(event, status);
-    if (content) return <Button label={t(`events.detail.eventDay.${content}`)} icon={EVENT_DAY_ICONS[content]} onPress={() => router.push(`/events/${event.id}/day`)} />;
-    return event.isEntered && <Button label={t('events.detail.myEntries')} icon="ticket" variant="tonal" onPress={() => router.dismissTo('/entries')} />;
+    if (eventDayContent)
+      return (
+        <Button
+          label={t(`events.detail.eventDay.${eventDayContent}`)}
+          icon={EVENT_DAY_ICONS[eventDayContent]}
+          onPress={() => router.push(`/events/${event.id}/day`)}
+        />
+      );
+    return (
+      event.isEntered && (
+        <Button
+          label={t('events.detail.myEntries')}
+          icon="ticket"
+          variant="tonal"
+          onPress={() => router.dismissTo('/entries')}
+        />
+      )
+    );
   }
 
   return (
@@ -68,7 +84,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
       >
         <EventFacts event={event} status={status} now={now} />
         <EventDogEligibility event={{ id: event.id, status }} />
-        <TrialSchedule trials={event.trials} eventStatus={status} />
+        {(status !== 'cancelled' || eventDayContent) && <TrialSchedule trials={event.trials} eventStatus={status} />}
       </SplitLayout>
     </Screen>
   );
@@ -76,5 +92,9 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
   const query = useGetEventQuery({ id: eventId });
-  return <QueryScreen query={query} skeleton="rows">{(event) => <EventDetailView event={event} onRefresh={query.refetch} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} skeleton="rows">
+      {(event) => <EventDetailView event={event} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
 }

@@ -30,7 +30,7 @@ export function EventListScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const list = useEndlessList('listEvents', queryArguments);
-  const monthCounts = list.data?.monthCounts ?? [];
+  const monthCounts = list.pages.flatMap((page) => page.monthCounts);
 
   function renderRow(row: EventRow): ReactNode {
     if (row.type === 'event') return <EventCard event={row.event} />;
@@ -48,7 +48,7 @@ export function EventListScreen({
       onEndReached={list.loadMore}
       onRefresh={list.refetch}
       placeholder={<QueryView query={list}>{() => emptyState}</QueryView>}
-      listFooter={!!list.data && !list.isLoadingMore && listEnd}
+      listFooter={list.pages.at(-1)?.nextCursor === null && listEnd}
     />
   );
 }

@@ -1,14 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip, ChipScroller } from '@/components/chip';
-import { Column, Row } from '@/components/layout';
 import { OptionSheet } from '@/components/option-sheet';
+import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
-import { type CatalogueParams, type DateFilter, type EventFilters, hasAnyValue, NO_DATE_FILTER } from './catalogue-params';
+import {
+  type CatalogueParams,
+  type DateFilter,
+  type EventFilters,
+  hasAnyValue,
+  NO_DATE_FILTER,
+} from './catalogue-params';
 import { DateFilterSheet } from './date-filter-sheet';
 import { findDatePreset } from './date-presets';
 import { type ChoiceFilterName, useFilterOptions } from './use-filter-options';
@@ -58,37 +64,77 @@ export function FilterBar({ filters, dateFilter, onChange }: FilterBarProps): Re
   }
 
   const dateChips: FilterChip[] = dateFilter
-    ? [{ name: 'dates', label: dateLabel, isActive: hasAnyValue(dateFilter), opensSheet: true, activate: () => openSheet('dates'), remove: () => onChange(NO_DATE_FILTER) }]
+    ? [
+        {
+          name: 'dates',
+          label: dateLabel,
+          isActive: hasAnyValue(dateFilter),
+          opensSheet: true,
+          activate: () => openSheet('dates'),
+          remove: () => onChange(NO_DATE_FILTER),
+        },
+      ]
     : [];
   const choiceChips = CHOICE_FILTER_NAMES.map((name): FilterChip => {
     const { label, options } = choiceFilters[name];
     const isActive = filters[name] !== undefined;
     const selectedOption = isActive ? options.find((option) => option.value === filters[name]) : undefined;
-    return { name, label: selectedOption?.label ?? label, isActive, opensSheet: true, activate: () => openSheet(name), remove: () => onChange({ [name]: undefined }) };
+    return {
+      name,
+      label: selectedOption?.label ?? label,
+      isActive,
+      opensSheet: true,
+      activate: () => openSheet(name),
+      remove: () => onChange({ [name]: undefined }),
+    };
   });
-  const switchChips = switchNames.map(
-    (name): FilterChip => ({ name, label: t(`events.filters.switches.${name}`), isActive: filters[name] !== undefined, opensSheet: false, activate: () => onChange({ [name]: 'true' }), remove: () => onChange({ [name]: undefined }) }),
-  );
+  const switchChips = switchNames.map((name): FilterChip => ({
+    name,
+    label: t(`events.filters.switches.${name}`),
+    isActive: filters[name] !== undefined,
+    opensSheet: false,
+    activate: () => onChange({ [name]: 'true' }),
+    remove: () => onChange({ [name]: undefined }),
+  }));
   const chips = [...dateChips, ...choiceChips, ...switchChips];
 
   // Active filters wrap on their own lines, so that none of them is ever scrolled out of view.
   const activeChips = chips
     .filter((chip) => chip.isActive)
-    .map(({ name, label, remove }) => <Chip key={name} label={label} aria-label={t('events.filters.remove', { label })} isSelected trailingIcon="close" onPress={remove} />);
+    .map(({ name, label, remove }) => (
+      <Chip
+        key={name}
+        label={label}
+        aria-label={t('events.filters.remove', { label })}
+        isSelected
+        trailingIcon="close"
+        onPress={remove}
+      />
+    ));
   const inactiveChips = chips
     .filter((chip) => !chip.isActive)
-    .map(({ name, label, opensSheet, activate }) => <Chip key={name} label={label} trailingIcon={opensSheet ? 'chevron-down' : undefined} onPress={activate} />);
+    .map(({ name, label, opensSheet, activate }) => (
+      <Chip key={name} label={label} trailingIcon={opensSheet ? 'chevron-down' : undefined} onPress={activate} />
+    ));
 
   return (
-    <Column gap="none">
-      {isWide ? <Row wrap style={styles.chips}>{inactiveChips}</Row> : <ChipScroller>{inactiveChips}</ChipScroller>}
-      <Row wrap style={styles.chips}>{activeChips}</Row>
-      {sheetName === 'dates' && dateFilter && <DateFilterSheet value={dateFilter} onChange={onChange} onClose={() => setSheetName(null)} />}
-      {sheetName !== null && sheetName !== 'dates' && (
-        <OptionSheet title={choiceFilters[sheetName].label} options={choiceFilters[sheetName].options} value={filters[sheetName]} onChange={(value) => onChange({ [sheetName]: value })} onClose={() => setSheetName(null)} />
+    <View>
+      {isWide ? <View style={styles.chips}>{inactiveChips}</View> : <ChipScroller>{inactiveChips}</ChipScroller>}
+      <View style={styles.chips}>{activeChips}</View>
+      {sheetName === 'dates' && dateFilter && (
+        <DateFilterSheet value={dateFilter} onChange={onChange} onClose={() => setSheetName(null)} />
       )}
-    </Column>
+      {sheetName !== null && sheetName !== 'dates' && (
+        <OptionSheet
+          title={choiceFilters[sheetName].label}
+          options={choiceFilters[sheetName].options}
+          value={filters[sheetName]}
+          onChange={(value) => onChange({ [sheetName]: value })}
+          onClose={() => setSheetName(null)}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm } });

@@ -26,7 +26,9 @@ function getCellState(t: TFunction, trial: CatalogueTrial, eventStatus: EventSta
   if (trial.startListPublished && eventStatus !== 'cancelled') return { tone: 'info', link: 'startList' };
   if (eventStatus !== 'published' || trial.entryLimit === null) return { tone: 'neutral' };
   const freeCount = trial.entryLimit - trial.entryCount;
-  return freeCount > 0 ? { tone: 'neutral', caption: t('events.trials.freeCount', { count: freeCount }) } : { tone: 'warning', caption: t('events.trials.full') };
+  return freeCount > 0
+    ? { tone: 'neutral', caption: t('events.trials.freeCount', { count: freeCount }) }
+    : { tone: 'warning', caption: t('events.trials.full') };
 }
 
 const LINK_ICONS = { results: 'trophy', startList: 'list' } as const;
@@ -37,25 +39,47 @@ export function TrialCell({ trial, eventStatus }: { trial: CatalogueTrial; event
   const { colors } = useTheme();
   const { tone, caption, link } = getCellState(t, trial, eventStatus);
   const { foreground, background } = TONES[tone];
-  const label = [formatTrialName(t, trial), t('sport.entryCount', { count: trial.entryCount }), link ? t(`events.trials.links.${link}`) : caption].filter(Boolean).join(', ');
+  const label = [
+    formatTrialName(t, trial),
+    t('sport.entryCount', { count: trial.entryCount }),
+    link ? t(`events.trials.links.${link}`) : caption,
+  ]
+    .filter(Boolean)
+    .join(', ');
   const style = [styles.cell, { backgroundColor: colors[background] }];
   const content = (
     <>
       <Row gap="none" justify="space-between" style={styles.figures}>
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>{trial.sizeCategory}</Text>
-        <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.3}>{trial.entryCount}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+          {trial.sizeCategory}
+        </Text>
+        <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.3}>
+          {trial.entryCount}
+        </Text>
       </Row>
       {link && <Icon name={LINK_ICONS[link]} size={14} color={foreground} />}
-      {!!caption && <Text variant="label" color={foreground} align="center" maxFontSizeMultiplier={1.1}>{caption}</Text>}
+      {!!caption && (
+        <Text variant="label" color={foreground} align="center" maxFontSizeMultiplier={1.1}>
+          {caption}
+        </Text>
+      )}
     </>
   );
-  if (!link) return <View accessible role="group" aria-label={label} style={style}>{content}</View>;
-  return <Touchable aria-label={label} onPress={() => router.push(`/trials/${trial.id}`)} style={[style, styles.link]}>{content}</Touchable>;
+  if (!link)
+    return (
+      <View accessible role="group" aria-label={label} style={style}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable aria-label={label} onPress={() => router.push(`/trials/${trial.id}`)} style={[style, styles.link]}>
+      {content}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
-  // Four cells and their gaps fill a row.
-  cell: { width: '23.5%', alignItems: 'center', justifyContent: 'center', paddingVertical: 6, borderRadius: RADII.sm },
+  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADII.sm },
   link: { minHeight: MIN_TOUCH_SIZE },
   figures: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
 });

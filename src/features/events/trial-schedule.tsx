@@ -17,15 +17,37 @@ import { groupTrials, type TrialGroup } from './trial-groups';
 
 const MAX_SEGMENT_COUNT = 3;
 
-function DayPicker({ dates, value, onChange }: { dates: string[]; value: string; onChange: (date: string) => void }): ReactNode {
+function DayPicker({
+  dates,
+  value,
+  onChange,
+}: {
+  dates: string[];
+  value: string;
+  onChange: (date: string) => void;
+}): ReactNode {
   const format = useFormat();
   if (dates.length === 1) return null;
   if (dates.length <= MAX_SEGMENT_COUNT) {
-    return <SegmentedControl options={dates.map((date) => ({ value: date, label: format.dateHeading(date, 'shortWeekdayDay') }))} value={value} onChange={onChange} />;
+    return (
+      <SegmentedControl
+        options={dates.map((date) => ({ value: date, label: format.dateHeading(date, 'shortWeekdayDay') }))}
+        value={value}
+        onChange={onChange}
+      />
+    );
   }
   return (
     <ChipScroller>
-      {dates.map((date) => <Chip key={date} role="radio" label={format.dateHeading(date, 'shortWeekdayDay')} isSelected={date === value} onPress={() => onChange(date)} />)}
+      {dates.map((date) => (
+        <Chip
+          key={date}
+          role="radio"
+          label={format.dateHeading(date, 'shortWeekdayDay')}
+          isSelected={date === value}
+          onPress={() => onChange(date)}
+        />
+      ))}
     </ChipScroller>
   );
 }
@@ -36,39 +58,63 @@ function TrialGroupView({ group, eventStatus }: { group: TrialGroup; eventStatus
   return (
     <Column gap="sm">
       <View>
-        <Row wrap justify="space-between" style={styles.heading}>
+        <Row wrap justify="space-between">
           <Text variant="bodyStrong">{formatTrialName(t, group)}</Text>
           <Text variant="caption">{[t('sport.ringNumber', { ring }), startTime].filter(Boolean).join(' · ')}</Text>
         </Row>
-        <Text variant="caption">{judgeName ? t('events.trials.judge', { judgeName }) : t('events.trials.noJudge')}</Text>
+        <Text variant="caption">
+          {judgeName ? t('events.trials.judge', { judgeName }) : t('events.trials.noJudge')}
+        </Text>
       </View>
-      <Row wrap gap="none" align="stretch" style={styles.cells}>
-        {trials.map((trial) => <TrialCell key={trial.id} trial={trial} eventStatus={eventStatus} />)}
-      </Row>
+      <View style={styles.grid}>
+        {trials.map((trial) => (
+          <View key={trial.id} style={styles.gridItem}>
+            <TrialCell trial={trial} eventStatus={eventStatus} />
+          </View>
+        ))}
+      </View>
       {trials
         .filter((trial) => trial.cancellationReason !== null)
         .map(({ id, sizeCategory, cancellationReason }) => (
-          <Text key={id} variant="caption" color="danger">{t('events.trials.cancellation', { sizeCategory, reason: cancellationReason })}</Text>
+          <Text key={id} variant="caption" color="danger">
+            {t('events.trials.cancellation', { sizeCategory, reason: cancellationReason })}
+          </Text>
         ))}
     </Column>
   );
 }
 
-export function TrialSchedule({ trials, eventStatus }: { trials: CatalogueTrial[]; eventStatus: EventStatus }): ReactNode {
+export function TrialSchedule({
+  trials,
+  eventStatus,
+}: {
+  trials: CatalogueTrial[];
+  eventStatus: EventStatus;
+}): ReactNode {
   const { t } = useTranslation();
   const [chosenDate, setChosenDate] = useState(() => toCalendarDate(new Date()));
   const dates = [...new Set(trials.map((trial) => trial.date))];
   const date = dates.includes(chosenDate) ? chosenDate : dates[0];
-  if (!date) return <Section title={t('events.trials.title')}><Card><Text color="textSecondary">{t('events.trials.empty')}</Text></Card></Section>;
+  if (!date)
+    return (
+      <Section title={t('events.trials.title')}>
+        <Card>
+          <Text color="textSecondary">{t('events.trials.empty')}</Text>
+        </Card>
+      </Section>
+    );
 
   const dayTrials = trials.filter((trial) => trial.date === date);
-  const hasLinks = dayTrials.some((trial) => trial.startListPublished || trial.resultsPublished) && eventStatus !== 'cancelled';
+  const hasLinks =
+    dayTrials.some((trial) => trial.startListPublished || trial.resultsPublished) && eventStatus !== 'cancelled';
   return (
     <Section title={t('events.trials.title')} detail={t('events.trials.legend')}>
       <DayPicker dates={dates} value={date} onChange={setChosenDate} />
       <Card style={styles.card}>
         {hasLinks && <Text variant="caption">{t('events.trials.linkHint')}</Text>}
-        {groupTrials(dayTrials).map((group) => <TrialGroupView key={group.key} group={group} eventStatus={eventStatus} />)}
+        {groupTrials(dayTrials).map((group) => (
+          <TrialGroupView key={group.key} group={group} eventStatus={eventStatus} />
+        ))}
       </Card>
     </Section>
   );
@@ -76,6 +122,6 @@ export function TrialSchedule({ trials, eventStatus }: { trials: CatalogueTrial[
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  heading: { rowGap: 0 },
-  cells: { columnGap: '1.9%', rowGap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  gridItem: { width: '25%', padding: 2 },
 });

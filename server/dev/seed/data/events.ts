@@ -43,7 +43,7 @@ export const EVENTS: EventDefinition[] = [
   { title: 'Prova dos Rabelos', club: 'douro', stage: 'closed', week: 1, dogCount: 110, isSingleDay: true, hasDemoDogs: true },
   { title: 'Open de Guadarrama', club: 'madrid', stage: 'listed', week: 1, dogCount: 70 },
   { title: 'Trofeo Costa Verde', club: 'asturias', stage: 'open', week: 2, dogCount: 60, entryLimit: 12 },
-  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 18, entryCloseDayOffset: 2 },
+  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 15, entryCloseDayOffset: 2 },
   { title: 'Trofeo Rías Baixas', club: 'galicia', stage: 'open', week: 4, dogCount: 55, isAdvanced: true, hasDemoDogs: true },
   { title: 'Prova de Sagres', club: 'algarve', stage: 'cancelled', week: 4, dogCount: 35 },
   { title: 'Taça do Tejo', club: 'tejo', stage: 'open', week: 5, dogCount: 110, isSingleDay: true, entryLimit: 6, hasDemoDogs: true },
