@@ -13,11 +13,12 @@ import { useNow } from '@/hooks/use-now';
 import { useRoleMembership } from '@/hooks/use-roles';
 import { toCalendarDate } from '@/lib/dates';
 import { useObservableValue } from '@/lib/observable-value';
+import { CurrentTrialCard } from './current-trial-card';
 import { RingTrialRow } from './ring-trial-row';
 import { useJudgingSession } from './run-sync-provider';
 import { SyncSheet } from './sync-sheet';
 import { SyncStatus } from './sync-status';
-import { isSameDay } from './trial-progress';
+import { getCurrentTrial, isSameDay } from './trial-progress';
 import { useJudgingTrials } from './use-judging-trials';
 
 function OfflineReadiness({ dayTrials }: { dayTrials: JudgingTrial[] }): ReactNode {
@@ -49,6 +50,8 @@ function JudgingDays(): ReactNode {
     days.find(({ date }) => date >= today) ??
     days.at(-1);
   const dayTrials = trials.filter((trial) => day && isSameDay(trial, day));
+  const listRingTrials = ({ ring }: JudgingTrial): JudgingTrial[] => dayTrials.filter((trial) => trial.ring === ring);
+  const currentTrials = dayTrials.filter((trial) => trial === getCurrentTrial(listRingTrials(trial)));
 
   function formatDay({ date, eventTitle }: JudgingTrial): string {
     const isAmbiguous = days.filter((other) => other.date === date).length > 1;
@@ -66,9 +69,7 @@ function JudgingDays(): ReactNode {
         items={dayTrials}
         itemGap="none"
         getItemKey={(trial) => trial.id}
-        renderItem={(trial) => (
-          <RingTrialRow trial={trial} ringTrials={dayTrials.filter(({ ring }) => ring === trial.ring)} />
-        )}
+        renderItem={(trial) => <RingTrialRow trial={trial} ringTrials={listRingTrials(trial)} />}
         listHeader={
           day && (
             <>
@@ -85,6 +86,9 @@ function JudgingDays(): ReactNode {
                 </ChipScroller>
               )}
               <OfflineReadiness dayTrials={dayTrials} />
+              {currentTrials.map((trial) => (
+                <CurrentTrialCard key={trial.id} trial={trial} />
+              ))}
             </>
           )
         }

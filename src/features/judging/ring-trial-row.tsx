@@ -8,13 +8,12 @@ import { Badge } from '@/components/badge';
 import { CardSegment } from '@/components/card-segment';
 import { Icon, IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
-import { ProgressBar } from '@/components/progress-bar';
 import { SectionHeader } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/constants/theme';
 import { formatTrialName } from '@/features/common/trial-names';
-import { countRuns, hasWaitingDogs } from './trial-progress';
+import { countRuns, getCurrentTrial, hasWaitingDogs } from './trial-progress';
 
 function formatProgress(t: TFunction, trial: JudgingTrial): string {
   if (trial.resultsPublished) return t('judging.day.resultsPublished');
@@ -28,7 +27,7 @@ export function RingTrialRow({ trial, ringTrials }: { trial: JudgingTrial; ringT
   const { t } = useTranslation();
   const isFirst = trial === ringTrials[0];
   const isLast = trial === ringTrials.at(-1);
-  const isCurrent = trial === ringTrials.find(hasWaitingDogs);
+  const isCurrent = trial === getCurrentTrial(ringTrials);
   const isStarted = countRuns(trial) > 0;
   const isComplete = (isStarted || trial.resultsPublished) && !hasWaitingDogs(trial);
 
@@ -59,7 +58,6 @@ export function RingTrialRow({ trial, ringTrials }: { trial: JudgingTrial; ringT
               <Icon name="chevron-forward" size={18} color="textSecondary" />
             )}
           </Row>
-          {isStarted && !isComplete && <ProgressBar fraction={countRuns(trial) / trial.starters.length} />}
         </Touchable>
       </CardSegment>
     </View>
@@ -69,5 +67,5 @@ export function RingTrialRow({ trial, ringTrials }: { trial: JudgingTrial; ringT
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.md },
   ringEnd: { paddingBottom: SPACING.lg },
-  row: { gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { paddingVertical: SPACING.md },
 });

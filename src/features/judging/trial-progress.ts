@@ -12,6 +12,13 @@ export function isSameDay(trial: JudgingTrial, otherTrial: JudgingTrial): boolea
   return trial.eventId === otherTrial.eventId && trial.date === otherTrial.date;
 }
 
+/** Returns the trial of a ring that is being scored or comes next. */
+export function getCurrentTrial(ringTrials: JudgingTrial[]): JudgingTrial | undefined {
+  // A dog that never came must not keep the ring on a trial that has been left behind.
+  const lastStartedIndex = ringTrials.findLastIndex((trial) => countRuns(trial) > 0);
+  return ringTrials.slice(Math.max(0, lastStartedIndex)).find(hasWaitingDogs) ?? ringTrials.find(hasWaitingDogs);
+}
+
 /** Returns the first later trial of the same ring and day that has dogs to score. */
 export function getNextTrial(trial: JudgingTrial, trials: JudgingTrial[]): JudgingTrial | undefined {
   return trials

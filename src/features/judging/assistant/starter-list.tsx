@@ -76,9 +76,12 @@ function StarterRow({ trial, ring, starter, onDone }: StarterListProps & { start
   );
 }
 
-/** Returns the matches of `search`, with an exact bib first. */
+/** Returns the matches of `search`: an exact bib first, then the dogs still to run. */
 function searchStarters(starters: JudgingStarter[], search: string): JudgingStarter[] {
-  const getPriority = ({ bib }: JudgingStarter): number => (String(bib) === search.trim() ? 0 : 1);
+  function getPriority({ bib, run }: JudgingStarter): number {
+    if (String(bib) === search.trim()) return 0;
+    return run === null ? 1 : 2;
+  }
   return starters
     .filter(({ bib, dogName, handlerName }) => matchesSearch([bib, dogName, handlerName].join(' '), search))
     .sort((a, b) => getPriority(a) - getPriority(b));

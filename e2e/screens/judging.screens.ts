@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import type { JudgingDownload, JudgingTrial } from '../../src/api/generated';
+import { callApi } from '../support/accounts';
+import type { ScreenContext, ScreenDefinition } from './screen-definition';
+
+function createAssistantPath(isMatch: (trial: JudgingTrial) => boolean) {
+  return async ({ user }: ScreenContext) => {
+    const { trials }: JudgingDownload = await callApi(user, 'GET /judging/trials');
+    return `/trials/${trials.find(isMatch)?.id}/judge`;
+  };
+}
+
+const getLivePath = createAssistantPath(
+  ({ starters }) => starters.some(({ run }) => run) && starters.some(({ run }) => !run),
+);
+
+async function typeKeys(page: Page, keys: string) {
+  await page.getByTestId('open-dog').waitFor();
+  await page.keyboard.type(keys);
+}
+
+export default [
+  { name: 'judging', account: 'judge', path: '/judging' },
+  { name: 'judge-assistant', account: 'judge', path: getLivePath, prepare: (page) => typeKeys(page, 'r5020') },
+  {
+    name: 'judge-assistant-implausible-time',
+    account: 'judge',
+    path: getLivePath,
+    prepare: (page) => typeKeys(page, '432\n'),
+  },
+  {
+    name: 'judge-assistant-start-list',
+    account: 'judge',
+    path: getLivePath,
+    prepare: (page) => page.getByTestId('open-dog').click(),
+  },
+  {
+    name: 'judge-assistant-course-figures',
+    account: 'judge',
+    path: getLivePath,
+    prepare: (page, { t }) => page.getByRole('button', { name: t('judging.course.title') }).click(),
+  },
+  {
+    name: 'judge-assistant-sync',
+    account: 'judge',
+    path: getLivePath,
+    prepare: (page, { t }) => page.getByRole('button', { name: t('judging.sync.synced') }).click(),
+  },
+  {
+    name: 'judge-assistant-complete',
+    account: 'judge',
+    path: createAssistantPath(({ starters }) => starters.length > 0 && starters.every(({ run }) => run)),
+  },
+  {
+    name: 'judge-assistant-no-start-list',
+    account: 'judge',
+    path: createAssistantPath((trial) => !trial.startListPublished),
+  },
+  {
+    name: 'run-correction-sheet',
+    account: 'admin',
+    path: async (context) => (await getLivePath(context)).replace('/judge', '?tab=results'),
+    async prepare(page, { t }) {
+      await page.getByRole('button', { name: /^2 / }).first().click();
+      await page.getByRole('button', { name: t('results.correctRun') }).click();
+      await page.getByRole('button', { name: t('judging.correction.save') }).waitFor();
+    },
+  },
+] satisfies ScreenDefinition[];
