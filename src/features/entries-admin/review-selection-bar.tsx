@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { SelectionBar } from '@/components/selection-bar';
+import { useIsWide } from '@/hooks/use-is-wide';
 import type { Rejection } from './rejection-sheet';
 import { getDecidableEntries, listEntries, type ReviewRow } from './review-rows';
 import { useEntryDecisions } from './use-entry-decisions';
@@ -19,6 +20,8 @@ export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: Revie
   const { t } = useTranslation();
   const { accept, reinstate, isRunning } = useEntryDecisions(eventId, onDecided);
   const { acceptable, rejectable, reinstatable } = getDecidableEntries(listEntries(rows));
+  const isWide = useIsWide();
+  const acceptLabel = t('entriesAdmin.accept.confirm', { count: acceptable.length });
   const buttonProps = { size: 'small', requiresConnection: true } as const;
   return (
     <SelectionBar label={t('entriesAdmin.table.selected', { count: rows.length })}>
@@ -34,7 +37,8 @@ export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: Revie
         {acceptable.length > 0 && (
           <Button
             {...buttonProps}
-            label={t('entriesAdmin.accept.confirm', { count: acceptable.length })}
+            label={isWide ? acceptLabel : t('entriesAdmin.accept.short', { entryCount: acceptable.length })}
+            aria-label={acceptLabel}
             isLoading={isRunning}
             onPress={() => accept(acceptable)}
           />

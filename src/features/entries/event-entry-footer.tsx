@@ -65,4 +65,4 @@ export function EventEntryFooter({ event }: { event: Pick<EventDetail, 'id'> }):
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 140, maxWidth: '55%' } });
+const styles = StyleSheet.create({ button: { minWidth: 124, maxWidth: '55%' } });

@@ -38,7 +38,7 @@ export function MyEntriesScreen(): ReactNode {
             onChange={setPeriod}
           />
         }
-        items={list.items}
+        items={list.isStale ? [] : list.items}
         itemGap="lg"
         getItemKey={(item) => item.event.id}
         renderItem={(item) => (
@@ -50,7 +50,7 @@ export function MyEntriesScreen(): ReactNode {
         onEndReached={list.loadMore}
         onRefresh={list.refetch}
         placeholder={
-          <QueryView query={list}>
+          <QueryView query={list.isStale ? { ...list, data: undefined } : list}>
             {() => (
               <EmptyState
                 icon="ticket"
