@@ -11,14 +11,13 @@ import { useProfile } from '@/hooks/use-profile';
 import { isPasskeySupported } from './authenticator';
 import { useAddPasskey } from './use-add-passkey';
 
-/** Holds the id of the last user who saw the offer on this device. */
-const STORAGE_KEY = 'salto.passkey-offer';
+function getStorageKey(userId: string): string {
+  return `salto.passkey-offer.${userId}`;
+}
 
-/** Returns whether this device has not yet offered a passkey to `userId`, and records that it now has. */
-async function claimOffer(userId: string): Promise<boolean> {
-  if ((await AsyncStorage.getItem(STORAGE_KEY)) === userId) return false;
-  await AsyncStorage.setItem(STORAGE_KEY, userId);
-  return true;
+/** A storage failure only makes the offer appear again. */
+function recordAnswer(userId: string): void {
+  AsyncStorage.setItem(getStorageKey(userId), 'answered').catch(() => undefined);
 }
 
 function OfferCard({ onDismiss }: { onDismiss: () => void }): ReactNode {
@@ -49,21 +48,29 @@ function OfferCard({ onDismiss }: { onDismiss: () => void }): ReactNode {
   );
 }
 
-/** Offers a passkey once to a user who has none, and who therefore signed in with a code. */
+/** Offers a passkey to a user who has none, and who therefore signed in with a code, until they add one or decline. */
 export function PasskeyOffer(): ReactNode {
   const userId = useProfile()?.id;
   const { data: passkeys } = useListPasskeysQuery(undefined, { skip: !userId || !isPasskeySupported() });
-  const hasNoPasskey = passkeys?.items.length === 0;
-  const [offeredUserId, setOfferedUserId] = useState<string | null>(null);
+  const passkeyCount = passkeys?.items.length;
+  const [isUnanswered, setIsUnanswered] = useState(false);
 
   useEffect(() => {
-    if (!userId || !hasNoPasskey) return;
-    claimOffer(userId).then(
-      (isFirstOffer) => isFirstOffer && setOfferedUserId(userId),
-      // Without storage the offer would repeat at each launch, so it is skipped.
-      () => setOfferedUserId(null),
+    if (!userId || passkeyCount === undefined) return;
+    if (passkeyCount > 0) recordAnswer(userId);
+    AsyncStorage.getItem(getStorageKey(userId)).then(
+      (answer) => setIsUnanswered(answer === null),
+      () => setIsUnanswered(false),
     );
-  }, [hasNoPasskey, userId]);
+  }, [passkeyCount, userId]);
 
-  return hasNoPasskey && offeredUserId === userId && <OfferCard onDismiss={() => setOfferedUserId(null)} />;
+  if (!userId || passkeyCount !== 0 || !isUnanswered) return null;
+  return (
+    <OfferCard
+      onDismiss={() => {
+        recordAnswer(userId);
+        setIsUnanswered(false);
+      }}
+    />
+  );
 }
