@@ -32,11 +32,19 @@ function canEnterTrial({ dog, level, licenses, vaccinations }: Competitor, trial
   );
 }
 
+/** In an open event, a few level 2 dogs enter level 3, which gives the organiser a warning to review. */
+function varyLevel({ random }: SeedContext, event: SeededEvent, competitor: Competitor): Competitor {
+  const entersHigherLevel = event.definition.stage === 'open' && competitor.level === 2 && random.nextBoolean(0.15);
+  return entersHigherLevel ? { ...competitor, level: 3 } : competitor;
+}
+
 /** Returns the event's dogs in order of submission. The demo dogs are last, so that they reach a waitlist. */
 function selectCompetitors(context: SeedContext, event: SeededEvent, competitors: SeededCompetitors): Competitor[] {
   const isEligible = (competitor: Competitor): boolean =>
     event.trials.some((trial) => canEnterTrial(competitor, trial, event));
-  const others = context.random.shuffleItems(competitors.others.filter(isEligible));
+  const others = context.random
+    .shuffleItems(competitors.others.filter(isEligible))
+    .map((competitor) => varyLevel(context, event, competitor));
   const demo = event.definition.hasDemoDogs ? competitors.demo.filter(isEligible) : [];
   return [...others.slice(0, event.definition.dogCount), ...demo];
 }

@@ -84,7 +84,7 @@ function seedTrials(context: SeedContext, event: Event, club: SeededClub, defini
 }
 
 export function seedEvent(context: SeedContext, definition: EventDefinition, club: SeededClub): SeededEvent {
-  const { country, region, venue } = CLUBS[definition.club];
+  const { country, region, venue } = { ...CLUBS[definition.club], ...definition.location };
   const timeZone = REGION_TIME_ZONES[region];
   const startDate = getStartDate(context, definition.week);
   const record = context.addRecord(Event, {

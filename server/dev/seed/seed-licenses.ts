@@ -28,7 +28,7 @@ export function seedApprovedLicenses(
 ): License[] {
   const { seasonStartMonth } = federation.record;
   const lastSeason = getSeason(context.getDate(RENEWAL_LEAD_DAYS), seasonStartMonth);
-  const number = String(++federation.licenseCount);
+  const number = String(++federation.licenseCount).padStart(4, '0');
   const licenses: License[] = [];
   for (let season = federation.currentSeason - 1; season <= lastSeason; season++) {
     const renewalDate = subDays(getSeasonStartDate(season, seasonStartMonth), context.random.nextInteger(20, 60));

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { CatalogueTrial, EventDetail, ExportedFile, Profile } from '@/api/generated';
 import { shareFile } from '@/lib/share-file';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
@@ -44,7 +43,9 @@ it.each<[Partial<CatalogueTrial>, string]>([
 });
 
 it('shows only the trials of the chosen day', async () => {
-  await openEvent({ trials: [createCatalogueTrial(), createCatalogueTrial({ id: 'trial-2', date: '2099-03-29', level: 3 })] });
+  await openEvent({
+    trials: [createCatalogueTrial(), createCatalogueTrial({ id: 'trial-2', date: '2099-03-29', level: 3 })],
+  });
   fireEvent.press(screen.getByRole('tab', { name: 'Sun 29' }));
 
   expect(screen.getByText('Agility · Level 3')).toBeOnTheScreen();
@@ -78,7 +79,10 @@ it.each([
   ['club-1', 1],
   ['other-club', 0],
 ])('gives the staff of %s %i workspace buttons', async (orgId, buttonCount) => {
-  await openEvent({}, { memberships: [{ id: 'membership-1', orgId, orgType: 'club', orgName: 'Club', role: 'staff' }] });
+  await openEvent(
+    {},
+    { memberships: [{ id: 'membership-1', orgId, orgType: 'club', orgName: 'Club', role: 'staff' }] },
+  );
 
   expect(screen.queryAllByRole('button', { name: 'Manage event' })).toHaveLength(buttonCount);
 });

@@ -1,3 +1,4 @@
+import type { RegionCode } from '../../../src/domain/regions.js';
 import type { DemoCountry } from './names.js';
 import type { ClubKey } from './organisations.js';
 
@@ -19,6 +20,8 @@ export interface EventDefinition {
   entryLimit?: number;
   /** Days from today to the closing date. By default, entries close six days before the event. */
   entryCloseDayOffset?: number;
+  /** Replaces the club's own region and venue. */
+  location?: { region: RegionCode; venue: string };
   sanctionRevocationReason?: string;
 }
 
@@ -43,7 +46,8 @@ export const EVENTS: EventDefinition[] = [
   { title: 'Prova dos Rabelos', club: 'douro', stage: 'closed', week: 1, dogCount: 110, isSingleDay: true, hasDemoDogs: true },
   { title: 'Open de Guadarrama', club: 'madrid', stage: 'listed', week: 1, dogCount: 70 },
   { title: 'Trofeo Costa Verde', club: 'asturias', stage: 'open', week: 2, dogCount: 60, entryLimit: 12 },
-  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 15, entryCloseDayOffset: 2 },
+  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 14, entryCloseDayOffset: 2 },
+  { title: 'Prova da Póvoa', club: 'minho', stage: 'open', week: 3, dogCount: 0, isSingleDay: true, location: { region: 'PT-13', venue: 'Parque da Cidade, Póvoa de Varzim' } },
   { title: 'Trofeo Rías Baixas', club: 'galicia', stage: 'open', week: 4, dogCount: 55, isAdvanced: true, hasDemoDogs: true },
   { title: 'Prova de Sagres', club: 'algarve', stage: 'cancelled', week: 4, dogCount: 35 },
   { title: 'Taça do Tejo', club: 'tejo', stage: 'open', week: 5, dogCount: 110, isSingleDay: true, entryLimit: 6, hasDemoDogs: true },
