@@ -5,12 +5,12 @@ import { type ClubTask, type OwnMembership, useGetClubDashboardQuery } from '@/a
 import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { type IconName, IconTile } from '@/components/icon';
-import { SplitLayout } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import type { Tone } from '@/constants/theme';
 import { EventSection } from './event-section';
 import { HighlightCard } from './highlight-card';
+import { HomeColumns } from './home-columns';
 import { HomeFrame } from './home-frame';
 
 const TASK_APPEARANCES: Record<ClubTask['kind'], { icon: IconName; tone: Tone; tab?: 'entries' | 'start-lists' | 'results' }> = {
@@ -60,7 +60,7 @@ export function ClubHome({ membership: { orgId, orgName } }: { membership: OwnMe
   return (
     <HomeFrame query={useGetClubDashboardQuery({ id: orgId })} subtitle={orgName}>
       {({ affiliationStatus, tasks, upcomingEvents }) => (
-        <SplitLayout aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/club" />}>
+        <HomeColumns aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/club" />}>
           {affiliationStatus !== 'affiliated' && (
             <Callout
               tone={affiliationStatus === 'pending' ? 'info' : 'warning'}
@@ -69,7 +69,7 @@ export function ClubHome({ membership: { orgId, orgName } }: { membership: OwnMe
             />
           )}
           <ClubTasks clubId={orgId} tasks={tasks} />
-        </SplitLayout>
+        </HomeColumns>
       )}
     </HomeFrame>
   );

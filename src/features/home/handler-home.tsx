@@ -2,7 +2,6 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, type HandlerDashboard, type OwnRun, useGetHandlerDashboardQuery } from '@/api/generated';
-import { SplitLayout } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { NextRunCard } from '@/features/results/next-run-card';
@@ -11,6 +10,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { EventSection } from './event-section';
 import { HandlerTiles } from './handler-tiles';
 import { HighlightCard } from './highlight-card';
+import { HomeColumns } from './home-columns';
 import { HomeFrame } from './home-frame';
 import { OnboardingChecklist } from './onboarding-checklist';
 import { PendingLicenses } from './pending-licenses';
@@ -26,11 +26,9 @@ function RunSection({ title, runs }: { title: string; runs: OwnRun[] }): ReactNo
   );
 }
 
-function LeadingCard({ dashboard }: { dashboard: HandlerDashboard }): ReactNode {
+function NextEntryPrompt({ dashboard }: { dashboard: HandlerDashboard }): ReactNode {
   const { t } = useTranslation();
-  const [nextRun] = dashboard.nextRuns;
   if (!dashboard.hasEntries) return <OnboardingChecklist dogs={dashboard.dogs} />;
-  if (nextRun) return <NextRunCard run={nextRun} />;
   return dashboard.enteredEvents.length === 0 && (
     <HighlightCard eyebrow={t('home.handler.nothingBooked')} title={t('home.handler.findNextEvent')} actionLabel={t('home.handler.browseEvents')} onPress={() => router.navigate('/events')} />
   );
@@ -50,7 +48,7 @@ export function HandlerHome(): ReactNode {
   return (
     <HomeFrame query={query}>
       {(dashboard) => (
-        <SplitLayout
+        <HomeColumns urgent={dashboard.nextRuns[0] && <NextRunCard run={dashboard.nextRuns[0]} />}
           aside={
             <>
               <EventSection title={t('home.handler.enteredEvents')} events={dashboard.enteredEvents} seeAllHref="/entries" />
@@ -58,12 +56,12 @@ export function HandlerHome(): ReactNode {
             </>
           }
         >
-          <LeadingCard dashboard={dashboard} />
+          <NextEntryPrompt dashboard={dashboard} />
           <HandlerTiles dashboard={dashboard} />
           <PendingLicenses dashboard={dashboard} />
           <RunSection title={t('home.handler.laterRuns')} runs={dashboard.nextRuns.slice(1)} />
           <EventSection title={t('home.handler.closingSoon')} events={dashboard.closingEvents} seeAllHref="/events" />
-        </SplitLayout>
+        </HomeColumns>
       )}
     </HomeFrame>
   );

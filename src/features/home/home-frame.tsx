@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { type QueryResult, QueryView } from '@/features/common/query-view';
-import { InvitationCards } from '@/features/memberships/invitation-cards';
 import { RoleSwitcherChip } from '@/features/navigation/role-switcher';
 import { NoticesButton } from '@/features/notices/notices-button';
-import { PasskeyOffer } from '@/features/passkeys/passkey-offer';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
@@ -26,7 +24,7 @@ interface HomeFrameProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The greeting, role switcher, notices and invitations that every role's Home shares. */
+/** The greeting, role switcher and notices that every role's Home shares. */
 export function HomeFrame<Data>({ query, subtitle, children }: HomeFrameProps<Data>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -52,9 +50,7 @@ export function HomeFrame<Data>({ query, subtitle, children }: HomeFrameProps<Da
       actions={!hasRoleSwitcher && <NoticesButton />}
       onRefresh={query.refetch}
     >
-      <InvitationCards />
       <QueryView query={query}>{children}</QueryView>
-      <PasskeyOffer />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { JudgingTrial } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
 import { IconTile } from '@/components/icon';
-import { Row, SplitLayout } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { StatTile } from '@/components/stat-tile';
@@ -14,6 +14,7 @@ import { useJudgingTrials } from '@/features/judging/use-judging-trials';
 import { useUnsyncedRunCount } from '@/features/judging/use-unsynced-runs';
 import { useFormat } from '@/hooks/use-format';
 import { HighlightCard } from './highlight-card';
+import { HomeColumns } from './home-columns';
 import { HomeFrame } from './home-frame';
 
 const LATER_TRIAL_LIMIT = 5;
@@ -52,7 +53,7 @@ function JudgeTasks({ trials }: { trials: JudgingTrial[] }): ReactNode {
     </Section>
   );
   return (
-    <SplitLayout aside={aside}>
+    <HomeColumns aside={aside}>
       {nextTrial ? (
         <HighlightCard eyebrow={`${nextTrial.eventTitle} · ${format.date(nextTrial.date, 'dayMonth')}`} title={formatTrialName(t, nextTrial)} detail={formatProgress(nextTrial)} actionLabel={t('home.judge.openAssistant')} onPress={() => router.push(`/trials/${nextTrial.id}/judge`)} />
       ) : (
@@ -71,7 +72,7 @@ function JudgeTasks({ trials }: { trials: JudgingTrial[] }): ReactNode {
           />
         </Row>
       )}
-    </SplitLayout>
+    </HomeColumns>
   );
 }
 

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { type OwnMembership, useGetFederationDashboardQuery } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
 import { IconTile } from '@/components/icon';
-import { Row, SplitLayout } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { StatTile } from '@/components/stat-tile';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { EventSection } from './event-section';
 import { HighlightCard } from './highlight-card';
+import { HomeColumns } from './home-columns';
 import { HomeFrame } from './home-frame';
 
 export function OfficerHome({ membership: { orgId, orgName } }: { membership: OwnMembership }): ReactNode {
@@ -20,7 +21,7 @@ export function OfficerHome({ membership: { orgId, orgName } }: { membership: Ow
   return (
     <HomeFrame query={useGetFederationDashboardQuery({ id: orgId })} subtitle={orgName}>
       {({ oldestRequestAt, pendingLicenseCount, pendingAffiliationCount, approvedLicenseCount, affiliatedClubCount, upcomingEvents }) => (
-        <SplitLayout aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/calendar" />}>
+        <HomeColumns aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/calendar" />}>
           {oldestRequestAt !== null && (
             <HighlightCard
               eyebrow={t('home.upNext')}
@@ -42,7 +43,7 @@ export function OfficerHome({ membership: { orgId, orgName } }: { membership: Ow
             <StatTile icon="ribbon" label={t('home.officer.licenses')} value={format.number(approvedLicenseCount)} caption={t('home.officer.thisSeason')} onPress={() => router.push(`/federations/${orgId}/licenses`)} />
             <StatTile icon="business" label={t('home.officer.clubs')} value={format.number(affiliatedClubCount)} caption={t('home.officer.affiliated')} onPress={() => router.push(`/federations/${orgId}/clubs`)} />
           </Row>
-        </SplitLayout>
+        </HomeColumns>
       )}
     </HomeFrame>
   );
