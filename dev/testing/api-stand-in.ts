@@ -74,6 +74,8 @@ export class ApiStandIn {
 
   private async handleRequest(request: IncomingMessage, response: ServerResponse) {
     if (!this.isReachable) return void request.socket.destroy();
+    // A kept-alive socket can time out while Jest blocks the event loop, which fails the next request.
+    response.setHeader('Connection', 'close');
     response.setHeader('Content-Type', 'application/json');
     try {
       response.end(JSON.stringify((await this.callRoute(request)) ?? null));

@@ -16,6 +16,8 @@ const stores: AppStore[] = [];
 
 beforeAll(() => standIn.start());
 beforeEach(() => {
+  // HTTP responses update the app at any time, so React must not expect every update inside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   Object.assign(standInData, { profile: createProfile(), events: [] });
   standIn.reset();
   addDefaultRoutes(standIn, standInData);
@@ -26,6 +28,14 @@ afterEach(() => {
   stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
 });
 afterAll(() => standIn.stop());
+
+/** Creates the app's store and waits until it has restored what is stored on the device. */
+export async function launchStore() {
+  const store = createAppStore(standIn.url);
+  stores.push(store);
+  await new Promise<void>((resolve) => store.subscribe(() => store.getState().session.isRestored && resolve()));
+  return store;
+}
 
 interface RenderOptions {
   /** Signs in with this profile. Without it, the app starts from what is stored on the device. */
@@ -39,10 +49,7 @@ export async function renderApp(path: string, { user, dependencies }: RenderOpti
     standInData.profile = createProfile(user);
     await writeSecret(SESSION_STORAGE_KEY, JSON.stringify({ token: STAND_IN_TOKEN, userId: standInData.profile.id }));
   }
-  const store = createAppStore(standIn.url);
-  stores.push(store);
-  await new Promise<void>((resolve) => store.subscribe(() => store.getState().session.isRestored && resolve()));
-
+  const store = await launchStore();
   const appDependencies = { appUrl: 'https://salto.example', apiUrl: standIn.url, ...dependencies };
   const result = renderRouter('./src/app', {
     initialUrl: path,

@@ -9,14 +9,23 @@ type Catalogue = Record<string, string>;
 function flattenResources(resources: object, prefix = ''): Catalogue {
   return Object.assign(
     {},
-    ...Object.entries(resources).map(([key, value]) => (typeof value === 'string' ? { [prefix + key]: value } : flattenResources(value, `${prefix}${key}.`))),
+    ...Object.entries(resources).map(([key, value]) =>
+      typeof value === 'string' ? { [prefix + key]: value } : flattenResources(value, `${prefix}${key}.`),
+    ),
   );
 }
 
 function readServerCatalogue(language: string) {
   const directory = `server/src/i18n/locales/${language}`;
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
-  return flattenResources(Object.fromEntries(fileNames.map((fileName) => [path.parse(fileName).name, JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'))])));
+  return flattenResources(
+    Object.fromEntries(
+      fileNames.map((fileName) => [
+        path.parse(fileName).name,
+        JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
+      ]),
+    ),
+  );
 }
 
 function readSource(directory: string) {
@@ -28,16 +37,30 @@ function readSource(directory: string) {
 
 function listPlaceholders(catalogue: Catalogue) {
   // A singular form may spell out its count.
-  return Object.entries(catalogue).map(([key, text]) => [key, [...new Set(text.match(/(?<=\{\{)\w+/g))].filter((name) => name !== 'count' || !key.endsWith('_one')).sort()]);
+  return Object.entries(catalogue).map(([key, text]) => [
+    key,
+    [...new Set(text.match(/(?<=\{\{)\w+/g))].filter((name) => name !== 'count' || !key.endsWith('_one')).sort(),
+  ]);
 }
 
 /** A key is used when the source has it as a literal, or has a template literal such as `dogs.sex.${sex}` that fits it. */
 function listUnusedKeys(catalogue: Catalogue, source: string) {
   const templates = source.match(/(?<=`)\w+\.[\w.]*\$\{[^`]+(?=`)/g) ?? [];
-  const patterns = templates.map((template) => new RegExp(`^${template.split(/\$\{[^}]+\}/).map((text) => text.replace(/[^\w]/g, '\\$&')).join('[\\w.-]+')}$`));
+  const patterns = templates.map(
+    (template) =>
+      new RegExp(
+        `^${template
+          .split(/\$\{[^}]+\}/)
+          .map((text) => text.replace(/[^\w]/g, '\\$&'))
+          .join('[\\w.-]+')}$`,
+      ),
+  );
   return Object.keys(catalogue).filter((key) => {
-    const baseKey = key.replace(/(_(ordinal|zero|one|two|few|many|other|M|F|male|female))+$/, '');
-    return !source.includes(`'${baseKey}'`) && !source.includes(`"${baseKey}"`) && !patterns.some((pattern) => pattern.test(baseKey));
+    // The suffix of a plural or a context is not part of the key in the source.
+    const baseKeys = [key.replace(/_[^._]+$/, ''), key.replace(/_[^.]+$/, '')];
+    return ![key, ...baseKeys].some(
+      (candidate) => source.includes(`'${candidate}'`) || patterns.some((pattern) => pattern.test(candidate)),
+    );
   });
 }
 
@@ -64,5 +87,7 @@ it('has a message for exactly the problem codes of the API and the client', () =
   const apiCodes = JSON.parse(readFileSync('server/openapi.json', 'utf8')).components.schemas.ProblemCode.enum;
   const translatedCodes = new Set(Object.keys(en.problems).map((key) => key.replace(/_(one|other)$/, '')));
 
-  expect([...translatedCodes].sort()).toEqual([...apiCodes, 'NETWORK_ERROR', 'SESSION_CHANGED', 'UNEXPECTED_ERROR'].sort());
+  expect([...translatedCodes].sort()).toEqual(
+    [...apiCodes, 'NETWORK_ERROR', 'SESSION_CHANGED', 'UNEXPECTED_ERROR'].sort(),
+  );
 });
