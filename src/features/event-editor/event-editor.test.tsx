@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ClubWorkspace, ManagedEvent } from '@/api/generated';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createManagedEvent, createManagedTrial, ORGANISER } from './managed-event.fixtures';
@@ -21,8 +21,9 @@ async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 }
 
-async function waitForRequestBody(route: string) {
-  await waitFor(() => expect(standIn.listRequests(route)).not.toHaveLength(0));
+/** Waits for the toast that confirms a write, then returns the body of that write. */
+async function waitForSavedBody(route: string, toastMessage: string) {
+  await screen.findByText(toastMessage);
   return standIn.listRequests(route).at(-1)?.body;
 }
 
@@ -49,7 +50,7 @@ describe('overview', () => {
     fireEvent.changeText(await screen.findByLabelText('Reason'), 'Storm warning');
     await pressButton('Cancel event');
 
-    expect(await waitForRequestBody('POST /events/:id/cancel')).toEqual({ reason: 'Storm warning' });
+    expect(await waitForSavedBody('POST /events/:id/cancel', 'Event cancelled')).toEqual({ reason: 'Storm warning' });
   });
 
   it('refuses a user from another club', async () => {
@@ -94,8 +95,7 @@ describe('event form', () => {
 
     await pressButton('Save');
 
-    await screen.findByText('Changes saved');
-    expect(await waitForRequestBody('PUT /events/:id')).toMatchObject({
+    expect(await waitForSavedBody('PUT /events/:id', 'Changes saved')).toMatchObject({
       title: 'Taça do Douro',
       venue: 'Parque da Cidade',
       version: 2,
@@ -127,7 +127,7 @@ describe('trials', () => {
     fireEvent.changeText(await screen.findByLabelText('Entry limit'), '30');
     await pressButton('Save');
 
-    expect(await waitForRequestBody('PATCH /events/:id/trials')).toEqual({
+    expect(await waitForSavedBody('PATCH /events/:id/trials', 'Changes saved')).toEqual({
       version: 1,
       trialIds: ['trial-1', 'trial-2'],
       entryLimit: 30,
@@ -143,7 +143,7 @@ describe('trials', () => {
 
     await pressButton('Save order');
 
-    expect(await waitForRequestBody('PUT /events/:id/ring-order')).toMatchObject({
+    expect(await waitForSavedBody('PUT /events/:id/ring-order', 'Order saved')).toMatchObject({
       trials: [{ id: 'trial-2' }, { id: 'trial-1' }],
     });
   });
