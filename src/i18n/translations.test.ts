@@ -55,7 +55,9 @@ function listUnusedKeys(catalogue: Catalogue, source: string) {
           .join('[\\w.-]+')}$`,
       ),
   );
+  const subtreeKeys = source.match(/[\w.]+(?=', \{ returnObjects)/g) ?? [];
   return Object.keys(catalogue).filter((key) => {
+    if (subtreeKeys.some((subtreeKey) => key.startsWith(`${subtreeKey}.`))) return false;
     // The suffix of a plural or a context is not part of the key in the source.
     const baseKeys = [key.replace(/_[^._]+$/, ''), key.replace(/_[^.]+$/, '')];
     return ![key, ...baseKeys].some(
