@@ -16,7 +16,7 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import type { LicenseViewProps } from './license-details';
 import { Cell, DogCell, HeaderCell } from './table-cells';
 
-const COLUMN_FLEX = { dog: 5, request: 4, vaccination: 4 };
+const COLUMN_FLEX = { dog: 6, request: 4, vaccination: 5 };
 
 export function QueueHeaderRow({
   isAllSelected,

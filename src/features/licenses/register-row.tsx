@@ -12,7 +12,7 @@ import type { LicenseViewProps } from './license-details';
 import { LicenseStatusBadge } from './license-status-badge';
 import { Cell, DogCell, HeaderCell } from './table-cells';
 
-const COLUMN_FLEX = { dog: 6, number: 3, season: 3, level: 2, size: 3, status: 3 };
+const COLUMN_FLEX = { dog: 6, number: 3, season: 3, level: 2, status: 3 };
 
 const NO_VALUE = '–';
 
@@ -25,7 +25,7 @@ function RegisterHeaderRow(): ReactNode {
         <HeaderCell flex={COLUMN_FLEX.number} label={t('licenses.number')} />
         <HeaderCell flex={COLUMN_FLEX.season} label={t('sport.season')} />
         <HeaderCell flex={COLUMN_FLEX.level} label={t('sport.level')} />
-        <HeaderCell flex={COLUMN_FLEX.size} label={t('sport.size')} />
+
         <HeaderCell flex={COLUMN_FLEX.status} label={t('licenses.register.status')} />
       </Row>
     </CardSegment>
@@ -60,9 +60,7 @@ export function RegisterRow({ license, seasonStartMonth, isFirst, isLast, onOpen
                 <Cell flex={COLUMN_FLEX.level}>
                   <Text>{license.level ?? NO_VALUE}</Text>
                 </Cell>
-                <Cell flex={COLUMN_FLEX.size}>
-                  <Text>{t(`sport.sizeCategory.${license.dog.sizeCategory}`)}</Text>
-                </Cell>
+
                 <Cell flex={COLUMN_FLEX.status}>
                   <LicenseStatusBadge license={license} />
                 </Cell>
