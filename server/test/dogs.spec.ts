@@ -93,7 +93,7 @@ describe('creation', () => {
     const newDog = createNewDog();
     const responses = await Promise.all([1, 2, 3].map(() => client.post('/dogs').send(newDog)));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409]);
+    expect(responses.map((response) => response.status).sort((left, right) => left - right)).toEqual([201, 409, 409]);
   });
 
   it('refuses a birth date in the future', async () => {

@@ -43,7 +43,7 @@ function reloadLicense({ id }: License) {
 }
 
 async function listSortedNumbers(licenses: License[]) {
-  return (await Promise.all(licenses.map(reloadLicense))).map((license) => license.number).sort();
+  return (await Promise.all(licenses.map(reloadLicense))).map((license) => String(license.number)).sort();
 }
 
 function listNotices() {
@@ -164,7 +164,7 @@ describe('rejection', () => {
     const license = await licenseNewDog();
 
     const responses = await Promise.all([approveLicenses([license]), rejectLicenses([license], 'Fee unpaid')]);
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(responses.map((response) => response.status).sort((left, right) => left - right)).toEqual([200, 409]);
     expect(await listNotices()).toMatchObject([{ type: `license_${(await reloadLicense(license)).status}` }]);
   });
 });

@@ -50,7 +50,7 @@ describe('request', () => {
   it('stores one of several concurrent requests', async () => {
     const responses = await Promise.all([1, 2, 3].map(() => requestLicense()));
 
-    const outcomes = responses.map(({ body }) => body.code ?? body.status).sort();
+    const outcomes = responses.map(({ body }) => String(body.code ?? body.status)).sort();
     expect(outcomes).toEqual(['LICENSE_ALREADY_REQUESTED', 'LICENSE_ALREADY_REQUESTED', 'pending']);
   });
 

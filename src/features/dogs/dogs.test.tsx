@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OwnDog } from '@/api/generated';
 import { toCalendarDate } from '@/lib/dates';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createHealthRecord, createOwnDog } from './dogs.fixtures';
 import { pickPhoto } from './pick-photo';
@@ -16,17 +17,8 @@ function renderWithDog(path: string, values: Partial<OwnDog> = {}) {
   return renderApp(path, { user: {} });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function changeField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function waitForRequest(route: string) {
-  await waitFor(() => expect(standIn.listRequests(route)).toHaveLength(1));
-  return standIn.listRequests(route)[0];
 }
 
 describe('My Dogs', () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OwnLicense, OwnMembership, RegisteredLicense, RegisteredLicensePage } from '@/api/generated';
 import { createOwnDog } from '@/features/dogs/dogs.fixtures';
 import { shareFile } from '@/lib/share-file';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createOwnLicense, createRegisteredLicense, FEDERATION } from './licenses.fixtures';
 
@@ -9,17 +10,6 @@ jest.mock('@/lib/share-file', () => ({ shareFile: jest.fn() }));
 
 const APPROVAL_ROUTE = 'POST /federations/:id/license-approvals';
 const REJECTION_ROUTE = 'POST /federations/:id/license-rejections';
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  // A sheet's button follows the screen's button of the same name.
-  fireEvent.press(buttons[buttons.length - 1]);
-}
-
-async function waitForRequest(route: string) {
-  await waitFor(() => expect(standIn.listRequests(route)).toHaveLength(1));
-  return standIn.listRequests(route)[0];
-}
 
 describe('handler', () => {
   function renderAsHandler(path: string, licenses: OwnLicense[]) {

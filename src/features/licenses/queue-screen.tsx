@@ -75,7 +75,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
     width: 'wide',
     eyebrow: orgName,
     title: t('navigation.destinations.queue'),
-    subtitle: page && !search ? t('licenses.queue.count', { count: page.totalCount }) : undefined,
+    subtitle: page && t('licenses.queue.count', { count: page.totalCount }),
     actions: isWide ? (
       <Button {...registerAction} variant="secondary" size="small" />
     ) : (

@@ -39,7 +39,6 @@ interface RegisterRowProps extends LicenseViewProps {
 }
 
 export function RegisterRow({ license, seasonStartMonth, isFirst, isLast, onOpen }: RegisterRowProps): ReactNode {
-  const { t } = useTranslation();
   const isWide = useIsWide();
   const season = formatSeason(license.season, seasonStartMonth);
   return (
