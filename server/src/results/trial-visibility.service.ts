@@ -5,7 +5,7 @@ import type { Trial } from '../events/trial.entity.js';
 import { ProblemException } from '../problems/problem.exception.js';
 
 /** An `insider` has an accepted entry in the event, or is a member of its club. */
-export type VisibilityLevel = 'visitor' | 'signed-in' | 'insider';
+type VisibilityLevel = 'visitor' | 'signed-in' | 'insider';
 
 type TrialVersion = Pick<
   Trial,

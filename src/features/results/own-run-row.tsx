@@ -8,6 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { RunResultBadge } from '@/features/common/status-badges';
 import { formatTrialName } from '@/features/common/trial-names';
+import { useFormat } from '@/hooks/use-format';
 import { createFormatter } from '@/i18n/formatter';
 import { formatWait } from './format-turn';
 import { TrialStateBadge } from './trial-state-badge';
@@ -34,13 +35,14 @@ interface OwnRunRowProps {
 /** One of the handler's runs, for a `RowGroup`. It opens the trial. */
 export function OwnRunRow({ run, title = run.dogName }: OwnRunRowProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { trial, result } = run;
   const standing = formatStanding(t, run);
   const trialName = formatTrialName(t, { discipline: trial.discipline, level: trial.level });
   return (
     <ListRow
       title={title}
-      subtitle={`${createFormatter(t).date(trial.date, 'dayMonth')} · ${trialName}`}
+      subtitle={`${format.date(trial.date, 'dayMonth')} · ${trialName}`}
       onPress={() => router.push(`/trials/${trial.id}?tab=${result ? 'results' : 'startList'}`)}
       trailing={
         <Column gap="xs" align="flex-end">

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { type TrialOverview, useGetTrialOverviewQuery } from '@/api/generated';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
@@ -35,10 +36,10 @@ function TrialHeader({ content, tabControl }: { content: TrialContent; tabContro
       <Row gap="lg" align="stretch">
         <Column fill>
           <TrialStatusCard trial={trial} startList={startList} />
-          {tabControl}
         </Column>
         {isWide && podium && <Column fill>{podium}</Column>}
       </Row>
+      <Column style={styles.tabs}>{tabControl}</Column>
       {!isWide && podium}
       {!!table?.rows.length && (
         <Row align="flex-end">
@@ -114,3 +115,5 @@ export function TrialScreen({ trialId, initialTab }: { trialId: string; initialT
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { maxWidth: 640 } });

@@ -15,7 +15,7 @@ import { selectResponse, usePollingOptions } from './use-polling-options';
 export const TRIAL_TABS = ['startList', 'results', 'combined'] as const;
 export type TrialTab = (typeof TRIAL_TABS)[number];
 
-export type TableStatus = 'runningOrder' | 'provisional' | 'published' | 'amended';
+type TableStatus = 'runningOrder' | 'provisional' | 'published' | 'amended';
 
 export interface TrialContent {
   /** The overview, with its state, progress and course figures from the latest poll. */

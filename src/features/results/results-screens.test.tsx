@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { EventDay, ResultsOverview, ResultsOverviewTrial } from '@/api/generated';
+import type { DogHistoryPage, DogStatistics, EventDay, ResultsOverview, ResultsOverviewTrial } from '@/api/generated';
+import { createOwnDog } from '@/features/dogs/dogs.fixtures';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createCompetitor, createOwnRun, createResult, createScheduledTrial } from './results.fixtures';
 
@@ -9,7 +10,10 @@ describe('event day', () => {
       event: { id: 'event-1', title: 'Taça da Primavera', venue: 'Lisboa', status: 'running' },
       today: '2027-03-13',
       trials: [
-        { ...createScheduledTrial({ id: 'trial-0', date: '2027-03-12', level: 1, state: 'published' }), runningDog: null },
+        {
+          ...createScheduledTrial({ id: 'trial-0', date: '2027-03-12', level: 1, state: 'published' }),
+          runningDog: null,
+        },
         { ...createScheduledTrial(), runningDog: createCompetitor('Luna', 31) },
       ],
       ownRuns: [],
@@ -21,7 +25,9 @@ describe('event day', () => {
   it('leads with the handler’s next run', async () => {
     await openEventDay({ ownRuns: [createOwnRun()] });
 
-    expect(await screen.findByRole('button', { name: /Your next run/ })).toHaveTextContent(/4dogs before Faísca.*about 5 min/);
+    expect(await screen.findByRole('button', { name: /Your next run/ })).toHaveTextContent(
+      /4dogs before Faísca.*about 5 min/,
+    );
   });
 
   it('shows the provisional rank of a run that is scored', async () => {
@@ -71,7 +77,12 @@ describe('the organiser’s Results tab', () => {
   }
 
   it('publishes only the complete trials that need no decision', async () => {
-    await openResultsTab({ id: 'ready' }, { id: 'held', heldRunCount: 1 }, { id: 'unmeasured', hasCourseTimes: false }, { id: 'live', state: 'live' });
+    await openResultsTab(
+      { id: 'ready' },
+      { id: 'held', heldRunCount: 1 },
+      { id: 'unmeasured', hasCourseTimes: false },
+      { id: 'live', state: 'live' },
+    );
 
     fireEvent.press(await screen.findByRole('button', { name: 'Publish 1 complete trial' }));
 
@@ -95,5 +106,61 @@ describe('the organiser’s Results tab', () => {
     fireEvent.press(await screen.findByText('Agility · Level 2 · M'));
 
     expect(screen.getByRole('button', { name: 'Publish results' })).toBeDisabled();
+  });
+});
+
+describe('a dog’s history', () => {
+  const HISTORY_ROUTE = 'GET /dogs/:id/history';
+
+  function createPublishedRun(eventTitle: string, speedMetresPerSecond: number) {
+    return createOwnRun({
+      entryId: eventTitle,
+      event: { id: eventTitle, title: eventTitle },
+      trial: createScheduledTrial({ state: 'published', entryCount: 21 }),
+      result: createResult('Faísca', { rank: 3, points: 6, speedMetresPerSecond }),
+    });
+  }
+
+  beforeEach(() => {
+    standIn.setRoute('GET /dogs/:id', createOwnDog());
+    standIn.setRoute<DogStatistics>('GET /dogs/:id/statistics', {
+      runCount: 18,
+      cleanRunCount: 8,
+      rankingPositions: [],
+    });
+    standIn.setRoute<DogHistoryPage>(HISTORY_ROUTE, ({ query }) =>
+      query.cursor
+        ? { items: [createPublishedRun('Prova de Reis', 3.6)], nextCursor: null }
+        : { items: [createPublishedRun('Troféu de Inverno', 4.5)], nextCursor: 'page-2' },
+    );
+  });
+
+  const openHistory = () => renderApp('/dogs/dog-1?tab=history', { user: {} });
+
+  it('shows each run’s rank and points', async () => {
+    await openHistory();
+
+    expect(await screen.findByText('3rd of 21 · 6 pts')).toBeOnTheScreen();
+  });
+
+  it('shows the clean rate', async () => {
+    await openHistory();
+
+    expect(await screen.findByText('44%')).toBeOnTheScreen();
+  });
+
+  it('adds earlier runs to the start of the speed chart', async () => {
+    await openHistory();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Show earlier runs' }));
+
+    expect(await screen.findByLabelText(/oldest run first: 3.60; 4.50/)).toBeOnTheScreen();
+  });
+
+  it('offers to find an event when the dog has no runs', async () => {
+    standIn.setRoute<DogHistoryPage>(HISTORY_ROUTE, { items: [], nextCursor: null });
+    await openHistory();
+
+    expect(await screen.findByRole('button', { name: 'Find an event' })).toBeOnTheScreen();
   });
 });
