@@ -31,7 +31,7 @@ export const ELIGIBILITY_WARNINGS = [
   'level_mismatch',
   'under_age',
 ] as const;
-export type EligibilityWarning = (typeof ELIGIBILITY_WARNINGS)[number];
+type EligibilityWarning = (typeof ELIGIBILITY_WARNINGS)[number];
 
 export type DogLicense = Pick<License, 'federationId' | 'season' | 'status' | 'level' | 'number'>;
 

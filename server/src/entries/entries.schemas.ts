@@ -16,7 +16,7 @@ import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 import { ELIGIBILITY_BLOCKERS, ELIGIBILITY_WARNINGS } from './eligibility.js';
 import { ENTRY_STATUSES } from './entry.entity.js';
 
-export const entryStatusSchema = z.enum(ENTRY_STATUSES).meta({ id: 'EntryStatus' });
+const entryStatusSchema = z.enum(ENTRY_STATUSES).meta({ id: 'EntryStatus' });
 
 const blockerSchema = z.enum(ELIGIBILITY_BLOCKERS).meta({ id: 'EligibilityBlocker' });
 
@@ -54,7 +54,7 @@ export const enteredDogShape = {
   photoUrl: z.string().nullable(),
 };
 
-export const enteredEventSchema = z
+const enteredEventSchema = z
   .object({
     id: idSchema,
     title: z.string(),

@@ -54,7 +54,7 @@ const reviewTrialSchema = trialSummarySchema
 const reviewEntrySchema = z
   .object({ ...entryStateShape, trialId: idSchema, isLocked: z.boolean() })
   .meta({ id: 'ReviewEntry' });
-export type ReviewEntry = z.input<typeof reviewEntrySchema>;
+
 
 const reviewParticipantSchema = z
   .object({

@@ -33,28 +33,21 @@ export function DecisionButtons({
   const { t } = useTranslation();
   const { accept, reinstate, isRunning } = useEntryDecisions(eventId);
   const { acceptable, rejectable, reinstatable } = getDecidableEntries(entries);
+  const decisions = [
+    { name: 'reject', targets: rejectable, onPress: () => onReject({ entries: rejectable, dogName }) },
+    { name: 'accept', targets: acceptable, onPress: () => accept(acceptable) },
+    { name: 'reinstate', targets: reinstatable, onPress: () => reinstate(reinstatable) },
+  ] as const;
 
-  function renderButton(decision: keyof typeof BUTTON_STYLES, onPress: () => void): ReactNode {
-    const { icon, color, variant } = BUTTON_STYLES[decision];
-    const accessibleLabel = t(`entriesAdmin.${decision}.dog`, { name: dogName });
+  return decisions.map(({ name, targets, onPress }) => {
+    if (targets.length === 0) return null;
+    const { icon, color, variant } = BUTTON_STYLES[name];
+    const accessibleLabel = t(`entriesAdmin.${name}.dog`, { name: dogName });
     const props = { onPress, isDisabled: isRunning, requiresConnection: true };
-    if (isCompact) return <IconButton {...props} icon={icon} color={color} variant="flat" label={accessibleLabel} />;
-    return (
-      <Button
-        {...props}
-        label={t(`entriesAdmin.${decision}.label`)}
-        aria-label={accessibleLabel}
-        variant={variant}
-        size="small"
-      />
+    return isCompact ? (
+      <IconButton key={name} {...props} icon={icon} color={color} variant="flat" label={accessibleLabel} />
+    ) : (
+      <Button key={name} {...props} label={t(`entriesAdmin.${name}.label`)} aria-label={accessibleLabel} variant={variant} size="small" />
     );
-  }
-
-  return (
-    <>
-      {rejectable.length > 0 && renderButton('reject', () => onReject({ entries: rejectable, dogName }))}
-      {acceptable.length > 0 && renderButton('accept', () => accept(acceptable))}
-      {reinstatable.length > 0 && renderButton('reinstate', () => reinstate(reinstatable))}
-    </>
-  );
+  });
 }

@@ -21,9 +21,8 @@ import type { ReviewRow } from './review-rows';
 function CloseEntriesButton({ event, size }: { event: ManagedEvent } & Pick<ButtonProps, 'size'>): ReactNode {
   const { t } = useTranslation();
   const { closeEntries, isRunning } = useEventActions(event);
-  return (
-    <Button
-      label={t('eventEditor.closeEntries.action')}
+  if (!event.allowedActions.includes('close_entries')) return null;
+return (<Button label={t('eventEditor.closeEntries.action')}
       size={size}
       requiresConnection
       isLoading={isRunning}
@@ -51,7 +50,12 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
   const csvExport = useAction(async () => shareFile(await exportEntries({ id: eventId, language }).unwrap()));
   const printing = useAction(() => printTables([createEntriesPrintout(t, review, rows)]));
 
-  const size = isCompact ? 'regular' : 'small';
+  function closeSheets(): void {
+setIsMessageOpen(false);
+setIsMenuOpen(false);
+}
+
+const size = isCompact ? 'regular' : 'small';
   const actions: ButtonProps[] = [
     {
       label: t('common.exportCsv'),
@@ -73,8 +77,8 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
       {actions.map((action) => (
         <Button key={action.label} {...action} variant="secondary" size={size} />
       ))}
-      {event?.allowedActions.includes('close_entries') && <CloseEntriesButton event={event} size={size} />}
-      {isMessageOpen && <MessageSheet eventId={eventId} onClose={() => setIsMessageOpen(false)} />}
+      {event && <CloseEntriesButton event={event} size={size} />}
+      {isMessageOpen && <MessageSheet eventId={eventId} onClose={closeSheets} />}
     </>
   );
 

@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { collectWarnings, EntryStatusBadge, WarningBadge } from '@/features/entries/entry-badges';
 import { DecisionButtons } from './decision-buttons';
 import type { Rejection } from './rejection-sheet';
-import { isRowDecidable, type ReviewRow } from './review-rows';
+import { getWaitlistPosition, isRowDecidable, type ReviewRow } from './review-rows';
 import { describeEntries, getHandlerName } from './review-text';
 
 interface TableHeaderProps {
@@ -89,7 +89,8 @@ export function ReviewTableRow({ eventId, row, hasColumns, showsStatuses, isLast
   const { t } = useTranslation();
   const { participant, entries } = row;
   const { id, dog } = participant;
-  const isInOrder = entries.some((entry) => isEntryActive(entry.status)) && collectWarnings(entries).length === 0;
+  const waitlistPosition = getWaitlistPosition(entries);
+const isInOrder = entries.some((entry) => isEntryActive(entry.status)) && collectWarnings(entries).length === 0;
 
   return (
     <CardSegment isFirst={false} isLast={isLast} style={styles.segment}>
@@ -111,7 +112,8 @@ export function ReviewTableRow({ eventId, row, hasColumns, showsStatuses, isLast
           <Column gap="xs">
             <DogName row={row} />
             <Row wrap gap="xs">
-              <Badge label={`${dog.sizeCategory} · ${describeEntries(t, entries)}`} />
+              <Badge label={`${dog.sizeCategory} · ${t('sport.trialCount', { count: entries.length })}`} />
+{waitlistPosition !== null && <EntryStatusBadge entry={{ status: 'submitted', waitlistPosition }} />}
               <RowBadges row={row} showsStatuses={showsStatuses} />
             </Row>
           </Column>

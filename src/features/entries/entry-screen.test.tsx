@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { DogOption, EnteredEvent, EntryOptions } from '@/api/generated';
+import type { DogOption, EnteredEvent, EntryOptions, TrialOption } from '@/api/generated';
+import { createEventDetail } from '@/features/events/events.fixtures';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createDogOption, createEnteredEvent, createOwnParticipant, createTrialOption } from './entries.fixtures';
 
@@ -110,4 +111,16 @@ it('says that entries are closed', async () => {
   await openForm([createDogOption()], { status: 'entries_closed' });
 
   expect(await screen.findByText('Entries closed')).toBeOnTheScreen();
+});
+
+it.each<[string, TrialOption['blockers']]>([
+  ['Faísca can enter', []],
+  ['Faísca can’t enter yet', ['vaccination_missing']],
+  ['Faísca is entered', ['already_entered']],
+])('says "%s" on the event detail for the blockers %j', async (expectedText, blockers) => {
+  standIn.setRoute('GET /events/:id', createEventDetail({ entryClose: '2199-01-01T00:00:00.000Z' }));
+  setOptions([createDogOption({ trials: [createTrialOption({ blockers })] })]);
+  await renderApp('/events/event-1', { user: {} });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
