@@ -144,7 +144,10 @@ export class EntrySubmissionsService {
           submission_index = excluded.submission_index`;
   }
 
-  private async loadReceipt(manager: EntityManager, { event, dog, trials }: SubmissionContext): Promise<OwnParticipant> {
+  private async loadReceipt(
+    manager: EntityManager,
+    { event, dog, trials }: SubmissionContext,
+  ): Promise<OwnParticipant> {
     const participants = await this.ownEntriesService.loadParticipants(manager, dog.ownerId, [event]);
     const participant = participants.find((candidate) => candidate.dog.id === dog.id)!;
     const trialIds = new Set(trials.map(({ id }) => id));

@@ -105,7 +105,11 @@ export class EntryMovesService {
       WHERE id = ${(existingEntry ?? entry).id}`;
   }
 
-  private async assertMovable(manager: EntityManager, event: Event, { entry, targetTrial }: ResolvedMove): Promise<void> {
+  private async assertMovable(
+    manager: EntityManager,
+    event: Event,
+    { entry, targetTrial }: ResolvedMove,
+  ): Promise<void> {
     if (!isEntryActive(entry.status)) {
       throw new ProblemException('ENTRY_NOT_ACTIVE', `Entry ${entry.id} is ${entry.status}.`);
     }

@@ -55,7 +55,6 @@ const reviewEntrySchema = z
   .object({ ...entryStateShape, trialId: idSchema, isLocked: z.boolean() })
   .meta({ id: 'ReviewEntry' });
 
-
 const reviewParticipantSchema = z
   .object({
     id: idSchema,

@@ -21,5 +21,15 @@ export function AcceptAllButton({ eventId, rows }: { eventId: string; rows: Revi
     });
     if (isConfirmed) await accept(entries);
   }
-  return <Button label={t('entriesAdmin.accept.all', { entryCount: count })} icon="checkmark-done" variant="tonal" size="small" requiresConnection isLoading={isRunning} onPress={confirmAcceptance} />;
+  return (
+    <Button
+      label={t('entriesAdmin.accept.all', { entryCount: count })}
+      icon="checkmark-done"
+      variant="tonal"
+      size="small"
+      requiresConnection
+      isLoading={isRunning}
+      onPress={confirmAcceptance}
+    />
+  );
 }

@@ -47,7 +47,14 @@ export function DecisionButtons({
     return isCompact ? (
       <IconButton key={name} {...props} icon={icon} color={color} variant="flat" label={accessibleLabel} />
     ) : (
-      <Button key={name} {...props} label={t(`entriesAdmin.${name}.label`)} aria-label={accessibleLabel} variant={variant} size="small" />
+      <Button
+        key={name}
+        {...props}
+        label={t(`entriesAdmin.${name}.label`)}
+        aria-label={accessibleLabel}
+        variant={variant}
+        size="small"
+      />
     );
   });
 }

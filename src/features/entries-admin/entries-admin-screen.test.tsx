@@ -14,12 +14,19 @@ const TRIALS = [
   createReviewTrial({ id: 'agility-i', sizeCategory: 'I' }),
   createReviewTrial({ id: 'jumping-i', discipline: 'jumping', sizeCategory: 'I' }),
 ];
-const KIRA = createReviewParticipant('Kira', [createReviewEntry('kira-agility'), createReviewEntry('kira-jumping', { trialId: 'jumping-m' })]);
+const KIRA = createReviewParticipant('Kira', [
+  createReviewEntry('kira-agility'),
+  createReviewEntry('kira-jumping', { trialId: 'jumping-m' }),
+]);
 const BORIS = createReviewParticipant('Bóris', [createReviewEntry('boris', { warnings: ['level_mismatch'] })]);
 const THOR = createReviewParticipant('Thor', [createReviewEntry('thor', { waitlistPosition: 1 })]);
 
 async function openEntries(participants: ReviewParticipant[]) {
-  standIn.setRoute<EntryReview>('GET /events/:id/entries', { eventTitle: 'Open do Douro', trials: TRIALS, participants });
+  standIn.setRoute<EntryReview>('GET /events/:id/entries', {
+    eventTitle: 'Open do Douro',
+    trials: TRIALS,
+    participants,
+  });
   standIn.setRoute('POST /events/:id/entries/:action', { acceptedCount: 1, waitlistedCount: 0, recipientCount: 1 });
   await renderApp('/events/event-1/manage/entries', { user: {} });
 }
@@ -29,7 +36,9 @@ async function pressButton(name: string | RegExp) {
 }
 
 function expectAction(action: string, body: object) {
-  return waitFor(() => expect(standIn.listRequests('POST /events/:id/entries/:action')).toMatchObject([{ params: { action }, body }]));
+  return waitFor(() =>
+    expect(standIn.listRequests('POST /events/:id/entries/:action')).toMatchObject([{ params: { action }, body }]),
+  );
 }
 
 it('accepts every entry of one dog', async () => {

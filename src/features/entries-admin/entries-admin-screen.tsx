@@ -18,7 +18,16 @@ export function EntriesAdminScreen({ eventId }: { eventId: string }): ReactNode 
           <ReviewList {...frameProps} eventId={eventId} review={review} />
         ) : (
           <Screen {...frameProps}>
-            <EmptyState icon="ticket" title={t('entriesAdmin.empty.none.title')} message={t('entriesAdmin.empty.none.message')} action={{ label: t('entriesAdmin.empty.none.action'), variant: 'secondary', onPress: () => openWorkspaceTab(eventId, 'overview') }} />
+            <EmptyState
+              icon="ticket"
+              title={t('entriesAdmin.empty.none.title')}
+              message={t('entriesAdmin.empty.none.message')}
+              action={{
+                label: t('entriesAdmin.empty.none.action'),
+                variant: 'secondary',
+                onPress: () => openWorkspaceTab(eventId, 'overview'),
+              }}
+            />
           </Screen>
         )
       }

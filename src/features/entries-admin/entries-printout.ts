@@ -8,9 +8,18 @@ import { listEntries, type ReviewRow } from './review-rows';
 import { formatShortTrialName, getHandlerName } from './review-text';
 
 /** Creates a check-in list of `rows`, one line per dog in alphabetical order. */
-export function createEntriesPrintout(t: TFunction, { eventTitle, trials }: EntryReview, rows: ReviewRow[]): PrintedTable {
+export function createEntriesPrintout(
+  t: TFunction,
+  { eventTitle, trials }: EntryReview,
+  rows: ReviewRow[],
+): PrintedTable {
   const format = createFormatter(t);
-  const trialNames = new Map(trials.map((trial) => [trial.id, `${format.dateHeading(trial.date, 'shortWeekday')} ${formatShortTrialName(t, trial)}`]));
+  const trialNames = new Map(
+    trials.map((trial) => [
+      trial.id,
+      `${format.dateHeading(trial.date, 'shortWeekday')} ${formatShortTrialName(t, trial)}`,
+    ]),
+  );
 
   function describeEntry(entry: ReviewEntry): string | undefined {
     const trialName = trialNames.get(entry.trialId);
@@ -20,7 +29,15 @@ export function createEntriesPrintout(t: TFunction, { eventTitle, trials }: Entr
   return {
     title: eventTitle,
     subtitle: `${t('sport.dogCount', { count: rows.length })} · ${t('sport.entryCount', { count: listEntries(rows).length })}`,
-    columns: [t('sport.bib'), t('sport.dog'), t('sport.role.handler'), t('entriesAdmin.facts.microchip'), t('entriesAdmin.facts.license'), t('entriesAdmin.table.entered'), t('entriesAdmin.table.checks')],
+    columns: [
+      t('sport.bib'),
+      t('sport.dog'),
+      t('sport.role.handler'),
+      t('entriesAdmin.facts.microchip'),
+      t('entriesAdmin.facts.license'),
+      t('entriesAdmin.table.entered'),
+      t('entriesAdmin.table.checks'),
+    ],
     rows: [...rows]
       .sort((left, right) => format.compare(left.participant.dog.name, right.participant.dog.name))
       .map(({ participant, entries }) => {

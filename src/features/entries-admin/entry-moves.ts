@@ -12,13 +12,24 @@ export function isSameClass(left: ReviewTrial, right: ReviewTrial): boolean {
 }
 
 /** Pairs the dog's entries other than `movedEntry` with their equivalent trials in the size category of `targetTrial`. */
-export function findAccompanyingMoves(trials: ReviewTrial[], dogEntries: ReviewEntry[], movedEntry: ReviewEntry, targetTrial: ReviewTrial): EntryMoves['moves'] {
-  const freeTrials = new Set(listTargetTrials(trials, dogEntries).filter((trial) => trial.sizeCategory === targetTrial.sizeCategory && trial.id !== targetTrial.id));
+export function findAccompanyingMoves(
+  trials: ReviewTrial[],
+  dogEntries: ReviewEntry[],
+  movedEntry: ReviewEntry,
+  targetTrial: ReviewTrial,
+): EntryMoves['moves'] {
+  const freeTrials = new Set(
+    listTargetTrials(trials, dogEntries).filter(
+      (trial) => trial.sizeCategory === targetTrial.sizeCategory && trial.id !== targetTrial.id,
+    ),
+  );
   const moves: EntryMoves['moves'] = [];
   for (const entry of dogEntries) {
     const sourceTrial = trials.find(({ id }) => id === entry.trialId);
     if (!sourceTrial || entry.id === movedEntry.id || entry.isLocked || !isEntryActive(entry.status)) continue;
-    const equivalentTrial = [...freeTrials].find((trial) => isSameClass(trial, sourceTrial) && trial.sizeCategory !== sourceTrial.sizeCategory);
+    const equivalentTrial = [...freeTrials].find(
+      (trial) => isSameClass(trial, sourceTrial) && trial.sizeCategory !== sourceTrial.sizeCategory,
+    );
     if (!equivalentTrial) continue;
     freeTrials.delete(equivalentTrial);
     moves.push({ entryId: entry.id, trialId: equivalentTrial.id });

@@ -22,8 +22,27 @@ export function MessageSheet({ eventId, onClose }: { eventId: string; onClose: (
     showToast({ message: t('entriesAdmin.message.done', { count: recipientCount }) });
   });
   return (
-    <Sheet title={t('entriesAdmin.message.title')} subtitle={t('entriesAdmin.message.audience')} hasChanges={isDirty} onClose={onClose} footer={<Button label={t('entriesAdmin.message.send')} icon="send" requiresConnection isLoading={isSubmitting} onPress={submit} />}>
-      <FormField control={form.control} name="message" rules={rules.longText} render={(field) => <TextField {...field} label={t('entriesAdmin.message.label')} multiline autoFocus />} />
+    <Sheet
+      title={t('entriesAdmin.message.title')}
+      subtitle={t('entriesAdmin.message.audience')}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('entriesAdmin.message.send')}
+          icon="send"
+          requiresConnection
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="message"
+        rules={rules.longText}
+        render={(field) => <TextField {...field} label={t('entriesAdmin.message.label')} multiline autoFocus />}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ReviewEntry, type ReviewParticipant, type ReviewTrial, type SizeCategory, useMoveEntriesMutation } from '@/api/generated';
+import {
+  type ReviewEntry,
+  type ReviewParticipant,
+  type ReviewTrial,
+  type SizeCategory,
+  useMoveEntriesMutation,
+} from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { RadioChipField } from '@/components/chip-fields';
@@ -27,7 +33,14 @@ interface MoveSheetProps extends MovedEntry {
   onClose: () => void;
 }
 
-export function MoveSheet({ eventId, participant: { dog, entries }, entry, trial: sourceTrial, trials, onClose }: MoveSheetProps): ReactNode {
+export function MoveSheet({
+  eventId,
+  participant: { dog, entries },
+  entry,
+  trial: sourceTrial,
+  trials,
+  onClose,
+}: MoveSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [moveEntries] = useMoveEntriesMutation();
@@ -37,10 +50,15 @@ export function MoveSheet({ eventId, participant: { dog, entries }, entry, trial
 
   const targetTrials = listTargetTrials(trials, entries);
   const sizeTrials = targetTrials.filter((trial) => trial.sizeCategory === sizeCategory);
-  const targetTrial = sizeTrials.find(({ id }) => id === chosenTrialId) ?? sizeTrials.find((trial) => isSameClass(trial, sourceTrial));
+  const targetTrial =
+    sizeTrials.find(({ id }) => id === chosenTrialId) ?? sizeTrials.find((trial) => isSameClass(trial, sourceTrial));
   const accompanyingMoves = targetTrial ? findAccompanyingMoves(trials, entries, entry, targetTrial) : [];
-  const moves = targetTrial ? [{ entryId: entry.id, trialId: targetTrial.id }, ...(movesOtherEntries ? accompanyingMoves : [])] : [];
-  const sizes = SIZE_CATEGORIES.filter((size) => size === dog.sizeCategory || targetTrials.some((trial) => trial.sizeCategory === size));
+  const moves = targetTrial
+    ? [{ entryId: entry.id, trialId: targetTrial.id }, ...(movesOtherEntries ? accompanyingMoves : [])]
+    : [];
+  const sizes = SIZE_CATEGORIES.filter(
+    (size) => size === dog.sizeCategory || targetTrials.some((trial) => trial.sizeCategory === size),
+  );
 
   const move = useAction(async () => {
     await moveEntries({ id: eventId, entryMoves: { moves } }).unwrap();
@@ -53,9 +71,22 @@ export function MoveSheet({ eventId, participant: { dog, entries }, entry, trial
       title={t('entriesAdmin.move.title', { name: dog.name })}
       subtitle={`${formatTrialName(t, sourceTrial)} · ${format.date(sourceTrial.date, 'dayMonth')}`}
       onClose={onClose}
-      footer={<Button label={t('entriesAdmin.move.confirm', { count: Math.max(1, moves.length) })} requiresConnection isDisabled={!targetTrial} isLoading={move.isRunning} onPress={move.run} />}
+      footer={
+        <Button
+          label={t('entriesAdmin.move.confirm', { count: Math.max(1, moves.length) })}
+          requiresConnection
+          isDisabled={!targetTrial}
+          isLoading={move.isRunning}
+          onPress={move.run}
+        />
+      }
     >
-      <RadioChipField<SizeCategory> label={t('sport.size')} options={sizes.map((value) => ({ value, label: value }))} value={sizeCategory} onChange={setSizeCategory} />
+      <RadioChipField<SizeCategory>
+        label={t('sport.size')}
+        options={sizes.map((value) => ({ value, label: value }))}
+        value={sizeCategory}
+        onChange={setSizeCategory}
+      />
       {sizeTrials.length === 0 ? (
         <Callout message={t('entriesAdmin.move.noTrials')} />
       ) : (
@@ -70,10 +101,20 @@ export function MoveSheet({ eventId, participant: { dog, entries }, entry, trial
           onChange={setChosenTrialId}
         />
       )}
-      {sizeCategory !== dog.sizeCategory && <Callout tone="warning" message={t('entriesAdmin.move.sizeChange', { name: dog.name, size: t(`sport.sizeCategory.${sizeCategory}`) })} />}
+      {sizeCategory !== dog.sizeCategory && (
+        <Callout
+          tone="warning"
+          message={t('entriesAdmin.move.sizeChange', { name: dog.name, size: t(`sport.sizeCategory.${sizeCategory}`) })}
+        />
+      )}
       {accompanyingMoves.length > 0 && (
         <RowGroup>
-          <SwitchRow title={t('entriesAdmin.move.others', { count: accompanyingMoves.length })} subtitle={t('entriesAdmin.move.othersHint')} value={movesOtherEntries} onChange={setMovesOtherEntries} />
+          <SwitchRow
+            title={t('entriesAdmin.move.others', { count: accompanyingMoves.length })}
+            subtitle={t('entriesAdmin.move.othersHint')}
+            value={movesOtherEntries}
+            onChange={setMovesOtherEntries}
+          />
         </RowGroup>
       )}
     </Sheet>

@@ -15,20 +15,45 @@ export function ParticipantFacts({ participant }: { participant: ReviewParticipa
   const { email } = owner;
   const openMail = useAction((address: string) => Linking.openURL(`mailto:${address}`));
   const licenseDetails = license
-    ? [t(license.isApproved ? 'entriesAdmin.facts.licenseApproved' : 'entries.warning.license_pending.title'), license.number, license.level && t('sport.levelNumber', { level: license.level })]
+    ? [
+        t(license.isApproved ? 'entriesAdmin.facts.licenseApproved' : 'entries.warning.license_pending.title'),
+        license.number,
+        license.level && t('sport.levelNumber', { level: license.level }),
+      ]
     : [t('entries.warning.license_missing.title')];
 
   return (
     <RowGroup>
-      <ListRow icon="mail-outline" title={owner.name ?? t('sport.withdrawnHandler')} subtitle={email ?? undefined} onPress={email === null ? undefined : () => openMail.run(email)} />
-      {handlerName !== null && <ListRow icon="person-outline" title={t('entries.details.handlerName')} subtitle={handlerName} />}
-      <ListRow icon="ribbon-outline" title={t('entriesAdmin.facts.license')} subtitle={licenseDetails.filter(Boolean).join(' · ')} />
+      <ListRow
+        icon="mail-outline"
+        title={owner.name ?? t('sport.withdrawnHandler')}
+        subtitle={email ?? undefined}
+        onPress={email === null ? undefined : () => openMail.run(email)}
+      />
+      {handlerName !== null && (
+        <ListRow icon="person-outline" title={t('entries.details.handlerName')} subtitle={handlerName} />
+      )}
+      <ListRow
+        icon="ribbon-outline"
+        title={t('entriesAdmin.facts.license')}
+        subtitle={licenseDetails.filter(Boolean).join(' · ')}
+      />
       <ListRow
         icon="medkit-outline"
         title={t('entriesAdmin.facts.vaccination')}
-        subtitle={vaccinationEndDate === null ? t('entries.warning.vaccination_missing.title') : t('entriesAdmin.facts.validUntil', { date: format.date(vaccinationEndDate) })}
+        subtitle={
+          vaccinationEndDate === null
+            ? t('entries.warning.vaccination_missing.title')
+            : t('entriesAdmin.facts.validUntil', { date: format.date(vaccinationEndDate) })
+        }
       />
-      {dog.microchip !== null && <ListRow icon="barcode-outline" title={t('entriesAdmin.facts.microchip')} subtitle={formatMicrochip(dog.microchip)} />}
+      {dog.microchip !== null && (
+        <ListRow
+          icon="barcode-outline"
+          title={t('entriesAdmin.facts.microchip')}
+          subtitle={formatMicrochip(dog.microchip)}
+        />
+      )}
     </RowGroup>
   );
 }

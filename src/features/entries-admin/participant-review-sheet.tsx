@@ -26,7 +26,12 @@ interface ParticipantReviewSheetProps {
 }
 
 /** One dog's records and entries, with the decisions for each single entry. */
-export function ParticipantReviewSheet({ eventId, participant, trials, onClose }: ParticipantReviewSheetProps): ReactNode {
+export function ParticipantReviewSheet({
+  eventId,
+  participant,
+  trials,
+  onClose,
+}: ParticipantReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [rejection, setRejection] = useState<Rejection | null>(null);
@@ -35,7 +40,9 @@ export function ParticipantReviewSheet({ eventId, participant, trials, onClose }
   const details = [
     bib !== null && t('entries.list.bib', { bib }),
     dog.breed,
-    dog.heightCm === null ? dog.sizeCategory : t('entries.form.sizeAndHeight', { size: dog.sizeCategory, height: format.number(dog.heightCm) }),
+    dog.heightCm === null
+      ? dog.sizeCategory
+      : t('entries.form.sizeAndHeight', { size: dog.sizeCategory, height: format.number(dog.heightCm) }),
   ];
 
   function renderEntry(entry: ReviewEntry): ReactNode {
@@ -44,11 +51,35 @@ export function ParticipantReviewSheet({ eventId, participant, trials, onClose }
     const isMovable = isEntryActive(entry.status) && !entry.isLocked;
     return (
       <Column key={entry.id} gap="none">
-        <ListRow title={formatTrialName(t, trial)} subtitle={format.dateHeading(trial.date, 'shortWeekdayDayMonth')} trailing={<EntryStatusBadge entry={entry} />} />
-        {entry.warnings.length > 0 && <Row wrap gap="xs" style={styles.remark}>{entry.warnings.map((warning) => <WarningBadge key={warning} warning={warning} />)}</Row>}
-        {entry.reason !== null && <Text variant="caption" style={styles.remark}>{t('entriesAdmin.reject.reason', { reason: entry.reason })}</Text>}
+        <ListRow
+          title={formatTrialName(t, trial)}
+          subtitle={format.dateHeading(trial.date, 'shortWeekdayDayMonth')}
+          trailing={<EntryStatusBadge entry={entry} />}
+        />
+        {entry.warnings.length > 0 && (
+          <Row wrap gap="xs" style={styles.remark}>
+            {entry.warnings.map((warning) => (
+              <WarningBadge key={warning} warning={warning} />
+            ))}
+          </Row>
+        )}
+        {entry.reason !== null && (
+          <Text variant="caption" style={styles.remark}>
+            {t('entriesAdmin.reject.reason', { reason: entry.reason })}
+          </Text>
+        )}
         <Row wrap gap="none" justify="flex-end" style={styles.actions}>
-          {isMovable && <Button label={t('entriesAdmin.move.label')} icon="swap-horizontal" variant="quiet" size="small" requiresConnection onPress={() => setMovedEntry({ entry, trial })} style={styles.moveButton} />}
+          {isMovable && (
+            <Button
+              label={t('entriesAdmin.move.label')}
+              icon="swap-horizontal"
+              variant="quiet"
+              size="small"
+              requiresConnection
+              onPress={() => setMovedEntry({ entry, trial })}
+              style={styles.moveButton}
+            />
+          )}
           <DecisionButtons eventId={eventId} entries={[entry]} dogName={dog.name} onReject={setRejection} />
         </Row>
       </Column>
@@ -58,11 +89,26 @@ export function ParticipantReviewSheet({ eventId, participant, trials, onClose }
   return (
     <Sheet title={dog.name} subtitle={details.filter(Boolean).join(' · ')} onClose={onClose}>
       {note !== '' && <Callout icon="chatbubble-ellipses" title={t('entriesAdmin.facts.note')} message={note} />}
-      {isInHeat && <Callout tone="primary" icon="female" title={t('entries.details.inHeat')} message={t('entriesAdmin.facts.runsLast')} />}
+      {isInHeat && (
+        <Callout
+          tone="primary"
+          icon="female"
+          title={t('entries.details.inHeat')}
+          message={t('entriesAdmin.facts.runsLast')}
+        />
+      )}
       <RowGroup>{entries.map(renderEntry)}</RowGroup>
       <ParticipantFacts participant={participant} />
       {rejection && <RejectionSheet {...rejection} eventId={eventId} onClose={() => setRejection(null)} />}
-      {movedEntry && <MoveSheet {...movedEntry} eventId={eventId} participant={participant} trials={trials} onClose={() => setMovedEntry(null)} />}
+      {movedEntry && (
+        <MoveSheet
+          {...movedEntry}
+          eventId={eventId}
+          participant={participant}
+          trials={trials}
+          onClose={() => setMovedEntry(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -28,7 +28,9 @@ export function RejectionSheet({ eventId, entries, dogName, onRejected, onClose 
   }
   return (
     <ReasonSheet
-      title={dogName === undefined ? t('entriesAdmin.reject.selection') : t('entriesAdmin.reject.dog', { name: dogName })}
+      title={
+        dogName === undefined ? t('entriesAdmin.reject.selection') : t('entriesAdmin.reject.dog', { name: dogName })
+      }
       message={t('entriesAdmin.reject.consequence')}
       confirmLabel={t('entriesAdmin.reject.confirm', { count })}
       onConfirm={rejectWithReason}

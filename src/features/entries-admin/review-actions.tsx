@@ -22,7 +22,9 @@ function CloseEntriesButton({ event, size }: { event: ManagedEvent } & Pick<Butt
   const { t } = useTranslation();
   const { closeEntries, isRunning } = useEventActions(event);
   if (!event.allowedActions.includes('close_entries')) return null;
-return (<Button label={t('eventEditor.closeEntries.action')}
+  return (
+    <Button
+      label={t('eventEditor.closeEntries.action')}
       size={size}
       requiresConnection
       isLoading={isRunning}
@@ -51,11 +53,11 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
   const printing = useAction(() => printTables([createEntriesPrintout(t, review, rows)]));
 
   function closeSheets(): void {
-setIsMessageOpen(false);
-setIsMenuOpen(false);
-}
+    setIsMessageOpen(false);
+    setIsMenuOpen(false);
+  }
 
-const size = isCompact ? 'regular' : 'small';
+  const size = isCompact ? 'regular' : 'small';
   const actions: ButtonProps[] = [
     {
       label: t('common.exportCsv'),

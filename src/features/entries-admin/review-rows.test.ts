@@ -2,9 +2,14 @@ import { createReviewEntry, createReviewParticipant } from './entry-review.fixtu
 import { filterRows, getDecidableEntries, searchRows } from './review-rows';
 
 it('keeps only the entries of the chosen trial in a row', () => {
-  const participant = createReviewParticipant('Kira', [createReviewEntry('agility'), createReviewEntry('jumping', { trialId: 'jumping-m' })]);
+  const participant = createReviewParticipant('Kira', [
+    createReviewEntry('agility'),
+    createReviewEntry('jumping', { trialId: 'jumping-m' }),
+  ]);
 
-  expect(filterRows([participant], { status: 'all', trialId: 'jumping-m' })).toMatchObject([{ entries: [{ id: 'jumping' }] }]);
+  expect(filterRows([participant], { status: 'all', trialId: 'jumping-m' })).toMatchObject([
+    { entries: [{ id: 'jumping' }] },
+  ]);
 });
 
 it('orders the waitlist by position', () => {
@@ -13,7 +18,10 @@ it('orders the waitlist by position', () => {
     createReviewParticipant('Nala', [createReviewEntry('first', { waitlistPosition: 1 })]),
   ];
 
-  expect(filterRows(participants, { status: 'waitlisted', trialId: null }).map((row) => row.participant.id)).toEqual(['Nala', 'Thor']);
+  expect(filterRows(participants, { status: 'waitlisted', trialId: null }).map((row) => row.participant.id)).toEqual([
+    'Nala',
+    'Thor',
+  ]);
 });
 
 it.each(['faisca', 'MUNOZ', '941 000 012'])('finds a dog by the search "%s"', (search) => {
@@ -29,5 +37,9 @@ it('leaves a waitlisted entry out of an acceptance of several', () => {
 });
 
 it('offers no decision for a locked entry', () => {
-  expect(getDecidableEntries([createReviewEntry('locked', { isLocked: true })])).toEqual({ acceptable: [], rejectable: [], reinstatable: [] });
+  expect(getDecidableEntries([createReviewEntry('locked', { isLocked: true })])).toEqual({
+    acceptable: [],
+    rejectable: [],
+    reinstatable: [],
+  });
 });

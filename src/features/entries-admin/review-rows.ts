@@ -2,7 +2,15 @@ import { isEntryActive } from '@domain/entry-status';
 import type { EntryStatus, ReviewEntry, ReviewParticipant } from '@/api/generated';
 import { matchesSearch } from '@/lib/matches-search';
 
-export const STATUS_FILTERS = ['submitted', 'accepted', 'waitlisted', 'warned', 'rejected', 'withdrawn', 'all'] as const;
+export const STATUS_FILTERS = [
+  'submitted',
+  'accepted',
+  'waitlisted',
+  'warned',
+  'rejected',
+  'withdrawn',
+  'all',
+] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 /** A dog, with those of its entries that match the filters. */
@@ -32,17 +40,24 @@ export function getWaitlistPosition(entries: ReviewEntry[]): number | null {
 /** Keeps the order of submission, except that the waitlist is ordered by position. */
 export function filterRows(participants: ReviewParticipant[], { status, trialId }: ReviewFilters): ReviewRow[] {
   const rows = participants.flatMap((participant) => {
-    const entries = participant.entries.filter((entry) => matchesStatus(entry, status) && (trialId === null || entry.trialId === trialId));
+    const entries = participant.entries.filter(
+      (entry) => matchesStatus(entry, status) && (trialId === null || entry.trialId === trialId),
+    );
     return entries.length > 0 ? { participant, entries } : [];
   });
   if (status !== 'waitlisted') return rows;
-  return rows.sort((left, right) => Number(getWaitlistPosition(left.entries)) - Number(getWaitlistPosition(right.entries)));
+  return rows.sort(
+    (left, right) => Number(getWaitlistPosition(left.entries)) - Number(getWaitlistPosition(right.entries)),
+  );
 }
 
 export function searchRows(rows: ReviewRow[], search: string): ReviewRow[] {
   if (search.trim() === '') return rows;
   return rows.filter(({ participant: { dog, owner, handlerName, license, bib } }) =>
-    matchesSearch([dog.name, owner.name, handlerName, owner.email, dog.microchip, license?.number, bib].join(' '), search),
+    matchesSearch(
+      [dog.name, owner.name, handlerName, owner.email, dog.microchip, license?.number, bib].join(' '),
+      search,
+    ),
   );
 }
 
@@ -62,7 +77,8 @@ export interface DecidableEntries {
  */
 export function getDecidableEntries(entries: ReviewEntry[]): DecidableEntries {
   const unlockedEntries = entries.filter((entry) => !entry.isLocked);
-  const filterByStatus = (status: EntryStatus): ReviewEntry[] => unlockedEntries.filter((entry) => entry.status === status);
+  const filterByStatus = (status: EntryStatus): ReviewEntry[] =>
+    unlockedEntries.filter((entry) => entry.status === status);
   const submittedEntries = filterByStatus('submitted');
   const entriesWithinLimit = submittedEntries.filter((entry) => entry.waitlistPosition === null);
   const rejectable = unlockedEntries.filter((entry) => isEntryActive(entry.status));
@@ -79,5 +95,7 @@ export function isRowDecidable({ entries }: ReviewRow): boolean {
 
 /** Returns the submitted entries that have no warning and are within their trial's limit. */
 export function listEntriesWithoutWarnings(rows: ReviewRow[]): ReviewEntry[] {
-  return getDecidableEntries(listEntries(rows)).acceptable.filter((entry) => entry.warnings.length === 0 && entry.waitlistPosition === null);
+  return getDecidableEntries(listEntries(rows)).acceptable.filter(
+    (entry) => entry.warnings.length === 0 && entry.waitlistPosition === null,
+  );
 }

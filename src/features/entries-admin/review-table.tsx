@@ -30,15 +30,25 @@ export function ReviewTableHeader({ hasColumns, dogCount, areAllSelected, onSele
   return (
     <CardSegment isFirst isLast={false} style={styles.segment}>
       <View style={styles.selector}>
-        {areAllSelected !== null && <Checkbox label={t('entriesAdmin.table.selectAll')} value={areAllSelected} onChange={onSelectAll} />}
+        {areAllSelected !== null && (
+          <Checkbox label={t('entriesAdmin.table.selectAll')} value={areAllSelected} onChange={onSelectAll} />
+        )}
       </View>
       <Row fill gap="md">
-        <Text {...labelProps} style={styles.dogCell}>{t('sport.dogCount', { count: dogCount })}</Text>
+        <Text {...labelProps} style={styles.dogCell}>
+          {t('sport.dogCount', { count: dogCount })}
+        </Text>
         {hasColumns && (
           <>
-            <Text {...labelProps} style={styles.sizeCell}>{t('sport.size')}</Text>
-            <Text {...labelProps} style={styles.entriesCell}>{t('entriesAdmin.table.entered')}</Text>
-            <Text {...labelProps} style={styles.checksCell}>{t('entriesAdmin.table.checks')}</Text>
+            <Text {...labelProps} style={styles.sizeCell}>
+              {t('sport.size')}
+            </Text>
+            <Text {...labelProps} style={styles.entriesCell}>
+              {t('entriesAdmin.table.entered')}
+            </Text>
+            <Text {...labelProps} style={styles.checksCell}>
+              {t('entriesAdmin.table.checks')}
+            </Text>
           </>
         )}
       </Row>
@@ -52,21 +62,36 @@ function DogName({ row: { participant } }: { row: ReviewRow }): ReactNode {
   return (
     <View>
       <Row gap="xs">
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>{participant.dog.name}</Text>
-        {participant.note !== '' && <View role="img" aria-label={t('entriesAdmin.table.hasNote')}><Icon name="chatbubble-ellipses" size={15} color="info" /></View>}
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {participant.dog.name}
+        </Text>
+        {participant.note !== '' && (
+          <View role="img" aria-label={t('entriesAdmin.table.hasNote')}>
+            <Icon name="chatbubble-ellipses" size={15} color="info" />
+          </View>
+        )}
       </Row>
-      <Text variant="caption" numberOfLines={1}>{getHandlerName(t, participant)}</Text>
+      <Text variant="caption" numberOfLines={1}>
+        {getHandlerName(t, participant)}
+      </Text>
     </View>
   );
 }
 
-function RowBadges({ row: { participant, entries }, showsStatuses }: Pick<TableRowProps, 'row' | 'showsStatuses'>): ReactNode {
+function RowBadges({
+  row: { participant, entries },
+  showsStatuses,
+}: Pick<TableRowProps, 'row' | 'showsStatuses'>): ReactNode {
   const { t } = useTranslation();
   const statuses = showsStatuses ? [...new Set(entries.map((entry) => entry.status))] : [];
   return (
     <>
-      {statuses.map((status) => <EntryStatusBadge key={status} entry={{ status, waitlistPosition: null }} />)}
-      {collectWarnings(entries).map((warning) => <WarningBadge key={warning} warning={warning} />)}
+      {statuses.map((status) => (
+        <EntryStatusBadge key={status} entry={{ status, waitlistPosition: null }} />
+      ))}
+      {collectWarnings(entries).map((warning) => (
+        <WarningBadge key={warning} warning={warning} />
+      ))}
       {participant.isInHeat && <Badge label={t('entries.details.inHeat')} tone="primary" />}
     </>
   );
@@ -85,23 +110,43 @@ interface TableRowProps {
   onReject: (rejection: Rejection) => void;
 }
 
-export function ReviewTableRow({ eventId, row, hasColumns, showsStatuses, isLast, isSelected, onSelect, onOpen, onReject }: TableRowProps): ReactNode {
+export function ReviewTableRow({
+  eventId,
+  row,
+  hasColumns,
+  showsStatuses,
+  isLast,
+  isSelected,
+  onSelect,
+  onOpen,
+  onReject,
+}: TableRowProps): ReactNode {
   const { t } = useTranslation();
   const { participant, entries } = row;
   const { id, dog } = participant;
   const waitlistPosition = getWaitlistPosition(entries);
-const isInOrder = entries.some((entry) => isEntryActive(entry.status)) && collectWarnings(entries).length === 0;
+  const isInOrder = entries.some((entry) => isEntryActive(entry.status)) && collectWarnings(entries).length === 0;
 
   return (
     <CardSegment isFirst={false} isLast={isLast} style={styles.segment}>
       <View style={styles.selector}>
-        {isRowDecidable(row) && <Checkbox label={t('entriesAdmin.table.selectDog', { name: dog.name })} value={isSelected} onChange={(value) => onSelect(id, value)} />}
+        {isRowDecidable(row) && (
+          <Checkbox
+            label={t('entriesAdmin.table.selectDog', { name: dog.name })}
+            value={isSelected}
+            onChange={(value) => onSelect(id, value)}
+          />
+        )}
       </View>
       <Touchable onPress={() => onOpen(id)} style={styles.summary}>
         {hasColumns ? (
           <Row gap="md">
-            <View style={styles.dogCell}><DogName row={row} /></View>
-            <Row style={styles.sizeCell}><Badge label={dog.sizeCategory} /></Row>
+            <View style={styles.dogCell}>
+              <DogName row={row} />
+            </View>
+            <Row style={styles.sizeCell}>
+              <Badge label={dog.sizeCategory} />
+            </Row>
             <Text style={styles.entriesCell}>{describeEntries(t, entries)}</Text>
             <Row wrap gap="xs" style={styles.checksCell}>
               {isInOrder && !showsStatuses && <Badge label={t('entriesAdmin.table.inOrder')} tone="success" />}
@@ -113,21 +158,34 @@ const isInOrder = entries.some((entry) => isEntryActive(entry.status)) && collec
             <DogName row={row} />
             <Row wrap gap="xs">
               <Badge label={`${dog.sizeCategory} · ${t('sport.trialCount', { count: entries.length })}`} />
-{waitlistPosition !== null && <EntryStatusBadge entry={{ status: 'submitted', waitlistPosition }} />}
+              {waitlistPosition !== null && <EntryStatusBadge entry={{ status: 'submitted', waitlistPosition }} />}
               <RowBadges row={row} showsStatuses={showsStatuses} />
             </Row>
           </Column>
         )}
       </Touchable>
       <Row gap="none" justify="flex-end" style={hasColumns && styles.actionsCell}>
-        <DecisionButtons key={id} eventId={eventId} entries={entries} dogName={dog.name} isCompact={!hasColumns} onReject={onReject} />
+        <DecisionButtons
+          key={id}
+          eventId={eventId}
+          entries={entries}
+          dogName={dog.name}
+          isCompact={!hasColumns}
+          onReject={onReject}
+        />
       </Row>
     </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
   selector: { width: MIN_TOUCH_SIZE },
   summary: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   name: { flexShrink: 1 },

@@ -14,7 +14,11 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatEntryCount, formatShortTrialName } from './review-text';
 
 function compareTrials(left: ReviewTrial, right: ReviewTrial): number {
-  return left.level - right.level || left.discipline.localeCompare(right.discipline) || SIZE_CATEGORIES.indexOf(left.sizeCategory) - SIZE_CATEGORIES.indexOf(right.sizeCategory);
+  return (
+    left.level - right.level ||
+    left.discipline.localeCompare(right.discipline) ||
+    SIZE_CATEGORIES.indexOf(left.sizeCategory) - SIZE_CATEGORIES.indexOf(right.sizeCategory)
+  );
 }
 
 interface TrialCountsProps {
@@ -38,23 +42,46 @@ export function TrialCounts({ title, trials, selectedTrialId, onSelect }: TrialC
     const isSelected = trial.id === selectedTrialId;
     const isFull = trial.entryLimit !== null && trial.activeCount >= trial.entryLimit;
     return (
-      <Touchable key={trial.id} role="checkbox" aria-checked={isSelected} onPress={() => onSelect(isSelected ? null : trial.id)} style={[styles.trial, isSelected && { backgroundColor: colors.primaryContainer }]}>
+      <Touchable
+        key={trial.id}
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onSelect(isSelected ? null : trial.id)}
+        style={[styles.trial, isSelected && { backgroundColor: colors.primaryContainer }]}
+      >
         <Row justify="space-between">
           <Text style={styles.trialName}>{formatShortTrialName(t, trial)}</Text>
-          <Text variant="bodyStrong" color={isFull ? 'warning' : undefined}>{trial.isCancelled ? t('sport.eventStatus.cancelled') : formatEntryCount(trial)}</Text>
+          <Text variant="bodyStrong" color={isFull ? 'warning' : undefined}>
+            {trial.isCancelled ? t('sport.eventStatus.cancelled') : formatEntryCount(trial)}
+          </Text>
         </Row>
-        <ProgressBar fraction={trial.activeCount / (trial.entryLimit ?? largestCount)} color={isFull ? 'warning' : 'primary'} trackColor={isSelected ? 'surface' : undefined} />
+        <ProgressBar
+          fraction={trial.activeCount / (trial.entryLimit ?? largestCount)}
+          color={isFull ? 'warning' : 'primary'}
+          trackColor={isSelected ? 'surface' : undefined}
+        />
       </Touchable>
     );
   }
 
   return (
     <Card>
-      {title !== undefined && <Text variant="headline" role="heading" aria-level={2}>{title}</Text>}
+      {title !== undefined && (
+        <Text variant="headline" role="heading" aria-level={2}>
+          {title}
+        </Text>
+      )}
       {dates.map((date) => (
         <Fragment key={date}>
-          <Text variant="eyebrow" color="textSecondary">{format.date(date, 'shortWeekdayDayMonth')}</Text>
-          <View style={styles.day}>{trials.filter((trial) => trial.date === date).sort(compareTrials).map(renderTrial)}</View>
+          <Text variant="eyebrow" color="textSecondary">
+            {format.date(date, 'shortWeekdayDayMonth')}
+          </Text>
+          <View style={styles.day}>
+            {trials
+              .filter((trial) => trial.date === date)
+              .sort(compareTrials)
+              .map(renderTrial)}
+          </View>
         </Fragment>
       ))}
     </Card>
@@ -63,6 +90,13 @@ export function TrialCounts({ title, trials, selectedTrialId, onSelect }: TrialC
 
 const styles = StyleSheet.create({
   day: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
-  trial: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 3, paddingHorizontal: SPACING.sm, paddingVertical: 6, borderRadius: RADII.sm },
+  trial: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderRadius: RADII.sm,
+  },
   trialName: { flexShrink: 1 },
 });

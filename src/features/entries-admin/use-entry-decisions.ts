@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { type EntryAcceptanceResult, type ReviewEntry, useAcceptEntriesMutation, useReinstateEntriesMutation } from '@/api/generated';
+import {
+  type EntryAcceptanceResult,
+  type ReviewEntry,
+  useAcceptEntriesMutation,
+  useReinstateEntriesMutation,
+} from '@/api/generated';
 import { useAction } from '@/features/common/use-action';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
@@ -27,8 +32,15 @@ export function useEntryDecisions(eventId: string, onDecided?: () => void): Entr
   const [acceptEntries] = useAcceptEntriesMutation();
   const [reinstateEntries] = useReinstateEntriesMutation();
   const { run, isRunning } = useAction(async (sendDecision: typeof acceptEntries, entries: ReviewEntry[]) => {
-    showAcceptanceResult(t, await sendDecision({ id: eventId, entrySelection: { entryIds: entries.map(({ id }) => id) } }).unwrap());
+    showAcceptanceResult(
+      t,
+      await sendDecision({ id: eventId, entrySelection: { entryIds: entries.map(({ id }) => id) } }).unwrap(),
+    );
     onDecided?.();
   });
-  return { accept: (entries) => run(acceptEntries, entries), reinstate: (entries) => run(reinstateEntries, entries), isRunning };
+  return {
+    accept: (entries) => run(acceptEntries, entries),
+    reinstate: (entries) => run(reinstateEntries, entries),
+    isRunning,
+  };
 }

@@ -19,7 +19,10 @@ describe('getDefaultLevel', () => {
 
 describe('summarizeDog', () => {
   it('counts only the trials at the level of the dog', () => {
-    expect(summarizeDog(createDogOption({ level: 2, trials: TWO_LEVELS }))).toMatchObject({ readiness: 'eligible', trialCount: 1 });
+    expect(summarizeDog(createDogOption({ level: 2, trials: TWO_LEVELS }))).toMatchObject({
+      readiness: 'eligible',
+      trialCount: 1,
+    });
   });
 
   it.each([
@@ -27,12 +30,17 @@ describe('summarizeDog', () => {
     ['entry_rejected', 'entry_rejected'],
     ['license_pending', 'license_pending'],
   ] as const)('maps the blocker %s to the readiness %s', (blocker, expectedReadiness) => {
-    expect(summarizeDog(createDogOption({ trials: [createTrialOption({ blockers: [blocker] })] })).readiness).toBe(expectedReadiness);
+    expect(summarizeDog(createDogOption({ trials: [createTrialOption({ blockers: [blocker] })] })).readiness).toBe(
+      expectedReadiness,
+    );
   });
 });
 
 it('ranks an eligible dog before a blocked one', () => {
   const blockedDog = createDogOption({ id: 'blocked', trials: [createTrialOption({ blockers: ['license_missing'] })] });
 
-  expect(rankDogs([blockedDog, createDogOption({ id: 'eligible' })]).map(({ dog }) => dog.id)).toEqual(['eligible', 'blocked']);
+  expect(rankDogs([blockedDog, createDogOption({ id: 'eligible' })]).map(({ dog }) => dog.id)).toEqual([
+    'eligible',
+    'blocked',
+  ]);
 });

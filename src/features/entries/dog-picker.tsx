@@ -26,11 +26,22 @@ export function DogPicker({ dogs, value, onChange }: DogPickerProps): ReactNode 
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label={t('sport.dog')}>
       {dogs.map((dog) => (
-        <Touchable key={dog.id} role="radio" aria-label={dog.name} aria-checked={dog.id === value} onPress={() => onChange(dog.id)} style={[styles.card, dog.id === value ? selectedStyle : unselectedStyle]}>
+        <Touchable
+          key={dog.id}
+          role="radio"
+          aria-label={dog.name}
+          aria-checked={dog.id === value}
+          onPress={() => onChange(dog.id)}
+          style={[styles.card, dog.id === value ? selectedStyle : unselectedStyle]}
+        >
           <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={40} />
           <Column fill gap="none">
-            <Text variant="bodyStrong" numberOfLines={1}>{dog.name}</Text>
-            <Text variant="caption" numberOfLines={1}>{t('entries.form.sizeAndHeight', { size: dog.sizeCategory, height: format.number(dog.heightCm) })}</Text>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {dog.name}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {t('entries.form.sizeAndHeight', { size: dog.sizeCategory, height: format.number(dog.heightCm) })}
+            </Text>
           </Column>
         </Touchable>
       ))}
@@ -39,5 +50,14 @@ export function DogPicker({ dogs, value, onChange }: DogPickerProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: 10, borderRadius: RADII.lg, borderWidth: 2 },
+  card: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: 10,
+    borderRadius: RADII.lg,
+    borderWidth: 2,
+  },
 });

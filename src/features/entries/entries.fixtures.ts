@@ -23,7 +23,17 @@ const DOG = { id: 'dog-1', name: 'Faísca', sex: 'F', sizeCategory: 'M', photoUr
 const DETAILS = { handlerName: null, note: '', isInHeat: false };
 
 export function createTrialOption(values: Partial<TrialOption> = {}): TrialOption {
-  return { ...TRIAL, entryLimit: null, activeCount: 3, blockers: [], warnings: [], season: 2027, licenseLevel: 1, vaccinationEndDate: '2027-11-02', ...values };
+  return {
+    ...TRIAL,
+    entryLimit: null,
+    activeCount: 3,
+    blockers: [],
+    warnings: [],
+    season: 2027,
+    licenseLevel: 1,
+    vaccinationEndDate: '2027-11-02',
+    ...values,
+  };
 }
 
 export function createDogOption(values: Partial<DogOption> = {}): DogOption {

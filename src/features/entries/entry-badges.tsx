@@ -7,18 +7,30 @@ import type { Tone } from '@/constants/theme';
 
 type EntryState = Pick<OwnEntry, 'status' | 'waitlistPosition'>;
 
-const STATUS_TONES: Record<EntryStatus, Tone> = { submitted: 'info', accepted: 'success', rejected: 'danger', withdrawn: 'neutral' };
+const STATUS_TONES: Record<EntryStatus, Tone> = {
+  submitted: 'info',
+  accepted: 'success',
+  rejected: 'danger',
+  withdrawn: 'neutral',
+};
 
 /** The warnings that would have blocked the entry had they applied at submission. */
 const SEVERE_WARNINGS: readonly EligibilityWarning[] = ['size_mismatch', 'vaccination_missing', 'license_missing'];
 
 export function formatEntryStatus(t: TFunction, { status, waitlistPosition }: EntryState): string {
-  return waitlistPosition === null ? t(`entries.status.${status}`) : t('entries.waitlistPosition', { position: waitlistPosition });
+  return waitlistPosition === null
+    ? t(`entries.status.${status}`)
+    : t('entries.waitlistPosition', { position: waitlistPosition });
 }
 
 export function EntryStatusBadge({ entry }: { entry: EntryState }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={formatEntryStatus(t, entry)} tone={entry.waitlistPosition === null ? STATUS_TONES[entry.status] : 'warning'} />;
+  return (
+    <Badge
+      label={formatEntryStatus(t, entry)}
+      tone={entry.waitlistPosition === null ? STATUS_TONES[entry.status] : 'warning'}
+    />
+  );
 }
 
 export function getWarningTone(warning: EligibilityWarning): Tone {

@@ -19,23 +19,51 @@ interface EntryConfirmationProps extends ScreenFrameProps {
   onEnterAnotherDog: () => void;
 }
 
-export function EntryConfirmation({ event, receipt: { dog, entries }, onEnterAnotherDog, ...frameProps }: EntryConfirmationProps): ReactNode {
+export function EntryConfirmation({
+  event,
+  receipt: { dog, entries },
+  onEnterAnotherDog,
+  ...frameProps
+}: EntryConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const waitlistedCount = entries.filter((entry) => entry.waitlistPosition !== null).length;
   const footer = (
     <>
       <Button label={t('entries.confirmation.seeEntries')} onPress={() => router.dismissTo('/entries')} />
-      <Button label={t('entries.confirmation.enterAnotherDog')} variant="text" size="small" icon="add" onPress={onEnterAnotherDog} />
+      <Button
+        label={t('entries.confirmation.enterAnotherDog')}
+        variant="text"
+        size="small"
+        icon="add"
+        onPress={onEnterAnotherDog}
+      />
     </>
   );
   return (
     <Screen {...frameProps} footer={footer}>
-      <EmptyState icon="checkmark" title={t('entries.confirmation.title', { name: dog.name })} message={t('entries.confirmation.message')} />
+      <EmptyState
+        icon="checkmark"
+        title={t('entries.confirmation.title', { name: dog.name })}
+        message={t('entries.confirmation.message')}
+      />
       <WarningCallouts dog={dog} federation={event.federation} entries={entries} />
-      {waitlistedCount > 0 && <Callout tone="warning" icon="hourglass" message={t('entries.confirmation.waitlisted', { count: waitlistedCount })} />}
-      <RowGroup>{entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)}</RowGroup>
-      <MetadataStrip icon="time-outline" label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })} />
+      {waitlistedCount > 0 && (
+        <Callout
+          tone="warning"
+          icon="hourglass"
+          message={t('entries.confirmation.waitlisted', { count: waitlistedCount })}
+        />
+      )}
+      <RowGroup>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </RowGroup>
+      <MetadataStrip
+        icon="time-outline"
+        label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })}
+      />
     </Screen>
   );
 }

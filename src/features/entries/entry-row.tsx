@@ -22,7 +22,11 @@ export function EntryRow({ entry }: { entry: OwnEntry }): ReactNode {
       subtitle={format.dateHeading(date, 'shortWeekdayDayMonth')}
       trailing={
         <Row gap="xs">
-          {cancellationReason === null ? <EntryStatusBadge entry={entry} /> : <Badge label={t('sport.eventStatus.cancelled')} tone="danger" />}
+          {cancellationReason === null ? (
+            <EntryStatusBadge entry={entry} />
+          ) : (
+            <Badge label={t('sport.eventStatus.cancelled')} tone="danger" />
+          )}
           {canOpenTrial && <Icon name="chevron-forward" size={18} color="textSecondary" />}
         </Row>
       }

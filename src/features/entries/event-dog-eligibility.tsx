@@ -15,7 +15,11 @@ function ReadinessBadge({ readiness }: { readiness: Readiness }): ReactNode {
   const { t } = useTranslation();
   return (
     <View>
-      {readiness === 'eligible' ? <Badge label={t('entries.readiness.eligible')} tone="success" /> : <Badge label={t('entries.readiness.entered')} tone="info" icon="checkmark" />}
+      {readiness === 'eligible' ? (
+        <Badge label={t('entries.readiness.eligible')} tone="success" />
+      ) : (
+        <Badge label={t('entries.readiness.entered')} tone="info" icon="checkmark" />
+      )}
     </View>
   );
 }
@@ -39,7 +43,9 @@ export function EventDogEligibility({ event }: { event: Pick<EventDetail, 'id' |
               title={dog.name}
               subtitle={describeReadiness(t, summary)}
               leading={<DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={40} />}
-              trailing={(readiness === 'eligible' || readiness === 'entered') && <ReadinessBadge readiness={readiness} />}
+              trailing={
+                (readiness === 'eligible' || readiness === 'entered') && <ReadinessBadge readiness={readiness} />
+              }
               onPress={readiness === 'no_trials' ? undefined : openForm}
             />
           );

@@ -7,7 +7,10 @@ const WITHDRAWAL_ROUTE = 'POST /events/:id/entries/withdraw';
 
 async function openMyEntries(entries: OwnEntry[], event?: Partial<EnteredEvent>) {
   const items = [{ event: createEnteredEvent(event), participants: [createOwnParticipant({ entries })] }];
-  standIn.setRoute<OwnEntriesPage>('GET /entries', ({ query }) => ({ items: query.period === 'upcoming' ? items : [], nextCursor: null }));
+  standIn.setRoute<OwnEntriesPage>('GET /entries', ({ query }) => ({
+    items: query.period === 'upcoming' ? items : [],
+    nextCursor: null,
+  }));
   await renderApp('/entries', { user: {} });
 }
 

@@ -30,7 +30,8 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
   const { t } = useTranslation();
   const { dog, entries, bib, handlerName, isInHeat } = participant;
   const hasActiveEntry = entries.some((entry) => isEntryActive(entry.status));
-  const canEnterAgain = !hasActiveEntry && event.status === 'published' && entries.some((entry) => entry.status === 'withdrawn');
+  const canEnterAgain =
+    !hasActiveEntry && event.status === 'published' && entries.some((entry) => entry.status === 'withdrawn');
   const details = [
     t(`sport.sizeCategory.${dog.sizeCategory}`),
     bib !== null && t('entries.list.bib', { bib }),
@@ -47,21 +48,61 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
         </Column>
         {isInHeat && <Badge label={t('entries.details.inHeat')} tone="primary" />}
       </Row>
-      <View>{entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)}</View>
+      <View>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </View>
       {listDistinctReasons(entries.map((entry) => entry.reason)).map((reason) => (
-        <Callout key={reason} tone="neutral" icon="close-circle" title={t('entries.list.rejectionReason')} message={reason} />
+        <Callout
+          key={reason}
+          tone="neutral"
+          icon="close-circle"
+          title={t('entries.list.rejectionReason')}
+          message={reason}
+        />
       ))}
       {listDistinctReasons(entries.map((entry) => entry.trial.cancellationReason)).map((reason) => (
-        <Callout key={reason} tone="neutral" icon="close-circle" title={t('entries.list.trialCancelled')} message={reason} />
+        <Callout
+          key={reason}
+          tone="neutral"
+          icon="close-circle"
+          title={t('entries.list.trialCancelled')}
+          message={reason}
+        />
       ))}
       <WarningCallouts dog={dog} federation={event.federation} entries={entries} />
       {hasActiveEntry && event.areParticipantsEditable && (
         <Row>
-          <Button label={t('entries.details.title')} aria-label={t('entries.list.editDog', { name: dog.name })} icon="create-outline" variant="tonal" size="small" requiresConnection onPress={() => onAction('edit')} style={styles.action} />
-          <Button label={t('entries.list.withdraw')} aria-label={t('entries.withdrawal.title', { name: dog.name })} variant="quiet" size="small" requiresConnection onPress={() => onAction('withdraw')} style={styles.action} />
+          <Button
+            label={t('entries.details.title')}
+            aria-label={t('entries.list.editDog', { name: dog.name })}
+            icon="create-outline"
+            variant="tonal"
+            size="small"
+            requiresConnection
+            onPress={() => onAction('edit')}
+            style={styles.action}
+          />
+          <Button
+            label={t('entries.list.withdraw')}
+            aria-label={t('entries.withdrawal.title', { name: dog.name })}
+            variant="quiet"
+            size="small"
+            requiresConnection
+            onPress={() => onAction('withdraw')}
+            style={styles.action}
+          />
         </Row>
       )}
-      {canEnterAgain && <Button label={t('entries.list.enterAgain')} variant="tonal" size="small" onPress={() => router.push(`/events/${event.id}/enter?dogId=${dog.id}`)} />}
+      {canEnterAgain && (
+        <Button
+          label={t('entries.list.enterAgain')}
+          variant="tonal"
+          size="small"
+          onPress={() => router.push(`/events/${event.id}/enter?dogId=${dog.id}`)}
+        />
+      )}
     </Column>
   );
 }

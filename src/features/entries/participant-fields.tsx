@@ -14,7 +14,11 @@ export interface ParticipantValues {
   isInHeat: boolean;
 }
 
-export function toParticipantValues({ handlerName, note, isInHeat }: Pick<OwnParticipant, keyof ParticipantValues>): ParticipantValues {
+export function toParticipantValues({
+  handlerName,
+  note,
+  isInHeat,
+}: Pick<OwnParticipant, keyof ParticipantValues>): ParticipantValues {
   return { handlerName: handlerName ?? '', note, isInHeat };
 }
 
@@ -31,16 +35,43 @@ export function ParticipantFields({ control, dog }: ParticipantFieldsProps): Rea
     <>
       {dog.sex === 'F' && (
         <RowGroup>
-          <FormField control={control} name="isInHeat" render={({ value, onChange }) => <SwitchRow title={t('entries.details.inHeat')} subtitle={t('entries.details.inHeatHint')} value={value} onChange={onChange} />} />
+          <FormField
+            control={control}
+            name="isInHeat"
+            render={({ value, onChange }) => (
+              <SwitchRow
+                title={t('entries.details.inHeat')}
+                subtitle={t('entries.details.inHeatHint')}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          />
         </RowGroup>
       )}
       <FormField
         control={control}
         name="handlerName"
         rules={rules.optionalName}
-        render={(field) => <TextField {...field} label={t('entries.details.handlerName')} hint={t('entries.details.handlerNameHint', { name: dog.name })} icon="person-outline" autoCapitalize="words" autoComplete="off" autoCorrect={false} enterKeyHint="done" />}
+        render={(field) => (
+          <TextField
+            {...field}
+            label={t('entries.details.handlerName')}
+            hint={t('entries.details.handlerNameHint', { name: dog.name })}
+            icon="person-outline"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        )}
       />
-      <FormField control={control} name="note" rules={rules.optionalLongText} render={(field) => <TextField {...field} label={t('entries.details.note')} multiline />} />
+      <FormField
+        control={control}
+        name="note"
+        rules={rules.optionalLongText}
+        render={(field) => <TextField {...field} label={t('entries.details.note')} multiline />}
+      />
     </>
   );
 }

@@ -25,7 +25,13 @@ export function ParticipantSheet({ event, participant, onClose }: ParticipantShe
     showToast({ message: t('common.saved') });
   });
   return (
-    <Sheet title={participant.dog.name} subtitle={event.title} hasChanges={isDirty} onClose={onClose} footer={<Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />}>
+    <Sheet
+      title={participant.dog.name}
+      subtitle={event.title}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+    >
       <ParticipantFields control={form.control} dog={participant.dog} />
     </Sheet>
   );

@@ -5,7 +5,9 @@ import type { DogSummary } from './dog-options';
 export function describeReadiness(t: TFunction, { dog, readiness, trialCount: count, level }: DogSummary): string {
   if (readiness === 'entered') return t('sport.trialCount', { count });
   if (readiness === 'eligible') {
-    return level === null ? t('entries.readiness.trialsInSize', { count }) : t('entries.readiness.trialsAtLevel', { count, level });
+    return level === null
+      ? t('entries.readiness.trialsInSize', { count })
+      : t('entries.readiness.trialsAtLevel', { count, level });
   }
   return t(`entries.readiness.detail.${readiness}`, { size: t(`sport.sizeCategory.${dog.sizeCategory}`) });
 }

@@ -16,7 +16,8 @@ function describeTrial(t: TFunction, { blockers, activeCount, entryLimit }: Tria
   if (blockers.includes('already_entered')) return t('entries.form.alreadyEntered');
   if (blockers.includes('entry_rejected')) return t('entries.readiness.detail.entry_rejected');
   if (blockers.includes('vaccination_missing')) return t('entries.readiness.detail.vaccination_missing');
-  if (entryLimit !== null) return t('entries.form.placesTaken', { taken: Math.min(activeCount, entryLimit), limit: entryLimit });
+  if (entryLimit !== null)
+    return t('entries.form.placesTaken', { taken: Math.min(activeCount, entryLimit), limit: entryLimit });
   return activeCount === 0 ? t('entries.form.noEntriesYet') : t('sport.entryCount', { count: activeCount });
 }
 
@@ -49,7 +50,11 @@ export function TrialPicker({ trials, value, onChange }: TrialPickerProps): Reac
   };
 
   return dates.map((date, index) => (
-    <Section key={date} title={format.dateHeading(date, 'weekdayDayMonth')} action={index === 0 && selectableIds.length > 0 ? selectAllAction : undefined}>
+    <Section
+      key={date}
+      title={format.dateHeading(date, 'weekdayDayMonth')}
+      action={index === 0 && selectableIds.length > 0 ? selectAllAction : undefined}
+    >
       <RowGroup>
         {trials
           .filter((trial) => trial.date === date)
@@ -58,10 +63,19 @@ export function TrialPicker({ trials, value, onChange }: TrialPickerProps): Reac
               key={trial.id}
               title={formatTrialName(t, { discipline: trial.discipline, level: trial.level })}
               subtitle={describeTrial(t, trial)}
-              trailing={isTrialSelectable(trial) && isTrialFull(trial) && <View><Badge label={t('entries.waitlist')} tone="warning" /></View>}
+              trailing={
+                isTrialSelectable(trial) &&
+                isTrialFull(trial) && (
+                  <View>
+                    <Badge label={t('entries.waitlist')} tone="warning" />
+                  </View>
+                )
+              }
               isDisabled={!isTrialSelectable(trial)}
               value={value.includes(trial.id)}
-              onChange={(isChecked) => changeSelection(isChecked ? [...value, trial.id] : value.filter((id) => id !== trial.id))}
+              onChange={(isChecked) =>
+                changeSelection(isChecked ? [...value, trial.id] : value.filter((id) => id !== trial.id))
+              }
             />
           ))}
       </RowGroup>

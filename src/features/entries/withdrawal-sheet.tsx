@@ -42,14 +42,38 @@ export function WithdrawalSheet({ event, participant: { dog, entries }, onClose 
 
   if (isClosed) {
     return (
-      <Sheet title={title} onClose={onClose} footer={<Button label={t('entries.withdrawal.seeContact')} variant="secondary" onPress={openEvent} />}>
-        <Callout tone="danger" icon="lock-closed" title={t('sport.eventStatus.entries_closed')} message={t('entries.withdrawal.closed', { name: dog.name })} />
+      <Sheet
+        title={title}
+        onClose={onClose}
+        footer={<Button label={t('entries.withdrawal.seeContact')} variant="secondary" onPress={openEvent} />}
+      >
+        <Callout
+          tone="danger"
+          icon="lock-closed"
+          title={t('sport.eventStatus.entries_closed')}
+          message={t('entries.withdrawal.closed', { name: dog.name })}
+        />
       </Sheet>
     );
   }
-  const label = entryIds.length > 0 ? t('entries.withdrawal.confirm', { count: entryIds.length }) : t('entries.form.tickTrials');
+  const label =
+    entryIds.length > 0 ? t('entries.withdrawal.confirm', { count: entryIds.length }) : t('entries.form.tickTrials');
   return (
-    <Sheet title={title} subtitle={t('entries.withdrawal.consequence')} onClose={onClose} footer={<Button label={label} variant="danger" requiresConnection isDisabled={entryIds.length === 0} isLoading={withdrawal.isRunning} onPress={withdrawal.run} />}>
+    <Sheet
+      title={title}
+      subtitle={t('entries.withdrawal.consequence')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={label}
+          variant="danger"
+          requiresConnection
+          isDisabled={entryIds.length === 0}
+          isLoading={withdrawal.isRunning}
+          onPress={withdrawal.run}
+        />
+      }
+    >
       <RowGroup>
         {activeEntries.map(({ id, trial: { discipline, level, date } }) => (
           <CheckboxRow
@@ -57,7 +81,9 @@ export function WithdrawalSheet({ event, participant: { dog, entries }, onClose 
             title={formatTrialName(t, { discipline, level })}
             subtitle={format.dateHeading(date, 'shortWeekdayDayMonth')}
             value={entryIds.includes(id)}
-            onChange={(isChecked) => setEntryIds(isChecked ? [...entryIds, id] : entryIds.filter((entryId) => entryId !== id))}
+            onChange={(isChecked) =>
+              setEntryIds(isChecked ? [...entryIds, id] : entryIds.filter((entryId) => entryId !== id))
+            }
           />
         ))}
       </RowGroup>
