@@ -46,7 +46,7 @@ export const EVENTS: EventDefinition[] = [
   { title: 'Prova dos Rabelos', club: 'douro', stage: 'closed', week: 1, dogCount: 110, isSingleDay: true, hasDemoDogs: true },
   { title: 'Open de Guadarrama', club: 'madrid', stage: 'listed', week: 1, dogCount: 70 },
   { title: 'Trofeo Costa Verde', club: 'asturias', stage: 'open', week: 2, dogCount: 60, entryLimit: 12 },
-  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 14, entryCloseDayOffset: 2 },
+  { title: 'Open do Douro', club: 'douro', stage: 'open', week: 3, dogCount: 120, entryLimit: 13, entryCloseDayOffset: 2 },
   { title: 'Prova da Póvoa', club: 'minho', stage: 'open', week: 3, dogCount: 0, isSingleDay: true, location: { region: 'PT-13', venue: 'Parque da Cidade, Póvoa de Varzim' } },
   { title: 'Trofeo Rías Baixas', club: 'galicia', stage: 'open', week: 4, dogCount: 55, isAdvanced: true, hasDemoDogs: true },
   { title: 'Prova de Sagres', club: 'algarve', stage: 'cancelled', week: 4, dogCount: 35 },
