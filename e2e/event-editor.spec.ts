@@ -65,8 +65,8 @@ test("sets a ring's order and a start time", async ({ page, club }) => {
   await page.getByRole('button', { name: /^Schedule of/ }).click();
 
   await page.getByRole('button', { name: /^2 Jumping/ }).click();
-  await page.getByLabel('Start time').fill('08:30');
   await page.getByRole('button', { name: 'Move up' }).click();
+  await page.getByLabel('Start time').fill('08:30');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Save order' }).click();
 

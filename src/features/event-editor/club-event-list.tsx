@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { type ClubEvent, type ClubEventGroup, useListClubEventsQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Card, MetadataStrip } from '@/components/card';
-import { Chip } from '@/components/chip';
+import { Chip, ChipScroller } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/layout';
 import { Section } from '@/components/section';
@@ -27,13 +27,12 @@ function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
     <Card onPress={() => router.push(`/events/${event.id}/manage`)}>
       <Row gap="md" align="flex-start">
         <DateTile date={event.startDate} />
-        <Column fill gap="none">
-          <Row justify="space-between" wrap gap="xs">
-            <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} ${event.endDate.slice(0, 4)}`}</Text>
-            <EventStatusBadge status={event.status} />
-          </Row>
-          <Text variant="headline">{event.title}</Text>
-          <Text variant="caption">{event.venue}</Text>
+        <Column fill gap="xs" align="flex-start">
+          <EventStatusBadge status={event.status} />
+          <View>
+            <Text variant="headline">{event.title}</Text>
+            <Text variant="caption">{`${format.dateRange(event.startDate, event.endDate)} ${event.endDate.slice(0, 4)} · ${event.venue}`}</Text>
+          </View>
         </Column>
       </Row>
       <MetadataStrip
@@ -101,20 +100,20 @@ export function ClubEventList({ clubId }: { clubId: string }): ReactNode {
       title={t('eventEditor.list.title')}
       action={{ label: t('eventEditor.newEvent'), icon: 'add', onPress: openNewEvent }}
     >
-      <Row wrap role="radiogroup" aria-label={t('eventEditor.list.title')} style={styles.chips}>
-        {GROUPS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={`${t(`eventEditor.list.groups.${value}`)} ${groupCounts?.[value] ?? ''}`.trim()}
-            isSelected={value === group}
-            onPress={() => setChosenGroup(value)}
-          />
-        ))}
-      </Row>
+      <View role="radiogroup" aria-label={t('eventEditor.list.title')}>
+        <ChipScroller>
+          {GROUPS.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={`${t(`eventEditor.list.groups.${value}`)} ${groupCounts?.[value] ?? ''}`.trim()}
+              isSelected={value === group}
+              onPress={() => setChosenGroup(value)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
       <ClubEventGroupList key={`${clubId}/${group}`} clubId={clubId} group={group} onCreate={openNewEvent} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

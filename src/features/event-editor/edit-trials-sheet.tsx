@@ -21,6 +21,9 @@ import {
 import { useTrialFields } from './use-trial-fields';
 import { useVersionedForm } from './use-versioned-form';
 
+/** The fields that the first entry locks. */
+const CLASS_FIELD_NAMES = ['discipline', 'level', 'sizeCategory'] as const;
+
 interface EditTrialsSheetProps {
   event: ManagedEvent;
   trialIds: string[];
@@ -88,9 +91,7 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
       <CourseFigureFields {...fieldProps} />
       {event.startDate !== event.endDate && <TrialChoiceField {...fieldProps} name="date" />}
       {singleTrial?.entryCount === 0 &&
-        (['discipline', 'level', 'sizeCategory'] as const).map((name) => (
-          <TrialChoiceField key={name} {...fieldProps} name={name} />
-        ))}
+        CLASS_FIELD_NAMES.map((name) => <TrialChoiceField key={name} {...fieldProps} name={name} />)}
       {singleTrial && <RemoveTrialButton event={event} trial={singleTrial} onRemoved={onClose} />}
     </Sheet>
   );

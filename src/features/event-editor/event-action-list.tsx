@@ -19,6 +19,10 @@ export function EventActionList({ event }: { event: ManagedEvent }): ReactNode {
   const [cancelEvent] = useCancelEventMutation();
   const [openSheet, setOpenSheet] = useState<'reopen' | 'duplicate' | 'cancel' | null>(null);
   const { id, allowedActions } = event;
+  const canEdit = allowedActions.includes('edit');
+  const canCloseEntries = allowedActions.includes('close_entries');
+  const canCancel = allowedActions.includes('cancel');
+  const canDelete = allowedActions.includes('delete');
   const canReopen =
     allowedActions.includes('reopen_entries') && !event.trials.some((trial) => trial.startListPublished);
 
@@ -30,7 +34,7 @@ export function EventActionList({ event }: { event: ManagedEvent }): ReactNode {
   return (
     <Section title={t('eventEditor.overview.manage')}>
       <RowGroup>
-        {allowedActions.includes('edit') && (
+        {canEdit && (
           <ListRow
             icon="create-outline"
             title={t('eventEditor.editEvent')}
@@ -52,7 +56,7 @@ export function EventActionList({ event }: { event: ManagedEvent }): ReactNode {
           title={t('eventEditor.duplicate.title')}
           onPress={() => setOpenSheet('duplicate')}
         />
-        {allowedActions.includes('close_entries') && (
+        {canCloseEntries && (
           <ListRow
             icon="lock-closed-outline"
             title={t('eventEditor.closeEntries.action')}
@@ -67,7 +71,7 @@ export function EventActionList({ event }: { event: ManagedEvent }): ReactNode {
             onPress={() => setOpenSheet('reopen')}
           />
         )}
-        {allowedActions.includes('cancel') && (
+        {canCancel && (
           <ListRow
             icon="close-circle-outline"
             color="danger"
@@ -75,7 +79,7 @@ export function EventActionList({ event }: { event: ManagedEvent }): ReactNode {
             onPress={() => setOpenSheet('cancel')}
           />
         )}
-        {allowedActions.includes('delete') && (
+        {canDelete && (
           <ListRow
             icon="trash-outline"
             color="danger"

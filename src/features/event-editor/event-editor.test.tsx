@@ -1,12 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ClubWorkspace, ManagedEvent } from '@/api/generated';
+import type { ClubEventPage, ClubWorkspace, ManagedEvent } from '@/api/generated';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createManagedEvent, createManagedTrial, ORGANISER } from './managed-event.fixtures';
 
 const TWO_TRIALS = [
-  createManagedTrial({ sctSeconds: 40 }),
+  createManagedTrial({ sctSeconds: 40, startTime: '09:00' }),
   createManagedTrial({ id: 'trial-2', level: 2, sequenceIndex: 1, sctSeconds: 44 }),
 ];
+
+const CLUB: ClubWorkspace = {
+  id: 'club-1',
+  name: 'Clube do Douro',
+  country: 'PT',
+  region: 'PT-13',
+  description: '',
+  contact: '',
+  federation: null,
+  affiliationStatus: 'none',
+  affiliationReason: null,
+  affiliationRequestedAt: null,
+  memberCount: 1,
+};
 
 function serveEvent(values: Partial<ManagedEvent> = {}) {
   standIn.setRoute('GET /events/:id/management', createManagedEvent(values));
@@ -26,6 +40,33 @@ async function waitForSavedBody(route: string, toastMessage: string) {
   await screen.findByText(toastMessage);
   return standIn.listRequests(route).at(-1)?.body;
 }
+
+describe("the club's events", () => {
+  function openClubTab(drafts: ManagedEvent[]) {
+    standIn.setRoute('GET /clubs/:id/workspace', CLUB);
+    standIn.setRoute<ClubEventPage>('GET /clubs/:id/managed-events', ({ query }) => ({
+      items:
+        query.group === 'draft'
+          ? drafts.map((draft) => ({ ...draft, trialCount: 1, submittedCount: 0, acceptedCount: 0 }))
+          : [],
+      nextCursor: null,
+      groupCounts: { active: 0, draft: drafts.length, finished: 0, cancelled: 0 },
+    }));
+    return renderApp('/club', { user: ORGANISER });
+  }
+
+  it('offers to create the first event', async () => {
+    await openClubTab([]);
+
+    expect(await screen.findByRole('button', { name: 'Create an event' })).toBeOnTheScreen();
+  });
+
+  it('starts on the drafts when no event is active', async () => {
+    await openClubTab([createManagedEvent({ title: 'Troféu das Pontes' })]);
+
+    expect(await screen.findByText('Troféu das Pontes')).toBeOnTheScreen();
+  });
+});
 
 describe('overview', () => {
   it('names what a draft is missing', async () => {
@@ -64,15 +105,7 @@ describe('overview', () => {
 
 describe('event form', () => {
   it('asks for the closing date of a new event', async () => {
-    const club: Partial<ClubWorkspace> = {
-      id: 'club-1',
-      name: 'Clube do Douro',
-      country: 'PT',
-      region: 'PT-13',
-      contact: '',
-      federation: null,
-    };
-    standIn.setRoute('GET /clubs/:id/workspace', club);
+    standIn.setRoute('GET /clubs/:id/workspace', CLUB);
     await renderApp('/events/new?clubId=club-1', { user: ORGANISER });
 
     await pressButton('Create draft');
@@ -134,7 +167,7 @@ describe('trials', () => {
     });
   });
 
-  it("saves a ring's new order", async () => {
+  it('moves a trial and leaves each start time at its position', async () => {
     standIn.setRoute('PUT /events/:id/ring-order', createManagedEvent());
     await openEvent('manage/ring-order?date=2027-03-27&ring=1', { trials: TWO_TRIALS });
     await pressButton('Move Agility · Level 2 · M');
@@ -144,7 +177,10 @@ describe('trials', () => {
     await pressButton('Save order');
 
     expect(await waitForSavedBody('PUT /events/:id/ring-order', 'Order saved')).toMatchObject({
-      trials: [{ id: 'trial-2' }, { id: 'trial-1' }],
+      trials: [
+        { id: 'trial-2', startTime: '09:00' },
+        { id: 'trial-1', startTime: null },
+      ],
     });
   });
 });

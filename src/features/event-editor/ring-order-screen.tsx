@@ -50,6 +50,11 @@ function RingOrderEditor({
   });
   const [firstTrial] = draft.items;
 
+  /** Start times stay at their positions, so that they still ascend after a move. */
+  function reorderTrials(trials: ManagedTrial[]): void {
+    draft.setItems(trials.map((trial, index) => ({ ...trial, startTime: draft.items[index]?.startTime ?? null })));
+  }
+
   function changeStartTime(trialId: string, startTime: string): void {
     draft.setItems(
       draft.items.map((trial) => (trial.id === trialId ? { ...trial, startTime: startTime || null } : trial)),
@@ -61,7 +66,7 @@ function RingOrderEditor({
       eyebrow={event.title}
       title={firstTrial ? formatRingName(t, firstTrial) : t('eventEditor.ringOrder.title')}
       onBack={() => navigateBack(`/events/${event.id}/manage/trials`)}
-      draft={draft}
+      draft={{ ...draft, setItems: reorderTrials }}
       isEditable={event.allowedActions.includes('edit')}
       getItemKey={getTrialKey}
       getItemName={(trial) => formatTrialName(t, trial)}

@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   row: { borderRadius: RADII.md, borderWidth: 1, marginBottom: SPACING.sm },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 58, padding: SPACING.sm },
   position: { minWidth: 26 },
-  handle: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  // Without `touchAction`, a browser would scroll the list instead of dragging the row.
+  handle: { touchAction: 'none', width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });

@@ -18,6 +18,7 @@ interface PrintStartListsButtonProps {
   isDisabled?: boolean;
 }
 
+const LAYOUTS: PrintLayout[] = ['startList', 'scribeSheet'];
 const LAYOUT_ICONS = { startList: 'list', scribeSheet: 'clipboard' } as const;
 
 /** Prints the saved order of `trials` as start lists or as scribe sheets. */
@@ -54,7 +55,7 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
           onClose={() => setIsOpen(false)}
         >
           <RowGroup>
-            {(['startList', 'scribeSheet'] as const).map((layout) => (
+            {LAYOUTS.map((layout) => (
               <ListRow
                 key={layout}
                 leading={<IconTile name={LAYOUT_ICONS[layout]} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ManagedStarter } from '@/api/generated';
 import { Badge } from '@/components/badge';
+import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
@@ -44,7 +45,11 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
           </Row>
         )}
       </Column>
-      {starter.hasRun && <Badge tone="success" label={t('startLists.hasRun')} />}
+      {starter.hasRun && (
+        <View role="img" aria-label={t('startLists.hasRun')}>
+          <Icon name="checkmark-circle" color="success" />
+        </View>
+      )}
     </>
   );
 }
