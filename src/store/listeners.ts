@@ -1,7 +1,17 @@
-import { createListenerMiddleware, isAnyOf, isAsyncThunkAction, isFulfilled, type Middleware, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  isAsyncThunkAction,
+  isFulfilled,
+  type Middleware,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED } from 'redux-remember';
+import { toApiError } from '@/api/api-error';
 import type { ThunkExtra } from '@/api/base-api';
-import { addTagTypes, api } from '@/api/generated';
+import { api } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { i18n } from '@/i18n/i18n';
 import { getDeviceLanguage, LOCALE_TAGS } from '@/i18n/languages';
 import { showToast } from '@/lib/toast';
@@ -11,15 +21,22 @@ import type { RootState } from './root-reducer';
 import { sessionEnded, sessionStarted } from './session-slice';
 import { deleteStoredSession, restoreSession } from './session-thunks';
 
-/** Matches a successful mutation, except one dispatched with `track: false`, which opts out of refetching. */
-function isSuccessfulWrite(action: UnknownAction): boolean {
-  if (!isAsyncThunkAction(action) || !isFulfilled(action)) return false;
+/**
+ * Matches a mutation that succeeded, or that conflicted and so proved the screen stale.
+ * A mutation dispatched with `track: false` opts out.
+ */
+function isRefetchTrigger(action: UnknownAction): boolean {
+  if (!isAsyncThunkAction(action)) return false;
   const thunkArgument = action.meta.arg as { type?: string; track?: boolean } | undefined;
-  return thunkArgument?.type === 'mutation' && thunkArgument.track !== false;
+  if (thunkArgument?.type !== 'mutation' || thunkArgument.track === false) return false;
+  return isFulfilled(action) || toApiError(action.payload).status === 409;
 }
 
 export function createListeners(): Middleware {
-  const { middleware, startListening } = createListenerMiddleware<RootState, ThunkDispatch<RootState, ThunkExtra, UnknownAction>>();
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    ThunkDispatch<RootState, ThunkExtra, UnknownAction>
+  >();
 
   startListening({ type: REMEMBER_REHYDRATED, effect: (_action, { dispatch }) => dispatch(restoreSession()) });
 
@@ -34,8 +51,8 @@ export function createListeners(): Middleware {
   // mounted query is refetched after each one, and after the connection returns.
   startListening({
     predicate: (action, state, previousState) =>
-      isSuccessfulWrite(action) || (previousState.connection.isOffline && !state.connection.isOffline),
-    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags([...addTagTypes])),
+      isRefetchTrigger(action) || (previousState.connection.isOffline && !state.connection.isOffline),
+    effect: (_action, { dispatch }) => void dispatch(refetchAllQueries()),
   });
 
   startListening({
@@ -52,7 +69,8 @@ export function createListeners(): Middleware {
 
   startListening({
     predicate: (_action, state, previousState) => state.preferences.language !== previousState.preferences.language,
-    effect: (_action, { getState }) => void i18n.changeLanguage(LOCALE_TAGS[getState().preferences.language ?? getDeviceLanguage()]),
+    effect: (_action, { getState }) =>
+      void i18n.changeLanguage(LOCALE_TAGS[getState().preferences.language ?? getDeviceLanguage()]),
   });
 
   return middleware;
