@@ -73,10 +73,10 @@ export async function storeConfirmations(
   if (newConfirmations.length === 0) return { answers, changedTrialIds: [], hasNewHeldRuns: false };
 
   await insertConfirmations(manager, newConfirmations);
-  const countedEntryIds = newConfirmations.filter((row) => row.status === 'counted').map((row) => row.entryId);
+  const entryIds = newConfirmations.map((confirmation) => confirmation.entryId);
   return {
     answers,
-    changedTrialIds: await rebuildRuns(manager, countedEntryIds),
-    hasNewHeldRuns: countedEntryIds.length < newConfirmations.length,
+    changedTrialIds: await rebuildRuns(manager, entryIds),
+    hasNewHeldRuns: newConfirmations.some((confirmation) => confirmation.status === 'held'),
   };
 }

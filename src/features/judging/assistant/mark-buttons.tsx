@@ -59,7 +59,6 @@ function OutcomeToggle({
       background={isChecked ? color : 'background'}
       border={color}
       onPress={() => onAction({ type: 'mark', mark: outcome })}
-      style={styles.outcome}
     >
       <PadText variant="bodyStrong" color={isChecked ? 'background' : color} align="center" style={styles.label}>
         {t(`sport.runResult.${outcome}`)}
@@ -86,7 +85,6 @@ export function MarkButtons({ run, canUndo, onAction }: MarkButtonsProps): React
           border="inputBorder"
           disabled={!canUndo}
           onPress={() => onAction({ type: 'undo' })}
-          style={styles.outcome}
         >
           <Icon name="arrow-undo" size={16} />
           <PadText variant="bodyStrong" numberOfLines={1} style={styles.label}>
@@ -105,6 +103,5 @@ const styles = StyleSheet.create({
   counter: { flexDirection: 'column', gap: 0, borderRadius: RADII.lg, borderWidth: 2 },
   count: { fontSize: 60, lineHeight: 64 },
   compactCount: { fontSize: 36, lineHeight: 38 },
-  outcome: { flex: undefined, flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, lineHeight: 18 },
 });

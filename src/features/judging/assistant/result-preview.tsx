@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { RADII, SPACING } from '@/constants/theme';
@@ -16,8 +17,7 @@ function formatExplanation(t: TFunction, score: RunScore): string | null {
   if (score.eliminationReason) return t(`judging.eliminationReason.${score.eliminationReason}`);
   if (score.courseFaults === null) return null;
   if (score.timeSeconds === null) return t('judging.pad.enterTime');
-  if (score.timeFaults === null) return t('judging.pad.timeFaultsPending');
-  if (score.timeFaults === 0) return null;
+  if (!score.timeFaults) return null;
   const format = createFormatter(t);
   return t('judging.pad.breakdown', {
     courseFaults: format.number(score.courseFaults),
@@ -49,6 +49,7 @@ export function ResultPreview({ timeSeconds, score }: { timeSeconds: number | nu
       </Column>
       <Column fill gap="none" align="flex-end" aria-live="polite">
         {isFinal && <RunResultBadge result={score} />}
+        {!isFinal && isRunComplete(score) && <Badge label={t('judging.pad.timeFaultsPending')} />}
         <Row gap="xs" align="baseline" style={styles.total}>
           {isRunComplete(score) && score.totalFaults !== null && (
             <PadText variant="headline" maxFontSizeMultiplier={1} style={styles.totalFaults}>

@@ -109,7 +109,8 @@ export class RunQueue {
       const queue = await this.read();
       const nextQueue = getNextQueue(queue);
       if (nextQueue !== queue) await this.item.write(nextQueue);
-      this.state.update({ status: 'ready', uploads: nextQueue.uploads });
+      const nextState: RunQueueState = { status: 'ready', uploads: nextQueue.uploads };
+      if (JSON.stringify(nextState) !== JSON.stringify(this.state.get())) this.state.set(nextState);
       return nextQueue;
     });
   }
