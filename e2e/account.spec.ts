@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { callApi, createSession, createUser, openAs } from './support/accounts';
-import { createDog, createEligibleDog, createEvent } from './support/factories';
+import { createDog, createEligibleDog, createEvent, enterDogsAndClose, publishStartLists } from './support/factories';
 import { test } from './support/fixtures';
 
 async function chooseLanguage(page: Page, languageName: string) {
@@ -104,3 +104,29 @@ test('a club’s only admin is led to its staff list instead of deletion', async
   await page.getByRole('button', { name: 'Clube do Vouga' }).click();
   await expect(page).toHaveURL(`/clubs/${club.id}/staff`);
 });
+
+for (const [locale, expectedName] of [
+  ['en-GB', 'Withdrawn handler'],
+  ['pt-PT', 'Condutor retirado'],
+  ['es-ES', 'Guía retirado'],
+]) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
+
+    test(`a deleted account’s published result shows “${expectedName}”`, async ({ page, club }) => {
+      const handler = await createUser();
+      const event = await createEvent(club, {}, { disciplines: ['agility'] });
+      const trialId = event.trials[0].id;
+      await enterDogsAndClose(club, event, handler, ['Faísca']);
+      await publishStartLists(club, event);
+      await callApi(club.admin, `POST /events/${event.id}/results/publish`, {
+        trialIds: [trialId],
+        allowsMissingRuns: true,
+      });
+      await callApi(handler, 'DELETE /me');
+      await page.goto(`/trials/${trialId}?tab=results`);
+
+      await expect(page.getByRole('button', { name: 'Faísca' })).toContainText(expectedName);
+    });
+  });
+}

@@ -23,7 +23,8 @@ export function DownloadDataRow(): ReactNode {
       title={t('settings.download.title')}
       subtitle={t('settings.download.subtitle')}
       requiresConnection
-      action={download}
+      isRunning={download.isRunning}
+      onPress={download.run}
     />
   );
 }
@@ -32,17 +33,27 @@ export function OtherDevicesRow(): ReactNode {
   const { t } = useTranslation();
   const [revokeOtherSessions] = useRevokeOtherSessionsMutation();
   const revocation = useAction(async () => {
+    await revokeOtherSessions().unwrap();
+    showToast({ message: t('settings.otherDevices.done') });
+  });
+
+  async function confirmRevocation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('settings.otherDevices.question'),
       message: t('settings.otherDevices.consequence'),
       confirmLabel: t('settings.otherDevices.confirm'),
     });
-    if (!isConfirmed) return;
-    await revokeOtherSessions().unwrap();
-    showToast({ message: t('settings.otherDevices.done') });
-  });
+    if (isConfirmed) await revocation.run();
+  }
+
   return (
-    <ActionRow icon="laptop-outline" title={t('settings.otherDevices.title')} requiresConnection action={revocation} />
+    <ActionRow
+      icon="laptop-outline"
+      title={t('settings.otherDevices.title')}
+      requiresConnection
+      isRunning={revocation.isRunning}
+      onPress={confirmRevocation}
+    />
   );
 }
 
@@ -50,7 +61,8 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const unsyncedRunCount = useUnsyncedRunCount();
-  const action = useAction(async () => {
+
+  async function confirmSignOut(): Promise<void> {
     const hasUnsyncedRuns = unsyncedRunCount > 0;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.question'),
@@ -63,6 +75,7 @@ export function SignOutRow(): ReactNode {
     if (!isConfirmed) return;
     dispatch(signOut());
     router.replace('/sign-in');
-  });
-  return <ActionRow icon="log-out-outline" title={t('settings.signOut.title')} action={action} />;
+  }
+
+  return <ActionRow icon="log-out-outline" title={t('settings.signOut.title')} onPress={confirmSignOut} />;
 }

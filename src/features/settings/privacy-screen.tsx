@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { type IconName, IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
@@ -56,6 +57,7 @@ export function PrivacyScreen(): ReactNode {
       <Text variant="caption" align="center">
         {t('settings.privacy.rights')}
       </Text>
+      <Button label={t('settings.privacy.openSettings')} variant="tonal" onPress={() => navigateBack('/settings')} />
     </Screen>
   );
 }
