@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ClubInput, ClubProfile } from '@/api/generated';
 import { Button } from '@/components/button';
@@ -10,6 +10,7 @@ import { CountryField, RegionField } from '@/features/common/location-fields';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { PublicPageFields } from './public-page-fields';
 
 interface ClubFormProps {
   title: string;
@@ -83,30 +84,9 @@ export function ClubForm({
         rules={rules.name}
         render={(field) => <RegionField {...field} country={country} />}
       />
-      <FormField
-        control={control}
-        name="contact"
-        rules={rules.optionalName}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('clubs.form.contact')}
-            hint={t('clubs.form.contactHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('description')}
-          />
-        )}
-      />
-      <FormField
-        control={control}
-        name="description"
-        rules={rules.optionalLongText}
-        render={(field) => (
-          <TextField {...field} label={t('clubs.form.description')} hint={t('clubs.form.descriptionHint')} multiline />
-        )}
-      />
+      <FormProvider {...form}>
+        <PublicPageFields />
+      </FormProvider>
     </Screen>
   );
 }

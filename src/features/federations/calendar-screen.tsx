@@ -6,7 +6,6 @@ import { SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { MonthCard } from '@/features/common/month-card';
 import { QueryView } from '@/features/common/query-view';
-import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { toCalendarDate } from '@/lib/dates';
 import { CalendarAgenda } from './calendar-agenda';
@@ -16,7 +15,6 @@ import { OfficerTab } from './officer-tab';
 
 function FederationCalendar({ membership: { orgId, orgName } }: { membership: OwnMembership }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = toCalendarDate(useNow());
   const currentMonth = today.slice(0, 7);
   const [month, setMonth] = useState(currentMonth);

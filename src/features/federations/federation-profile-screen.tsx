@@ -1,12 +1,13 @@
 import { FEDERATION_LIMITS } from '@domain/federation-limits';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type FederationSetup, useUpdateFederationMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { PublicPageFields } from '@/features/clubs/public-page-fields';
 import { CountryField } from '@/features/common/location-fields';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
@@ -83,30 +84,9 @@ function ProfileForm({
         name="timeZone"
         render={(field) => <TimeZoneField {...field} hint={t('federations.profile.timeZoneHint')} />}
       />
-      <FormField
-        control={control}
-        name="contact"
-        rules={rules.optionalName}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('clubs.form.contact')}
-            hint={t('clubs.form.contactHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('description')}
-          />
-        )}
-      />
-      <FormField
-        control={control}
-        name="description"
-        rules={rules.optionalLongText}
-        render={(field) => (
-          <TextField {...field} label={t('clubs.form.description')} hint={t('clubs.form.descriptionHint')} multiline />
-        )}
-      />
+      <FormProvider {...form}>
+        <PublicPageFields />
+      </FormProvider>
     </Screen>
   );
 }
