@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addTagTypes, api, type ClubWorkspace, type OwnMembership, useGetClubWorkspaceQuery } from '@/api/generated';
+import { type ClubWorkspace, type OwnMembership, useGetClubWorkspaceQuery } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
@@ -42,8 +43,8 @@ function ClubWorkspaceScreen({ membership: { orgId, orgName, role } }: { members
   const query = useGetClubWorkspaceQuery({ id: orgId });
 
   function refreshQueries(): unknown {
-    // The event list has its own query, which only an invalidation reaches.
-    dispatch(api.util.invalidateTags([...addTagTypes]));
+    // The event list has its own queries.
+    dispatch(refetchAllQueries());
     return query.refetch();
   }
 

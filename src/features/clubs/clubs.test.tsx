@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ClubWorkspace, Member, OwnInvitation, OwnMembership } from '@/api/generated';
+import type { ClubWorkspace, HandlerDashboard, Member, OwnInvitation, OwnMembership } from '@/api/generated';
 import { FEDERATION } from '@/features/licenses/licenses.fixtures';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
@@ -170,7 +170,19 @@ describe('invitation', () => {
     role: 'admin',
   };
 
-  beforeEach(() => standIn.setRoute('GET /me/invitations', { items: [INVITATION] }));
+  beforeEach(() => {
+    standIn.setRoute('GET /me/invitations', { items: [INVITATION] });
+    standIn.setRoute<HandlerDashboard>('GET /me/dashboard', {
+      dogs: [],
+      hasEntries: false,
+      nextRuns: [],
+      latestResults: [],
+      rankingPositions: [],
+      enteredEvents: [],
+      closingEvents: [],
+      pendingLicenses: [],
+    });
+  });
 
   it('opens the Club tab when accepted', async () => {
     standIn.setRoute('POST /me/invitations/:id/accept', () => {
