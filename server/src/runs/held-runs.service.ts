@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { DataSource, type EntityManager, type FindOptionsWhere, LessThanOrEqual } from 'typeorm';
 import { Entry } from '../entries/entry.entity.js';
 import type { Event } from '../events/event.entity.js';
 import { lockEvent } from '../events/lock-event.js';
@@ -13,8 +13,12 @@ import type { HeldRunDecision } from './run-review.schemas.js';
 import { isTrialCancelled } from './sync-rules.js';
 
 /** A decision also settles the earlier held versions of the same run. */
-function getDecidedVersionsCriteria({ trialId, entryId, confirmedAt }: RunConfirmation) {
-  return { trialId, entryId, status: 'held', confirmedAt: LessThanOrEqual(confirmedAt) } as const;
+function getDecidedVersionsCriteria({
+  trialId,
+  entryId,
+  confirmedAt,
+}: RunConfirmation): FindOptionsWhere<RunConfirmation> {
+  return { trialId, entryId, status: 'held', confirmedAt: LessThanOrEqual(confirmedAt) };
 }
 
 @Injectable()

@@ -46,7 +46,8 @@ export class RunSyncService {
       });
     }
 
-    const getAnswer = (upload: Upload) => answersByUpload.get(upload) ?? createRefusal(upload.id, 'NOT_FOUND');
+    const getAnswer = (upload: Upload): SyncAnswer =>
+      answersByUpload.get(upload) ?? createRefusal(upload.id, 'NOT_FOUND');
     return {
       serverTime: this.clock.now(),
       runs: batch.runs.map(getAnswer),

@@ -1,6 +1,6 @@
 export type ManualOutcome = 'eliminated' | 'dns';
-export type RunOutcome = 'clean' | 'faulted' | ManualOutcome;
-export type EliminationReason = 'refusals' | 'time' | 'judge';
+type RunOutcome = 'clean' | 'faulted' | ManualOutcome;
+type EliminationReason = 'refusals' | 'time' | 'judge';
 export type Qualification = 'excellent' | 'very_good' | 'good' | 'not_classified';
 
 export interface RawRun {

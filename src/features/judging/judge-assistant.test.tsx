@@ -346,7 +346,7 @@ describe('the Judging tab', () => {
     await renderApp('/judging', { user: JUDGE });
 
     expect(await screen.findByText('Ready for offline use')).toBeOnTheScreen();
-    expect(screen.getByText('Ring 2')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Ring 2' })).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 scored')).toBeOnTheScreen();
   });
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Sheet } from '@/components/sheet';
 import { AccessRefusal, getQueryData, QueryView } from '@/features/common/query-view';
+import { useProfile } from '@/hooks/use-profile';
 import { showToast } from '@/lib/toast';
 import { useAppDispatch } from '@/store/hooks';
 import { usePadMetrics } from './assistant/pad-button';
@@ -109,5 +110,7 @@ function OpenCorrectionSheet({ trialId, entryId, onClose }: RunCorrectionSheetPr
 
 /** Lets an admin enter, correct or void one run. The change passes through the run queue, like a judge's. */
 export function RunCorrectionSheet(props: RunCorrectionSheetProps): ReactNode {
-  return props.entryId !== null && <OpenCorrectionSheet key={props.entryId} {...props} />;
+  // The sheet opens over a public screen, which stays mounted when the session expires.
+  const isSignedIn = useProfile() !== null;
+  return isSignedIn && props.entryId !== null && <OpenCorrectionSheet key={props.entryId} {...props} />;
 }

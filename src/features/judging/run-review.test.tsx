@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import type { RunLog, RunVersion, SyncBatch } from '@/api/generated';
@@ -85,4 +86,15 @@ it('uploads a correction and then closes its sheet', async () => {
 
   await waitFor(() => expect(closeSheet).toHaveBeenCalled());
   expect(standIn.listRequests('POST /runs/sync')).toMatchObject([{ body: { runs: [{ faults: 1, timeSeconds: 38 }] } }]);
+});
+
+it('removes the correction sheet when the session expires', async () => {
+  standIn.setRoute('GET /judging/trials/:id', createDownload([createTrial({ starters: [withRun(ARIA)] })]));
+  standIn.setProblem('POST /runs/sync', 401, 'UNAUTHENTICATED');
+  await renderSignedIn(<RunCorrectionSheet trialId="trial-1" entryId={ARIA.entryId} onClose={jest.fn()} />);
+  fireEvent.press(await screen.findByText('+ Fault'));
+  fireEvent.press(screen.getByText('Save the run'));
+
+  expect(await screen.findByText(/^Saved on this device/)).toBeOnTheScreen();
+  expect(screen.queryByText('+ Fault')).toBeNull();
 });
