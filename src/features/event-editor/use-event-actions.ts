@@ -3,9 +3,10 @@ import {
   type ManagedEvent,
   useCloseEntriesMutation,
   useDeleteEventMutation,
+  useLazyGetManagedEventQuery,
   usePublishEventMutation,
 } from '@/api/generated';
-import { useAction } from '@/features/common/use-action';
+import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { useFormat } from '@/hooks/use-format';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
@@ -22,12 +23,13 @@ interface EventActions {
 export function useEventActions(event: ManagedEvent): EventActions {
   const { t } = useTranslation();
   const format = useFormat();
-  const [publishEvent] = usePublishEventMutation();
-  const [closeEntries] = useCloseEntriesMutation();
-  const [deleteEvent] = useDeleteEventMutation();
+  const [publishEvent, publication] = usePublishEventMutation();
+  const [closeEntries, closing] = useCloseEntriesMutation();
+  const [deleteEvent, deletion] = useDeleteEventMutation();
+  const [fetchEvent] = useLazyGetManagedEventQuery();
   const { id } = event;
 
-  const { run, isRunning } = useAction(
+  const { run } = useRefetchingAction(
     async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
       const isConfirmed = await requestConfirmation({
         title: t(`eventEditor.${action}.title`),
@@ -42,6 +44,7 @@ export function useEventActions(event: ManagedEvent): EventActions {
       await write();
       showToast({ message: t(`eventEditor.${action}.done`) });
     },
+    () => fetchEvent({ id }),
   );
 
   return {
@@ -52,6 +55,6 @@ export function useEventActions(event: ManagedEvent): EventActions {
         await deleteEvent({ id }).unwrap();
         navigateBack('/club');
       }),
-    isRunning,
+    isRunning: publication.isLoading || closing.isLoading || deletion.isLoading,
   };
 }
