@@ -21,7 +21,7 @@ const LIGHT_COLORS = {
   translucentSurface: 'rgba(255, 255, 255, 0.94)',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {

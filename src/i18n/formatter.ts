@@ -12,7 +12,7 @@ import { LOCALE_TAGS, toLanguage } from './languages';
 import type { en } from './locales/en/resources';
 
 type DatePattern = keyof typeof en.common.datePatterns;
-export type CountryCode = keyof typeof en.countries;
+type CountryCode = keyof typeof en.countries;
 
 export interface Formatter {
   /**
@@ -53,14 +53,20 @@ function buildFormatter(t: TFunction, language: Language): Formatter {
       const end = formatDate(endDate, endPattern);
       if (startDate === endDate) return end;
       if (startDate.slice(0, 7) !== endDate.slice(0, 7)) return `${formatDate(startDate, endPattern)} – ${end}`;
-      return length === 'short' ? `${formatDate(startDate, 'day')}–${end}` : `${formatDate(startDate, 'shortWeekdayDay')} – ${end}`;
+      return length === 'short'
+        ? `${formatDate(startDate, 'day')}–${end}`
+        : `${formatDate(startDate, 'shortWeekdayDay')} – ${end}`;
     },
-    relativeTime: (instant, now) => formatDistanceStrict(instant, now, { locale, addSuffix: true, roundingMethod: 'trunc' }),
+    relativeTime: (instant, now) =>
+      formatDistanceStrict(instant, now, { locale, addSuffix: true, roundingMethod: 'trunc' }),
     number(value, fractionDigits) {
       // Constructing an Intl.NumberFormat is slow on Hermes, so each one is kept.
       const numberFormat =
         numberFormats.get(fractionDigits) ??
-        new Intl.NumberFormat(LOCALE_TAGS[language], { minimumFractionDigits: fractionDigits ?? 0, maximumFractionDigits: fractionDigits ?? 2 });
+        new Intl.NumberFormat(LOCALE_TAGS[language], {
+          minimumFractionDigits: fractionDigits ?? 0,
+          maximumFractionDigits: fractionDigits ?? 2,
+        });
       numberFormats.set(fractionDigits, numberFormat);
       return numberFormat.format(value);
     },

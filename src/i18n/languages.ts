@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import type { Language } from '@/api/generated';
 
-export const LANGUAGES: readonly Language[] = ['pt', 'en', 'es'];
+const LANGUAGES: readonly Language[] = ['pt', 'en', 'es'];
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { pt: 'Português', en: 'English', es: 'Español' };

@@ -7,7 +7,7 @@ import { createListeners } from './listeners';
 import { rootReducer, type RootState } from './root-reducer';
 
 /** Raise the version when a persisted slice or a cached response changes shape. The run queue is stored separately. */
-export const PERSISTED_STATE_PREFIX = 'salto.state.v1.';
+const PERSISTED_STATE_PREFIX = 'salto.state.v1.';
 
 const PERSISTED_SLICES: (keyof RootState)[] = ['account', 'preferences', 'responseCache'];
 

@@ -9,7 +9,7 @@ export const SIZE_CATEGORIES = ['S', 'M', 'I', 'L'] as const;
 export type SizeCategory = (typeof SIZE_CATEGORIES)[number];
 export const sizeCategorySchema = z.enum(SIZE_CATEGORIES).meta({ id: 'SizeCategory' });
 
-export const LEVELS = [1, 2, 3] as const;
+const LEVELS = [1, 2, 3] as const;
 export type Level = (typeof LEVELS)[number];
 export const levelSchema = z.literal(LEVELS).meta({ id: 'Level' });
 

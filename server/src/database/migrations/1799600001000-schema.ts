@@ -14,14 +14,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "rate_limits" (
-                "key" character varying(255) NOT NULL,
-                "points" integer NOT NULL DEFAULT '0',
-                "expire" bigint,
-                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "passkey_challenges" (
                 "challenge" text NOT NULL,
                 "user_id" uuid,
@@ -31,6 +23,14 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_86f256b798ad789a88ec37744b" ON "passkey_challenges" ("expires_at")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "rate_limits" (
+                "key" character varying(255) NOT NULL,
+                "points" integer NOT NULL DEFAULT '0',
+                "expire" bigint,
+                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "users" (
@@ -281,6 +281,20 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
         `);
     await queryRunner.query(`
+            CREATE TABLE "ranking_definitions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
+                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
+                "clean_run_bonus" integer NOT NULL DEFAULT '0',
+                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
+                "best_result_count" integer,
+                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
+                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -370,20 +384,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "ranking_definitions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
-                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
-                "clean_run_bonus" integer NOT NULL DEFAULT '0',
-                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
-                "best_result_count" integer,
-                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
-                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
-            )
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -537,6 +537,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "ranking_definitions"
+            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -559,10 +563,6 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "passkeys"
             ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "ranking_definitions"
-            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -638,9 +638,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
@@ -657,6 +654,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -734,9 +734,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP TABLE "ranking_definitions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
@@ -771,6 +768,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "licenses"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "ranking_definitions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
@@ -854,13 +854,13 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "users"
         `);
     await queryRunner.query(`
+            DROP TABLE "rate_limits"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_86f256b798ad789a88ec37744b"
         `);
     await queryRunner.query(`
             DROP TABLE "passkey_challenges"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "rate_limits"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_codes"
