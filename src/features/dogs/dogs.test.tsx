@@ -7,11 +7,6 @@ import { createHealthRecord, createOwnDog } from './dogs.fixtures';
 import { pickPhoto } from './pick-photo';
 
 jest.mock('./pick-photo', () => ({ pickPhoto: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 function renderWithDog(path: string, values: Partial<OwnDog> = {}) {
   const dog = createOwnDog(values);
