@@ -3,9 +3,6 @@ import type { ClubEventPage, ClubWorkspace, ManagedEvent } from '@/api/generated
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createManagedEvent, createManagedTrial, ORGANISER } from './managed-event.fixtures';
 
-// Importing the picker on Android requires its native module.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const TWO_TRIALS = [
   createManagedTrial({ sctSeconds: 40, startTime: '09:00' }),
   createManagedTrial({ id: 'trial-2', level: 2, sequenceIndex: 1, sctSeconds: 44 }),
