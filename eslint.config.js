@@ -9,6 +9,18 @@ const ROUTE_IMPORTS = { group: ['@/app/**'], message: 'Only expo-router imports 
 const FEATURE_IMPORTS = { group: ['@/features/**'], message: 'Shared code must not import a feature.' };
 const API_IMPORTS = { group: ['@/api/**'], message: 'The design system must not import the API.' };
 
+// Metro does not tree-shake, so each of these imports adds a whole library to the main web bundle.
+const DATE_FNS_ROOT_IMPORTS = {
+  regex: '^date-fns(/locale)?$',
+  allowTypeImports: true,
+  message: 'Import one function, such as date-fns/format.',
+};
+const DRAG_IMPORTS = {
+  regex: '^(react-native-(gesture-handler|reanimated|reorderable-list)|@/features/ordering/order-(row|screen))$',
+  message: 'Only features/ordering imports the drag libraries. Use LazyOrderScreen, or Animated from react-native.',
+};
+const SOURCE_RESTRICTIONS = [DEV_IMPORTS, ROUTE_IMPORTS, DATE_FNS_ROOT_IMPORTS];
+
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -29,14 +41,30 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': { include: ['aria-label', 'description', 'eyebrow', 'hint', 'label', 'message', 'placeholder', 'subtitle', 'title'] },
+          'jsx-attributes': {
+            include: [
+              'aria-label',
+              'description',
+              'eyebrow',
+              'hint',
+              'label',
+              'message',
+              'placeholder',
+              'subtitle',
+              'title',
+            ],
+          },
           callees: { exclude: ['t', 'format\\..*'] },
           words: { exclude: ['[^A-Za-z]+', 'Salto'] },
         },
       ],
     },
   },
-  restrictImports(['src/**'], [DEV_IMPORTS, ROUTE_IMPORTS]),
-  restrictImports(['src/{api,constants,hooks,i18n,lib,store}/**'], [DEV_IMPORTS, ROUTE_IMPORTS, FEATURE_IMPORTS]),
-  restrictImports(['src/components/**'], [DEV_IMPORTS, ROUTE_IMPORTS, FEATURE_IMPORTS, API_IMPORTS]),
+  restrictImports(['src/**'], [...SOURCE_RESTRICTIONS, DRAG_IMPORTS]),
+  restrictImports(['src/features/ordering/**'], SOURCE_RESTRICTIONS),
+  restrictImports(
+    ['src/{api,constants,hooks,i18n,lib,store}/**'],
+    [...SOURCE_RESTRICTIONS, DRAG_IMPORTS, FEATURE_IMPORTS],
+  ),
+  restrictImports(['src/components/**'], [...SOURCE_RESTRICTIONS, DRAG_IMPORTS, FEATURE_IMPORTS, API_IMPORTS]),
 ]);

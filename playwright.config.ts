@@ -24,8 +24,15 @@ export default defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'demo-sessions', testDir: 'e2e/screens', testMatch: '*.setup.ts' },
     { name: 'accessibility', testDir: 'e2e/screens', testMatch: '*.check.ts', dependencies: ['demo-sessions'] },
-    { name: 'screenshots', testDir: 'e2e/screens', testMatch: '*.capture.ts', dependencies: ['demo-sessions'], teardown: 'contact-sheets' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screens',
+      testMatch: '*.capture.ts',
+      dependencies: ['demo-sessions'],
+      teardown: 'contact-sheets',
+    },
     { name: 'contact-sheets', testDir: 'e2e/screens', testMatch: '*.teardown.ts' },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', workers: 1, timeout: 600_000 },
   ],
   webServer: IS_SERVER_MANAGED
     ? {

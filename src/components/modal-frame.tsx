@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -22,34 +21,66 @@ export interface ModalFrameProps {
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wide screen. Features use `Sheet`. */
-export function ModalFrame({ title, subtitle, onClose, footer, isScrollable = true, children, overlay }: ModalFrameProps & { overlay?: ReactNode }): ReactNode {
+export function ModalFrame({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+  overlay,
+}: ModalFrameProps & { overlay?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      {/* A modal is a separate native window, so gestures inside it need their own root. */}
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <Pressable accessible={false} tabIndex={-1} aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top + SPACING.xxl }, isWide && styles.wideContainer]}>
-          <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: SPACING.lg + (isWide ? 0 : insets.bottom) }, isWide && styles.dialog, !isScrollable && styles.fixedHeight]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { marginTop: insets.top + SPACING.xxl }, isWide && styles.wideContainer]}
+        >
+          <View
+            style={[
+              styles.panel,
+              { backgroundColor: colors.background, paddingBottom: SPACING.lg + (isWide ? 0 : insets.bottom) },
+              isWide && styles.dialog,
+              !isScrollable && styles.fixedHeight,
+            ]}
+          >
             <Row align="flex-start" style={styles.header}>
               <Column fill gap="xs" style={styles.titles}>
-                <Text variant="heading" role="heading" aria-level={2}>{title}</Text>
+                <Text variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
                 {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
               </Column>
               <IconButton icon="close" variant="flat" label={t('common.close')} onPress={onClose} />
             </Row>
             {!isScrollable && <View style={[styles.fill, styles.content]}>{children}</View>}
             {isScrollable && !!children && (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
             )}
-            {!!footer && <Column gap="sm" style={styles.footer}>{footer}</Column>}
+            {!!footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
           </View>
         </KeyboardAvoidingView>
         {overlay}
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { HAS_NATIVE_DRIVER } from '@/lib/animation';
 import { Card } from './card';
 import { Column, Row } from './layout';
 import { RowGroup } from './list-row';
@@ -25,23 +25,51 @@ function SkeletonRow({ leadingSize }: { leadingSize: number }): ReactNode {
   );
 }
 
+/** Returns an opacity that pulses, or stays at 1 when the system asks for reduced motion. */
+function usePulsingOpacity(): Animated.AnimatedInterpolation<number> {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const pulse = Animated.loop(
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: 1600,
+        isInteraction: false,
+        useNativeDriver: HAS_NATIVE_DRIVER,
+      }),
+    );
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (isMounted && !isReduced) pulse.start();
+    });
+    return () => {
+      isMounted = false;
+      pulse.stop();
+    };
+  }, [progress]);
+  return progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.55, 1] });
+}
+
 export interface SkeletonProps {
   /** Separate cards with a metadata strip, or rows in one card. */
   shape?: 'cards' | 'rows';
   count?: number;
 }
 
-export function Skeleton({ shape = 'cards', count = shape === 'cards' ? 3 : 6 }: SkeletonProps): ReactNode {
+export function Skeleton({ shape = 'cards', count }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)), [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const indexes = Array.from({ length: count }, (_value, index) => index);
+  const opacity = usePulsingOpacity();
+  const indexes = Array.from({ length: count ?? (shape === 'cards' ? 3 : 6) }, (_value, index) => index);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, pulseStyle]}>
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, { opacity }]}>
       {shape === 'rows' ? (
-        <RowGroup>{indexes.map((index) => <View key={index} style={styles.row}><SkeletonRow leadingSize={36} /></View>)}</RowGroup>
+        <RowGroup>
+          {indexes.map((index) => (
+            <View key={index} style={styles.row}>
+              <SkeletonRow leadingSize={36} />
+            </View>
+          ))}
+        </RowGroup>
       ) : (
         indexes.map((index) => (
           <Card key={index}>

@@ -13,7 +13,7 @@ import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
 import { QueryScreen } from '@/features/common/query-view';
 import { formatTrialName } from '@/features/common/trial-names';
-import { OrderScreen } from '@/features/ordering/order-screen';
+import { LazyOrderScreen } from '@/features/ordering/lazy-order-screen';
 import { useOrderDraft } from '@/features/ordering/use-order-draft';
 import { navigateBack } from '@/lib/navigate-back';
 import { formatRingName } from './ring-rows';
@@ -62,7 +62,7 @@ function RingOrderEditor({
   }
 
   return (
-    <OrderScreen
+    <LazyOrderScreen
       eyebrow={event.title}
       title={firstTrial ? formatRingName(t, firstTrial) : t('eventEditor.ringOrder.title')}
       onBack={() => navigateBack(`/events/${event.id}/manage/trials`)}

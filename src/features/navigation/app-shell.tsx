@@ -8,7 +8,6 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useGetProfileQuery } from '@/api/generated';
 import { OverlayHost } from '@/components/overlay-host';
 import { THEMES } from '@/constants/theme';
@@ -49,12 +48,14 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeContext value={theme}>
       <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
-        <GestureHandlerRootView style={styles.shell}>
+        <View style={styles.shell}>
           <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
           {isWide && !isSignIn && pathname !== '/profile-setup' && <Sidebar />}
-          <View role="main" style={styles.main}>{children}</View>
+          <View role="main" style={styles.main}>
+            {children}
+          </View>
           <OverlayHost />
-        </GestureHandlerRootView>
+        </View>
       </ThemeProvider>
     </ThemeContext>
   );

@@ -1,14 +1,14 @@
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { animateValue } from '@/lib/animation';
 import { getDestinationIcon, useActiveDestination, useOpenDestination, useRoleTabs } from './destinations';
 
 const BAR_HEIGHT = 64;
@@ -16,6 +16,27 @@ const BAR_HEIGHT = 64;
 /** Returns the distance from the bottom of the window to the top of the tab bar. */
 export function useTabBarHeight(): number {
   return BAR_HEIGHT + Math.max(useSafeAreaInsets().bottom, SPACING.md);
+}
+
+function TabHighlight({ index, tabCount }: { index: number; tabCount: number }): ReactNode {
+  const { colors } = useTheme();
+  const [animatedIndex] = useState(() => new Animated.Value(index));
+  const [width, setWidth] = useState(0);
+  useEffect(() => void animateValue(animatedIndex, index), [animatedIndex, index]);
+  return (
+    <Animated.View
+      // A hidden tab bar measures 0 in the browser.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      style={[
+        styles.highlight,
+        {
+          width: `${100 / tabCount}%`,
+          backgroundColor: width > 0 ? colors.primaryContainer : 'transparent',
+          transform: [{ translateX: Animated.multiply(animatedIndex, width) }],
+        },
+      ]}
+    />
+  );
 }
 
 export function TabBar(): ReactNode {
@@ -27,25 +48,35 @@ export function TabBar(): ReactNode {
   const bottom = useTabBarHeight() - BAR_HEIGHT;
 
   const activeIndex = tabs.findIndex((name) => name === activeDestination);
-  const tabPercentage = 100 / tabs.length;
-  const highlightStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${Math.max(activeIndex, 0) * tabPercentage}%` as const, { duration: 220 }),
-  }));
 
   return (
     <View style={[styles.container, { bottom }]}>
       <View style={[styles.bar, { boxShadow: shadows.floating }]}>
         <BlurView intensity={40} tint={scheme} style={styles.background} />
-        <View style={[styles.background, styles.border, { backgroundColor: colors.translucentSurface, borderColor: colors.border }]} />
+        <View
+          style={[
+            styles.background,
+            styles.border,
+            { backgroundColor: colors.translucentSurface, borderColor: colors.border },
+          ]}
+        />
         <View role="tablist" style={styles.tabs}>
-          {activeIndex >= 0 && <Animated.View style={[styles.highlight, { width: `${tabPercentage}%`, backgroundColor: colors.primaryContainer }, highlightStyle]} />}
+          {activeIndex >= 0 && <TabHighlight index={activeIndex} tabCount={tabs.length} />}
           {tabs.map((name) => {
             const isActive = name === activeDestination;
             const color = isActive ? 'primary' : 'textSecondary';
             return (
-              <Touchable key={name} role="tab" aria-selected={isActive} onPress={() => openDestination(name)} style={styles.tab}>
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={isActive}
+                onPress={() => openDestination(name)}
+                style={styles.tab}
+              >
                 <Icon name={getDestinationIcon(name, isActive)} size={22} color={color} />
-                <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.label}>{t(`navigation.destinations.${name}`)}</Text>
+                <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.label}>
+                  {t(`navigation.destinations.${name}`)}
+                </Text>
               </Touchable>
             );
           })}
@@ -56,7 +87,13 @@ export function TabBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, alignItems: 'center', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   bar: { width: '100%', maxWidth: 480, height: BAR_HEIGHT, padding: 5, borderRadius: RADII.full },
   background: { position: 'absolute', inset: 0, borderRadius: RADII.full, overflow: 'hidden' },
   border: { borderWidth: 1 },

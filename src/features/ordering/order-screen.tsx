@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { Column } from '@/components/layout';
 import { ScreenFrame, type ScreenFrameProps } from '@/components/screen-frame';
@@ -11,7 +11,7 @@ import { OrderDraftActions } from './order-draft-actions';
 import { OrderRow } from './order-row';
 import type { OrderDraft } from './use-order-draft';
 
-interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'> {
+export interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'> {
   draft: OrderDraft<Item>;
   isEditable: boolean;
   getItemKey: (item: Item) => string;
@@ -53,7 +53,7 @@ export function OrderScreen<Item>({
   }
 
   return (
-    <>
+    <GestureHandlerRootView>
       <ScreenFrame {...frameProps} footer={draft.hasChanges ? <OrderDraftActions draft={draft} /> : footer}>
         {({ columnStyle, bottomPadding }) => (
           <ReorderableList
@@ -92,7 +92,7 @@ export function OrderScreen<Item>({
           {renderItemFields?.(openItem)}
         </MoveSheet>
       )}
-    </>
+    </GestureHandlerRootView>
   );
 }
 

@@ -17,7 +17,7 @@ import { Text } from '@/components/text';
 import { QueryScreen } from '@/features/common/query-view';
 import { formatTrialName } from '@/features/common/trial-names';
 import { formatRingName } from '@/features/event-editor/ring-rows';
-import { OrderScreen } from '@/features/ordering/order-screen';
+import { LazyOrderScreen } from '@/features/ordering/lazy-order-screen';
 import { useOrderDraft } from '@/features/ordering/use-order-draft';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
@@ -79,7 +79,7 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
   } as const;
 
   return (
-    <OrderScreen
+    <LazyOrderScreen
       eyebrow={formatRingName(t, trial)}
       title={formatTrialName(t, trial)}
       onBack={() => navigateBack(`/events/${event.id}/manage/start-lists`)}
