@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { addTagTypes, api, type OwnDog, useGetDogQuery } from '@/api/generated';
+import { api, type OwnDog, useGetDogQuery } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
@@ -55,7 +56,7 @@ export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string })
 
   /** Each tab has its own queries, so every mounted one is refetched. */
   function refreshContent(): Promise<unknown> {
-    dispatch(api.util.invalidateTags([...addTagTypes]));
+    dispatch(refetchAllQueries());
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
   return (

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { DogOption, EnteredEvent, EntryOptions, TrialOption } from '@/api/generated';
 import { createEventDetail } from '@/features/events/events.fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createDogOption, createEnteredEvent, createOwnParticipant, createTrialOption } from './entries.fixtures';
 
@@ -18,10 +19,6 @@ async function openForm(dogs: DogOption[], event?: Partial<EnteredEvent>) {
   setOptions(dogs, event);
   standIn.setRoute('POST /entries', createOwnParticipant());
   await renderApp('/events/event-1/enter', { user: {} });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitAllTrials() {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { EnteredEvent, OwnEntriesPage, OwnEntry } from '@/api/generated';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createEnteredEvent, createOwnEntry, createOwnParticipant } from './entries.fixtures';
 
@@ -12,10 +13,6 @@ async function openMyEntries(entries: OwnEntry[], event?: Partial<EnteredEvent>)
     nextCursor: null,
   }));
   await renderApp('/entries', { user: {} });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it.each<[string, Partial<OwnEntry>, string]>([

@@ -2,10 +2,12 @@ import { isRunComplete, scoreRun } from '@scoring/score-run';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addTagTypes, api, type JudgingStarter, type JudgingTrial } from '@/api/generated';
+import { type JudgingStarter, type JudgingTrial } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Sheet } from '@/components/sheet';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { AccessRefusal, getQueryData, QueryView } from '@/features/common/query-view';
 import { useProfile } from '@/hooks/use-profile';
 import { showToast } from '@/lib/toast';
@@ -15,7 +17,7 @@ import { createDraft, type DraftAction, reduceDraft, type RunDraft, toRawRun } f
 import { RunPad } from './assistant/run-pad';
 import { useRunRecorder } from './assistant/use-run-recorder';
 import { useJudgingSession } from './run-sync-provider';
-import { formatCompetitor, formatHandler } from './run-text';
+import { formatCompetitor } from './run-text';
 import { useJudgingTrial } from './use-judging-trials';
 import { useStorageAction } from './use-storage-action';
 
@@ -50,7 +52,7 @@ function CorrectionForm({
   async function finishChange(isRecorded: boolean): Promise<void> {
     if (!isRecorded) return;
     await session.sync();
-    dispatch(api.util.invalidateTags([...addTagTypes]));
+    dispatch(refetchAllQueries());
     const upload = session.queue.state
       .get()
       .uploads.find((queued) => queued.type === 'run' && queued.competitor.entryId === starter.entryId);
@@ -64,7 +66,7 @@ function CorrectionForm({
   return (
     <Sheet
       title={formatCompetitor(starter)}
-      subtitle={formatHandler(t, starter)}
+      subtitle={formatHandlerName(t, starter.handlerName)}
       hasChanges={editedDraft !== null}
       onClose={onClose}
       footer={

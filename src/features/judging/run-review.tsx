@@ -18,6 +18,7 @@ import { Column, Divider, Row } from '@/components/layout';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import type { Tone } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { QueryView } from '@/features/common/query-view';
 import { formatRunResult } from '@/features/common/status-badges';
 import { useAction } from '@/features/common/use-action';
@@ -25,7 +26,7 @@ import { useFormat } from '@/hooks/use-format';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
 import { BibTile } from './bib-tile';
-import { formatHandler, formatRawRun } from './run-text';
+import { formatRawRun } from './run-text';
 
 const STATE_TONES: Record<RunVersion['state'], Tone> = {
   current: 'success',
@@ -116,7 +117,7 @@ function HistoryCard({ history, log }: { history: RunHistory; log: RunLog }): Re
         <BibTile bib={history.bib} />
         <Column fill gap="none">
           <Text variant="headline">{history.dogName}</Text>
-          <Text variant="caption">{formatHandler(t, history)}</Text>
+          <Text variant="caption">{formatHandlerName(t, history.handlerName)}</Text>
         </Column>
       </Row>
       <Divider />

@@ -12,10 +12,6 @@ export function formatCompetitor({ bib, dogName }: Competitor): string {
   return bib === null ? dogName : `${bib} ${dogName}`;
 }
 
-export function formatHandler(t: TFunction, { handlerName }: Competitor): string {
-  return handlerName ?? t('sport.withdrawnHandler');
-}
-
 /** Returns the values as the judge entered them, such as "1 fault · 0 refusals · 43.20 s". A null `run` is a void. */
 export function formatRawRun(t: TFunction, run: RawRun | null): string {
   if (run === null) return t('judging.voided');

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as passkeysLibrary from 'react-native-passkeys';
 import { api, type Passkey, type PasskeyList, type SessionGrant } from '@/api/generated';
 import { currentToast } from '@/lib/toast';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { STAND_IN_TOKEN } from '../../../dev/testing/stand-in-routes';
 
@@ -37,10 +38,6 @@ const passkey: Passkey = { id: 'passkey-1', name: 'iPhone', createdAt: '2027-01-
 
 function setPasskeys(items: Passkey[]) {
   standIn.setRoute<PasskeyList>('GET /me/passkeys', { items });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

@@ -6,8 +6,8 @@ import { Badge } from '@/components/badge';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { QueryView } from '@/features/common/query-view';
-import { formatHandlerName } from '@/features/results/competitor-table';
 import { PositionMarker } from '@/features/results/position-marker';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { TrialResult } from '@/api/generated';
 import type { BadgeProps } from '@/components/badge';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { formatRunResult } from '@/features/common/status-badges';
 import { createFormatter } from '@/i18n/formatter';
 import type { PrintedTable } from '@/lib/print-tables';
@@ -26,10 +27,6 @@ export interface CompetitorTable {
   figuresLabel: string;
   columns: string[];
   rows: CompetitorTableRow[];
-}
-
-export function formatHandlerName(t: TFunction, handlerName: string | null): string {
-  return handlerName ?? t('sport.withdrawnHandler');
 }
 
 /** Formats a time, a speed or a fault total with two decimals. A missing figure is empty, never 0. */

@@ -8,9 +8,9 @@ import { Column, Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { RunResultBadge } from '@/features/common/status-badges';
 import { RunCorrectionSheet } from '@/features/judging/run-correction-sheet';
-import { formatHandlerName } from './competitor-table';
 import { PositionMarker } from './position-marker';
 import { listResultFigures } from './trial-tables';
 
@@ -52,7 +52,7 @@ export function ResultSheet({ trial, result, onClose }: ResultSheetProps): React
           {result.rank !== null && <PositionMarker position={result.rank} isRanked />}
           <RunResultBadge result={result} />
           {result.eliminationReason && (
-            <Text color="textSecondary">{t(`results.eliminationReason.${result.eliminationReason}`)}</Text>
+            <Text color="textSecondary">{t(`sport.eliminationReason.${result.eliminationReason}`)}</Text>
           )}
         </Row>
         {figures.length > 0 && (

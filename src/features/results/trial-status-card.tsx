@@ -10,10 +10,10 @@ import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { RADII, SPACING } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import { createFormatter } from '@/i18n/formatter';
-import { formatHandlerName } from './competitor-table';
 import { formatTurn, formatWait, type Turn } from './format-turn';
 import { TrialStateBadge } from './trial-state-badge';
 

@@ -3,13 +3,10 @@ import type { AccountDeletionCheck, ExportedFile } from '@/api/generated';
 import { THEMES } from '@/constants/theme';
 import { RunQueue } from '@/features/judging/offline/run-queue';
 import { shareFile } from '@/lib/share-file';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 
 jest.mock('@/lib/share-file');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);

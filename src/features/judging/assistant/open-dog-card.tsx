@@ -6,8 +6,9 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { RADII, SPACING } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { BibTile } from '../bib-tile';
-import { formatCompetitor, formatHandler } from '../run-text';
+import { formatCompetitor } from '../run-text';
 import { countRuns } from '../trial-progress';
 import { PadText, usePadMetrics } from './pad-button';
 
@@ -24,8 +25,8 @@ export function OpenDogCard({ trial, starter, nextStarter, onPress }: OpenDogCar
   const isScored = starter.run !== null;
   const nextText = nextStarter && t('judging.pad.next', { dog: formatCompetitor(nextStarter) });
   const details = isScored
-    ? [t('judging.pad.correcting'), formatHandler(t, starter)]
-    : [formatHandler(t, starter), nextText];
+    ? [t('judging.pad.correcting'), formatHandlerName(t, starter.handlerName)]
+    : [formatHandlerName(t, starter.handlerName), nextText];
   return (
     <Card
       tone={isScored ? 'primary' : 'plain'}

@@ -14,7 +14,7 @@ import { formatSeconds } from '../run-text';
 import { PadText, usePadMetrics } from './pad-button';
 
 function formatExplanation(t: TFunction, score: RunScore): string | null {
-  if (score.eliminationReason) return t(`judging.eliminationReason.${score.eliminationReason}`);
+  if (score.eliminationReason) return t(`sport.eliminationReason.${score.eliminationReason}`);
   if (score.courseFaults === null) return null;
   if (score.timeSeconds === null) return t('judging.pad.enterTime');
   if (!score.timeFaults) return null;

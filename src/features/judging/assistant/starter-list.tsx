@@ -10,11 +10,12 @@ import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { RunResultBadge } from '@/features/common/status-badges';
 import { useTheme } from '@/hooks/use-theme';
 import { matchesSearch } from '@/lib/matches-search';
 import { BibTile } from '../bib-tile';
-import { formatHandler, formatSeconds } from '../run-text';
+import { formatSeconds } from '../run-text';
 import { PAD_TOUCH_SIZE } from './pad-button';
 import type { Ring } from './use-ring';
 
@@ -66,7 +67,7 @@ function StarterRow({ trial, ring, starter, onDone }: StarterListProps & { start
           {starter.dogName}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {formatHandler(t, starter)}
+          {formatHandlerName(t, starter.handlerName)}
         </Text>
       </Column>
       <Column gap="none" align="flex-end">

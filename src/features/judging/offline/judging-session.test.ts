@@ -257,6 +257,15 @@ describe('storage', () => {
     expect(session.trials.state.get()).toMatchObject({ trials: [{ id: 'trial-1' }], isSaved: false });
   });
 
+  it('erases an archived queue too', async () => {
+    await AsyncStorage.setItem(QUEUE_KEY, 'damaged');
+    const session = await startSession();
+    await session.queue.archive();
+    await session.erase();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('leaves no item after erasing', async () => {
     const session = await startSession();
     await session.trials.replaceAll([createTrial()]);
