@@ -1,40 +1,24 @@
-/// <reference types="vite/client" />
 import { beforeAll, expect, it } from 'vitest';
+import { type ApiRoute, formatPath, listApiRoutes } from '../../dev/harness/api-routes.js';
 import { createOpenApiDocument } from '../../dev/openapi-document.js';
 import { createFactories } from '../support/factories.js';
 import { useTestServer } from '../support/test-server.js';
-import {
-  type AccessFixture,
-  type AccessRequest,
-  type AccessRules,
-  type Actor,
-  createAccessFixture,
-  EVERYONE,
-} from './access-rule.js';
+import { type AccessFixture, type AccessRequest, type Actor, createAccessFixture, EVERYONE } from './access-rule.js';
+import { ACCESS_RULES } from './all-access-rules.js';
 
 const server = useTestServer();
 const factories = createFactories(server);
 
-const ruleSets = import.meta.glob<AccessRules>('./*.access.ts', { eager: true, import: 'default' });
-const rules = Object.values(ruleSets).flatMap((ruleSet) => Object.entries(ruleSet));
-
-let routes: { operationId: string; method: 'get' | 'post' | 'put' | 'patch' | 'delete'; path: string }[];
+let routes: ApiRoute[];
 
 beforeAll(() => {
-  routes = Object.entries(createOpenApiDocument(server.application).paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, { operationId }]) => ({ operationId, method: method as 'get', path })),
-  );
+  routes = listApiRoutes(createOpenApiDocument(server.application));
 });
 
-async function getAccessOutcome(
-  route: (typeof routes)[number],
-  request: AccessRequest,
-  user: AccessFixture['users'][Actor],
-) {
-  const path = route.path.replace(/\{(\w+)\}/g, (_match, name) => String(request.params?.[name]));
+async function getAccessOutcome(route: ApiRoute, request: AccessRequest, user: AccessFixture['users'][Actor]) {
   const { status } = await server
     .createClient(user)
-    [route.method](path)
+    [route.method](formatPath(route, request.params))
     .query(request.query ?? {})
     .send(request.body);
   if (status >= 500) return 'failed';
@@ -42,10 +26,12 @@ async function getAccessOutcome(
 }
 
 it('has exactly one access rule for every operation', () => {
-  expect(rules.map(([operationId]) => operationId).sort()).toEqual(routes.map((route) => route.operationId).sort());
+  expect(ACCESS_RULES.map(([operationId]) => operationId).sort()).toEqual(
+    routes.map((route) => route.operationId).sort(),
+  );
 });
 
-it.each(rules)('%s admits only its allowed actors', async (operationId, { allowed, createRequest }) => {
+it.each(ACCESS_RULES)('%s admits only its allowed actors', async (operationId, { allowed, createRequest }) => {
   const route = routes.find((candidate) => candidate.operationId === operationId)!;
   const outcomes: Partial<Record<Actor, string>> = {};
   let fixture: AccessFixture | undefined;

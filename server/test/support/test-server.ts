@@ -1,13 +1,18 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import supertest from 'supertest';
 import { DataSource, type EntityManager } from 'typeorm';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { readDevEnvironment } from '../../dev/environment.js';
+import { TestMailbox } from '../../dev/harness/test-mailbox.js';
 import { type Configuration, parseConfiguration } from '../../src/configuration/configuration.js';
 import { createApplication } from '../../src/create-application.js';
 import { TEST_START_TIME, TestClock } from './test-clock.js';
 import { recreateTestDatabase } from './test-database.js';
-import { TestMailbox } from './test-mailbox.js';
+
+function createApiClient(apiUrl: string, user?: { token: string }) {
+  const client = supertest.agent(apiUrl);
+  return user ? client.auth(user.token, { type: 'bearer' }) : client;
+}
 
 export class TestServer {
   readonly clock = new TestClock();
@@ -38,8 +43,16 @@ export class TestServer {
 
   /** Returns an HTTP client for the API, signed in as `user` or anonymous. */
   createClient(user?: { token: string }) {
-    const client = supertest.agent(this.apiUrl);
-    return user ? client.auth(user.token, { type: 'bearer' }) : client;
+    return createApiClient(this.apiUrl, user);
+  }
+
+  /** Starts another instance on the same database. It stops when the current test ends. */
+  async startOtherInstance(overrides: Partial<Configuration> = {}) {
+    const application = await createApplication({ ...this.configuration, ...overrides }, this.clock);
+    onTestFinished(() => application.close());
+    await application.listen(0, '127.0.0.1');
+    const origin = await application.getUrl();
+    return { origin, createClient: (user?: { token: string }) => createApiClient(`${origin}/api`, user) };
   }
 }
 

@@ -23,16 +23,25 @@ export class TestMailbox {
   });
 
   /** Returns the server's SMTP URL. */
-  async start() {
+  async start(): Promise<string> {
     await new Promise<void>((resolve) => this.server.listen(0, '127.0.0.1', resolve));
     return `smtp://127.0.0.1:${(this.server.server.address() as AddressInfo).port}`;
   }
 
-  stop() {
+  stop(): Promise<void> {
     return new Promise<void>((resolve) => this.server.close(resolve));
   }
 
-  listMail(address: string) {
+  listMail(address: string): ParsedMail[] {
     return this.deliveries.filter((delivery) => delivery.address === address).map(({ mail }) => mail);
+  }
+
+  /** Returns the latest sign-in code that was mailed to `address`. */
+  getSignInCode(address: string): string {
+    const code = this.listMail(address)
+      .flatMap((mail) => mail.subject?.match(/\b\d{6}\b/) ?? [])
+      .at(-1);
+    if (!code) throw new Error(`No sign-in code was mailed to ${address}.`);
+    return code;
   }
 }
