@@ -1,3 +1,4 @@
+import { DataSource } from 'typeorm';
 import { parseConfiguration } from './configuration/configuration.js';
 import { createApplication } from './create-application.js';
 import { runEntryPoint } from './run-entry-point.js';
@@ -5,5 +6,8 @@ import { runEntryPoint } from './run-entry-point.js';
 await runEntryPoint(async () => {
   const configuration = parseConfiguration(process.env);
   const application = await createApplication(configuration);
+  if (await application.get(DataSource).showMigrations()) {
+    throw new Error('The database in DATABASE_URL has pending migrations. Run `npm run migrate` first.');
+  }
   await application.enableShutdownHooks().listen(configuration.PORT, configuration.HOST);
 });

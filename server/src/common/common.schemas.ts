@@ -9,11 +9,12 @@ export const SIZE_CATEGORIES = ['S', 'M', 'I', 'L'] as const;
 export type SizeCategory = (typeof SIZE_CATEGORIES)[number];
 export const sizeCategorySchema = z.enum(SIZE_CATEGORIES).meta({ id: 'SizeCategory' });
 
-const LEVELS = [1, 2, 3] as const;
+export const LEVELS = [1, 2, 3] as const;
 export type Level = (typeof LEVELS)[number];
 export const levelSchema = z.literal(LEVELS).meta({ id: 'Level' });
 
-export const idSchema = z.uuid();
+/** Lower case, as PostgreSQL returns it, so that ids from a request compare equal to stored ones. */
+export const idSchema = z.uuid().toLowerCase();
 
 /** A calendar date, `yyyy-MM-dd`, in a range that excludes mistyped years. */
 export const dateSchema = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');

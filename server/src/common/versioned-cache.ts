@@ -8,12 +8,19 @@ export class VersionedCache<Value> {
     this.items = new LRUCache({ max: maximumItemCount });
   }
 
-  /** Read `version` before calling this, so that the value that `loadValue` reads is never older than it. */
-  getValue(key: string, version: string, loadValue: () => Promise<Value>): Promise<Value> {
+  /**
+   * Read `version` before calling this, so that the value that `loadValue` reads is never older than it.
+   * `loadValue` receives the value that it replaces, if any.
+   */
+  getValue(
+    key: string,
+    version: string,
+    loadValue: (previousValue?: Promise<Value>) => Promise<Value>,
+  ): Promise<Value> {
     const item = this.items.get(key);
     if (item?.version === version) return item.value;
 
-    const value = loadValue();
+    const value = loadValue(item?.value);
     this.items.set(key, { version, value });
     value.catch(() => this.items.delete(key));
     return value;

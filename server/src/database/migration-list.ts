@@ -2,6 +2,7 @@ import { SearchFunction1799600000000 } from './migrations/1799600000000-search-f
 import { Schema1799600001000 } from './migrations/1799600001000-schema.js';
 import { TrialRevisionTriggers1799600002000 } from './migrations/1799600002000-trial-revision-triggers.js';
 import { CatalogueIndexes1799600002100 } from './migrations/1799600002100-catalogue-indexes.js';
+import { LicenseSearchIndexes1799600002300 } from './migrations/1799600002300-license-search-indexes.js';
 
 /** Every migration, oldest first. Add each new one here. */
 export const MIGRATIONS = [
@@ -9,4 +10,5 @@ export const MIGRATIONS = [
   Schema1799600001000,
   TrialRevisionTriggers1799600002000,
   CatalogueIndexes1799600002100,
+  LicenseSearchIndexes1799600002300,
 ];

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { dateSchema } from '../common/common.schemas.js';
 import { addCalendarDays, toInstant, toLocalDateTime } from '../common/time-zones.js';
 import { isValidRegion } from '../domain/regions.js';
 import { Federation } from '../federations/federation.entity.js';
@@ -56,6 +57,10 @@ export class EventEditorService {
 
       const { clubId, federationId, venue, country, region, timeZone, description, contact } = source;
       const dayOffset = getDayOffset(source.startDate, startDate);
+      const endDate = addCalendarDays(source.endDate, dayOffset);
+      if (!dateSchema.safeParse(endDate).success) {
+        throw new ProblemException('FIELD_INVALID', `endDate ${endDate} is out of range.`, { field: 'startDate' });
+      }
       const sourceClose = toLocalDateTime(source.entryClose, timeZone);
       const entryCloseLocal = addCalendarDays(sourceClose.slice(0, 10), dayOffset) + sourceClose.slice(10);
       const draft = await manager.save(
@@ -64,7 +69,7 @@ export class EventEditorService {
           federationId,
           title,
           startDate,
-          endDate: addCalendarDays(source.endDate, dayOffset),
+          endDate,
           venue,
           country,
           region,

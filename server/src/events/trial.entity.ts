@@ -11,6 +11,8 @@ export type Discipline = (typeof DISCIPLINES)[number];
 @Entity('trials')
 @Index(['eventId', 'level', 'sizeCategory'])
 @Index(['modelId'])
+// Covers the checksum that validates a cached ranking.
+@Index(['level', 'sizeCategory', 'date', 'eventId', 'revision'], { where: 'results_published' })
 @Check('level BETWEEN 1 AND 3')
 @Check('mct_seconds >= sct_seconds')
 export class Trial extends IdentifiedEntity {

@@ -25,7 +25,23 @@ import { License, type LicenseStatus } from './license.entity.js';
 
 const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 
-const SEARCHED_TEXT = `normalize_search_text(concat_ws(' ', dog.name, handler.name, dog.microchip, license.number))`;
+/** Each searched expression must equal that of its table's `*_search_index`. */
+function createSearchCondition(parameterName: string): string {
+  const pattern = `normalize_search_text(:${parameterName})`;
+  return `license.id IN (
+    SELECT id FROM licenses WHERE normalize_search_text(number) LIKE ${pattern}
+    UNION ALL
+    SELECT licenses.id FROM dogs JOIN licenses ON licenses.dog_id = dogs.id
+    WHERE normalize_search_text(dogs.name || ' ' || dogs.microchip) LIKE ${pattern}
+    UNION ALL
+    SELECT licenses.id FROM users JOIN licenses ON licenses.handler_id = users.id
+    WHERE normalize_search_text(users.name) LIKE ${pattern})`;
+}
+
+/** `getCount` would count distinct ids, which sorts every match. Each join here yields one row per license. */
+async function countMatches(matches: SelectQueryBuilder<License>): Promise<number> {
+  return (await matches.select('count(*)', 'count').getRawOne<{ count: number }>())?.count ?? 0;
+}
 
 /** Selects the stored rows for which `getLicenseStatus` returns `status`. */
 function createStatusCondition(status: LicenseStatus, currentSeason: number): FindOptionsWhere<License> {
@@ -52,7 +68,7 @@ export class LicenseRegisterService {
     const federation = await this.getManagedFederation(officerId, federationId);
     const currentSeason = getCurrentSeason(federation, this.clock.now());
     const matches = this.createMatchQuery(federationId, currentSeason, query);
-    const [rows, totalCount] = await Promise.all([this.readPageRows(matches.clone(), query), matches.getCount()]);
+    const [rows, totalCount] = await Promise.all([this.readPageRows(matches.clone(), query), countMatches(matches)]);
     const { items: licenses, nextCursor } = createPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
 
     const dogIds = licenses.map((license) => license.dogId);
@@ -92,16 +108,15 @@ export class LicenseRegisterService {
     const matches = this.dataSource
       .createQueryBuilder(License, 'license')
       .innerJoinAndSelect('license.dog', 'dog', 'dog.deletedAt IS NULL')
-      .innerJoinAndSelect('license.handler', 'handler')
+      // The planner drops an unused left join, such as this one in a count.
+      .leftJoinAndSelect('license.handler', 'handler')
       .where({ federationId });
     if (status) matches.andWhere(createStatusCondition(status, currentSeason));
     if (season) matches.andWhere({ season });
     const microchip = normalizeMicrochip(search);
     if (MICROCHIP_PATTERN.test(microchip)) return matches.andWhere('dog.microchip = :microchip', { microchip });
     for (const [index, pattern] of createSearchPatterns(search).entries()) {
-      matches.andWhere(`${SEARCHED_TEXT} LIKE normalize_search_text(:pattern${index})`, {
-        [`pattern${index}`]: pattern,
-      });
+      matches.andWhere(createSearchCondition(`pattern${index}`), { [`pattern${index}`]: pattern });
     }
     return matches;
   }

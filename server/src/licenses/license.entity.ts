@@ -16,6 +16,8 @@ export type LicenseStatus = (typeof LICENSE_STATUSES)[number];
 @Unique('licenses_number_key', ['federationId', 'season', 'number'])
 @Index(['dogId'])
 @Index(['handlerId'])
+@Index(['federationId', 'createdAt', 'id'])
+@Index('licenses_search_index', { synchronize: false })
 @Index(['federationId', 'status', 'createdAt'])
 export class License extends IdentifiedEntity {
   @Column('uuid')

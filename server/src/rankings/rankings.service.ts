@@ -2,13 +2,21 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Clock } from '../common/clock.js';
+import { LEVELS, SIZE_CATEGORIES } from '../common/common.schemas.js';
 import { createPage, parseCursor } from '../common/pagination.js';
 import { getSeason } from '../domain/seasons.js';
 import { Trial } from '../events/trial.entity.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
 import { HANDLER_NAME_SQL } from '../results/load-trial-sheets.js';
-import type { RankingClass, RankingClassList, RankingPage, RankingPosition, RankingQuery, RankingResultList } from './rankings.schemas.js';
+import type {
+  RankingClass,
+  RankingClassList,
+  RankingPage,
+  RankingPosition,
+  RankingQuery,
+  RankingResultList,
+} from './rankings.schemas.js';
 import type { Standing } from './standings.js';
 import { IS_RANKED_TRIAL_SQL, StandingsService } from './standings.service.js';
 
@@ -34,16 +42,23 @@ export class RankingsService {
   /** Lists the rankings that have a published trial, latest season first. */
   async listClasses(federationId: string): Promise<RankingClassList> {
     const { seasonStartMonth } = await this.getFederation(federationId);
-    const months = await this.dataSource.query<ClassDate[]>(
-      `SELECT DISTINCT date_trunc('month', trials.date::timestamp)::date AS date, trials.level,
-         trials.size_category AS "sizeCategory"
-       FROM trials JOIN events ON events.id = trials.event_id
-       WHERE ${IS_RANKED_TRIAL_SQL} AND events.federation_id = $1
-       ORDER BY date DESC`,
-      [federationId],
+    // Probing each class of each season reads a few index entries; listing distinct classes would read every trial.
+    const items = await this.dataSource.query<RankingClass[]>(
+      `SELECT season, class_level AS level, class_size AS "sizeCategory"
+       FROM (SELECT min(start_date) AS first_date, max(end_date) AS last_date FROM events WHERE federation_id = $1) AS dates,
+         generate_series(extract(year FROM first_date)::int - 1, extract(year FROM last_date)::int) AS season,
+         unnest($3::int[]) AS class_level, unnest($4::text[]) AS class_size,
+         LATERAL (
+           SELECT FROM trials JOIN events ON events.id = trials.event_id
+           WHERE ${IS_RANKED_TRIAL_SQL} AND events.federation_id = $1
+             AND trials.level = class_level AND trials.size_category = class_size
+             AND trials.date >= make_date(season, $2, 1) AND trials.date < make_date(season + 1, $2, 1)
+           LIMIT 1
+         ) AS first_trial
+       ORDER BY season DESC, class_level, array_position($4, class_size)`,
+      [federationId, seasonStartMonth, LEVELS, SIZE_CATEGORIES],
     );
-    const classes = months.map(({ date, ...month }) => ({ ...month, season: getSeason(date, seasonStartMonth) }));
-    return { items: [...new Map(classes.map((item) => [JSON.stringify(item), item])).values()] };
+    return { items };
   }
 
   async getRankingPage(federationId: string, query: RankingQuery, userId: string | null): Promise<RankingPage> {
@@ -74,7 +89,9 @@ export class RankingsService {
     const items = standing.results.flatMap((result, index) => {
       const trial = trials.find(({ id }) => id === result.trialId);
       const isCounted = index < standing.countedResultCount;
-      return trial ? { ...result, date: trial.date, discipline: trial.discipline, eventTitle: trial.event.title, isCounted } : [];
+      return trial
+        ? { ...result, date: trial.date, discipline: trial.discipline, eventTitle: trial.event.title, isCounted }
+        : [];
     });
     return { items };
   }
@@ -82,7 +99,9 @@ export class RankingsService {
   /** Lists the current-season positions of the user's dogs, or of `dogId` alone, best rank first. */
   async listPositions(userId: string, dogId: string | null = null): Promise<RankingPosition[]> {
     const now = this.clock.now();
-    const dogClasses = await this.dataSource.query<(ClassDate & { dogId: string; dogName: string; federationId: string })[]>(
+    const dogClasses = await this.dataSource.query<
+      (ClassDate & { dogId: string; dogName: string; federationId: string })[]
+    >(
       `SELECT dogs.id AS "dogId", dogs.name AS "dogName", events.federation_id AS "federationId", trials.level,
          trials.size_category AS "sizeCategory", max(trials.date) AS date
        FROM dogs
@@ -113,7 +132,11 @@ export class RankingsService {
     return this.dataSource.manager.findOneByOrFail(Federation, { id: federationId });
   }
 
-  private async findStanding(federation: Federation, rankingClass: RankingClass, dogId: string): Promise<Standing | undefined> {
+  private async findStanding(
+    federation: Federation,
+    rankingClass: RankingClass,
+    dogId: string,
+  ): Promise<Standing | undefined> {
     const { standings } = await this.standingsService.getRanking(federation, rankingClass);
     return standings.find((standing) => standing.dogId === dogId);
   }

@@ -1,10 +1,23 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
-import { type ExportedFile, exportedFileSchema, type LanguageQuery, languageQuerySchema } from '../common/common.schemas.js';
+import {
+  type ExportedFile,
+  exportedFileSchema,
+  type LanguageQuery,
+  languageQuerySchema,
+} from '../common/common.schemas.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
 import { EventDayService } from './event-day.service.js';
+import { createHashedResponse, sendPolledResponse } from './polled-response.js';
 import { ResultsPublicationService } from './results-publication.service.js';
-import { type EventDay, eventDaySchema, type ResultsOverview, resultsOverviewSchema, type ResultsPublication, resultsPublicationSchema } from './results.schemas.js';
+import {
+  eventDaySchema,
+  type ResultsOverview,
+  resultsOverviewSchema,
+  type ResultsPublication,
+  resultsPublicationSchema,
+} from './results.schemas.js';
 
 @Controller('events/:id')
 export class EventResultsController {
@@ -16,8 +29,13 @@ export class EventResultsController {
   @Public()
   @Get('day')
   @RespondsWith(eventDaySchema)
-  getEventDay(@IdParam() eventId: string, @CurrentUserId() userId: string | null): Promise<EventDay> {
-    return this.eventDayService.getEventDay(eventId, userId);
+  async getEventDay(
+    @IdParam() eventId: string,
+    @CurrentUserId() userId: string | null,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    const eventDay = await this.eventDayService.getEventDay(eventId, userId);
+    await sendPolledResponse(reply, createHashedResponse(eventDaySchema.parse(eventDay)));
   }
 
   @Get('results')

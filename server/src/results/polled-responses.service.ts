@@ -1,27 +1,14 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { VersionedCache } from '../common/versioned-cache.js';
 import { ProblemException } from '../problems/problem.exception.js';
+import { compressJson, type PolledResponse, type SerializedBody } from './polled-response.js';
 import { type LiveStartList, liveStartListSchema, type TrialResults, trialResultsSchema } from './results.schemas.js';
 import { getOpenEntryId, getTrialProgress, type TrialSheet } from './trial-sheet.js';
 import { TrialSheetsService } from './trial-sheets.service.js';
 import { assertResultsVisible, type TrialView, TrialVisibilityService } from './trial-visibility.service.js';
 
 const CACHED_BODY_COUNT = 400;
-
-const compressBody = promisify(gzip);
-
-interface SerializedBody {
-  json: Buffer;
-  gzip: Buffer;
-}
-
-export interface PolledResponse {
-  etag: string;
-  getBody: () => Promise<SerializedBody>;
-}
 
 function toLiveStartList(sheet: TrialSheet, now: Date): LiveStartList {
   const progress = getTrialProgress(sheet, now);
@@ -48,7 +35,9 @@ export class PolledResponsesService {
     if (!view.startListPublished) {
       throw new ProblemException('START_LIST_HIDDEN', `The start list of trial ${trialId} is not published.`);
     }
-    return this.createResponse('startlist', view, (sheet, now) => liveStartListSchema.parse(toLiveStartList(sheet, now)));
+    return this.createResponse('startlist', view, (sheet, now) =>
+      liveStartListSchema.parse(toLiveStartList(sheet, now)),
+    );
   }
 
   async getResultsResponse(trialId: string, userId: string | null): Promise<PolledResponse> {
@@ -68,10 +57,9 @@ export class PolledResponsesService {
     return {
       etag: `W/"${version}-${view.visibilityLevel}"`,
       getBody: () =>
-        this.cache.getValue(`${routeName}/${view.id}`, version, async () => {
-          const json = Buffer.from(JSON.stringify(createBody(await this.sheetsService.getSheet(view), now)));
-          return { json, gzip: await compressBody(json) };
-        }),
+        this.cache.getValue(`${routeName}/${view.id}`, version, async () =>
+          compressJson(JSON.stringify(createBody(await this.sheetsService.getSheet(view), now))),
+        ),
     };
   }
 }

@@ -1,22 +1,10 @@
-import { Controller, Get, HttpStatus, Res } from '@nestjs/common';
+import { Controller, Get, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith } from '../common/route.decorators.js';
-import { type PolledResponse, PolledResponsesService } from './polled-responses.service.js';
+import { sendPolledResponse } from './polled-response.js';
+import { PolledResponsesService } from './polled-responses.service.js';
 import { liveStartListSchema, trialResultsSchema } from './results.schemas.js';
-
-async function sendPolledResponse(reply: FastifyReply, { etag, getBody }: PolledResponse): Promise<void> {
-  const { 'if-none-match': knownEtags, 'accept-encoding': acceptedEncodings } = reply.request.headers;
-  const cacheHeaders = { 'cache-control': 'private, no-cache', etag, vary: 'Accept-Encoding' };
-  if (knownEtags?.includes(etag)) {
-    reply.status(HttpStatus.NOT_MODIFIED).headers(cacheHeaders).send();
-    return;
-  }
-  const body = await getBody();
-  reply.headers(cacheHeaders).type('application/json; charset=utf-8');
-  if (acceptedEncodings?.includes('gzip')) reply.header('content-encoding', 'gzip').send(body.gzip);
-  else reply.send(body.json);
-}
 
 @Controller('trials/:id')
 export class PolledController {

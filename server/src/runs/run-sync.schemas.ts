@@ -18,14 +18,14 @@ export const courseFiguresSchema = z.object({
 });
 
 const uploadSchema = z.object({
-  id: idSchema.toLowerCase(),
-  trialId: idSchema.toLowerCase(),
+  id: idSchema,
+  trialId: idSchema,
   confirmedAt: z.iso.datetime(),
 });
 export type Upload = z.output<typeof uploadSchema>;
 
 const runUploadSchema = uploadSchema
-  .extend({ entryId: idSchema.toLowerCase(), isVoid: z.boolean().default(false), ...rawRunSchema.shape })
+  .extend({ entryId: idSchema, isVoid: z.boolean().default(false), ...rawRunSchema.shape })
   .meta({ id: 'RunUpload' });
 export type RunUpload = z.output<typeof runUploadSchema>;
 

@@ -1,4 +1,4 @@
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import type { Language } from '../common/common.schemas.js';
 import { IdentifiedEntity } from '../database/identified-entity.js';
 import type { NoticeCategory } from '../notices/notice-types.js';
@@ -8,6 +8,7 @@ export type Theme = (typeof THEMES)[number];
 
 /** A deleted account keeps its row, with every personal field null, so that its results remain. */
 @Entity('users')
+@Index('users_search_index', { synchronize: false })
 export class User extends IdentifiedEntity {
   /** The opaque WebAuthn user handle. */
   @Column('uuid', { unique: true, default: () => 'gen_random_uuid()' })

@@ -11,6 +11,8 @@ export async function serveWebExport(application: NestFastifyApplication, webDir
   await application.register(fastifyStatic, {
     root,
     wildcard: false,
+    // `npm run build:web` writes the .br and .gz files. A file without them is compressed per request.
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, filePath) {
       const isHashed = HASHED_DIRECTORIES.some((directory) => filePath.startsWith(resolve(root, directory) + sep));
@@ -23,6 +25,8 @@ export async function serveWebExport(application: NestFastifyApplication, webDir
     .getHttpAdapter()
     .getInstance()
     .get('/*', (request, reply) =>
-      missingResourcePrefixes.some((prefix) => request.url.startsWith(prefix)) ? reply.callNotFound() : reply.sendFile('index.html'),
+      missingResourcePrefixes.some((prefix) => request.url.startsWith(prefix))
+        ? reply.callNotFound()
+        : reply.sendFile('index.html'),
     );
 }

@@ -14,6 +14,14 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE TABLE "rate_limits" (
+                "key" character varying(255) NOT NULL,
+                "points" integer NOT NULL DEFAULT '0',
+                "expire" bigint,
+                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
+            )
+        `);
+    await queryRunner.query(`
             CREATE TABLE "passkey_challenges" (
                 "challenge" text NOT NULL,
                 "user_id" uuid,
@@ -23,14 +31,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_86f256b798ad789a88ec37744b" ON "passkey_challenges" ("expires_at")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "rate_limits" (
-                "key" character varying(255) NOT NULL,
-                "points" integer NOT NULL DEFAULT '0',
-                "expire" bigint,
-                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
-            )
         `);
     await queryRunner.query(`
             CREATE TABLE "users" (
@@ -275,6 +275,16 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_d567e2cb791eb4ae9e6dcca3c4" ON "trials" (
+                "level",
+                "size_category",
+                "date",
+                "event_id",
+                "revision"
+            )
+            WHERE results_published
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_ec0bb74e473f0dc29b3329faca" ON "trials" ("model_id")
         `);
     await queryRunner.query(`
@@ -315,6 +325,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_4465faa34e1f75df47ba8a9116" ON "licenses" ("federation_id", "created_at", "id")
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
@@ -764,6 +777,9 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP INDEX "public"."IDX_dae2136f85783ff319abc0c1fd"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_4465faa34e1f75df47ba8a9116"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_b045d24f460eb7aa1ada8cfd0c"
         `);
     await queryRunner.query(`
@@ -777,6 +793,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_ec0bb74e473f0dc29b3329faca"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_d567e2cb791eb4ae9e6dcca3c4"
         `);
     await queryRunner.query(`
             DROP TABLE "trials"
@@ -854,13 +873,13 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "users"
         `);
     await queryRunner.query(`
-            DROP TABLE "rate_limits"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_86f256b798ad789a88ec37744b"
         `);
     await queryRunner.query(`
             DROP TABLE "passkey_challenges"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "rate_limits"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_codes"
