@@ -67,8 +67,10 @@ export class LicenseRegisterService {
     const { manager } = this.dataSource;
     const federation = await this.getManagedFederation(officerId, federationId);
     const currentSeason = getCurrentSeason(federation, this.clock.now());
-    const matches = this.createMatchQuery(federationId, currentSeason, query);
-    const [rows, totalCount] = await Promise.all([this.readPageRows(matches.clone(), query), countMatches(matches)]);
+    const [rows, totalCount] = await Promise.all([
+      this.readPageRows(this.createMatchQuery(federationId, currentSeason, query), query),
+      countMatches(this.createMatchQuery(federationId, currentSeason, query)),
+    ]);
     const { items: licenses, nextCursor } = createPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
 
     const dogIds = licenses.map((license) => license.dogId);
