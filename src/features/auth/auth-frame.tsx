@@ -6,28 +6,38 @@ import { OfflineBanner } from '@/components/offline-banner';
 import { SPACING } from '@/constants/theme';
 import { useDocumentTitle } from '@/hooks/use-document-title';
 import { useTheme } from '@/hooks/use-theme';
-import { LanguageChip } from './language-chip';
 
 interface AuthFrameProps {
   title: string;
   /** A button at the start of the top row. */
   leading?: ReactNode;
+  /** A control at the end of the top row. */
+  trailing?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthFrame({ title, leading, children }: AuthFrameProps): ReactNode {
+export function AuthFrame({ title, leading, trailing, children }: AuthFrameProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
   return (
-    <KeyboardAvoidingView testID="auth-frame" behavior="padding" style={[styles.frame, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      testID="auth-frame"
+      behavior="padding"
+      style={[styles.frame, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
       <OfflineBanner />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}
+      >
         <Row justify="space-between">
           <View>{leading}</View>
-          <LanguageChip />
+          {trailing}
         </Row>
-        <Column gap="lg" justify="center" style={styles.body}>{children}</Column>
+        <Column gap="lg" justify="center" style={styles.body}>
+          {children}
+        </Column>
       </ScrollView>
     </KeyboardAvoidingView>
   );

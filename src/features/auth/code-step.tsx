@@ -1,11 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { isRetryable } from '@/api/api-error';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem-message';
 import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
 import { IconButton } from '@/components/icon-button';
 import { Column } from '@/components/layout';
 import { SittingMascot } from '@/components/mascot';
@@ -17,7 +14,8 @@ import { showToast } from '@/lib/toast';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session-thunks';
 import { AuthFrame } from './auth-frame';
-import { CodeInput } from './code-input';
+import { CodeVerification } from './code-verification';
+import { LanguageChip } from './language-chip';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -39,23 +37,28 @@ function ResendButton({ email, onResent }: { email: string; onResent: () => void
     onResent();
   });
   const seconds = RESEND_DELAY_SECONDS - Math.round((now.getTime() - sentAt.getTime()) / 1000);
-  if (seconds > 0) return <Text color="textSecondary" align="center">{t('auth.resendCountdown', { seconds })}</Text>;
-  return <Button label={t('auth.resend')} variant="text" size="small" isLoading={resend.isRunning} onPress={resend.run} />;
+  if (seconds > 0)
+    return (
+      <Text color="textSecondary" align="center">
+        {t('auth.resendCountdown', { seconds })}
+      </Text>
+    );
+  return (
+    <Button label={t('auth.resend')} variant="text" size="small" isLoading={resend.isRunning} onPress={resend.run} />
+  );
 }
 
 export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const [verifyCode, { error, reset }] = useVerifyCodeMutation();
-  const verification = useAction(
-    async (code: string) => {
-      const { token } = await verifyCode({ codeVerification: { email, code, language } }).unwrap();
-      await dispatch(startSession(token));
-    },
-    // A refusal is shown beside the code.
-    (apiError) => apiError.status > 0 && !isRetryable(apiError),
-  );
+  const [verifyCode] = useVerifyCodeMutation();
+  const [resendCount, setResendCount] = useState(0);
+
+  async function signIn(code: string): Promise<void> {
+    const { token } = await verifyCode({ codeVerification: { email, code, language } }).unwrap();
+    await dispatch(startSession(token));
+  }
 
   useEffect(() => {
     if (process.env.EXPO_OS !== 'android') return;
@@ -67,16 +70,22 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   }, [onBack]);
 
   return (
-    <AuthFrame title={t('auth.codeTitle')} leading={<IconButton icon="chevron-back" label={t('auth.changeEmail')} onPress={onBack} />}>
+    <AuthFrame
+      title={t('auth.codeTitle')}
+      trailing={<LanguageChip />}
+      leading={<IconButton icon="chevron-back" label={t('auth.changeEmail')} onPress={onBack} />}
+    >
       <Column gap="sm" align="center">
         <SittingMascot icon="mail-open" />
-        <Text variant="largeTitle" role="heading" align="center">{t('auth.codeTitle')}</Text>
-        <Text color="textSecondary" align="center">{t('auth.codeInstruction', { email })}</Text>
+        <Text variant="largeTitle" role="heading" align="center">
+          {t('auth.codeTitle')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('auth.codeInstruction', { email })}
+        </Text>
       </Column>
-      <CodeInput hasError={!!error} onComplete={verification.run} />
-      {!!error && <Callout tone="danger" message={getErrorMessage(t, error)} />}
-      {verification.isRunning && <Text variant="bodyStrong" color="primary" align="center" role="status">{t('auth.verifying')}</Text>}
-      <ResendButton email={email} onResent={reset} />
+      <CodeVerification key={resendCount} verifyCode={signIn} />
+      <ResendButton email={email} onResent={() => setResendCount((count) => count + 1)} />
     </AuthFrame>
   );
 }

@@ -17,6 +17,7 @@ import { PasskeySignInButton } from '@/features/passkeys/passkey-sign-in-button'
 import { useLanguage } from '@/hooks/use-language';
 import { useDependencies } from '@/lib/dependencies';
 import { AuthFrame } from './auth-frame';
+import { LanguageChip } from './language-chip';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -39,6 +40,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   return (
     <AuthFrame
       title={t('auth.signIn')}
+      trailing={<LanguageChip />}
       leading={router.canGoBack() && <IconButton icon="close" label={t('common.close')} onPress={router.back} />}
     >
       <Column gap="none" align="center">

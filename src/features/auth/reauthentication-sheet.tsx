@@ -1,15 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRetryable } from '@/api/api-error';
 import { useReauthenticateSessionMutation, useRequestCodeMutation } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem-message';
 import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/features/common/use-action';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
-import { CodeInput } from './code-input';
+import { CodeVerification } from './code-verification';
 
 interface ReauthenticationSheetProps {
   onConfirmed: () => void;
@@ -22,21 +19,17 @@ export function ReauthenticationSheet({ onConfirmed, onClose }: Reauthentication
   const email = useProfile()?.email ?? '';
   const [sentCodeCount, setSentCodeCount] = useState(0);
   const [requestCode] = useRequestCodeMutation();
-  const [reauthenticateSession, { error, reset }] = useReauthenticateSessionMutation();
+  const [reauthenticateSession] = useReauthenticateSessionMutation();
 
   const codeRequest = useAction(async () => {
     await requestCode({ codeRequest: { email, language } }).unwrap();
-    reset();
     setSentCodeCount((count) => count + 1);
   });
-  const verification = useAction(
-    async (code: string) => {
-      await reauthenticateSession({ reauthentication: { code } }).unwrap();
-      onConfirmed();
-    },
-    // A refusal is shown beside the code.
-    (apiError) => apiError.status > 0 && !isRetryable(apiError),
-  );
+
+  async function confirmIdentity(code: string): Promise<void> {
+    await reauthenticateSession({ reauthentication: { code } }).unwrap();
+    onConfirmed();
+  }
 
   const isCodeSent = sentCodeCount > 0;
   return (
@@ -49,17 +42,12 @@ export function ReauthenticationSheet({ onConfirmed, onClose }: Reauthentication
           label={isCodeSent ? t('auth.resend') : t('auth.sendCode')}
           variant={isCodeSent ? 'text' : 'primary'}
           requiresConnection
-          isLoading={codeRequest.isRunning || verification.isRunning}
+          isLoading={codeRequest.isRunning}
           onPress={codeRequest.run}
         />
       }
     >
-      {isCodeSent && (
-        <>
-          <CodeInput key={sentCodeCount} hasError={!!error} onComplete={verification.run} />
-          {!!error && <Callout tone="danger" message={getErrorMessage(t, error)} />}
-        </>
-      )}
+      {isCodeSent && <CodeVerification key={sentCodeCount} verifyCode={confirmIdentity} />}
     </Sheet>
   );
 }

@@ -51,8 +51,11 @@ export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string })
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const query = useGetDogQuery({ id: dogId });
+  // My Dogs has the same fields, so a dog opens from it at once, and offline even if it was never opened before.
+  const listedDog = api.endpoints.listDogs.useQueryState().data?.items.find(({ id }) => id === dogId);
+  const data = query.data ?? listedDog;
   const activeTab = TABS.find((candidate) => candidate === tab) ?? 'health';
-  useDocumentTitle(query.data?.name);
+  useDocumentTitle(data?.name);
 
   /** Each tab has its own queries, so every mounted one is refetched. */
   function refreshContent(): Promise<unknown> {
@@ -60,7 +63,7 @@ export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string })
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={{ ...query, data }}>
       {(dog) => (
         <Screen
           onBack={() => navigateBack('/dogs')}

@@ -79,9 +79,11 @@ function HealthRecordRow({ record }: { record: DogHealthRecord }): ReactNode {
 export function DogHealth({ dog }: { dog: OwnDog }): ReactNode {
   const { t } = useTranslation();
   const query = useListHealthRecordsQuery({ id: dog.id });
+  const hasRecords = !!query.data?.items.length;
   const addAction = { icon: 'add', requiresConnection: true, onPress: () => openRecordForm(dog.id) } as const;
   return (
     <>
+      {(dog.vaccinationEndDate !== null || hasRecords) && <VaccinationSummary endDate={dog.vaccinationEndDate} />}
       <QueryView query={query} skeleton="rows">
         {({ items }) =>
           items.length === 0 ? (
@@ -92,19 +94,16 @@ export function DogHealth({ dog }: { dog: OwnDog }): ReactNode {
               action={{ ...addAction, label: t('dogs.health.addVaccination') }}
             />
           ) : (
-            <>
-              <VaccinationSummary endDate={dog.vaccinationEndDate} />
-              <Section
-                title={t('dogs.health.records')}
-                action={{ ...addAction, label: t('common.add'), 'aria-label': t('dogs.health.addRecord') }}
-              >
-                <RowGroup>
-                  {items.map((record) => (
-                    <HealthRecordRow key={record.id} record={record} />
-                  ))}
-                </RowGroup>
-              </Section>
-            </>
+            <Section
+              title={t('dogs.health.records')}
+              action={{ ...addAction, label: t('common.add'), 'aria-label': t('dogs.health.addRecord') }}
+            >
+              <RowGroup>
+                {items.map((record) => (
+                  <HealthRecordRow key={record.id} record={record} />
+                ))}
+              </RowGroup>
+            </Section>
           )
         }
       </QueryView>

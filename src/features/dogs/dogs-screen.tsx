@@ -12,6 +12,7 @@ import { ListScreen } from '@/components/list-screen';
 import { Text } from '@/components/text';
 import { DogAvatar } from '@/features/common/dog-avatar';
 import { QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
 import { DogBadges } from './dog-badges';
 import { formatDogSummary } from './dog-summary';
@@ -46,6 +47,7 @@ function DogCard({ dog }: { dog: OwnDog }): ReactNode {
 export function DogsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useListDogsQuery();
+  useRefetchOnReturn(query.refetch);
   const dogs = query.data?.items ?? [];
   const addAction = {
     label: t('dogs.addDog'),

@@ -35,6 +35,15 @@ describe('My Dogs', () => {
 
     expect(await screen.findByText('10 Feb 2024 – 9 Feb 2025')).toBeOnTheScreen();
   });
+
+  it('shows the microchip of a listed dog without a connection', async () => {
+    await renderWithDog('/dogs', { microchip: '941000012345678' });
+    await screen.findByText('Faísca');
+    standIn.isReachable = false;
+    await pressButton(/Faísca/);
+
+    expect(await screen.findByText('941 000 012 345 678')).toBeOnTheScreen();
+  });
 });
 
 describe('dog form', () => {

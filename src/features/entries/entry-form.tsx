@@ -45,6 +45,7 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   useDiscardGuard(isDirty);
 
   const level = chosenLevel ?? getDefaultLevel(dog);
+  const hasNoDefaultLevel = getDefaultLevel(dog) === null;
   const levels = listOfferedLevels(dog);
   // Ticked trials of another level stay visible, so that nothing hidden is submitted.
   const visibleTrials = dog.trials.filter(
@@ -52,7 +53,8 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   );
   const selectedTrials = dog.trials.filter((trial) => tickedIds.includes(trial.id) && isTrialSelectable(trial));
   const selectedIds = selectedTrials.map((trial) => trial.id);
-  const checkedTrials = selectedTrials.length > 0 ? selectedTrials : visibleTrials.filter(isTrialSelectable);
+  const candidateTrials = (level === null ? dog.trials : visibleTrials).filter(isTrialSelectable);
+  const checkedTrials = selectedTrials.length > 0 ? selectedTrials : candidateTrials;
   const blocker = findRemediableBlocker(selectedTrials);
 
   const { submit, isSubmitting } = useFormSubmit(
@@ -74,6 +76,16 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
     if (dogId !== dog.id && (!isDirty || (await confirmDiscard()))) onChangeDog(dogId);
   }
 
+  const levelField = levels.length > 1 && (
+    <RadioChipField
+      label={hasNoDefaultLevel ? t('entries.form.levelQuestion', { name: dog.name }) : t('sport.level')}
+      hint={hasNoDefaultLevel ? t('entries.form.levelHint') : undefined}
+      options={levels.map((value) => ({ value, label: t('sport.levelNumber', { level: value }) }))}
+      value={level}
+      onChange={setChosenLevel}
+    />
+  );
+  const missingInputLabel = t(level === null ? 'entries.form.chooseLevel' : 'entries.form.tickTrials');
   const footer = dog.trials.length > 0 && (
     <>
       {blocker && (
@@ -85,7 +97,7 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
         label={
           selectedIds.length > 0
             ? t('entries.form.submit', { name: dog.name, count: selectedIds.length })
-            : t('entries.form.tickTrials')
+            : missingInputLabel
         }
         isDisabled={selectedIds.length === 0 || blocker !== undefined}
         isLoading={isSubmitting}
@@ -105,18 +117,11 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
           message={t('entries.form.noTrialsMessage', { size: t(`sport.sizeCategory.${dog.sizeCategory}`) })}
         />
       )}
+      {hasNoDefaultLevel && levelField}
       <EligibilityCard dog={dog} federation={options.event.federation} trials={checkedTrials} />
-      {levels.length > 1 && (
-        <RadioChipField
-          label={level === null ? t('entries.form.levelQuestion', { name: dog.name }) : t('sport.level')}
-          hint={level === null ? t('entries.form.levelHint') : undefined}
-          options={levels.map((value) => ({ value, label: t('sport.levelNumber', { level: value }) }))}
-          value={level}
-          onChange={setChosenLevel}
-        />
-      )}
+      {!hasNoDefaultLevel && levelField}
       <TrialPicker trials={visibleTrials} value={selectedIds} onChange={setTickedIds} />
-      {checkedTrials.length > 0 && (
+      {level !== null && checkedTrials.length > 0 && (
         <Section title={t('entries.details.title')} detail={t('entries.details.optional')}>
           <ParticipantFields control={form.control} dog={dog} />
         </Section>

@@ -47,6 +47,13 @@ it('asks for the level of a dog that has none', async () => {
   expect(await findSubmission()).toMatchObject({ trialIds: ['level-2'] });
 });
 
+it('shows a blocker before the level is chosen', async () => {
+  const trials = MIXED_TRIALS.map((trial): TrialOption => ({ ...trial, blockers: ['vaccination_missing'] }));
+  await openForm([createDogOption({ level: null, trials })]);
+
+  expect(await screen.findByRole('button', { name: 'Add the vaccination' })).toBeOnTheScreen();
+});
+
 it('sends the remembered handler name with the note and isInHeat', async () => {
   await openForm([createDogOption({ handlerName: 'Rita Carvalho' })]);
   fireEvent.changeText(await screen.findByLabelText('Note to the organiser'), 'Late arrival');

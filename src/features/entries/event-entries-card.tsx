@@ -1,3 +1,4 @@
+import { isEntryActive } from '@domain/entry-status';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,15 +22,15 @@ interface EventEntriesCardProps {
 export function EventEntriesCard({ item: { event, participants }, onAction }: EventEntriesCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasStartList = participants.some(({ entries }) =>
-    entries.some(({ status, trial }) => status === 'accepted' && trial.startListPublished),
-  );
+  const entries = participants.flatMap((participant) => participant.entries);
+  const hasActiveEntry = entries.some(({ status }) => isEntryActive(status));
+  const hasStartList = entries.some(({ status, trial }) => status === 'accepted' && trial.startListPublished);
 
   return (
     <Card>
       <Touchable role="link" onPress={() => router.push(`/events/${event.id}`)}>
         <Row gap="md" align="flex-start">
-          <DateTile date={event.startDate} />
+          <DateTile date={event.startDate} endDate={event.endDate} />
           <Column fill gap="none">
             <Row justify="space-between" gap="xs" wrap>
               <Text variant="eyebrow">{event.federation.shortName}</Text>
@@ -70,7 +71,9 @@ export function EventEntriesCard({ item: { event, participants }, onAction }: Ev
       {event.status === 'published' && (
         <MetadataStrip
           icon="time-outline"
-          label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })}
+          label={t(hasActiveEntry ? 'entries.list.withdrawUntil' : 'entries.list.enterUntil', {
+            time: format.date(event.entryCloseLocal, 'dateTime'),
+          })}
         />
       )}
     </Card>

@@ -25,6 +25,12 @@ it.each<[string, Partial<OwnEntry>, string]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('gives the deadline for entering again once every entry is withdrawn', async () => {
+  await openMyEntries([createOwnEntry({ status: 'withdrawn' })]);
+
+  expect(await screen.findByText(/^Entries close /)).toBeOnTheScreen();
+});
+
 it('shows the empty state of past events', async () => {
   await openMyEntries([createOwnEntry()]);
   fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));

@@ -7,6 +7,7 @@ import { ListScreen } from '@/components/list-screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { QueryView } from '@/features/common/query-view';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { EventEntriesCard } from './event-entries-card';
 import type { ParticipantAction } from './participant-entries';
 import { ParticipantSheet } from './participant-sheet';
@@ -25,6 +26,7 @@ export function MyEntriesScreen(): ReactNode {
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const list = useEndlessList('listOwnEntries', { period, limit: 10 });
+  useRefetchOnReturn(list.refetch);
 
   return (
     <>

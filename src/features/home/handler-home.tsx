@@ -19,18 +19,31 @@ import { PendingLicenses } from './pending-licenses';
 const LIVE_POLL_INTERVAL_MS = 10_000;
 
 function RunSection({ title, runs }: { title: string; runs: OwnRun[] }): ReactNode {
-  return runs.length > 0 && (
-    <Section title={title}>
-      <RowGroup>{runs.map((run) => <OwnRunRow key={run.entryId} run={run} />)}</RowGroup>
-    </Section>
+  return (
+    runs.length > 0 && (
+      <Section title={title}>
+        <RowGroup>
+          {runs.map((run) => (
+            <OwnRunRow key={run.entryId} run={run} />
+          ))}
+        </RowGroup>
+      </Section>
+    )
   );
 }
 
 function NextEntryPrompt({ dashboard }: { dashboard: HandlerDashboard }): ReactNode {
   const { t } = useTranslation();
   if (!dashboard.hasEntries) return <OnboardingChecklist dogs={dashboard.dogs} />;
-  return dashboard.enteredEvents.length === 0 && (
-    <HighlightCard eyebrow={t('home.handler.nothingBooked')} title={t('home.handler.findNextEvent')} actionLabel={t('home.handler.browseEvents')} onPress={() => router.navigate('/events')} />
+  return (
+    dashboard.enteredEvents.length === 0 && (
+      <HighlightCard
+        eyebrow={t('home.handler.nothingBooked')}
+        title={t('home.handler.findNextEvent')}
+        actionLabel={t('home.handler.browseEvents')}
+        onPress={() => router.navigate('/events')}
+      />
+    )
   );
 }
 
@@ -38,7 +51,8 @@ export function HandlerHome(): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const [nextTrialState] = api.endpoints.getHandlerDashboard.useQueryState().data?.nextRuns.map((run) => run.trial.state) ?? [];
+  const [nextTrialState] =
+    api.endpoints.getHandlerDashboard.useQueryState().data?.nextRuns.map((run) => run.trial.state) ?? [];
   const isLive = nextTrialState === 'live' || nextTrialState === 'ready';
   const query = useGetHandlerDashboardQuery(undefined, {
     pollingInterval: isLive && isFocused && !isOffline ? LIVE_POLL_INTERVAL_MS : 0,
@@ -48,11 +62,20 @@ export function HandlerHome(): ReactNode {
   return (
     <HomeFrame query={query}>
       {(dashboard) => (
-        <HomeColumns urgent={dashboard.nextRuns[0] && <NextRunCard run={dashboard.nextRuns[0]} />}
+        <HomeColumns
+          urgent={dashboard.nextRuns[0] && <NextRunCard run={dashboard.nextRuns[0]} />}
           aside={
             <>
-              <EventSection title={t('home.handler.enteredEvents')} events={dashboard.enteredEvents} seeAllHref="/entries" />
-              <RunSection title={t('home.handler.latestResults')} runs={dashboard.latestResults} />
+              <EventSection
+                title={t('home.handler.closingSoon')}
+                events={dashboard.closingEvents}
+                seeAllHref="/events"
+              />
+              <EventSection
+                title={t('home.handler.enteredEvents')}
+                events={dashboard.enteredEvents}
+                seeAllHref="/entries"
+              />
             </>
           }
         >
@@ -60,7 +83,7 @@ export function HandlerHome(): ReactNode {
           <HandlerTiles dashboard={dashboard} />
           <PendingLicenses dashboard={dashboard} />
           <RunSection title={t('home.handler.laterRuns')} runs={dashboard.nextRuns.slice(1)} />
-          <EventSection title={t('home.handler.closingSoon')} events={dashboard.closingEvents} seeAllHref="/events" />
+          <RunSection title={t('home.handler.latestResults')} runs={dashboard.latestResults} />
         </HomeColumns>
       )}
     </HomeFrame>

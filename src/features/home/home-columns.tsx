@@ -13,7 +13,14 @@ interface HomeColumnsProps {
 /** Lays out a role's cards together with the invitations and the passkey offer, which concern every role. */
 export function HomeColumns({ urgent, aside, children }: HomeColumnsProps): ReactNode {
   return (
-    <SplitLayout aside={<>{aside}<PasskeyOffer /></>}>
+    <SplitLayout
+      aside={
+        <>
+          <PasskeyOffer />
+          {aside}
+        </>
+      }
+    >
       {urgent}
       <InvitationCards />
       {children}

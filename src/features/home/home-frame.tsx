@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { type QueryResult, QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { RoleSwitcherChip } from '@/features/navigation/role-switcher';
 import { NoticesButton } from '@/features/notices/notices-button';
 import { useFormat } from '@/hooks/use-format';
@@ -32,6 +33,7 @@ export function HomeFrame<Data>({ query, subtitle, children }: HomeFrameProps<Da
   const isWide = useIsWide();
   const hasRoleSwitcher = useRoles().length > 1 && !isWide;
   const firstName = useProfile()?.name?.split(' ')[0] ?? '';
+  useRefetchOnReturn(query.refetch);
 
   return (
     <Screen
@@ -42,7 +44,9 @@ export function HomeFrame<Data>({ query, subtitle, children }: HomeFrameProps<Da
       topBar={
         hasRoleSwitcher && (
           <Row justify="space-between">
-            <View><RoleSwitcherChip /></View>
+            <View>
+              <RoleSwitcherChip />
+            </View>
             <NoticesButton />
           </Row>
         )

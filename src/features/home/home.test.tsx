@@ -1,16 +1,32 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ClubDashboard, FederationDashboard, HandlerDashboard, OwnMembership } from '@/api/generated';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 
-const EMPTY_DASHBOARD: HandlerDashboard = { dogs: [], hasEntries: false, nextRuns: [], latestResults: [], rankingPositions: [], enteredEvents: [], closingEvents: [], pendingLicenses: [] };
+const EMPTY_DASHBOARD: HandlerDashboard = {
+  dogs: [],
+  hasEntries: false,
+  nextRuns: [],
+  latestResults: [],
+  rankingPositions: [],
+  enteredEvents: [],
+  closingEvents: [],
+  pendingLicenses: [],
+};
 
 function createMember(role: OwnMembership['role']) {
   const orgType = role === 'officer' ? 'federation' : 'club';
-  return { memberships: [{ id: 'membership-1', orgId: 'org-1', orgType, orgName: 'Douro', role }] satisfies OwnMembership[] };
+  return {
+    memberships: [{ id: 'membership-1', orgId: 'org-1', orgType, orgName: 'Douro', role }] satisfies OwnMembership[],
+  };
 }
 
 function setClubTasks(tasks: ClubDashboard['tasks']) {
-  standIn.setRoute<ClubDashboard>('GET /clubs/:id/dashboard', { affiliationStatus: 'affiliated', tasks, upcomingEvents: [] });
+  standIn.setRoute<ClubDashboard>('GET /clubs/:id/dashboard', {
+    affiliationStatus: 'affiliated',
+    tasks,
+    upcomingEvents: [],
+  });
 }
 
 beforeEach(() => standIn.setRoute('GET /me/dashboard', EMPTY_DASHBOARD));
@@ -22,6 +38,15 @@ it('leads a new user from the checklist to the dog form', async () => {
   expect(app.getPathname()).toBe('/dogs/new');
 });
 
+it('refetches the dashboard on return from another screen', async () => {
+  await renderApp('/', { user: {} });
+  fireEvent.press(await screen.findByText('Add your dog'));
+  standIn.setRoute('GET /me/dashboard', { ...EMPTY_DASHBOARD, hasEntries: true });
+  await pressButton('Close');
+
+  expect(await screen.findByText('Find your next event')).toBeOnTheScreen();
+});
+
 it('opens the workspace tab that resolves a club task', async () => {
   setClubTasks([{ kind: 'entries', count: 23, eventId: 'event-1', eventTitle: 'Open do Douro' }]);
   const app = await renderApp('/', { user: createMember('staff') });
@@ -31,7 +56,14 @@ it('opens the workspace tab that resolves a club task', async () => {
 });
 
 it('shows an officer the size of the queue', async () => {
-  standIn.setRoute<FederationDashboard>('GET /federations/:id/dashboard', { pendingLicenseCount: 12, oldestRequestAt: '2027-01-01T10:00:00Z', approvedLicenseCount: 80, pendingAffiliationCount: 0, affiliatedClubCount: 5, upcomingEvents: [] });
+  standIn.setRoute<FederationDashboard>('GET /federations/:id/dashboard', {
+    pendingLicenseCount: 12,
+    oldestRequestAt: '2027-01-01T10:00:00Z',
+    approvedLicenseCount: 80,
+    pendingAffiliationCount: 0,
+    affiliatedClubCount: 5,
+    upcomingEvents: [],
+  });
   await renderApp('/', { user: createMember('officer') });
 
   expect(await screen.findByText('12 license requests')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/empty-state';
 import { ListScreen } from '@/components/list-screen';
 import { Screen } from '@/components/screen';
 import { AccessRefusal, QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useRoleMembership } from '@/hooks/use-roles';
@@ -38,6 +39,7 @@ function JudgingDays(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useJudgingTrials();
+  useRefetchOnReturn(query.refetch);
   const today = toCalendarDate(useNow());
   const [chosenDay, setChosenDay] = useState<JudgingTrial | null>(null);
   const [isSyncSheetOpen, setIsSyncSheetOpen] = useState(false);

@@ -10,7 +10,7 @@ import { RADII, SPACING, WIDE_LAYOUT_MIN_WIDTH } from '@/constants/theme';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { RunResultBadge } from '@/features/common/status-badges';
 import { useTheme } from '@/hooks/use-theme';
-import { type CompetitorTable, type CompetitorTableRow } from './competitor-table';
+import type { CompetitorTable, CompetitorTableRow } from './competitor-table';
 import { POSITION_MARKER_SIZE, PositionMarker } from './position-marker';
 
 const CELL_WIDTH = 66;

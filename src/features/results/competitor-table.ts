@@ -13,6 +13,8 @@ export interface CompetitorTableRow {
   handlerName: string | null;
   /** The rank, or the position in the running order. */
   position: number | null;
+  /** Set in a start list. */
+  hasRun?: boolean;
   result?: TrialResult;
   badge?: BadgeProps;
   /** The one or two figures that a phone shows, most important first. */

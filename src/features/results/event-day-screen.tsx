@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { navigateBack } from '@/lib/navigate-back';
@@ -100,6 +101,7 @@ function EventSchedule({ eventDay }: { eventDay: EventDay }): ReactNode {
 export function EventDayScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useGetEventDayQuery({ id: eventId }, { ...usePollingOptions(), selectFromResult: selectResponse });
+  useRefetchOnReturn(query.refetch);
   const event = getQueryData(query)?.event;
   return (
     <Screen

@@ -7,13 +7,27 @@ import { connectionLost } from '@/store/connection-slice';
 import type { AppStore } from '@/store/create-store';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import * as competitorRow from './competitor-row';
-import { createCompetitor, createResult, createResults, createScheduledTrial, createStartList, createTrialOverview } from './results.fixtures';
+import {
+  createCompetitor,
+  createResult,
+  createResults,
+  createScheduledTrial,
+  createStartList,
+  createTrialOverview,
+} from './results.fixtures';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('@/lib/share-file');
 
 const RESULTS_ROUTE = 'GET /trials/:id/results';
-const NO_FIGURES = { rank: null, qualification: null, timeSeconds: null, timeFaults: null, totalFaults: null, speedMetresPerSecond: null };
+const NO_FIGURES = {
+  rank: null,
+  qualification: null,
+  timeSeconds: null,
+  timeFaults: null,
+  totalFaults: null,
+  speedMetresPerSecond: null,
+};
 
 beforeEach(() => {
   standIn.setRoute('GET /trials/:id/overview', createTrialOverview());
@@ -59,6 +73,20 @@ it('marks the handler’s dog in the start list', async () => {
   expect(await screen.findAllByText('Your dog · Marta Ruiz')).toHaveLength(1);
 });
 
+it('starts a live start list at the running dog', async () => {
+  await renderApp('/trials/trial-1?tab=startList', { user: {} });
+  await screen.findByText('Zeus');
+
+  expect(screen.queryByText('Kira')).not.toBeOnTheScreen();
+});
+
+it('shows the finished dogs of a live start list on request', async () => {
+  await renderApp('/trials/trial-1?tab=startList', { user: {} });
+  fireEvent.press(await screen.findByText('Show the dog that has run'));
+
+  expect(screen.getByText('Kira')).toBeOnTheScreen();
+});
+
 it('shows a new run after the next poll', async () => {
   await openResults();
 
@@ -73,7 +101,9 @@ it('re-renders no row after an unchanged poll', async () => {
   expect(renderRow).toHaveBeenCalled();
   renderRow.mockClear();
 
-  await act(() => store.dispatch(api.endpoints.getTrialResults.initiate({ id: 'trial-1' }, { forceRefetch: true, subscribe: false })));
+  await act(() =>
+    store.dispatch(api.endpoints.getTrialResults.initiate({ id: 'trial-1' }, { forceRefetch: true, subscribe: false })),
+  );
 
   expect(renderRow).not.toHaveBeenCalled();
 });
@@ -114,7 +144,12 @@ it('asks a visitor to sign in for the start list, without requesting it', async 
 });
 
 it('shows the reason of an elimination and no total', async () => {
-  const result = createResult('Rocky', { ...NO_FIGURES, outcome: 'eliminated', eliminationReason: 'refusals', refusals: 3 });
+  const result = createResult('Rocky', {
+    ...NO_FIGURES,
+    outcome: 'eliminated',
+    eliminationReason: 'refusals',
+    refusals: 3,
+  });
   standIn.setRoute(RESULTS_ROUTE, createResults([result]));
   await renderApp('/trials/trial-1', { user: {} });
 
@@ -162,7 +197,12 @@ it('shows the summed figures of the combined result', async () => {
 });
 
 it('prints shared ranks with their points', async () => {
-  const items = [createResult('Kira'), createResult('B', { rank: 2, points: 8 }), createResult('C', { rank: 2, points: 8 }), createResult('D', { rank: 4, points: 1 })];
+  const items = [
+    createResult('Kira'),
+    createResult('B', { rank: 2, points: 8 }),
+    createResult('C', { rank: 2, points: 8 }),
+    createResult('D', { rank: 4, points: 1 }),
+  ];
   standIn.setRoute(RESULTS_ROUTE, createResults(items));
   await openResults();
 
@@ -170,7 +210,9 @@ it('prints shared ranks with their points', async () => {
 
   await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
   const html = jest.mocked(Print.printAsync).mock.lastCall?.[0].html ?? '';
-  const ranksAndPoints = [...html.matchAll(/<tr><td>(\d)<.*?<td>(\d+)<\/td><td>Clean/g)].map((match) => match.slice(1).join(':'));
+  const ranksAndPoints = [...html.matchAll(/<tr><td>(\d)<.*?<td>(\d+)<\/td><td>Clean/g)].map((match) =>
+    match.slice(1).join(':'),
+  );
   expect(ranksAndPoints).toEqual(['1:10', '2:8', '2:8', '4:1']);
 });
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { ResultSheet } from './result-sheet';
 import { TrialActionsSheet } from './trial-actions-sheet';
 import { TrialPlaceholder } from './trial-placeholder';
 import { TrialStatusCard } from './trial-status-card';
+import { useRemainingDogs } from './use-remaining-dogs';
 import { TRIAL_TABS, type TrialContent, type TrialTab, useTrialContent } from './use-trial-content';
 
 function getDefaultTab({ state, runCount, canSeeProvisionalResults }: TrialOverview, isVisitor: boolean): TrialTab {
@@ -25,7 +27,14 @@ function getDefaultTab({ state, runCount, canSeeProvisionalResults }: TrialOverv
   return isVisitor || hasVisibleResults ? 'results' : 'startList';
 }
 
-function TrialHeader({ content, tabControl }: { content: TrialContent; tabControl: ReactNode }): ReactNode {
+interface TrialHeaderProps {
+  content: TrialContent;
+  tabControl: ReactNode;
+  /** Replaces the caption above the rows. */
+  rowFilter: ReactNode;
+}
+
+function TrialHeader({ content, tabControl, rowFilter }: TrialHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { trial, startList, table, status } = content;
   const isWide = useIsWide();
@@ -42,9 +51,9 @@ function TrialHeader({ content, tabControl }: { content: TrialContent; tabContro
       <Column style={styles.tabs}>{tabControl}</Column>
       {!isWide && podium}
       {!!table?.rows.length && (
-        <Row align="flex-end">
-          <Column fill>
-            <Text variant="caption">{t(`results.status.${status}`)}</Text>
+        <Row>
+          <Column fill align="flex-start">
+            {rowFilter || <Text variant="caption">{t(`results.status.${status}`)}</Text>}
           </Column>
           {!showsColumns && <Text variant="caption">{table.figuresLabel}</Text>}
         </Row>
@@ -53,15 +62,18 @@ function TrialHeader({ content, tabControl }: { content: TrialContent; tabContro
   );
 }
 
-function LoadedTrialScreen({ overview, initialTab }: { overview: TrialOverview; initialTab?: string }): ReactNode {
+function LoadedTrialScreen({ overview, requestedTab }: { overview: TrialOverview; requestedTab?: string }): ReactNode {
   const { t } = useTranslation();
   const isVisitor = useProfile() === null;
   const tabs = TRIAL_TABS.filter((option) => option !== 'combined' || overview.hasCombinedResults);
-  const [tab, setTab] = useState(tabs.find((option) => option === initialTab) ?? getDefaultTab(overview, isVisitor));
+  // Stored, so that the first run of a trial does not switch the tab under a follower.
+  const [defaultTab] = useState(getDefaultTab(overview, isVisitor));
+  const tab = tabs.find((option) => option === requestedTab) ?? defaultTab;
   const [selectedDogId, setSelectedDogId] = useState<string | null>(null);
   const [isSharing, setIsSharing] = useState(false);
   const content = useTrialContent(overview, tab);
-  const { trial, table } = content;
+  const { trial } = content;
+  const { table, rowFilter } = useRemainingDogs(content);
   const selectedResult = table?.rows.find((row) => row.dogId === selectedDogId)?.result;
   return (
     <>
@@ -77,11 +89,12 @@ function LoadedTrialScreen({ overview, initialTab }: { overview: TrialOverview; 
         listHeader={
           <TrialHeader
             content={content}
+            rowFilter={rowFilter}
             tabControl={
               <SegmentedControl
                 options={tabs.map((value) => ({ value, label: t(`results.tab.${value}`) }))}
                 value={tab}
-                onChange={setTab}
+                onChange={(value) => router.setParams({ tab: value })}
               />
             }
           />
@@ -107,11 +120,11 @@ function LoadedTrialScreen({ overview, initialTab }: { overview: TrialOverview; 
   );
 }
 
-export function TrialScreen({ trialId, initialTab }: { trialId: string; initialTab?: string }): ReactNode {
+export function TrialScreen({ trialId, requestedTab }: { trialId: string; requestedTab?: string }): ReactNode {
   const query = useGetTrialOverviewQuery({ id: trialId });
   return (
     <QueryScreen query={query} skeleton="rows" width="wide">
-      {(overview) => <LoadedTrialScreen key={overview.id} overview={overview} initialTab={initialTab} />}
+      {(overview) => <LoadedTrialScreen key={overview.id} overview={overview} requestedTab={requestedTab} />}
     </QueryScreen>
   );
 }

@@ -4,5 +4,5 @@ import { TrialScreen } from '@/features/results/trial-screen';
 
 export default function TrialRoute(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
-  return <TrialScreen trialId={id} initialTab={tab} />;
+  return <TrialScreen trialId={id} requestedTab={tab} />;
 }
