@@ -1,3 +1,11 @@
-const { name, slug, scheme, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, userInterfaceStyle, platforms: ['ios', 'android', 'web'], experiments: { reactCompiler: true } };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  experiments: { reactCompiler: true },
+};

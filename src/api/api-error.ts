@@ -11,8 +11,14 @@ export function createClientError(code: ApiError['code'], status = 0): ApiError 
 
 /** Narrows a caught value or a hook's `error`. Anything that is not an API error becomes `UNEXPECTED_ERROR`. */
 export function toApiError(error: unknown): ApiError {
-  const isApiError = typeof error === 'object' && error !== null && 'code' in error && 'status' in error && 'errors' in error;
+  const isApiError =
+    typeof error === 'object' && error !== null && 'code' in error && 'status' in error && 'errors' in error;
   return isApiError ? (error as ApiError) : createClientError('UNEXPECTED_ERROR');
+}
+
+/** Tests whether the API as a whole is unreachable. A 500 is the failure of one request. */
+export function isConnectionFailure(error: ApiError): boolean {
+  return error.code === 'NETWORK_ERROR' || [502, 503, 504].includes(error.status);
 }
 
 /** Tests whether repeating the same request can succeed. */

@@ -8,7 +8,8 @@ const DOGS = { items: [{ id: 'dog-1', name: 'Faísca' }] };
 async function launchSignedInStore() {
   const store = await launchStore();
   await store.dispatch(startSession(STAND_IN_TOKEN));
-  const fetchDogs = () => store.dispatch(api.endpoints.listDogs.initiate(undefined, { forceRefetch: true, subscribe: false }));
+  const fetchDogs = () =>
+    store.dispatch(api.endpoints.listDogs.initiate(undefined, { forceRefetch: true, subscribe: false }));
   return { store, fetchDogs };
 }
 
@@ -35,6 +36,23 @@ it('enters the offline state when the server is unreachable', async () => {
   await fetchDogs();
 
   expect(store.getState().connection.isOffline).toBe(true);
+});
+
+it('serves a cached read while the API is unavailable', async () => {
+  const { fetchDogs } = await launchSignedInStore();
+  await fetchDogs();
+  standIn.setProblem('GET /dogs', 503, 'SERVICE_UNAVAILABLE');
+
+  expect(await fetchDogs()).toMatchObject({ isSuccess: true, data: DOGS });
+});
+
+it('stays online when one cached read fails with a 500', async () => {
+  const { store, fetchDogs } = await launchSignedInStore();
+  await fetchDogs();
+  standIn.setProblem('GET /dogs', 500, 'INTERNAL_ERROR');
+  await fetchDogs();
+
+  expect(store.getState().connection.isOffline).toBe(false);
 });
 
 it('evicts a cached read after a 403', async () => {
@@ -75,7 +93,9 @@ it('drops a response that arrives after sign-out', async () => {
 
 it('revokes the token on the server at sign-out', async () => {
   const { store } = await launchSignedInStore();
-  const revocation = new Promise((resolve) => standIn.setRoute('DELETE /auth/session', ({ authorization }) => resolve(authorization)));
+  const revocation = new Promise((resolve) =>
+    standIn.setRoute('DELETE /auth/session', ({ authorization }) => resolve(authorization)),
+  );
   store.dispatch(signOut());
 
   expect(await revocation).toBe(`Bearer ${STAND_IN_TOKEN}`);

@@ -2,7 +2,7 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { connectionLost, type ConnectionState } from '@/store/connection-slice';
 import { responseCached, type ResponseCacheState, responseEvicted } from '@/store/response-cache-slice';
 import { sessionEnded, type SessionState } from '@/store/session-slice';
-import { type ApiError, createClientError, isRetryable } from './api-error';
+import { type ApiError, createClientError, isConnectionFailure } from './api-error';
 import { CACHED_ENDPOINTS } from './cached-endpoints';
 import { type ApiRequest, sendRequest } from './send-request';
 
@@ -20,14 +20,18 @@ function getCacheKey(endpoint: string, { url, params }: ApiRequest): string | nu
   return CACHED_ENDPOINTS.includes(endpoint) && !params?.search ? JSON.stringify([url, params]) : null;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { dispatch, endpoint, extra, getState }) => {
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  request,
+  { dispatch, endpoint, extra, getState },
+) => {
   const { session, connection, responseCache } = getState() as RequestState;
   const cacheKey = getCacheKey(endpoint, request);
   const cachedJson = responseCache.responses.find((response) => response.key === cacheKey)?.json;
   if (connection.isOffline && cachedJson) return { data: JSON.parse(cachedJson) };
 
   const result = await sendRequest((extra as ThunkExtra).apiUrl, session.token, request);
-  if ((getState() as RequestState).session.token !== session.token) return { error: createClientError('SESSION_CHANGED') };
+  if ((getState() as RequestState).session.token !== session.token)
+    return { error: createClientError('SESSION_CHANGED') };
 
   const { data, error } = result;
   if (!error) {
@@ -36,7 +40,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { 
   }
   if (error.status === 401 && session.token) dispatch(sessionEnded({ isExpired: true }));
   if ((error.status === 403 || error.status === 404) && cacheKey) dispatch(responseEvicted(cacheKey));
-  if (isRetryable(error) && cachedJson) {
+  if (isConnectionFailure(error) && cachedJson) {
     dispatch(connectionLost({ isRequestFailure: true }));
     return { data: JSON.parse(cachedJson) };
   }

@@ -16,13 +16,22 @@ export function ConfirmationDialog(): ReactNode {
   }
   return (
     <ModalFrame
+      isStacked
       title={request.title}
       subtitle={request.message}
       onClose={() => answerRequest(false)}
       footer={
         <>
-          <Button label={request.confirmLabel} variant={request.isDestructive ? 'danger' : 'primary'} onPress={() => answerRequest(true)} />
-          <Button label={request.cancelLabel ?? t('common.cancel')} variant="quiet" onPress={() => answerRequest(false)} />
+          <Button
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            onPress={() => answerRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? t('common.cancel')}
+            variant="quiet"
+            onPress={() => answerRequest(false)}
+          />
         </>
       }
     />

@@ -18,12 +18,16 @@ export interface FieldProps {
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Column gap="xs">
-      <Text variant="captionStrong" style={styles.label}>{label}</Text>
+      <Text variant="captionStrong" style={styles.label}>
+        {label}
+      </Text>
       {children}
       {error ? (
         <Row gap="xs" align="flex-start" role="alert">
           <Icon name="alert-circle" size={16} color="danger" />
-          <Text variant="caption" color="danger" style={styles.fill}>{error}</Text>
+          <Text variant="caption" color="danger" style={styles.fill}>
+            {error}
+          </Text>
         </Row>
       ) : (
         !!hint && <Text variant="caption">{hint}</Text>
@@ -33,7 +37,10 @@ export function FieldFrame({ label, hint, error, children }: FieldProps & { chil
 }
 
 /** Returns the style of the bordered box that text, date and select fields share. */
-export function useFieldBoxStyle({ error, isDisabled }: Pick<FieldProps, 'error' | 'isDisabled'>, isFocused = false): ViewStyle[] {
+export function useFieldBoxStyle(
+  { error, isDisabled }: Pick<FieldProps, 'error' | 'isDisabled'>,
+  isFocused = false,
+): ViewStyle[] {
   const { colors } = useTheme();
   const activeColor = error ? colors.danger : colors.primary;
   return [
@@ -58,8 +65,16 @@ export function PickerBox({ text, placeholder, icon, onPress, ...field }: Picker
   const boxStyle = useFieldBoxStyle(field);
   return (
     <FieldFrame {...field}>
-      <Touchable aria-label={`${field.label}, ${text ?? placeholder}`} disabled={field.isDisabled} onPress={onPress} style={boxStyle}>
-        <Text color={text ? 'textPrimary' : 'textSecondary'} style={styles.pickerText}>{text ?? placeholder}</Text>
+      <Touchable
+        aria-label={`${field.label}, ${text ?? placeholder}`}
+        accessibilityHint={field.error ?? field.hint}
+        disabled={field.isDisabled}
+        onPress={onPress}
+        style={boxStyle}
+      >
+        <Text color={text ? 'textPrimary' : 'textSecondary'} style={styles.pickerText}>
+          {text ?? placeholder}
+        </Text>
         <Icon name={icon} size={18} color="textSecondary" />
       </Touchable>
     </FieldFrame>
@@ -67,11 +82,26 @@ export function PickerBox({ text, placeholder, icon, onPress, ...field }: Picker
 }
 
 /** 16 points, because Safari on iOS zooms in on a smaller input. The field box shows the focus. */
-export const INPUT_TEXT_STYLE = { flex: 1, minWidth: 0, fontFamily: FONTS.regular, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' } as const;
+export const INPUT_TEXT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  fontFamily: FONTS.regular,
+  fontSize: 16,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+} as const;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   label: { fontSize: 14, marginBottom: 2 },
-  box: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 50, paddingHorizontal: 14, borderRadius: RADII.md, borderWidth: 1 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 50,
+    paddingHorizontal: 14,
+    borderRadius: RADII.md,
+    borderWidth: 1,
+  },
   pickerText: { flex: 1, fontSize: 16, paddingVertical: SPACING.sm },
 });

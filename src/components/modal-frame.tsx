@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { ModalWindow } from './modal-window';
 import { Text } from './text';
+import { useDragToClose } from './use-drag-to-close';
 
 export interface ModalFrameProps {
   title: string;
@@ -28,60 +31,63 @@ export function ModalFrame({
   footer,
   isScrollable = true,
   children,
+  isStacked,
   overlay,
-}: ModalFrameProps & { overlay?: ReactNode }): ReactNode {
+}: ModalFrameProps & { isStacked: boolean; overlay?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const { translateY, dragHandlers } = useDragToClose(onClose);
+  const bottomInset = isWide ? 0 : insets.bottom;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+    <ModalWindow label={title} isStacked={isStacked} onClose={onClose}>
+      {/* Focus events bubble through the React tree, and would scroll the `FormScrollView` beneath the window. */}
+      <View onFocus={(event) => event.stopPropagation()} style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <Pressable accessible={false} tabIndex={-1} aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
           style={[styles.container, { marginTop: insets.top + SPACING.xxl }, isWide && styles.wideContainer]}
         >
-          <View
+          <Animated.View
             style={[
               styles.panel,
-              { backgroundColor: colors.background, paddingBottom: SPACING.lg + (isWide ? 0 : insets.bottom) },
+              {
+                backgroundColor: colors.background,
+                paddingBottom: SPACING.lg + bottomInset,
+                transform: [{ translateY }],
+              },
               isWide && styles.dialog,
               !isScrollable && styles.fixedHeight,
             ]}
           >
-            <Row align="flex-start" style={styles.header}>
-              <Column fill gap="xs" style={styles.titles}>
-                <Text variant="heading" role="heading" aria-level={2}>
-                  {title}
-                </Text>
-                {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
-              </Column>
-              <IconButton icon="close" variant="flat" label={t('common.close')} onPress={onClose} />
-            </Row>
+            <View {...(!isWide && dragHandlers)} style={!isWide && styles.dragArea}>
+              {!isWide && <View style={[styles.grabber, { backgroundColor: colors.border }]} />}
+              <Row align="flex-start" style={styles.header}>
+                <Column fill gap="xs" style={styles.titles}>
+                  <Text variant="heading" role="heading" aria-level={2}>
+                    {title}
+                  </Text>
+                  {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
+                </Column>
+                <IconButton icon="close" variant="flat" label={t('common.close')} onPress={onClose} />
+              </Row>
+            </View>
             {!isScrollable && <View style={[styles.fill, styles.content]}>{children}</View>}
             {isScrollable && !!children && (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
             )}
             {!!footer && (
               <Column gap="sm" style={styles.footer}>
                 {footer}
               </Column>
             )}
-          </View>
+          </Animated.View>
         </KeyboardAvoidingView>
         {overlay}
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -92,6 +98,16 @@ const styles = StyleSheet.create({
   panel: { width: '100%', maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
   dialog: { maxWidth: 500, borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
   fixedHeight: { height: 640 },
+  // Without these, a browser would scroll the page or select the title instead of dragging the sheet.
+  dragArea: { touchAction: 'none', userSelect: 'none' },
+  grabber: {
+    position: 'absolute',
+    top: SPACING.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: RADII.full,
+  },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
   titles: { paddingTop: 9, paddingBottom: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.md },

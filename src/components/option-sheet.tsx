@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { matchesSearch } from '@/lib/matches-search';
 import { Column } from './layout';
@@ -30,31 +31,39 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose }:
       onClose();
       onChange(optionValue);
     }
-    return <OptionCard key={String(optionValue)} {...option} isSelected={optionValue === value} onPress={selectOption} />;
+    return (
+      <OptionCard key={String(optionValue)} {...option} isSelected={optionValue === value} onPress={selectOption} />
+    );
   }
 
   if (options.length <= MAX_UNSEARCHABLE_OPTION_COUNT) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <Column gap="sm" role="radiogroup" aria-label={title}>{options.map(renderOption)}</Column>
+        <Column gap="sm" role="radiogroup" aria-label={title}>
+          {options.map(renderOption)}
+        </Column>
       </Sheet>
     );
   }
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
       <SearchField label={t('common.search')} value={search} onChange={setSearch} />
-      <FlatList
+      <FlashList
         role="radiogroup"
         aria-label={title}
         data={options.filter((option) => matchesSearch(option.label, search))}
-        renderItem={({ item }) => renderOption(item)}
+        renderItem={({ item }) => <View style={styles.row}>{renderOption(item)}</View>}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<Text color="textSecondary" align="center">{t('common.noMatches')}</Text>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center">
+            {t('common.noMatches')}
+          </Text>
+        }
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.sm } });

@@ -172,7 +172,12 @@ export function ScreenFrame({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator and the tab bar, which need no padding while it is open.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.frame, { backgroundColor: colors.background }]}
+    >
       <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>
         <OfflineBanner />
         {!isTab && header}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { FormScrollView } from './form-scroll-view';
 import { Column } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
@@ -9,10 +10,12 @@ export function Screen({ children, ...frameProps }: ScreenFrameProps & { childre
   return (
     <ScreenFrame {...frameProps}>
       {({ columnStyle, scrollingHeader, bottomPadding, refreshControl }) => (
-        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={{ paddingBottom: bottomPadding }}>
+        <FormScrollView refreshControl={refreshControl} contentContainerStyle={{ paddingBottom: bottomPadding }}>
           {scrollingHeader}
-          <Column gap="lg" style={[columnStyle, styles.content]}>{children}</Column>
-        </ScrollView>
+          <Column gap="lg" style={[columnStyle, styles.content]}>
+            {children}
+          </Column>
+        </FormScrollView>
       )}
     </ScreenFrame>
   );

@@ -36,9 +36,18 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={1.6}
         style={[INPUT_TEXT_STYLE, styles.input, { color: colors.textPrimary }]}
       />
-      {value !== '' && <IconButton icon="close-circle" variant="flat" color="textSecondary" label={t('common.clear')} onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          variant="flat"
+          color="textSecondary"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
     </View>
   );
 }

@@ -6,7 +6,8 @@ import { FieldFrame, type FieldProps, INPUT_TEXT_STYLE, useFieldBoxStyle } from 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style' | 'onFocus' | 'onBlur'> {
   value: string;
   onChange: (text: string) => void;
   icon?: IconName;
@@ -15,7 +16,16 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, isDisabled, onChange, icon, suffix, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  isDisabled,
+  onChange,
+  icon,
+  suffix,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ error, isDisabled }, isFocused);
@@ -25,6 +35,7 @@ export function TextField({ label, hint, error, isDisabled, onChange, icon, suff
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           readOnly={isDisabled}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
@@ -32,7 +43,12 @@ export function TextField({ label, hint, error, isDisabled, onChange, icon, suff
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.6}
-          style={[INPUT_TEXT_STYLE, styles.input, inputProps.multiline && styles.multiline, { color: colors.textPrimary }]}
+          style={[
+            INPUT_TEXT_STYLE,
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.textPrimary },
+          ]}
           {...inputProps}
         />
         {!!suffix && <Text color="textSecondary">{suffix}</Text>}

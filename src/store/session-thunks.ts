@@ -1,3 +1,4 @@
+import { toApiError } from '@/api/api-error';
 import { api, type Profile } from '@/api/generated';
 import { sendRequest } from '@/api/send-request';
 import { deleteSecret, readSecret, writeSecret } from '@/lib/secret-storage';
@@ -21,13 +22,18 @@ export function startSession(token: string): AppThunk<Promise<Profile>> {
     const { data, error } = await sendRequest(apiUrl, token, { url: '/me' });
     if (error) throw error;
     const profile = data as Profile;
-    await writeSecret(SESSION_STORAGE_KEY, JSON.stringify({ token, userId: profile.id } satisfies StoredSession));
+    const storedSession: StoredSession = { token, userId: profile.id };
+    // The sign-in code is already spent, so a failed write only limits the session to this launch.
+    await writeSecret(SESSION_STORAGE_KEY, JSON.stringify(storedSession)).catch(() => undefined);
     dispatch(sessionStarted({ token, profile }));
     return profile;
   };
 }
 
-/** Restores the stored session. The persisted profile is used only when it belongs to the token's user. */
+/**
+ * Restores the stored session. The persisted profile is used only when it belongs to the token's user. Otherwise, as
+ * after a reinstall on iOS, where the keychain outlives the app, the server validates the token first.
+ */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     try {
@@ -36,8 +42,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
       if (!storedSession) dispatch(profile ? sessionEnded({ isExpired: false }) : sessionNotFound());
       else if (profile?.id === storedSession.userId) dispatch(sessionRestored(storedSession.token));
       else await dispatch(startSession(storedSession.token));
-    } catch {
-      dispatch(sessionNotFound());
+    } catch (error) {
+      const isTokenRefused = toApiError(error).status === 401;
+      dispatch(isTokenRefused ? sessionEnded({ isExpired: false }) : sessionNotFound());
     }
   };
 }
