@@ -4,6 +4,7 @@ import { Entry } from '../src/entries/entry.entity.js';
 import { License } from '../src/licenses/license.entity.js';
 import { StartPosition } from '../src/start-lists/start-position.entity.js';
 import { User } from '../src/users/user.entity.js';
+import { interleaveWithTransaction } from './support/concurrent-transaction.js';
 import { createEntryFixture } from './support/entry-fixture.js';
 import { createFactories } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
@@ -218,6 +219,20 @@ describe('move', () => {
 
     expect(await server.manager.findOneBy(Dog, { id: dog.id })).toMatchObject({ sizeCategory: 'I' });
     expect(await findNotices()).toMatchObject([{ type: 'entry_moved', params: { isSizeChanged: true } }]);
+  });
+
+  it('to another size does not deadlock with a rename of the dog', async () => {
+    const { event, trial, dog, postReviewAction } = await createEntryFixture(server);
+    const entry = await createEntry(trial, dog);
+    const targetTrial = await createTrial(event, { sizeCategory: 'I' });
+
+    const response = await interleaveWithTransaction(server, {
+      firstWrite: (manager) => manager.update(Dog, dog.id, { heightCm: 44 }),
+      sendRequest: () => postReviewAction('move', { moves: [{ entryId: entry.id, trialId: targetTrial.id }] }),
+      secondWrite: (manager) => manager.update(Dog, dog.id, { name: 'Chispa' }),
+    });
+
+    expect(response.status).toBe(204);
   });
 
   it('reuses a withdrawn entry in the target trial', async () => {

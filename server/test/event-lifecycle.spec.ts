@@ -132,6 +132,17 @@ describe('cancelling an event', () => {
     expect((await getManagedEvent()).trials).toMatchObject([{ acceptedCount: 0 }, { acceptedCount: 1 }]);
   });
 
+  it('withdraws the waitlist of a trial with published results', async () => {
+    const { event, requestAction, getManagedEvent } = await createFixture({ status: 'running' });
+    const publishedTrial = await factories.createTrial(event, { ring: 2, resultsPublished: true });
+    const dog = await factories.createDog(await factories.createUser());
+    await factories.createEntry(publishedTrial, dog, { status: 'submitted' });
+
+    await requestAction('cancel').expect(204);
+
+    expect((await getManagedEvent()).trials).toMatchObject([{}, { id: publishedTrial.id, submittedCount: 0 }]);
+  });
+
   it('notifies a handler with several entries once', async () => {
     const { event, trial, requestAction } = await createFixture();
     const dog = await factories.createDog(await factories.createUser());

@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { Trial } from '../src/events/trial.entity.js';
+import type { Federation } from '../src/federations/federation.entity.js';
 import { License } from '../src/licenses/license.entity.js';
+import { interleaveWithTransaction } from './support/concurrent-transaction.js';
 import { createFactories } from './support/factories.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -23,13 +26,24 @@ const RANKING_INPUT = {
   bestResultCount: 8,
 };
 
-async function createManagedFederation() {
-  const federation = await createFederation();
+async function createManagedFederation(federationValues?: Partial<Federation>) {
+  const federation = await createFederation(federationValues);
   const client = server.createClient(await createMember(federation, 'officer'));
   const createDogLicense = async (values: Partial<License>) =>
     createLicense(await createDog(await createUser()), federation, values);
   return { federation, client, path: `/federations/${federation.id}`, createDogLicense };
 }
+
+it('does not count the license of a deleted dog, which the register omits', async () => {
+  const { federation, client, path } = await createManagedFederation();
+  const owner = await createUser();
+  const dog = await createDog(owner);
+  await createLicense(dog, federation);
+
+  await server.createClient(owner).delete(`/dogs/${dog.id}`).expect(204);
+
+  expect((await client.get(`${path}/setup`)).body.approvedLicenseCount).toBe(0);
+});
 
 describe('regime', () => {
   it.each([
@@ -79,6 +93,23 @@ describe('season start', () => {
     expect((await client.get(`${path}/setup`)).body.isSeasonStartLocked).toBe(false);
   });
 
+  it.each([
+    { previousMonth: 9, seasonStartMonth: 1, seasons: [2026, 2027], expectedSeasons: [2027, 2028] },
+    { previousMonth: 1, seasonStartMonth: 9, seasons: [2027, 2028], expectedSeasons: [2026, 2027] },
+  ])(
+    'keeps pending licenses in the current and next season when it moves to month $seasonStartMonth',
+    async ({ previousMonth, seasonStartMonth, seasons, expectedSeasons }) => {
+      const { federation, client, path } = await createManagedFederation({ seasonStartMonth: previousMonth });
+      const dog = await createDog(await createUser());
+      for (const season of seasons) await createLicense(dog, federation, { status: 'pending', season });
+
+      await client.patch(path).send({ seasonStartMonth }).expect(200);
+
+      const licenses = await server.manager.find(License, { where: { dogId: dog.id }, order: { season: 'ASC' } });
+      expect(licenses.map((license) => license.season)).toEqual(expectedSeasons);
+    },
+  );
+
   it('keeps a ranking definition for the current season', async () => {
     server.clock.setTime('2026-03-01T12:00:00Z');
     const { client, path } = await createManagedFederation();
@@ -97,7 +128,7 @@ describe('competition models', () => {
     const { federation, client, path } = await createManagedFederation();
     const trial = await createTrial(await createEvent(await createClub(federation)), { startListPublished });
     const listModels = async () => (await client.get(`${path}/competition-models`)).body.items;
-    return { client, modelPath: `/competition-models/${trial.modelId}`, listModels };
+    return { client, trial, modelPath: `/competition-models/${trial.modelId}`, listModels };
   }
 
   it('saves new values while no start list is published', async () => {
@@ -112,6 +143,17 @@ describe('competition models', () => {
     const { client, modelPath } = await createUsedModel(true);
 
     const { body } = await client.put(modelPath).send({ ...MODEL_INPUT, maxRefusals: 4 });
+
+    expect(body.code).toBe('COMPETITION_MODEL_LOCKED');
+  });
+
+  it('refuses new values while a start list is being published', async () => {
+    const { client, trial, modelPath } = await createUsedModel(false);
+
+    const { body } = await interleaveWithTransaction(server, {
+      firstWrite: (manager) => manager.update(Trial, trial.id, { startListPublished: true }),
+      sendRequest: () => client.put(modelPath).send({ ...MODEL_INPUT, maxRefusals: 4 }),
+    });
 
     expect(body.code).toBe('COMPETITION_MODEL_LOCKED');
   });

@@ -79,6 +79,16 @@ it('finishes the event with its last trial', async () => {
   expect(await server.manager.findOneBy(Event, { id: fixture.event.id })).toMatchObject({ status: 'finished' });
 });
 
+it('does not finish the event while another trial has entries to review', async () => {
+  const secondDayTrial = await fixture.factories.createTrial(fixture.event, { date: '2027-03-02' });
+  const dog = await fixture.factories.createDog(fixture.handler);
+  await fixture.factories.createEntry(secondDayTrial, dog, { status: 'submitted' });
+
+  await publishTrials([await fixture.createScoredTrial({ A: {} })]).expect(204);
+
+  expect(await server.manager.findOneBy(Event, { id: fixture.event.id })).toMatchObject({ status: 'running' });
+});
+
 it('tells the organiser who has no run', async () => {
   await fixture.createScoredTrial({ A: {}, B: null });
 
@@ -91,7 +101,12 @@ it('counts the overwritten runs of each trial', async () => {
   const trial = await fixture.createScoredTrial({ A: null });
   const judge = await fixture.factories.createMember(fixture.club, 'judge');
   const run = { trialId: trial.id, entryId: trial.entries.A!.id, refusals: 0, timeSeconds: 38, manualOutcome: null };
-  const runs = [0, 1].map((faults) => ({ ...run, faults, id: randomUUID(), confirmedAt: `2027-03-01T11:0${faults}:00Z` }));
+  const runs = [0, 1].map((faults) => ({
+    ...run,
+    faults,
+    id: randomUUID(),
+    confirmedAt: `2027-03-01T11:0${faults}:00Z`,
+  }));
   await server.createClient(judge).post('/runs/sync').send({ runs }).expect(200);
 
   const { body } = await fixture.staffClient.get(`/events/${fixture.event.id}/results`);

@@ -94,7 +94,7 @@ it('refuses a second decision', async () => {
 it('applies the run of a moved entry in its new trial', async () => {
   const ring = await createRing(server);
   const upload = createRunUpload(ring.entry);
-  const newTrial = await createTrial(ring.event, { sizeCategory: 'I' });
+  const newTrial = await createTrial(ring.event, { sizeCategory: 'I', startListPublished: true });
   await server.manager.update(Entry, ring.entry.id, { trialId: newTrial.id });
   await ring.syncRuns([upload]);
   await decideHeldRun(ring.staff, upload.id, 'apply');
@@ -110,6 +110,31 @@ it.each([
   await server.manager.update(Trial, ring.trial.id, trialValues);
 
   expect((await decideHeldRun(ring.admin, ring.upload.id, 'apply')).body.code).toBe(code);
+});
+
+it('refuses to apply the run of an entry that moved to a trial without a published start list', async () => {
+  const ring = await createRing(server);
+  const upload = createRunUpload(ring.entry);
+  const newTrial = await createTrial(ring.event, { sizeCategory: 'I' });
+  await server.manager.update(Entry, ring.entry.id, { trialId: newTrial.id });
+  await ring.syncRuns([upload]);
+
+  expect((await decideHeldRun(ring.staff, upload.id, 'apply')).body.code).toBe('RUN_START_LIST_UNPUBLISHED');
+});
+
+it('refuses to delete a trial whose only entry moved away and left a held run', async () => {
+  const ring = await createRing(server, 1);
+  const client = server.createClient(ring.staff);
+  const newTrial = await createTrial(ring.event, { sizeCategory: 'I' });
+  const moves = [{ entryId: ring.entry.id, trialId: newTrial.id }];
+  await client.post(`/events/${ring.event.id}/entries/move`).send({ moves }).expect(204);
+  await ring.syncRuns([createRunUpload(ring.entry)]);
+
+  const { body } = await client
+    .post(`/events/${ring.event.id}/trials/delete`)
+    .send({ version: ring.event.version, trialIds: [ring.trial.id] });
+
+  expect(body.code).toBe('TRIAL_HAS_ENTRIES');
 });
 
 it('requires an admin once the results are published', async () => {

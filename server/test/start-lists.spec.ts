@@ -147,6 +147,13 @@ describe('reordering', () => {
     expect(body.trials[0].starters).toMatchObject(['D', 'A', 'C', 'B'].map((dogName) => ({ dogName })));
   });
 
+  it('reads an upper-case trial id as the same trial', async () => {
+    const { trial, createEntries, getStarters } = await createFixture();
+    await factories.createStartList(trial, await createEntries(trial, ['A']));
+
+    expect(await getStarters({ ...trial, id: trial.id.toUpperCase() })).toMatchObject([{ dogName: 'A' }]);
+  });
+
   it('refuses a save based on an older version', async () => {
     const { trial, createEntries, saveOrder } = await createFixture();
     const [a, b] = await createEntries(trial, ['A', 'B']);

@@ -164,6 +164,16 @@ describe('editing trials', () => {
     expect(body.code).toBe('TRIAL_JUDGE_NOT_MEMBER');
   });
 
+  it('saves a trial whose unchanged judge has left the club', async () => {
+    const { event, updateTrials } = await createFixture();
+    const formerJudge = await factories.createUser();
+    const trial = await factories.createTrial(event, { judgeUserId: formerJudge.id });
+
+    const { body } = await updateTrials([trial], { judgeUserId: formerJudge.id, sctSeconds: 45 });
+
+    expect(body.trials).toMatchObject([{ judgeUserId: formerJudge.id, sctSeconds: 45 }]);
+  });
+
   it("refuses another event's trial", async () => {
     const { updateTrials } = await createFixture();
     const otherTrial = await factories.createTrial((await createFixture()).event);

@@ -1,6 +1,7 @@
 import { addMinutes, subMinutes } from 'date-fns';
 import { toInstant } from '../../src/common/time-zones.js';
 import type { Trial } from '../../src/events/trial.entity.js';
+import { RunConfirmation } from '../../src/runs/run-confirmation.entity.js';
 import { Run } from '../../src/runs/run.entity.js';
 import { type RawRun, toHundredths } from '../../src/scoring/score-run.js';
 import type { SeedContext } from './seed-context.js';
@@ -47,14 +48,19 @@ function seedTrialRuns(
   const courseFigures = createCourseFigures(context.random, trial);
   Object.assign(trial, courseFigures, { courseFiguresSetAt: startedAt });
   for (const [index, { record, competitor }] of entries.entries()) {
-    context.addRecord(Run, {
+    const run = {
       ...createRawRun(context.random, competitor.skill, courseFigures.sctSeconds),
       trialId: trial.id,
       entryId: record.id,
-      confirmationId: context.random.nextUuid(),
-      recordedBy: event.club.judge.id,
-      recordedAt: addMinutes(startedAt, index),
+    };
+    const { id, confirmedBy, confirmedAt } = context.addRecord(RunConfirmation, {
+      ...run,
+      isVoid: false,
+      status: 'counted',
+      confirmedBy: event.club.judge.id,
+      confirmedAt: addMinutes(startedAt, index),
     });
+    context.addRecord(Run, { ...run, confirmationId: id, recordedBy: confirmedBy, recordedAt: confirmedAt });
   }
 }
 

@@ -6,6 +6,8 @@ import { CONFIGURATION, type Configuration } from '../configuration/configuratio
 import { formatSeason, getSeason } from '../domain/seasons.js';
 import { countEntriesByTrial } from '../entries/entry-counts.js';
 import { Event } from '../events/event.entity.js';
+import { getJudgeName } from '../events/judge-name.js';
+import { SCHEDULE_ORDER } from '../events/schedule-order.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
@@ -71,7 +73,7 @@ export class EventDetailService {
     const trials = await manager.find(Trial, {
       where: { eventId },
       relations: { judgeUser: true },
-      order: { date: 'ASC', ring: 'ASC', sequenceIndex: 'ASC', id: 'ASC' },
+      order: SCHEDULE_ORDER,
     });
     const entryCounts = await countEntriesByTrial(
       manager,
@@ -79,7 +81,7 @@ export class EventDetailService {
     );
     return trials.map((trial) =>
       Object.assign(trial, {
-        judgeName: trial.judgeUser?.name ?? trial.judgeName,
+        judgeName: getJudgeName(trial),
         entryCount: entryCounts.get(trial.id)?.activeCount ?? 0,
       }),
     );

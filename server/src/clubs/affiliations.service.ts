@@ -143,9 +143,6 @@ export class AffiliationsService {
     content: NoticeContent,
   ): Promise<void> {
     const userIds = await this.accessService.listPermittedUserIds(manager, orgId, permission);
-    await this.noticesService.sendNotices(
-      manager,
-      userIds.map((userId) => ({ ...content, userId })),
-    );
+    await this.noticesService.sendNoticeToUsers(manager, userIds, content);
   }
 }

@@ -4,6 +4,7 @@ import { Club } from '../clubs/club.entity.js';
 import { Clock } from '../common/clock.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
+import { countLicenses } from '../federations/license-counts.js';
 import { License } from '../licenses/license.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { listClubTasks } from './club-tasks.js';
@@ -36,14 +37,20 @@ export class OfficeDashboardsService {
     const now = this.clock.now();
     const season = getCurrentSeason(await manager.findOneByOrFail(Federation, { id: federationId }), now);
     const isPending = { federationId, status: 'pending', season: MoreThanOrEqual(season) } as const;
-    const [pendingLicenseCount, oldestRequest, approvedLicenseCount, pendingAffiliationCount, affiliatedClubCount, upcomingEvents] = await Promise.all([
-      manager.countBy(License, isPending),
-      manager.findOne(License, { where: isPending, order: { createdAt: 'ASC' } }),
-      manager.countBy(License, { federationId, status: 'approved', season }),
-      manager.countBy(Club, { federationId, affiliationStatus: 'pending' }),
-      manager.countBy(Club, { federationId, affiliationStatus: 'affiliated' }),
-      listDashboardEvents(manager, userId, now, { filters: { federationId } }),
-    ]);
-    return { pendingLicenseCount, oldestRequestAt: oldestRequest?.createdAt ?? null, approvedLicenseCount, pendingAffiliationCount, affiliatedClubCount, upcomingEvents };
+    const [licenseCounts, oldestRequest, pendingAffiliationCount, affiliatedClubCount, upcomingEvents] =
+      await Promise.all([
+        countLicenses(manager, federationId, season),
+        manager.findOne(License, { where: isPending, order: { createdAt: 'ASC' } }),
+        manager.countBy(Club, { federationId, affiliationStatus: 'pending' }),
+        manager.countBy(Club, { federationId, affiliationStatus: 'affiliated' }),
+        listDashboardEvents(manager, userId, now, { filters: { federationId } }),
+      ]);
+    return {
+      ...licenseCounts,
+      oldestRequestAt: oldestRequest?.createdAt ?? null,
+      pendingAffiliationCount,
+      affiliatedClubCount,
+      upcomingEvents,
+    };
   }
 }

@@ -8,7 +8,7 @@ import { type FutureEntry, listFutureEntries } from './future-entries.js';
 import type { ActiveDog } from './own-dog.js';
 import { loadVaccinationEndDates } from './vaccination-end-dates.js';
 
-interface DogRecords {
+interface DogStates {
   vaccinationEndDates: Map<string, string>;
   futureEntries: FutureEntry[];
   licenses: License[];
@@ -20,7 +20,7 @@ function getBestLicenseStatus(licenses: License[], now: Date): OwnDog['licenseSt
   return statuses.includes('pending') ? 'pending' : 'none';
 }
 
-async function loadDogRecords(manager: EntityManager, dogIds: string[], now: Date): Promise<DogRecords> {
+async function loadDogStates(manager: EntityManager, dogIds: string[], now: Date): Promise<DogStates> {
   return {
     vaccinationEndDates: await loadVaccinationEndDates(manager, dogIds),
     futureEntries: await listFutureEntries(manager, dogIds, now),
@@ -28,12 +28,12 @@ async function loadDogRecords(manager: EntityManager, dogIds: string[], now: Dat
   };
 }
 
-function toOwnDog(dog: ActiveDog, records: DogRecords, now: Date): OwnDog {
-  const licenses = records.licenses.filter((license) => license.dogId === dog.id);
+function toOwnDog(dog: ActiveDog, states: DogStates, now: Date): OwnDog {
+  const licenses = states.licenses.filter((license) => license.dogId === dog.id);
   const licenseStatus = getBestLicenseStatus(licenses, now);
-  const hasFutureEntries = records.futureEntries.some((entry) => entry.dogId === dog.id);
+  const hasFutureEntries = states.futureEntries.some((entry) => entry.dogId === dog.id);
   return {
-    ...toDogProfile(dog, records.vaccinationEndDates),
+    ...toDogProfile(dog, states.vaccinationEndDates),
     licenseStatus,
     hasFutureEntries,
     isMicrochipLocked: hasFutureEntries || licenseStatus === 'approved',
@@ -42,11 +42,11 @@ function toOwnDog(dog: ActiveDog, records: DogRecords, now: Date): OwnDog {
 
 /** Adds to `dog` its vaccination state, its license state and its locks. */
 export async function describeDog(manager: EntityManager, dog: ActiveDog, now: Date): Promise<OwnDog> {
-  return toOwnDog(dog, await loadDogRecords(manager, [dog.id], now), now);
+  return toOwnDog(dog, await loadDogStates(manager, [dog.id], now), now);
 }
 
 export async function describeDogs(manager: EntityManager, dogs: ActiveDog[], now: Date): Promise<OwnDog[]> {
   const dogIds = dogs.map((dog) => dog.id);
-  const records = await loadDogRecords(manager, dogIds, now);
-  return dogs.map((dog) => toOwnDog(dog, records, now));
+  const states = await loadDogStates(manager, dogIds, now);
+  return dogs.map((dog) => toOwnDog(dog, states, now));
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { Dog } from '../dogs/dog.entity.js';
+import { lockOwnDog } from '../dogs/own-dog.js';
 import { isEntryActive } from '../domain/entry-status.js';
 import { assertBelowMaximumEntryCount } from '../entries/entry-capacity.js';
 import { countEntriesByTrial } from '../entries/entry-counts.js';
@@ -43,10 +44,13 @@ export class EntryMovesService {
       const [firstMove] = pendingMoves;
       if (!firstMove) return;
 
-      for (const move of pendingMoves) await this.moveEntry(manager, event, move);
       const { dogId, dogName, handlerId } = firstMove.entry;
+      // A rename locks the dog and then, through the revision triggers, its trials. The same order avoids a deadlock.
+      const dog = await lockOwnDog(manager, handlerId, dogId);
+      for (const move of pendingMoves) await this.moveEntry(manager, event, move);
+
       const { id: trialId, discipline, level, sizeCategory } = firstMove.targetTrial;
-      const isSizeChanged = !(await manager.existsBy(Dog, { id: dogId, sizeCategory }));
+      const isSizeChanged = dog.sizeCategory !== sizeCategory;
       if (isSizeChanged) await manager.update(Dog, dogId, { sizeCategory });
 
       await this.startListsService.syncWithEntries(

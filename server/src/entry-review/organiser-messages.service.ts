@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { listEnteredHandlerIds } from '../events/entered-handlers.js';
 import { Event } from '../events/event.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { NoticesService } from '../notices/notices.service.js';
@@ -27,18 +28,10 @@ export class OrganiserMessagesService {
     await this.rateLimitsService.consumeQuota(MESSAGES_PER_EVENT, eventId);
 
     return this.dataSource.transaction(async (manager) => {
-      const recipients = await manager.sql<{ handlerId: string }[]>`
-        SELECT DISTINCT entries.handler_id AS "handlerId"
-        FROM trials
-        JOIN entries ON entries.trial_id = trials.id AND entries.status IN ('submitted', 'accepted')
-        JOIN users ON users.id = entries.handler_id AND users.deleted_at IS NULL
-        WHERE trials.event_id = ${eventId}`;
+      const handlerIds = await listEnteredHandlerIds(manager, eventId);
       const params = { eventId, eventTitle: event.title, clubName: event.club.name, message };
-      await this.noticesService.sendNotices(
-        manager,
-        recipients.map(({ handlerId }) => ({ userId: handlerId, type: 'organiser_message', params })),
-      );
-      return { recipientCount: recipients.length };
+      await this.noticesService.sendNoticeToUsers(manager, handlerIds, { type: 'organiser_message', params });
+      return { recipientCount: handlerIds.length };
     });
   }
 }

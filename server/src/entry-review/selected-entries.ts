@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { groupBy } from '../common/group-by.js';
 import type { Entry } from '../entries/entry.entity.js';
 import type { Event } from '../events/event.entity.js';
 import { Trial } from '../events/trial.entity.js';
@@ -52,17 +53,10 @@ interface HandlerSummary {
 
 /** Summarizes `entries` once per handler, for one notice each. */
 export function summarizeByHandler(entries: SelectedEntry[]): HandlerSummary[] {
-  const groups = new Map<string, { namesByDogId: Map<string, string>; entryCount: number }>();
-  for (const { handlerId, dogId, dogName } of entries) {
-    const group = groups.get(handlerId) ?? { namesByDogId: new Map<string, string>(), entryCount: 0 };
-    group.namesByDogId.set(dogId, dogName);
-    group.entryCount += 1;
-    groups.set(handlerId, group);
-  }
-  return [...groups].map(([userId, { namesByDogId, entryCount }]) => ({
+  return [...groupBy(entries, (entry) => entry.handlerId)].map(([userId, handlerEntries]) => ({
     userId,
-    dogNames: [...namesByDogId.values()],
-    entryCount,
+    dogNames: [...new Map(handlerEntries.map(({ dogId, dogName }) => [dogId, dogName])).values()],
+    entryCount: handlerEntries.length,
   }));
 }
 

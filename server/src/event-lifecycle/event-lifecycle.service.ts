@@ -50,11 +50,10 @@ export class EventLifecycleService {
     });
   }
 
-  /** Trials with published results keep their entries, so that those results and their points stay. */
   cancelEvent(userId: string, eventId: string, reason: string): Promise<void> {
     return this.eventWriter.runAction(userId, eventId, 'cancel', async (manager, event) => {
       await saveChanges(manager, event, { status: EVENT_TRANSITIONS.cancel.to, cancellationReason: reason });
-      const trials = await manager.findBy(Trial, { eventId, resultsPublished: false });
+      const trials = await manager.findBy(Trial, { eventId });
       const params = { eventId, eventTitle: event.title, reason };
       await this.withdrawEntries(manager, trials, { type: 'event_cancelled', params });
     });
@@ -75,20 +74,25 @@ export class EventLifecycleService {
     });
   }
 
-  /** Withdraws the active entries of `trials` and sends `notice` once to each of their handlers. */
+  /**
+   * Withdraws the active entries of `trials` and sends `notice` once to each of their handlers.
+   * The entries of published results stay accepted, so that those results and their points stay.
+   */
   private async withdrawEntries(manager: EntityManager, trials: Trial[], notice: NoticeContent): Promise<void> {
     const trialIds = trials.map((trial) => trial.id);
     const handlers = await manager.sql<{ userId: string }[]>`
       WITH withdrawn AS (
-        UPDATE entries SET status = 'withdrawn'
-        WHERE trial_id = ANY(${trialIds}) AND status IN ('submitted', 'accepted')
+        UPDATE entries SET status = 'withdrawn' FROM trials
+        WHERE trials.id = entries.trial_id AND trials.id = ANY(${trialIds})
+          AND (status = 'submitted' OR (status = 'accepted' AND NOT trials.results_published))
         RETURNING handler_id
       )
       SELECT DISTINCT handler_id AS "userId" FROM withdrawn`;
     await this.startListsService.syncWithEntries(manager, trialIds);
-    await this.noticesService.sendNotices(
+    await this.noticesService.sendNoticeToUsers(
       manager,
-      handlers.map(({ userId }) => ({ ...notice, userId })),
+      handlers.map(({ userId }) => userId),
+      notice,
     );
   }
 }

@@ -8,6 +8,7 @@ import { AccessService } from '../memberships/access.service.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { getDefaultModelId } from './default-model.js';
+import { listEnteredHandlerIds } from './entered-handlers.js';
 import { assertValidDateRange, chooseTrialDayOffset, getDayOffset } from './event-dates.js';
 import type { EventDuplication, EventFields, EventUpdate } from './event-editor.schemas.js';
 import { getEventStatus } from './event-status.js';
@@ -96,16 +97,10 @@ export class EventEditorService {
   }
 
   private async notifyHandlers(manager: EntityManager, eventId: string, fields: EventFields): Promise<void> {
-    const handlers = await manager.sql<{ userId: string }[]>`
-      SELECT DISTINCT entries.handler_id AS "userId"
-      FROM entries JOIN trials ON trials.id = entries.trial_id
-      WHERE trials.event_id = ${eventId} AND entries.status IN ('submitted', 'accepted')`;
+    const handlerIds = await listEnteredHandlerIds(manager, eventId);
     const { title, startDate, endDate, venue } = fields;
     const params = { eventId, eventTitle: title, startDate, endDate, venue };
-    await this.noticesService.sendNotices(
-      manager,
-      handlers.map(({ userId }) => ({ userId, type: 'event_changed', params })),
-    );
+    await this.noticesService.sendNoticeToUsers(manager, handlerIds, { type: 'event_changed', params });
   }
 }
 

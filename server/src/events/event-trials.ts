@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { ProblemException } from '../problems/problem.exception.js';
+import { SCHEDULE_ORDER } from './schedule-order.js';
 import { Trial } from './trial.entity.js';
 
 interface TrialCounts {
@@ -17,7 +18,7 @@ export async function findEventTrials(manager: EntityManager, eventId: string): 
   const trials = await manager.find(Trial, {
     where: { eventId },
     relations: { judgeUser: true },
-    order: { date: 'ASC', ring: 'ASC', sequenceIndex: 'ASC', id: 'ASC' },
+    order: SCHEDULE_ORDER,
   });
   const rows = await manager.sql<(TrialCounts & { id: string })[]>`
     SELECT trials.id, count(entries.id) AS "entryCount",

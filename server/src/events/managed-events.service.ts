@@ -10,6 +10,7 @@ import { getEventStatus } from './event-status.js';
 import { EVENT_ACTIONS, isEventActionAllowed } from './event-transitions.js';
 import { findEventTrials } from './event-trials.js';
 import { Event, type EventStatus } from './event.entity.js';
+import { getJudgeName } from './judge-name.js';
 import type { ClubEventGroup, ClubEventPage, ClubEventsQuery, ManagedEvent } from './managed-event.schemas.js';
 import { getPublicationBlockers } from './publication-blockers.js';
 
@@ -60,7 +61,7 @@ export class ManagedEventsService {
       federationName: event.federation.name,
       allowedActions: EVENT_ACTIONS.filter((action) => isEventActionAllowed(status, action)),
       publicationBlockers: status === 'draft' ? getPublicationBlockers(event, event.club, trials.length, now) : [],
-      trials: trials.map((trial) => ({ ...trial, judgeName: trial.judgeUser?.name ?? trial.judgeName })),
+      trials: trials.map((trial) => ({ ...trial, judgeName: getJudgeName(trial) })),
     };
   }
 

@@ -3,6 +3,7 @@ import { type EntityManager, In } from 'typeorm';
 import { LIMITS } from '../domain/limits.js';
 import { getNewSlots, getSlotKey } from '../domain/trial-slots.js';
 import { ProblemException } from '../problems/problem.exception.js';
+import { RunConfirmation } from '../runs/run-confirmation.entity.js';
 import { getDefaultModelId } from './default-model.js';
 import { assertTrialsEditable, findEventTrials, selectTrials } from './event-trials.js';
 import { EventWriterService } from './event-writer.service.js';
@@ -56,18 +57,20 @@ export class TrialEditorService {
       const selectedTrials = selectTrials(trials, trialIds);
       assertTrialsEditable(selectedTrials);
       if (changes.date) assertDatesWithinEvent(event, [changes.date], 'date');
-      await assertValidReferences(manager, event, changes);
+      // An assigned judge stays valid after leaving the club.
+      const isJudgeUnchanged = selectedTrials.every((trial) => trial.judgeUserId === changes.judgeUserId);
+      await assertValidReferences(manager, event, isJudgeUnchanged ? { modelId: changes.modelId } : changes);
 
       const applyChanges = <Original extends Trial>(trial: Original): Original => ({ ...trial, ...changes });
       for (const trial of selectedTrials) assertValidTrialUpdate(trial, applyChanges(trial));
-      const slotChangers = selectedTrials.filter((trial) => getSlotKey(applyChanges(trial)) !== getSlotKey(trial));
-      const slotKeepers = trials.filter((trial) => isTrialActive(trial) && !slotChangers.includes(trial));
-      assertSlotsAvailable(slotChangers.map(applyChanges), slotKeepers);
+      const slotChangedTrials = selectedTrials.filter((trial) => getSlotKey(applyChanges(trial)) !== getSlotKey(trial));
+      const otherTrials = trials.filter((trial) => isTrialActive(trial) && !slotChangedTrials.includes(trial));
+      assertSlotsAvailable(slotChangedTrials.map(applyChanges), otherTrials);
 
       if (Object.keys(changes).length === 0) return;
       await manager.update(Trial, { id: In(trialIds) }, toTrialColumns(changes, now));
-      const ringChangers = selectedTrials.filter((trial) => getRingKey(applyChanges(trial)) !== getRingKey(trial));
-      const movedTrials = ringChangers.map((trial) => ({ ...applyChanges(trial), startTime: null }));
+      const ringChangedTrials = selectedTrials.filter((trial) => getRingKey(applyChanges(trial)) !== getRingKey(trial));
+      const movedTrials = ringChangedTrials.map((trial) => ({ ...applyChanges(trial), startTime: null }));
       await saveSchedule(manager, appendToRings(movedTrials, trials));
     });
   }
@@ -78,6 +81,10 @@ export class TrialEditorService {
       const selectedTrials = selectTrials(trials, trialIds);
       const enteredTrial = selectedTrials.find((trial) => trial.entryCount > 0);
       if (enteredTrial) throw new ProblemException('TRIAL_HAS_ENTRIES', `Trial ${enteredTrial.id} has entries.`);
+      // An entry that moved to another trial leaves its confirmations behind.
+      if (await manager.existsBy(RunConfirmation, { trialId: In(trialIds) })) {
+        throw new ProblemException('TRIAL_HAS_ENTRIES', 'A trial in trialIds has run confirmations.');
+      }
       if (event.status !== 'draft' && selectedTrials.length === trials.length)
         assertNoBlockers(['EVENT_HAS_NO_TRIALS']);
 

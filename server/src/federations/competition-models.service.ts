@@ -43,11 +43,12 @@ export class CompetitionModelsService {
   updateModel(userId: string, modelId: string, input: CompetitionModelInput): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const model = await this.lockManagedModel(manager, userId, modelId);
+      // The update precedes the check because its revision trigger locks the model's trials against a publication.
+      await manager.update(CompetitionModel, modelId, input);
       const changesScoring = SCORING_FIELDS.some((field) => input[field] !== model[field]);
       if (changesScoring && (await manager.existsBy(Trial, { modelId, startListPublished: true }))) {
         throw new ProblemException('COMPETITION_MODEL_LOCKED', `A published start list uses model ${modelId}.`);
       }
-      await manager.update(CompetitionModel, modelId, input);
     });
   }
 

@@ -65,10 +65,7 @@ export class FederationCalendarService {
           ? { type: 'sanction_restored', params }
           : { type: 'sanction_revoked', params: { ...params, reason } };
       const organiserIds = await this.accessService.listPermittedUserIds(manager, event.clubId, 'events:manage');
-      await this.noticesService.sendNotices(
-        manager,
-        organiserIds.map((organiserId) => ({ ...content, userId: organiserId })),
-      );
+      await this.noticesService.sendNoticeToUsers(manager, organiserIds, content);
     });
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull, MoreThanOrEqual, Not } from 'typeorm';
+import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { Club } from '../clubs/club.entity.js';
 import { Clock } from '../common/clock.js';
 import { License } from '../licenses/license.entity.js';
@@ -17,6 +17,7 @@ import type {
   NewFederation,
 } from './federations.schemas.js';
 import { findRankingDefinition } from './find-ranking-definition.js';
+import { countLicenses } from './license-counts.js';
 import { lockFederation } from './lock-federation.js';
 import { RankingDefinition } from './ranking-definition.entity.js';
 
@@ -26,6 +27,18 @@ function hasApprovedAnyLicense(manager: EntityManager, federationId: string): Pr
     { federationId, status: 'approved' },
     { federationId, number: Not(IsNull()) },
   ]);
+}
+
+/** Renumbers the seasons of pending licenses, so that a request for the current or the next season remains one. */
+async function shiftPendingSeasons(manager: EntityManager, federationId: string, offset: number): Promise<void> {
+  if (offset === 0) return;
+  // `licenses_active_key` is checked per row, so each target season is vacated first.
+  const seasons = await manager.sql<{ season: number }[]>`
+    SELECT season FROM licenses WHERE federation_id = ${federationId} AND status = 'pending'
+    GROUP BY season ORDER BY season * ${offset}::integer DESC`;
+  for (const { season } of seasons) {
+    await manager.update(License, { federationId, status: 'pending', season }, { season: season + offset });
+  }
 }
 
 @Injectable()
@@ -60,19 +73,14 @@ export class FederationsService {
     await this.accessService.assertPermission(userId, federationId, 'federation:manage');
     const { manager } = this.dataSource;
     const profile = await this.getFederation(federationId);
-    const season = profile.currentSeason;
+
     return {
       ...profile,
       isSeasonStartLocked: await hasApprovedAnyLicense(manager, federationId),
       officerCount: await manager.countBy(Membership, { orgId: federationId, status: 'active' }),
       affiliatedClubCount: await manager.countBy(Club, { federationId, affiliationStatus: 'affiliated' }),
       competitionModelCount: await manager.countBy(CompetitionModel, { federationId }),
-      approvedLicenseCount: await manager.countBy(License, { federationId, status: 'approved', season }),
-      pendingLicenseCount: await manager.countBy(License, {
-        federationId,
-        status: 'pending',
-        season: MoreThanOrEqual(season),
-      }),
+      ...(await countLicenses(manager, federationId, profile.currentSeason)),
     };
   }
 
@@ -87,7 +95,9 @@ export class FederationsService {
         });
       }
 
+      const previousSeason = getCurrentSeason(federation, this.clock.now());
       const profile = this.toProfile(await manager.save(Object.assign(federation, changes)));
+      await shiftPendingSeasons(manager, federationId, profile.currentSeason - previousSeason);
       if (licenseRegime) await manager.update(License, { federationId, status: 'pending' }, { regime: licenseRegime });
       await this.ensureRankingDefinition(manager, profile);
       return profile;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, In, MoreThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { groupBy } from '../common/group-by.js';
 import { isConstraintViolation } from '../database/database-errors.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import type { Federation } from '../federations/federation.entity.js';
@@ -21,14 +22,11 @@ import { License } from './license.entity.js';
 type LicenseSubject = NoticeParams['license_approved'];
 
 /** Returns one notice subject per handler, each listing all that handler's dogs among `licenses`. */
-function groupByHandler(licenses: License[], federation: Federation): [handlerId: string, LicenseSubject][] {
-  const subjects = new Map<string, LicenseSubject>();
-  for (const { handlerId, dog } of licenses) {
-    const subject = subjects.get(handlerId) ?? { dogs: [], federationName: federation.name };
-    subject.dogs.push({ dogId: dog.id, dogName: dog.name });
-    subjects.set(handlerId, subject);
-  }
-  return [...subjects];
+function createNoticeSubjects(licenses: License[], federation: Federation): [handlerId: string, LicenseSubject][] {
+  return [...groupBy(licenses, (license) => license.handlerId)].map(([handlerId, handlerLicenses]) => [
+    handlerId,
+    { dogs: handlerLicenses.map(({ dog }) => ({ dogId: dog.id, dogName: dog.name })), federationName: federation.name },
+  ]);
 }
 
 function countOutcome(licenseIds: string[], decidedLicenses: License[]): LicenseDecisionOutcome {
@@ -69,7 +67,11 @@ export class LicenseDecisionsService {
         WHERE licenses.id = approval.id`.catch(rethrowDuplicateNumber);
       await this.noticesService.sendNotices(
         manager,
-        groupByHandler(licenses, federation).map(([userId, params]) => ({ userId, type: 'license_approved', params })),
+        createNoticeSubjects(licenses, federation).map(([userId, params]) => ({
+          userId,
+          type: 'license_approved',
+          params,
+        })),
       );
       return countOutcome(approval.licenseIds, licenses);
     });
@@ -86,7 +88,7 @@ export class LicenseDecisionsService {
       await this.markRejected(manager, officerId, licenses, reason);
       await this.noticesService.sendNotices(
         manager,
-        groupByHandler(licenses, federation).map(([userId, subject]) => ({
+        createNoticeSubjects(licenses, federation).map(([userId, subject]) => ({
           userId,
           type: 'license_rejected',
           params: { ...subject, reason },

@@ -42,6 +42,16 @@ export class AccessService {
     }
   }
 
+  /** Returns the ids of the organisations in which the user holds `permission`. */
+  async listPermittedOrgIds(userId: string, permission: Permission): Promise<string[]> {
+    const memberships = await this.dataSource.manager.findBy(Membership, {
+      userId,
+      status: 'active',
+      role: In(PERMITTED_ROLES[permission]),
+    });
+    return memberships.map((membership) => membership.orgId);
+  }
+
   /** Returns the ids of the users who hold `permission`, typically as the recipients of a notice. */
   async listPermittedUserIds(manager: EntityManager, orgId: string, permission: Permission): Promise<string[]> {
     const memberships = await manager.findBy(Membership, {

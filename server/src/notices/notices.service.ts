@@ -4,9 +4,9 @@ import { Clock } from '../common/clock.js';
 import type { Language } from '../common/common.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { type InvitationMailJob, MAIL_QUEUE, type NoticeMailJob } from './notice-mail.service.js';
-import type { NewNotice } from './notice-types.js';
+import type { NewNotice, NoticeContent } from './notice-types.js';
 
-/** Both methods write in the transaction of `manager`, so that nothing is sent unless the causing write commits. */
+/** Every method writes in the transaction of `manager`, so that nothing is sent unless the causing write commits. */
 @Injectable()
 export class NoticesService {
   constructor(
@@ -26,6 +26,14 @@ export class NoticesService {
       ON CONFLICT (user_id, deduplication_key) DO NOTHING
       RETURNING id AS "noticeId"`;
     await this.jobsService.enqueueJobs(manager, MAIL_QUEUE, jobs);
+  }
+
+  /** Sends `content` once to each distinct id in `userIds`. */
+  sendNoticeToUsers(manager: EntityManager, userIds: string[], content: NoticeContent): Promise<void> {
+    return this.sendNotices(
+      manager,
+      [...new Set(userIds)].map((userId) => ({ ...content, userId })),
+    );
   }
 
   /** Queues the mail of an invitation whose address has no account, and therefore no notice list. */

@@ -1,5 +1,4 @@
 import { ACCOUNT_PROBLEMS } from './codes/account.js';
-import { CATALOGUE_PROBLEMS } from './codes/catalogue.js';
 import { COMMON_PROBLEMS } from './codes/common.js';
 import { DOGS_PROBLEMS } from './codes/dogs.js';
 import { ENTRIES_PROBLEMS } from './codes/entries.js';
@@ -17,7 +16,6 @@ export const PROBLEM_STATUSES = {
   ...DOGS_PROBLEMS,
   ...LICENSES_PROBLEMS,
   ...ORGANISATIONS_PROBLEMS,
-  ...CATALOGUE_PROBLEMS,
   ...EVENTS_PROBLEMS,
   ...START_LISTS_PROBLEMS,
   ...ENTRIES_PROBLEMS,

@@ -5,10 +5,10 @@ import { Clock } from '../common/clock.js';
 import { LEVELS, SIZE_CATEGORIES } from '../common/common.schemas.js';
 import { createPage, parseCursor } from '../common/pagination.js';
 import { getSeason } from '../domain/seasons.js';
+import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { Trial } from '../events/trial.entity.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
-import { HANDLER_NAME_SQL } from '../results/load-trial-sheets.js';
 import type {
   RankingClass,
   RankingClassList,

@@ -1,17 +1,15 @@
 import { Any, type EntityManager } from 'typeorm';
 import { groupBy } from '../common/group-by.js';
 import { getSeason } from '../domain/seasons.js';
+import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
+import { isTrialCancelled } from '../events/trial-status.js';
 import { Trial } from '../events/trial.entity.js';
 import { RankingDefinition } from '../federations/ranking-definition.entity.js';
-import { isTrialCancelled } from '../runs/sync-rules.js';
 import { rankRuns } from '../scoring/rank-runs.js';
 import { scoreRun } from '../scoring/score-run.js';
 import { getSeasonPoints, type PointsRules } from '../scoring/season-points.js';
 import type { TrialResult } from './results.schemas.js';
 import type { SheetEntry, TrialSheet } from './trial-sheet.js';
-
-/** The name that results show for the row of `participants` and its handler's row of `users`. */
-export const HANDLER_NAME_SQL = `CASE WHEN users.deleted_at IS NULL THEN coalesce(participants.handler_name, users.name) END`;
 
 function listSheetEntries(manager: EntityManager, trialIds: string[]): Promise<SheetEntry[]> {
   return manager.query(
@@ -73,7 +71,7 @@ export async function loadTrialSheets(manager: EntityManager, trialIds: string[]
     trials.map((trial) => {
       const entries = entriesByTrialId.get(trial.id) ?? [];
       const results = rankEntries(trial, entries, findPointsRules(trial, definitions));
-      const isCancelled = !trial.resultsPublished && isTrialCancelled(trial, trial.event);
+      const isCancelled = isTrialCancelled(trial, trial.event);
       return [trial.id, { trial, isCancelled, entries, results }];
     }),
   );

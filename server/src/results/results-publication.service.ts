@@ -70,8 +70,8 @@ export class ResultsPublicationService {
   async exportResults(eventId: string, userId: string, language: Language): Promise<ExportedFile> {
     const event = await this.getManagedEvent(eventId, userId);
     const sheets = await this.sheetsService.listSheets({ eventId });
-    const heldSheets = sheets.filter((sheet) => !sheet.isCancelled);
-    return createResultsCsv(event.title, heldSheets, language);
+    const activeSheets = sheets.filter((sheet) => !sheet.isCancelled);
+    return createResultsCsv(event.title, activeSheets, language);
   }
 
   /** Publishes all of `trialIds` or none. Trials that are already published are skipped, so a retry is safe. */
@@ -96,12 +96,9 @@ export class ResultsPublicationService {
       );
       await finishEventIfComplete(manager, event, now);
 
-      const handlerIds = new Set(sheets.flatMap((sheet) => sheet.entries.map((entry) => entry.handlerId)));
+      const handlerIds = sheets.flatMap((sheet) => sheet.entries.map((entry) => entry.handlerId));
       const params = { eventId, eventTitle: event.title };
-      await this.noticesService.sendNotices(
-        manager,
-        [...handlerIds].map((handlerId) => ({ userId: handlerId, type: 'results_published', params })),
-      );
+      await this.noticesService.sendNoticeToUsers(manager, handlerIds, { type: 'results_published', params });
     });
   }
 

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { ExportedFile, Language } from '../common/common.schemas.js';
+import { getJudgeName } from '../events/judge-name.js';
 import { DISCIPLINES, Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { combineResults } from './combine-results.js';
@@ -31,7 +32,7 @@ export class TrialResultsService {
       ...sheet.trial,
       ...scheduledTrial,
       event: trial.event,
-      judgeName: trial.judgeUser?.name ?? trial.judgeName,
+      judgeName: getJudgeName(trial),
       cancellationReason: trial.cancellationReason ?? trial.event.cancellationReason,
       hasCombinedResults: (await this.listCombinedSheets(sheet)).length > 0,
       ownDogIds: await this.listOwnDogIds(trialId, userId),
@@ -77,9 +78,9 @@ export class TrialResultsService {
   private async listCombinedSheets({ trial }: TrialSheet): Promise<TrialSheet[]> {
     const { eventId, date, level, sizeCategory } = trial;
     const sheets = await this.sheetsService.listSheets({ eventId, date, level, sizeCategory });
-    const heldSheets = sheets.filter((sheet) => !sheet.isCancelled);
+    const activeSheets = sheets.filter((sheet) => !sheet.isCancelled);
     const sheetGroups = DISCIPLINES.map((discipline) =>
-      heldSheets.filter((sheet) => sheet.trial.discipline === discipline),
+      activeSheets.filter((sheet) => sheet.trial.discipline === discipline),
     );
     return sheetGroups.every((group) => group.length > 0) ? sheetGroups.flat() : [];
   }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type FindOptionsWhere } from 'typeorm';
 import { ReadBatcher } from '../common/read-batcher.js';
 import { VersionedCache } from '../common/versioned-cache.js';
+import { SCHEDULE_ORDER } from '../events/schedule-order.js';
 import { Trial } from '../events/trial.entity.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { loadTrialSheets } from './load-trial-sheets.js';
@@ -30,7 +31,7 @@ export class TrialSheetsService {
     const trials = await this.dataSource.manager.find(Trial, {
       select: { id: true, revision: true },
       where,
-      order: { date: 'ASC', ring: 'ASC', sequenceIndex: 'ASC', id: 'ASC' },
+      order: SCHEDULE_ORDER,
     });
     return Promise.all(trials.map((trial) => this.getSheet(trial)));
   }

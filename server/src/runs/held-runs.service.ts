@@ -3,6 +3,7 @@ import { DataSource, type EntityManager, type FindOptionsWhere, LessThanOrEqual 
 import { Entry } from '../entries/entry.entity.js';
 import type { Event } from '../events/event.entity.js';
 import { lockEvent } from '../events/lock-event.js';
+import { isTrialCancelled } from '../events/trial-status.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { StartListsService } from '../start-lists/start-lists.service.js';
@@ -10,7 +11,6 @@ import { rebuildRuns } from './rebuild-runs.js';
 import { ResultChangesService } from './result-changes.service.js';
 import { RunConfirmation } from './run-confirmation.entity.js';
 import type { HeldRunDecision } from './run-review.schemas.js';
-import { isTrialCancelled } from './sync-rules.js';
 
 /** A decision also settles the earlier held versions of the same run. */
 function getDecidedVersionsCriteria({
@@ -58,6 +58,9 @@ export class HeldRunsService {
     const { entry } = confirmation;
     if (isTrialCancelled(entry.trial, event)) {
       throw new ProblemException('HELD_RUN_TRIAL_CANCELLED', `Trial ${entry.trialId} is cancelled.`);
+    }
+    if (!entry.trial.startListPublished) {
+      throw new ProblemException('RUN_START_LIST_UNPUBLISHED', `Trial ${entry.trialId} has no published start list.`);
     }
     if (entry.status !== 'accepted' && !confirmation.isVoid) await this.acceptEntry(manager, entry);
 

@@ -2,14 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { Any, Between, DataSource, In, IsNull, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { addCalendarDays, toLocalDate } from '../common/time-zones.js';
+import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { lockEvent } from '../events/lock-event.js';
+import { isTrialCancelled } from '../events/trial-status.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
-import { Membership } from '../memberships/membership.entity.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { StartPosition } from '../start-lists/start-position.entity.js';
 import type { JudgingDownload, JudgingStarter } from './judging.schemas.js';
-import { isTrialCancelled } from './sync-rules.js';
 
 /** A device downloads this many days ahead, so that it can arrive at a venue that has no signal. */
 const DOWNLOAD_DAY_COUNT = 7;
@@ -31,13 +31,14 @@ export class JudgingService {
 
   async listTrials(userId: string): Promise<JudgingDownload> {
     const now = this.clock.now();
+    const clubIds = await this.accessService.listPermittedOrgIds(userId, 'runs:score');
     const utcDate = toLocalDate(now, 'UTC');
     const trials = await this.dataSource.manager.find(Trial, {
       where: {
         // One day wider than the window on each side, which covers every venue's time zone.
         date: Between(addCalendarDays(utcDate, -2), addCalendarDays(utcDate, DOWNLOAD_DAY_COUNT + 1)),
         cancellationReason: IsNull(),
-        event: { clubId: Any(await this.listScoringClubIds(userId)), status: Not(In(['draft', 'cancelled'])) },
+        event: { clubId: Any(clubIds), status: Not(In(['draft', 'cancelled'])) },
       },
       relations: { event: true, model: true },
       order: { date: 'ASC', eventId: 'ASC', ring: 'ASC', sequenceIndex: 'ASC' },
@@ -71,15 +72,6 @@ export class JudgingService {
     return trial;
   }
 
-  private async listScoringClubIds(userId: string): Promise<string[]> {
-    const memberships = await this.dataSource.manager.findBy(Membership, { userId, orgType: 'club' });
-    const clubIds: string[] = [];
-    for (const { orgId } of memberships) {
-      if (await this.accessService.hasPermission(userId, orgId, 'runs:score')) clubIds.push(orgId);
-    }
-    return clubIds;
-  }
-
   private async createDownload(trials: Trial[]): Promise<JudgingDownload> {
     const startersByTrialId = await this.listStarters(
       trials.filter((trial) => trial.startListPublished).map((trial) => trial.id),
@@ -99,7 +91,7 @@ export class JudgingService {
   private async listStarters(trialIds: string[]): Promise<Map<string, JudgingStarter[]>> {
     const rows = await this.dataSource.manager.sql<(JudgingStarter & { trialId: string })[]>`
       SELECT entries.trial_id AS "trialId", entries.id AS "entryId", participants.bib, dogs.name AS "dogName",
-        coalesce(participants.handler_name, users.name) AS "handlerName",
+        ${() => HANDLER_NAME_SQL} AS "handlerName",
         CASE WHEN runs.id IS NOT NULL THEN json_build_object('faults', runs.faults, 'refusals', runs.refusals,
           'timeSeconds', runs.time_seconds, 'manualOutcome', runs.manual_outcome) END AS run,
         coalesce(runs.recorded_at, (

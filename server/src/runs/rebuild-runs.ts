@@ -6,15 +6,6 @@ import type { EntityManager } from 'typeorm';
  * Returns the ids of the trials in which a run was added, replaced or removed.
  */
 export async function rebuildRuns(manager: EntityManager, entryIds: string[]): Promise<string[]> {
-  // A run that was loaded straight into the table has no confirmation; this keeps it as a version.
-  await manager.sql`
-    INSERT INTO run_confirmations
-      (id, trial_id, entry_id, is_void, faults, refusals, time_seconds, manual_outcome, confirmed_by, confirmed_at, status)
-    SELECT confirmation_id, trial_id, entry_id, false, faults, refusals, time_seconds, manual_outcome,
-      recorded_by, recorded_at, 'counted'
-    FROM runs WHERE entry_id = ANY(${entryIds}::uuid[])
-    ON CONFLICT (id) DO NOTHING`;
-
   const changedRows = await manager.sql<{ trialId: string }[]>`
     WITH winners AS (
       SELECT DISTINCT ON (entry_id) * FROM run_confirmations

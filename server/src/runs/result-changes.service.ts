@@ -43,9 +43,6 @@ export class ResultChangesService {
   async notifyOrganisers(manager: EntityManager, event: Event, type: 'results_amended' | 'runs_held'): Promise<void> {
     const organiserIds = await this.accessService.listPermittedUserIds(manager, event.clubId, 'events:manage');
     const params = { eventId: event.id, eventTitle: event.title };
-    await this.noticesService.sendNotices(
-      manager,
-      organiserIds.map((userId) => ({ userId, type, params })),
-    );
+    await this.noticesService.sendNoticeToUsers(manager, organiserIds, { type, params });
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { toLocalDateTime } from '../common/time-zones.js';
+import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import type { RunHistory, RunLog, RunVersion } from './run-review.schemas.js';
@@ -37,7 +38,7 @@ export class RunLogService {
   private listVersions(trialId: string): Promise<VersionRow[]> {
     return this.dataSource.manager.sql<VersionRow[]>`
       SELECT entries.id AS "entryId", participants.bib, dogs.name AS "dogName",
-        coalesce(participants.handler_name, handlers.name) AS "handlerName",
+        ${() => HANDLER_NAME_SQL} AS "handlerName",
         confirmation.id, hold_reason AS "holdReason", judges.name AS "confirmedByName", confirmed_at AS "confirmedAt",
         CASE WHEN NOT is_void THEN json_build_object('faults', faults, 'refusals', refusals,
           'timeSeconds', time_seconds, 'manualOutcome', manual_outcome) END AS run,
@@ -54,7 +55,7 @@ export class RunLogService {
       JOIN entries ON entries.id = confirmation.entry_id
       JOIN participants ON participants.id = entries.participant_id
       JOIN dogs ON dogs.id = entries.dog_id
-      JOIN users handlers ON handlers.id = entries.handler_id
+      JOIN users ON users.id = entries.handler_id
       JOIN users judges ON judges.id = confirmation.confirmed_by
       WHERE confirmation.trial_id = ${trialId}
       ORDER BY participants.bib, confirmed_at DESC, confirmation.id DESC`;

@@ -22,7 +22,8 @@ export class Run extends IdentifiedEntity {
   @ManyToOne(() => Entry, { nullable: false })
   entry: Entry;
 
-  @Column('uuid', { default: () => 'gen_random_uuid()' })
+  /** The id of the winning `RunConfirmation`. */
+  @Column('uuid')
   confirmationId: string;
 
   @Column('smallint')

@@ -1,6 +1,6 @@
 import { RUN_LIMITS } from '../domain/run-limits.js';
 import type { Entry } from '../entries/entry.entity.js';
-import type { Event } from '../events/event.entity.js';
+import { isTrialCancelled } from '../events/trial-status.js';
 import type { Trial } from '../events/trial.entity.js';
 import type { ProblemCode } from '../problems/problem-codes.js';
 import { isRunComplete, scoreRun, toHundredths } from '../scoring/score-run.js';
@@ -25,10 +25,6 @@ function isValidConfirmationTime(upload: Upload, now: Date): boolean {
 function requiresAdmin(upload: Upload, trial: Trial, context: SyncContext): boolean {
   if (!trial.resultsPublished || context.canAmend) return false;
   return trial.resultsPublishedAt === null || new Date(upload.confirmedAt) > trial.resultsPublishedAt;
-}
-
-export function isTrialCancelled(trial: Trial, event: Event): boolean {
-  return trial.cancellationReason !== null || (event.status === 'cancelled' && !trial.resultsPublished);
 }
 
 export function getRunRefusalCode(upload: RunUpload, trial: Trial, context: SyncContext): ProblemCode | null {

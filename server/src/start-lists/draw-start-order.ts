@@ -1,3 +1,5 @@
+import { groupBy } from '../common/group-by.js';
+
 export interface DrawnDog {
   /** Equal for the dogs that one person runs. */
   handlerKey: string;
@@ -35,7 +37,9 @@ export function getMinimumGap(dogs: DrawnDog[]): number {
  * dealt, largest group first, across all rounds but the last, so those rounds differ in length by at most one.
  */
 function spaceByHandler<Dog extends DrawnDog>(dogs: Dog[]): Dog[] {
-  const groups = groupByHandler(dogs).sort((first, second) => second.length - first.length);
+  const groups = [...groupBy(dogs, (dog) => dog.handlerKey).values()].sort(
+    (first, second) => second.length - first.length,
+  );
   const roundCount = groups[0]?.length ?? 0;
   const largestGroups = groups.filter((group) => group.length === roundCount);
   const otherDogs = groups.filter((group) => group.length < roundCount).flat();
@@ -44,12 +48,6 @@ function spaceByHandler<Dog extends DrawnDog>(dogs: Dog[]): Dog[] {
     ...largestGroups.flatMap((group) => group[roundIndex] ?? []),
     ...otherDogs.filter((_dog, index) => index % (roundCount - 1) === roundIndex),
   ]).flat();
-}
-
-function groupByHandler<Dog extends DrawnDog>(dogs: Dog[]): Dog[][] {
-  const groups = new Map<string, Dog[]>();
-  for (const dog of dogs) groups.set(dog.handlerKey, [...(groups.get(dog.handlerKey) ?? []), dog]);
-  return [...groups.values()];
 }
 
 function splitByHeat<Dog extends DrawnDog>(dogs: Dog[]): [regularDogs: Dog[], dogsInHeat: Dog[]] {

@@ -83,12 +83,9 @@ export class StartListEditorService {
       await manager.update(Trial, { id: In(unpublishedIds) }, { startListPublished: true });
 
       const starters = [...(await findStartOrders(manager, unpublishedIds)).values()].flat();
-      const handlerIds = new Set(starters.map((starter) => starter.handlerId));
+      const handlerIds = starters.map((starter) => starter.handlerId);
       const params = { eventId, eventTitle: event.title };
-      await this.noticesService.sendNotices(
-        manager,
-        [...handlerIds].map((handlerId) => ({ userId: handlerId, type: 'start_lists_published', params })),
-      );
+      await this.noticesService.sendNoticeToUsers(manager, handlerIds, { type: 'start_lists_published', params });
     });
   }
 

@@ -1,4 +1,5 @@
 import { type EntityManager, In } from 'typeorm';
+import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { Trial } from '../events/trial.entity.js';
 import { StartPosition } from './start-position.entity.js';
 
@@ -29,7 +30,7 @@ export type StartOrders = Map<string, Starter[]>;
 export async function findStartOrders(manager: EntityManager, trialIds: string[]): Promise<StartOrders> {
   const starters = await manager.sql<Starter[]>`
     SELECT entries.id AS "entryId", entries.trial_id AS "trialId", entries.participant_id AS "participantId",
-      entries.handler_id AS "handlerId", coalesce(participants.handler_name, users.name) AS "handlerName",
+      entries.handler_id AS "handlerId", ${() => HANDLER_NAME_SQL} AS "handlerName",
       dogs.name AS "dogName", dogs.breed, participants.bib, participants.is_in_heat AS "isInHeat",
       EXISTS (SELECT FROM runs WHERE runs.entry_id = entries.id) AS "hasRun", start_positions."order"
     FROM entries

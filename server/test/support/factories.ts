@@ -13,6 +13,7 @@ import { Federation } from '../../src/federations/federation.entity.js';
 import { RankingDefinition } from '../../src/federations/ranking-definition.entity.js';
 import { License } from '../../src/licenses/license.entity.js';
 import { Membership, type MembershipRole } from '../../src/memberships/membership.entity.js';
+import { RunConfirmation } from '../../src/runs/run-confirmation.entity.js';
 import { Run } from '../../src/runs/run.entity.js';
 import { StartPosition } from '../../src/start-lists/start-position.entity.js';
 import { User } from '../../src/users/user.entity.js';
@@ -28,8 +29,11 @@ export function createMicrochip() {
 
 /** Returns functions that insert valid records, dated around the test clock's start time. */
 export function createFactories(server: TestServer) {
-  function insertRecord<Entity extends object>(entity: new () => Entity, values: DeepPartial<Entity>) {
-    return server.manager.save(server.manager.create(entity, values));
+  function insertRecord<Entity extends object>(
+    entity: new () => Entity,
+    values: NoInfer<DeepPartial<Entity>>,
+  ): Promise<Entity> {
+    return server.manager.save<Entity>(server.manager.create(entity, values));
   }
 
   /** Creates a user with a session. */
@@ -179,17 +183,19 @@ export function createFactories(server: TestServer) {
     await server.manager.update(Trial, trial.id, { startListPublished: true, startListVersion: 1 });
   }
 
-  function createRun(entry: Entry, values: Partial<Run> = {}) {
-    return insertRecord(Run, {
-      trialId: entry.trialId,
-      entryId: entry.id,
-      faults: 0,
-      refusals: 0,
-      timeSeconds: 38,
-      recordedBy: entry.handlerId,
-      recordedAt: server.clock.now(),
-      ...values,
+  /** Creates a run together with the confirmation that it results from. */
+  async function createRun(entry: Entry, values: Partial<Run> = {}) {
+    const { recordedBy = entry.handlerId, recordedAt = server.clock.now(), ...rawValues } = values;
+    const run = { trialId: entry.trialId, entryId: entry.id, faults: 0, refusals: 0, timeSeconds: 38, ...rawValues };
+    const confirmation = await insertRecord(RunConfirmation, {
+      ...run,
+      id: randomUUID(),
+      isVoid: false,
+      status: 'counted',
+      confirmedBy: recordedBy,
+      confirmedAt: recordedAt,
     });
+    return insertRecord(Run, { ...run, confirmationId: confirmation.id, recordedBy, recordedAt });
   }
 
   return {

@@ -14,14 +14,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "rate_limits" (
-                "key" character varying(255) NOT NULL,
-                "points" integer NOT NULL DEFAULT '0',
-                "expire" bigint,
-                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "passkey_challenges" (
                 "challenge" text NOT NULL,
                 "user_id" uuid,
@@ -33,36 +25,12 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_86f256b798ad789a88ec37744b" ON "passkey_challenges" ("expires_at")
         `);
     await queryRunner.query(`
-            CREATE TABLE "users" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "name" text,
-                "email" text,
-                "language" text NOT NULL,
-                "theme" text NOT NULL DEFAULT 'system',
-                "country" text,
-                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "deleted_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
-                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
-                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            CREATE TABLE "rate_limits" (
+                "key" character varying(255) NOT NULL,
+                "points" integer NOT NULL DEFAULT '0',
+                "expire" bigint,
+                CONSTRAINT "PK_8cb6aa4831e3e775ccf370521db" PRIMARY KEY ("key")
             )
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "sessions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "token_hash" text NOT NULL,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
-                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "federations" (
@@ -140,6 +108,23 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_803d9295d4143a83f8040fd9b6" ON "events" ("start_date", "id", "end_date")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "users" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "auth_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "name" text,
+                "email" text,
+                "language" text NOT NULL,
+                "theme" text NOT NULL DEFAULT 'system',
+                "country" text,
+                "muted_notice_categories" text array NOT NULL DEFAULT '{}',
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "deleted_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_32ddc1ae708e8261a870a6eb3e6" UNIQUE ("auth_id"),
+                CONSTRAINT "UQ_97672ac88f789774dd47f7c8be3" UNIQUE ("email"),
+                CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "event_follows" (
@@ -221,6 +206,21 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_24641b4a5db4926184f50b137d" ON "participants" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "sessions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "token_hash" text NOT NULL,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "last_used_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "reauthenticated_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_abaa9e068cdd390bc5210f79884" UNIQUE ("token_hash"),
+                CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_085d540d9f418cfbdc7bd55bb1" ON "sessions" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "competition_models" (
@@ -305,41 +305,6 @@ export class Schema1799600001000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE TABLE "licenses" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "handler_id" uuid NOT NULL,
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "number" text,
-                "level" smallint,
-                "status" text NOT NULL,
-                "regime" text NOT NULL,
-                "reason" text,
-                "decided_by" uuid,
-                "decided_at" TIMESTAMP WITH TIME ZONE,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
-                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_4465faa34e1f75df47ba8a9116" ON "licenses" ("federation_id", "created_at", "id")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
-        `);
-    await queryRunner.query(`
-            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
-            WHERE status IN ('pending', 'approved')
-        `);
-    await queryRunner.query(`
             CREATE TABLE "memberships" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid,
@@ -397,6 +362,41 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "licenses" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "handler_id" uuid NOT NULL,
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "number" text,
+                "level" smallint,
+                "status" text NOT NULL,
+                "regime" text NOT NULL,
+                "reason" text,
+                "decided_by" uuid,
+                "decided_at" TIMESTAMP WITH TIME ZONE,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                CONSTRAINT "licenses_number_key" UNIQUE ("federation_id", "season", "number"),
+                CONSTRAINT "PK_da5021501ce80efa03de6f40086" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_b045d24f460eb7aa1ada8cfd0c" ON "licenses" ("federation_id", "status", "created_at")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_4465faa34e1f75df47ba8a9116" ON "licenses" ("federation_id", "created_at", "id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_dae2136f85783ff319abc0c1fd" ON "licenses" ("handler_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_3b38821dd7cc1a68d28a35c25f" ON "licenses" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE UNIQUE INDEX "licenses_active_key" ON "licenses" ("dog_id", "federation_id", "season")
+            WHERE status IN ('pending', 'approved')
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -459,7 +459,7 @@ export class Schema1799600001000 implements MigrationInterface {
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "trial_id" uuid NOT NULL,
                 "entry_id" uuid NOT NULL,
-                "confirmation_id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "confirmation_id" uuid NOT NULL,
                 "faults" smallint NOT NULL,
                 "refusals" smallint NOT NULL,
                 "time_seconds" numeric(6, 2),
@@ -488,10 +488,6 @@ export class Schema1799600001000 implements MigrationInterface {
                 CONSTRAINT "UQ_097fd0e12f6c5c19d991efb155a" UNIQUE ("entry_id"),
                 CONSTRAINT "PK_4f317bfc1d7191548f317e06d3f" PRIMARY KEY ("id")
             )
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "sessions"
-            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "clubs"
@@ -534,6 +530,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_24641b4a5db4926184f50b137d9" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "sessions"
+            ADD CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "competition_models"
             ADD CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -554,18 +554,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "licenses"
-            ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "licenses"
-            ADD CONSTRAINT "FK_dae2136f85783ff319abc0c1fd8" FOREIGN KEY ("handler_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "licenses"
-            ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "memberships"
             ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -576,6 +564,18 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "passkeys"
             ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "licenses"
+            ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "licenses"
+            ADD CONSTRAINT "FK_dae2136f85783ff319abc0c1fd8" FOREIGN KEY ("handler_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "licenses"
+            ADD CONSTRAINT "FK_4e3df20c1457de69ee6715afe63" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -651,15 +651,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_4e3df20c1457de69ee6715afe63"
         `);
     await queryRunner.query(`
@@ -667,6 +658,15 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
             ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
@@ -682,6 +682,9 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "competition_models" DROP CONSTRAINT "FK_ccfd68bf4da0fec1b4b530fac8a"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
         `);
     await queryRunner.query(`
             ALTER TABLE "participants" DROP CONSTRAINT "FK_24641b4a5db4926184f50b137d9"
@@ -714,9 +717,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "clubs" DROP CONSTRAINT "FK_1e0d3c0d59ad5a1a30b92b065f8"
         `);
     await queryRunner.query(`
-            ALTER TABLE "sessions" DROP CONSTRAINT "FK_085d540d9f418cfbdc7bd55bb19"
-        `);
-    await queryRunner.query(`
             DROP TABLE "start_positions"
         `);
     await queryRunner.query(`
@@ -747,6 +747,24 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."licenses_active_key"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_3b38821dd7cc1a68d28a35c25f"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_dae2136f85783ff319abc0c1fd"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_4465faa34e1f75df47ba8a9116"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_b045d24f460eb7aa1ada8cfd0c"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "licenses"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
@@ -768,24 +786,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "memberships"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."licenses_active_key"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_3b38821dd7cc1a68d28a35c25f"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_dae2136f85783ff319abc0c1fd"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_4465faa34e1f75df47ba8a9116"
-        `);
-    await queryRunner.query(`
-            DROP INDEX "public"."IDX_b045d24f460eb7aa1ada8cfd0c"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "licenses"
-        `);
-    await queryRunner.query(`
             DROP TABLE "ranking_definitions"
         `);
     await queryRunner.query(`
@@ -805,6 +805,12 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "competition_models"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "sessions"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_24641b4a5db4926184f50b137d"
@@ -837,6 +843,9 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "event_follows"
         `);
     await queryRunner.query(`
+            DROP TABLE "users"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_803d9295d4143a83f8040fd9b6"
         `);
     await queryRunner.query(`
@@ -864,22 +873,13 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "federations"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_085d540d9f418cfbdc7bd55bb1"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "sessions"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "users"
+            DROP TABLE "rate_limits"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_86f256b798ad789a88ec37744b"
         `);
     await queryRunner.query(`
             DROP TABLE "passkey_challenges"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "rate_limits"
         `);
     await queryRunner.query(`
             DROP TABLE "sign_in_codes"

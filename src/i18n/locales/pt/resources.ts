@@ -21,7 +21,6 @@ import settings from './settings.json';
 import sport from './sport.json';
 import startLists from './start-lists.json';
 import accountProblems from './problems/account.json';
-import catalogueProblems from './problems/catalogue.json';
 import commonProblems from './problems/common.json';
 import dogsProblems from './problems/dogs.json';
 import entriesProblems from './problems/entries.json';
@@ -32,4 +31,39 @@ import resultsProblems from './problems/results.json';
 import runsProblems from './problems/runs.json';
 import startListsProblems from './problems/start-lists.json';
 
-export const pt = { auth, clubs, common, countries, dogs, entries, entriesAdmin, eventEditor, events, federations, home, judging, licenses, navigation, notices, passkeys, rankings, regions, results, settings, sport, startLists, problems: { ...accountProblems, ...catalogueProblems, ...commonProblems, ...dogsProblems, ...entriesProblems, ...eventsProblems, ...licensesProblems, ...organisationsProblems, ...resultsProblems, ...runsProblems, ...startListsProblems } };
+export const pt = {
+  auth,
+  clubs,
+  common,
+  countries,
+  dogs,
+  entries,
+  entriesAdmin,
+  eventEditor,
+  events,
+  federations,
+  home,
+  judging,
+  licenses,
+  navigation,
+  notices,
+  passkeys,
+  rankings,
+  regions,
+  results,
+  settings,
+  sport,
+  startLists,
+  problems: {
+    ...accountProblems,
+    ...commonProblems,
+    ...dogsProblems,
+    ...entriesProblems,
+    ...eventsProblems,
+    ...licensesProblems,
+    ...organisationsProblems,
+    ...resultsProblems,
+    ...runsProblems,
+    ...startListsProblems,
+  },
+};

@@ -1,0 +1,12 @@
+import type { EntityManager } from 'typeorm';
+
+/** Returns the ids of the users with a submitted or accepted entry in the event, without deleted accounts. */
+export async function listEnteredHandlerIds(manager: EntityManager, eventId: string): Promise<string[]> {
+  const handlers = await manager.sql<{ id: string }[]>`
+    SELECT DISTINCT users.id
+    FROM trials
+    JOIN entries ON entries.trial_id = trials.id AND entries.status IN ('submitted', 'accepted')
+    JOIN users ON users.id = entries.handler_id AND users.deleted_at IS NULL
+    WHERE trials.event_id = ${eventId}`;
+  return handlers.map((handler) => handler.id);
+}

@@ -1,1 +1,0 @@
-export const CATALOGUE_PROBLEMS = {} as const;
