@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { JudgingTrial, SyncBatch } from '@/api/generated';
-import { createDownload, createReceipt, createTrial, JUDGE } from '@/features/judging/judging.fixtures';
+import { createDownload, createTrial, JUDGE } from '@/features/judging/judging.fixtures';
 import { renderApp, standIn } from './render-app';
+import { createReceipt } from './stand-in-routes';
 
 export const ASSISTANT_PATH = '/trials/trial-1/judge';
 
@@ -16,10 +17,9 @@ export function answerSyncs(...answer: [status?: 'held' | 'refused', code?: 'RUN
   standIn.setRoute('POST /runs/sync', ({ body }) => createReceipt(body as SyncBatch, ...answer));
 }
 
-/** Serves one live trial, and stores every upload. */
+/** Serves one live trial. */
 export function serveDefaultRing() {
   serveTrials(createTrial());
-  answerSyncs();
   standIn.setRoute('PUT /judging/trials/:id/open-entry', null);
 }
 

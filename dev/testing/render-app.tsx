@@ -7,10 +7,10 @@ import { writeSecret } from '@/lib/secret-storage';
 import { type AppStore, createAppStore } from '@/store/create-store';
 import { SESSION_STORAGE_KEY } from '@/store/session-thunks';
 import { ApiStandIn } from './api-stand-in';
-import { addDefaultRoutes, createProfile, STAND_IN_TOKEN, type StandInData } from './stand-in-routes';
+import { addDefaultRoutes, createProfile, createStandInData, STAND_IN_TOKEN } from './stand-in-routes';
 
 export const standIn = new ApiStandIn();
-export const standInData: StandInData = { profile: createProfile(), events: [] };
+export const standInData = createStandInData();
 
 const stores: AppStore[] = [];
 
@@ -18,7 +18,7 @@ beforeAll(() => standIn.start());
 beforeEach(() => {
   // HTTP responses update the app at any time, so React must not expect every update inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  Object.assign(standInData, { profile: createProfile(), events: [] });
+  Object.assign(standInData, createStandInData());
   standIn.reset();
   addDefaultRoutes(standIn, standInData);
 });

@@ -1,11 +1,19 @@
 import { File } from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
+import { getAppUrl } from './app-url';
+import { playSelectionHaptic, playSuccessHaptic } from './haptics';
 import { printTables } from './print-tables';
 import { shareFile } from './share-file';
 import { shareLink } from './share-link';
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -35,4 +43,32 @@ it('passes a link to the share sheet', async () => {
   await shareLink('Open do Douro', 'https://salto.example/events/1');
 
   expect(JSON.stringify(share.mock.calls[0][0])).toContain('https://salto.example/events/1');
+});
+
+it('plays the system’s selection haptic', () => {
+  playSelectionHaptic();
+
+  expect(Haptics.selectionAsync).toHaveBeenCalled();
+});
+
+it('plays the system’s success haptic', () => {
+  playSuccessHaptic();
+
+  expect(Haptics.notificationAsync).toHaveBeenCalledWith(Haptics.NotificationFeedbackType.Success);
+});
+
+describe('getAppUrl', () => {
+  afterEach(() => delete process.env.EXPO_PUBLIC_APP_URL);
+
+  it('removes a trailing slash', () => {
+    process.env.EXPO_PUBLIC_APP_URL = 'https://salto.example/';
+
+    expect(getAppUrl()).toBe('https://salto.example');
+  });
+
+  it('names the setting when it is empty', () => {
+    process.env.EXPO_PUBLIC_APP_URL = '';
+
+    expect(getAppUrl).toThrow('EXPO_PUBLIC_APP_URL');
+  });
 });

@@ -2,9 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface ConnectionState {
   isOffline: boolean;
+  /** True while the open screen reports the connection itself. */
+  isToastMuted: boolean;
 }
 
-const initialState: ConnectionState = { isOffline: false };
+const initialState: ConnectionState = { isOffline: false, isToastMuted: false };
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -16,7 +18,10 @@ export const connectionSlice = createSlice({
     connectionRestored(state) {
       state.isOffline = false;
     },
+    connectionToastMuted(state, { payload: isMuted }: PayloadAction<boolean>) {
+      state.isToastMuted = isMuted;
+    },
   },
 });
 
-export const { connectionLost, connectionRestored } = connectionSlice.actions;
+export const { connectionLost, connectionRestored, connectionToastMuted } = connectionSlice.actions;

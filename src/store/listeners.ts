@@ -58,7 +58,8 @@ export function createListeners(): Middleware {
   startListening({
     actionCreator: connectionLost,
     effect: ({ payload }, { dispatch, getOriginalState }) => {
-      if (!payload.isRequestFailure || getOriginalState().connection.isOffline) return;
+      const { isOffline, isToastMuted } = getOriginalState().connection;
+      if (!payload.isRequestFailure || isOffline || isToastMuted) return;
       showToast({
         tone: 'danger',
         message: i18n.t('problems.NETWORK_ERROR'),

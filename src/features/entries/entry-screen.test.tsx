@@ -3,7 +3,7 @@ import type { DogOption, EnteredEvent, EntryOptions, TrialOption } from '@/api/g
 import { createEventDetail } from '@/features/events/events.fixtures';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
-import { createDogOption, createEnteredEvent, createOwnParticipant, createTrialOption } from './entries.fixtures';
+import { createDogOption, createEnteredEvent, createTrialOption } from './entries.fixtures';
 
 const MIXED_TRIALS = [
   createTrialOption({ id: 'saturday' }),
@@ -17,7 +17,7 @@ function setOptions(dogs: DogOption[], event?: Partial<EnteredEvent>) {
 
 async function openForm(dogs: DogOption[], event?: Partial<EnteredEvent>) {
   setOptions(dogs, event);
-  standIn.setRoute('POST /entries', createOwnParticipant());
+
   await renderApp('/events/event-1/enter', { user: {} });
 }
 

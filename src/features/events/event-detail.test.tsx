@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import type { CatalogueTrial, EventDetail, ExportedFile, Profile } from '@/api/generated';
 import { shareFile } from '@/lib/share-file';
-import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import { createCatalogueTrial, createEventDetail } from './events.fixtures';
 
 jest.mock('@/lib/share-file');
@@ -11,7 +11,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openEvent(values: Partial<EventDetail> = {}, user?: Partial<Profile>) {
   const event = createEventDetail(values);
-  standIn.setRoute('GET /events/:id', () => event);
+  standInData.events = [event];
   const app = await renderApp('/events/event-1', { user });
   await screen.findByText(event.title);
   return { app, event };

@@ -1,13 +1,5 @@
 import type { RawRun } from '@scoring/score-run';
-import type {
-  JudgingDownload,
-  JudgingStarter,
-  JudgingTrial,
-  Profile,
-  SyncAnswer,
-  SyncBatch,
-  SyncReceipt,
-} from '@/api/generated';
+import type { JudgingDownload, JudgingStarter, JudgingTrial, Profile } from '@/api/generated';
 import { toCalendarDate } from '@/lib/dates';
 
 export const JUDGE: Partial<Profile> = {
@@ -58,18 +50,4 @@ export function createTrial(values: Partial<JudgingTrial> = {}): JudgingTrial {
 
 export function createDownload(trials: JudgingTrial[]): JudgingDownload {
   return { serverTime: new Date().toISOString(), trials };
-}
-
-/** Gives every upload of `batch` the same answer. */
-export function createReceipt(
-  batch: SyncBatch,
-  status: SyncAnswer['status'] = 'stored',
-  code: SyncAnswer['code'] = null,
-): SyncReceipt {
-  const answerUploads = (uploads: { id: string }[] = []) => uploads.map(({ id }) => ({ id, status, code }));
-  return {
-    serverTime: new Date().toISOString(),
-    runs: answerUploads(batch.runs),
-    courseFigures: answerUploads(batch.courseFigures),
-  };
 }

@@ -13,7 +13,8 @@ import {
   waitForRuns,
 } from '../../../dev/testing/judge-assistant';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
-import { ARIA, BORIS, createReceipt, JUDGE } from './judging.fixtures';
+import { createReceipt } from '../../../dev/testing/stand-in-routes';
+import { ARIA, BORIS, JUDGE } from './judging.fixtures';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),

@@ -5,7 +5,7 @@ import { api, type CombinedResults } from '@/api/generated';
 import { shareFile } from '@/lib/share-file';
 import { connectionLost } from '@/store/connection-slice';
 import type { AppStore } from '@/store/create-store';
-import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import * as competitorRow from './competitor-row';
 import {
   createCompetitor,
@@ -31,8 +31,8 @@ const NO_FIGURES = {
 
 beforeEach(() => {
   standIn.setRoute('GET /trials/:id/overview', createTrialOverview());
-  standIn.setRoute('GET /trials/:id/startlist', createStartList());
-  standIn.setRoute(RESULTS_ROUTE, createResults([createResult('Kira')]));
+  standInData.startListsByTrialId['trial-1'] = createStartList();
+  standInData.resultsByTrialId['trial-1'] = createResults([createResult('Kira')]);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -90,7 +90,10 @@ it('shows the finished dogs of a live start list on request', async () => {
 it('shows a new run after the next poll', async () => {
   await openResults();
 
-  standIn.setRoute(RESULTS_ROUTE, createResults([createResult('Kira'), createResult('Zeus', { timeSeconds: 37.12 })]));
+  standInData.resultsByTrialId['trial-1'] = createResults([
+    createResult('Kira'),
+    createResult('Zeus', { timeSeconds: 37.12 }),
+  ]);
 
   expect(await screen.findByText('37.12')).toBeOnTheScreen();
 });
@@ -150,7 +153,7 @@ it('shows the reason of an elimination and no total', async () => {
     eliminationReason: 'refusals',
     refusals: 3,
   });
-  standIn.setRoute(RESULTS_ROUTE, createResults([result]));
+  standInData.resultsByTrialId['trial-1'] = createResults([result]);
   await renderApp('/trials/trial-1', { user: {} });
 
   fireEvent.press(await screen.findByText('Rocky'));
@@ -169,7 +172,7 @@ it.each([true, false])('offers a correction only when canCorrectRuns is true (%s
 });
 
 it('names a deleted account "Withdrawn handler"', async () => {
-  standIn.setRoute(RESULTS_ROUTE, createResults([createResult('Kira', { handlerName: null })]));
+  standInData.resultsByTrialId['trial-1'] = createResults([createResult('Kira', { handlerName: null })]);
   await openResults();
 
   expect(screen.getByText('Withdrawn handler')).toBeOnTheScreen();
@@ -177,7 +180,7 @@ it('names a deleted account "Withdrawn handler"', async () => {
 
 it('labels amended results', async () => {
   const amendment = { state: 'published', resultsPublished: true, resultsAmendedAt: '2027-03-13T12:00:00Z' } as const;
-  standIn.setRoute(RESULTS_ROUTE, createResults([createResult('Kira')], amendment));
+  standInData.resultsByTrialId['trial-1'] = createResults([createResult('Kira')], amendment);
   await renderApp('/trials/trial-1');
 
   expect(await screen.findByText('Amended after publication')).toBeOnTheScreen();
@@ -203,7 +206,7 @@ it('prints shared ranks with their points', async () => {
     createResult('C', { rank: 2, points: 8 }),
     createResult('D', { rank: 4, points: 1 }),
   ];
-  standIn.setRoute(RESULTS_ROUTE, createResults(items));
+  standInData.resultsByTrialId['trial-1'] = createResults(items);
   await openResults();
 
   await chooseAction('Print');

@@ -2,12 +2,15 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { api } from '@/api/generated';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useMutedConnectionToast } from '@/hooks/use-muted-connection-toast';
 import { useAppDispatch } from '@/store/hooks';
 
 /** Keeps the screen on, and tells the server which dog is open so that followers see it running. */
 export function useRingPresence(trialId: string, runningEntryId: string | null): void {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
+  // The toast would cover the next dog and read as a failed save. The header shows the unsynced runs instead.
+  useMutedConnectionToast();
 
   useEffect(() => {
     // A browser may refuse the wake lock; judging works without it.

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { JudgingStarter, SyncBatch, SyncReceipt } from '@/api/generated';
-import { ARIA, BORIS, createReceipt, createRun, createTrial, withRun } from '../judging.fixtures';
+import { createReceipt } from '../../../../dev/testing/stand-in-routes';
+import { ARIA, BORIS, createRun, createTrial, withRun } from '../judging.fixtures';
 import { JudgingSession } from './judging-session';
 import { createRunConfirmation } from './queued-upload';
 

@@ -1,0 +1,58 @@
+import { addEventListener, type NetInfoState } from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createEventDetail } from '@/features/events/events.fixtures';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+
+const OFFLINE_BANNER = /You’re offline/;
+
+beforeEach(() => {
+  jest.mocked(addEventListener).mockClear();
+  jest.mocked(AppState.addEventListener).mockClear();
+  standInData.events = [createEventDetail()];
+});
+
+async function openEvent() {
+  await renderApp('/events/event-1');
+  await screen.findByText('Open do Douro');
+}
+
+function reportNoNetwork() {
+  const [listener] = jest.mocked(addEventListener).mock.calls[0];
+  return act(async () => listener({ isConnected: false } as NetInfoState));
+}
+
+it.each(['salto://events/event-1', 'https://salto.example/events/event-1'])(
+  'launches on the event of %s',
+  async (url) => {
+    await renderApp(url);
+
+    expect(await screen.findByText('Open do Douro')).toBeOnTheScreen();
+  },
+);
+
+it('shows the offline banner when the phone loses its network', async () => {
+  await openEvent();
+  standIn.isReachable = false;
+  await reportNoNetwork();
+
+  expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+});
+
+it('removes the offline banner once the API answers again', async () => {
+  await openEvent();
+  await reportNoNetwork();
+  await screen.findByText(OFFLINE_BANNER);
+
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).toBeNull());
+});
+
+it('refetches the open screen on return to the foreground', async () => {
+  await openEvent();
+  standInData.events = [createEventDetail({ title: 'Taça do Tejo' })];
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  expect(await screen.findByText('Taça do Tejo')).toBeOnTheScreen();
+});
