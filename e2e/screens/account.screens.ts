@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from './screen-definition';
+import { createButtonClick } from './screen-steps';
 
 function createRowOpener(titleKey: string): ScreenDefinition['prepare'] {
   return (page, { t }) =>
@@ -24,22 +25,34 @@ export default [
   { name: 'settings-profile', account: 'handler', path: '/settings/profile' },
   { name: 'settings-notifications', account: 'handler', path: '/settings/notifications' },
   { name: 'settings-passkeys', account: 'handler', path: '/settings/passkeys' },
+  {
+    name: 'settings-passkeys-listed',
+    account: 'handler',
+    path: '/settings/passkeys',
+    responseOverrides: {
+      '/me/passkeys': {
+        items: [{ id: 'passkey', name: 'iPhone', createdAt: '2026-11-02T10:00:00Z', lastUsedAt: null }],
+      },
+    },
+  },
+  {
+    name: 'settings-reauthentication',
+    account: 'handler',
+    path: '/settings/passkeys',
+    async prepare(page, context) {
+      await page.route('**/api/me/passkeys/*', (route) =>
+        route.fulfill({ status: 403, json: { code: 'RECENT_SIGN_IN_REQUIRED' } }),
+      );
+      await createButtonClick('passkeys.add')(page, context);
+      await page.getByText(context.t('settings.reauthentication.title')).waitFor();
+    },
+  },
   { name: 'settings-privacy', path: '/settings/privacy' },
   { name: 'delete-account', account: 'handler', path: '/settings/delete-account' },
   {
     name: 'delete-account-blocked',
     account: 'admin',
     path: '/settings/delete-account',
-    // The demo club has two admins, so the check's response is replaced.
-    async prepare(page, { t }) {
-      await page.route('**/me/deletion-check', async (route) =>
-        route.fulfill({
-          response: await route.fetch(),
-          json: { blockingClubs: [{ id: 'club', name: 'Clube Canino do Douro' }] },
-        }),
-      );
-      await page.reload();
-      await page.getByText(t('settings.deletion.blocked.message')).waitFor();
-    },
+    responseOverrides: { '/me/deletion-check': { blockingClubs: [{ id: 'club', name: 'Clube Canino do Douro' }] } },
   },
 ] satisfies ScreenDefinition[];

@@ -14,4 +14,5 @@ export default [
     },
   },
   { name: 'not-found', path: '/missing' },
+  { name: 'profile-setup', account: 'newcomer', path: '/profile-setup', responseOverrides: { '/me': { name: null } } },
 ] satisfies ScreenDefinition[];

@@ -1,16 +1,9 @@
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-
-function createEventPath(title: string) {
-  return async ({ findEventId }: ScreenContext) => `/events/${await findEventId(title)}`;
-}
+import { createButtonClick, createEventPath, disconnect } from './screen-steps';
 
 async function getDemoEvent({ findEventId }: ScreenContext) {
   return callApi(null, `GET /events/${await findEventId('Open do Douro')}`);
-}
-
-function createButtonPress(labelKey: string): ScreenDefinition['prepare'] {
-  return (page, { t }) => page.getByRole('button', { name: t(labelKey), exact: true }).click();
 }
 
 export default [
@@ -18,8 +11,13 @@ export default [
   { name: 'catalogue-visitor-past', path: '/events?period=past' },
   { name: 'catalogue-filtered', account: 'handler', path: '/events?region=PT-13&level=2&entriesOpen=true' },
   { name: 'catalogue-no-match', path: '/events?search=Reykjavik' },
-  { name: 'catalogue-calendar', account: 'handler', path: '/events', prepare: createButtonPress('events.showCalendar') },
-  { name: 'catalogue-dates', path: '/events', prepare: createButtonPress('events.filters.dates') },
+  {
+    name: 'catalogue-calendar',
+    account: 'handler',
+    path: '/events',
+    prepare: createButtonClick('events.showCalendar'),
+  },
+  { name: 'catalogue-dates', path: '/events', prepare: createButtonClick('events.filters.dates') },
   {
     name: 'catalogue-date-range',
     path: '/events',
@@ -28,8 +26,8 @@ export default [
       await page.getByRole('radio', { name: t('events.dates.custom') }).click();
     },
   },
-  { name: 'catalogue-federations', path: '/events', prepare: createButtonPress('sport.federation') },
-  { name: 'catalogue-regions', path: '/events', prepare: createButtonPress('common.region') },
+  { name: 'catalogue-federations', path: '/events', prepare: createButtonClick('sport.federation') },
+  { name: 'catalogue-regions', path: '/events', prepare: createButtonClick('common.region') },
   { name: 'event-open', account: 'handler', path: createEventPath('Open do Douro') },
   { name: 'event-open-visitor', path: createEventPath('Trofeo Costa Verde') },
   { name: 'event-closed', account: 'handler', path: createEventPath('Prova dos Rabelos') },
@@ -39,4 +37,7 @@ export default [
   { name: 'event-cancelled', path: createEventPath('Prova de Sagres') },
   { name: 'club-page', path: async (context) => `/clubs/${(await getDemoEvent(context)).clubId}` },
   { name: 'federation-page', path: async (context) => `/federations/${(await getDemoEvent(context)).federationId}` },
+  { name: 'catalogue-failed', path: '/events', failingPath: '/events?*' },
+  { name: 'event-offline', account: 'handler', path: createEventPath('Open do Douro'), prepare: disconnect },
+  { name: 'event-not-found', path: '/events/00000000-0000-4000-8000-000000000000' },
 ] satisfies ScreenDefinition[];

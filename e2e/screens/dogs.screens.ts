@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { OwnDog } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
+import { createButtonClick, disconnect } from './screen-steps';
 
 function createDogPath(dogName: string, suffix = '') {
   return async ({ user }: ScreenContext) => {
@@ -13,10 +14,6 @@ function createDogPath(dogName: string, suffix = '') {
 async function getRegisterPath({ user }: ScreenContext) {
   const { memberships } = await callApi(user, 'GET /me');
   return `/federations/${memberships[0].orgId}/licenses`;
-}
-
-function clickButton(key: string) {
-  return (page: Page, { t }: ScreenContext) => page.getByRole('button', { name: t(key), exact: true }).click();
 }
 
 function selectAllRequests(page: Page, { t }: ScreenContext) {
@@ -33,16 +30,30 @@ function openFirstLicense(page: Page) {
 export default [
   { name: 'dogs', account: 'handler', path: '/dogs' },
   { name: 'dogs-empty', account: 'newcomer', path: '/dogs' },
+  { name: 'dogs-failed', account: 'handler', path: '/dogs', failingPath: '/dogs' },
+  { name: 'dogs-offline', account: 'handler', path: '/dogs', prepare: disconnect },
   { name: 'dog-new', account: 'handler', path: '/dogs/new' },
-  { name: 'dog-new-errors', account: 'handler', path: '/dogs/new', prepare: clickButton('common.save') },
+  { name: 'dog-new-errors', account: 'handler', path: '/dogs/new', prepare: createButtonClick('common.save') },
   { name: 'dog-edit', account: 'handler', path: createDogPath('Faísca', '/edit') },
   {
     name: 'dog-deletion-blocked',
     account: 'handler',
     path: createDogPath('Faísca', '/edit'),
-    prepare: clickButton('dogs.deletion.action'),
+    prepare: createButtonClick('dogs.deletion.action'),
   },
   { name: 'dog-health', account: 'handler', path: createDogPath('Bóris') },
+  {
+    name: 'dog-health-empty',
+    account: 'handler',
+    path: createDogPath('Bóris'),
+    responseOverrides: { '/dogs/*': { vaccinationEndDate: null }, '/dogs/*/health-records': { items: [] } },
+  },
+  {
+    name: 'dog-licenses-empty',
+    account: 'handler',
+    path: createDogPath('Bóris', '?tab=licenses'),
+    responseOverrides: { '/dogs/*/licenses': { items: [] } },
+  },
   { name: 'dog-health-record', account: 'handler', path: createDogPath('Bóris', '/health-record') },
   { name: 'dog-licenses', account: 'handler', path: createDogPath('Faísca', '?tab=licenses') },
   { name: 'dog-licenses-pending', account: 'handler', path: createDogPath('Bóris', '?tab=licenses') },
@@ -57,7 +68,7 @@ export default [
     path: '/queue',
     async prepare(page, context) {
       await selectAllRequests(page, context);
-      await clickButton('licenses.decision.approve')(page, context);
+      await createButtonClick('licenses.decision.approve')(page, context);
     },
   },
   { name: 'license-register', account: 'officer', path: getRegisterPath },

@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
+import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-
-function createEventPath(title: string, suffix: string) {
-  return async ({ findEventId }: ScreenContext) => `/events/${await findEventId(title)}/${suffix}`;
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
+import { createButtonClick, createEventPath, disconnect } from './screen-steps';
 
 async function openFirstDog(page: Page, { t }: ScreenContext) {
   await page
@@ -16,20 +10,33 @@ async function openFirstDog(page: Page, { t }: ScreenContext) {
     .click();
 }
 
-const entryForm = { account: 'handler', path: createEventPath('Open do Douro', 'enter') } as const;
-const entriesAdmin = { account: 'admin', path: createEventPath('Open do Douro', 'manage/entries') } as const;
+const entryForm = { account: 'handler', path: createEventPath('Open do Douro', '/enter') } as const;
+const entriesAdmin = { account: 'admin', path: createEventPath('Open do Douro', '/manage/entries') } as const;
 
 export default [
-  { name: 'entry-form', ...entryForm, prepare: (page, { t }) => clickButton(page, t('entries.form.selectAll')) },
+  { name: 'entry-form', ...entryForm, prepare: createButtonClick('entries.form.selectAll') },
   { name: 'entry-form-blocked', ...entryForm, prepare: (page) => page.getByRole('radio', { name: 'Bóris' }).click() },
   {
     name: 'entry-form-warning',
     account: 'handler',
-    path: createEventPath('Trofeo Costa Verde', 'enter'),
+    path: createEventPath('Trofeo Costa Verde', '/enter'),
     prepare: (page) => page.getByRole('radio', { name: 'Bóris' }).click(),
   },
   { name: 'entry-form-no-dogs', ...entryForm, account: 'newcomer' },
-  { name: 'entry-form-closed', account: 'handler', path: createEventPath('Prova dos Rabelos', 'enter') },
+  { name: 'entry-form-closed', account: 'handler', path: createEventPath('Prova dos Rabelos', '/enter') },
+  { name: 'entry-form-offline', ...entryForm, prepare: disconnect },
+  {
+    name: 'entry-confirmation',
+    ...entryForm,
+    // The submission is answered with one of the handler's stored entries, so that no data changes.
+    async prepare(page, context) {
+      const { items } = await callApi(context.user, 'GET /entries?period=upcoming');
+      await page.route('**/api/entries', (route) => route.fulfill({ json: items.at(-1).participants[0] }));
+      await createButtonClick('entries.form.selectAll')(page, context);
+      await createButtonClick('entries.form.submit', { name: 'Faísca', count: 4 })(page, context);
+      await page.getByText(context.t('entries.confirmation.message')).waitFor();
+    },
+  },
   { name: 'my-entries', account: 'handler', path: '/entries' },
   { name: 'my-entries-empty', account: 'newcomer', path: '/entries' },
   {
@@ -42,13 +49,23 @@ export default [
     name: 'my-entries-details',
     account: 'handler',
     path: '/entries',
-    prepare: (page, { t }) => clickButton(page, t('entries.list.editDog', { name: 'Faísca' })),
+    prepare: createButtonClick('entries.list.editDog', { name: 'Faísca' }),
+  },
+  {
+    name: 'my-entries-withdrawal',
+    account: 'handler',
+    path: '/entries',
+    prepare: (page, { t }) =>
+      page
+        .getByRole('button', { name: t('entries.withdrawal.title', { name: 'Faísca' }) })
+        .last()
+        .click(),
   },
   {
     name: 'my-entries-withdrawal-closed',
     account: 'handler',
     path: '/entries',
-    prepare: (page, { t }) => clickButton(page, t('entries.withdrawal.title', { name: 'Faísca' })),
+    prepare: createButtonClick('entries.withdrawal.title', { name: 'Faísca' }),
   },
   { name: 'entries-admin', ...entriesAdmin },
   {
@@ -62,15 +79,15 @@ export default [
     ...entriesAdmin,
     async prepare(page, context) {
       await openFirstDog(page, context);
-      await clickButton(page, context.t('entriesAdmin.move.label'));
+      await createButtonClick('entriesAdmin.move.label')(page, context);
     },
   },
   {
     name: 'entries-admin-rejection',
     ...entriesAdmin,
-    async prepare(page, { t }) {
-      await page.getByRole('checkbox', { name: t('entriesAdmin.table.selectAll') }).click();
-      await clickButton(page, t('entriesAdmin.reject.label'));
+    async prepare(page, context) {
+      await page.getByRole('checkbox', { name: context.t('entriesAdmin.table.selectAll') }).click();
+      await createButtonClick('entriesAdmin.reject.label')(page, context);
     },
   },
 ] satisfies ScreenDefinition[];

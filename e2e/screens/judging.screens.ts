@@ -66,4 +66,22 @@ export default [
       await page.getByRole('button', { name: t('judging.correction.save') }).waitFor();
     },
   },
+  {
+    name: 'judging-empty',
+    account: 'judge',
+    path: '/judging',
+    responseOverrides: { '/judging/trials': { trials: [] } },
+  },
+  {
+    name: 'judge-assistant-unsynced',
+    account: 'judge',
+    path: getLivePath,
+    // The run stays in the browser's queue, so no data changes.
+    async prepare(page, { t }) {
+      await page.getByTestId('open-dog').waitFor();
+      await page.route('**/api/**', (route) => route.abort());
+      await typeKeys(page, 'e\n');
+      await page.getByRole('button', { name: t('judging.sync.pending', { count: 1 }) }).waitFor();
+    },
+  },
 ] satisfies ScreenDefinition[];

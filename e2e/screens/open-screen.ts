@@ -45,12 +45,23 @@ async function findEventId(title: string) {
   return event.id as string;
 }
 
-/** Replaces the language in profile responses, so that parallel workers can share an account. */
-async function overrideAccountLanguage(page: Page, language: Language) {
-  await page.route('**/api/me', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), language } });
-  });
+async function interceptResponses(
+  page: Page,
+  { responseOverrides, failingPath }: ScreenDefinition,
+  language: Language,
+) {
+  // The profile's language is replaced, so that parallel workers can share an account.
+  const overrides = { ...responseOverrides, '/me': { ...responseOverrides?.['/me'], language } };
+  for (const [apiPath, fields] of Object.entries(overrides)) {
+    await page.route(`**/api${apiPath}`, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+    });
+  }
+  if (failingPath)
+    await page.route(`**/api${failingPath}`, (route) =>
+      route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR' } }),
+    );
 }
 
 async function waitUntilLoaded(page: Page) {
@@ -68,7 +79,7 @@ export async function openScreen(page: Page, screen: ScreenDefinition, language:
   };
   const screenPath = typeof screen.path === 'string' ? screen.path : await screen.path(context);
 
-  await overrideAccountLanguage(page, language);
+  await interceptResponses(page, screen, language);
   await (user ? openAs(page, user, screenPath) : page.goto(screenPath));
   await waitUntilLoaded(page);
   await screen.prepare?.(page, context);

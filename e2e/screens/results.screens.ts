@@ -1,6 +1,7 @@
 import type { EventDay, OwnDog, TrialState } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
+import { createEventPath, disconnect } from './screen-steps';
 
 const RUNNING_EVENT = 'Taça Cidade do Porto';
 const FINISHED_EVENT = 'Troféu da Foz';
@@ -14,15 +15,11 @@ function createTrialPath(eventTitle: string, state: TrialState, tab: string) {
   };
 }
 
-function createEventPath(suffix: string) {
-  return async ({ findEventId }: ScreenContext) => `/events/${await findEventId(RUNNING_EVENT)}/${suffix}`;
-}
-
 const getPublishedResultsPath = createTrialPath(FINISHED_EVENT, 'published', 'results');
 
 export default [
-  { name: 'event-day', account: 'handler', path: createEventPath('day') },
-  { name: 'event-day-visitor', path: createEventPath('day') },
+  { name: 'event-day', account: 'handler', path: createEventPath(RUNNING_EVENT, '/day') },
+  { name: 'event-day-visitor', path: createEventPath(RUNNING_EVENT, '/day') },
   { name: 'trial-start-list', account: 'handler', path: createTrialPath(RUNNING_EVENT, 'live', 'startList') },
   { name: 'trial-live-results', account: 'handler', path: createTrialPath(RUNNING_EVENT, 'live', 'results') },
   { name: 'trial-unpublished', path: createTrialPath(RUNNING_EVENT, 'live', 'results') },
@@ -39,12 +36,16 @@ export default [
     path: getPublishedResultsPath,
     prepare: (page, { t }) => page.getByRole('button', { name: t('results.shareOrPrint') }).click(),
   },
-  { name: 'manage-results', account: 'admin', path: createEventPath('manage/results') },
+  { name: 'manage-results', account: 'admin', path: createEventPath(RUNNING_EVENT, '/manage/results') },
   {
     name: 'manage-results-trial-sheet',
     account: 'admin',
-    path: createEventPath('manage/results'),
-    prepare: (page) => page.getByRole('button', { name: /^(Agility|Jumping) ·/ }).nth(2).click(),
+    path: createEventPath(RUNNING_EVENT, '/manage/results'),
+    prepare: (page) =>
+      page
+        .getByRole('button', { name: /^(Agility|Jumping) ·/ })
+        .nth(2)
+        .click(),
   },
   { name: 'rankings', path: '/rankings' },
   {
@@ -60,4 +61,5 @@ export default [
       return `/dogs/${items.find((dog) => dog.name === 'Faísca')?.id}?tab=history`;
     },
   },
+  { name: 'event-day-offline', account: 'handler', path: createEventPath(RUNNING_EVENT, '/day'), prepare: disconnect },
 ] satisfies ScreenDefinition[];

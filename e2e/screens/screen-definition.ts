@@ -16,6 +16,10 @@ export interface ScreenDefinition {
   /** A demo account, or `newcomer` for an account with a profile and nothing else. Omit it for a visitor. */
   account?: 'handler' | 'admin' | 'staff' | 'judge' | 'officer' | 'everyone' | 'newcomer';
   path: string | ((context: ScreenContext) => Promise<string>);
+  /** By API path pattern, the fields that replace those of the real response: for a state that the demo data lacks. */
+  responseOverrides?: Record<string, object>;
+  /** The API path pattern whose requests answer 500. */
+  failingPath?: string;
   /** Runs after the screen has loaded, such as to open a sheet. */
   prepare?: (page: Page, context: ScreenContext) => Promise<unknown>;
 }

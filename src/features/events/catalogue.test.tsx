@@ -8,6 +8,7 @@ import type {
   FederationList,
   FederationProfile,
 } from '@/api/generated';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createCatalogueEvent } from './events.fixtures';
 
@@ -31,10 +32,6 @@ function setEvents(items: CatalogueEvent[]) {
 
 async function waitForListQuery(query: Record<string, string>) {
   await waitFor(() => expect(standIn.listRequests('GET /events').at(-1)?.query).toEqual(query));
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {
