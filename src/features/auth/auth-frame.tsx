@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/form-scroll-view';
 import { Column, Row } from '@/components/layout';
 import { OfflineBanner } from '@/components/offline-banner';
 import { SPACING } from '@/constants/theme';
@@ -24,13 +25,11 @@ export function AuthFrame({ title, leading, trailing, children }: AuthFrameProps
     <KeyboardAvoidingView
       testID="auth-frame"
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.frame, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       <OfflineBanner />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}
-      >
+      <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}>
         <Row justify="space-between">
           <View>{leading}</View>
           {trailing}
@@ -38,7 +37,7 @@ export function AuthFrame({ title, leading, trailing, children }: AuthFrameProps
         <Column gap="lg" justify="center" style={styles.body}>
           {children}
         </Column>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

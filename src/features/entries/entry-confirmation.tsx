@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { EnteredEvent, OwnParticipant } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
-import { MetadataStrip } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
-import { RowGroup } from '@/components/list-row';
+import { Card, MetadataStrip } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
+import { Text } from '@/components/text';
+import { DogAvatar } from '@/features/common/dog-avatar';
 import { useFormat } from '@/hooks/use-format';
-import { EntryRow } from './entry-row';
+import { EntryList } from './entry-list';
 import { WarningCallouts } from './warning-callouts';
 
 interface EntryConfirmationProps extends ScreenFrameProps {
@@ -42,11 +44,33 @@ export function EntryConfirmation({
   );
   return (
     <Screen {...frameProps} footer={footer}>
-      <EmptyState
-        icon="checkmark"
-        title={t('entries.confirmation.title', { name: dog.name })}
-        message={t('entries.confirmation.message')}
-      />
+      <Card tone="success">
+        <Row gap="md">
+          <Icon name="checkmark-circle" size={44} color="success" />
+          <Column fill gap="none">
+            <Text variant="heading" color="success" role="heading" aria-level={2}>
+              {t('entries.confirmation.title', { name: dog.name })}
+            </Text>
+            <Text variant="caption" color="success">
+              {t('entries.confirmation.message')}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+      <Card>
+        <Row gap="md">
+          <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={40} />
+          <Column fill gap="none">
+            <Text variant="headline">{dog.name}</Text>
+            <Text variant="caption">{event.venue}</Text>
+          </Column>
+        </Row>
+        <EntryList entries={entries} />
+        <MetadataStrip
+          icon="time-outline"
+          label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })}
+        />
+      </Card>
       <WarningCallouts dog={dog} federation={event.federation} entries={entries} />
       {waitlistedCount > 0 && (
         <Callout
@@ -55,15 +79,6 @@ export function EntryConfirmation({
           message={t('entries.confirmation.waitlisted', { count: waitlistedCount })}
         />
       )}
-      <RowGroup>
-        {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} />
-        ))}
-      </RowGroup>
-      <MetadataStrip
-        icon="time-outline"
-        label={t('entries.list.withdrawUntil', { time: format.date(event.entryCloseLocal, 'dateTime') })}
-      />
     </Screen>
   );
 }

@@ -30,7 +30,11 @@ export function EventEntriesCard({ item: { event, participants }, onAction }: Ev
     <Card>
       <Touchable role="link" onPress={() => router.push(`/events/${event.id}`)}>
         <Row gap="md" align="flex-start">
-          <DateTile date={event.startDate} endDate={event.endDate} />
+          <DateTile
+            date={event.startDate}
+            endDate={event.endDate}
+            tone={event.status === 'finished' || event.status === 'cancelled' ? 'neutral' : 'primary'}
+          />
           <Column fill gap="none">
             <Row justify="space-between" gap="xs" wrap>
               <Text variant="eyebrow">{event.federation.shortName}</Text>

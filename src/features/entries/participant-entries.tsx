@@ -2,7 +2,7 @@ import { isEntryActive } from '@domain/entry-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { EnteredEvent, OwnParticipant } from '@/api/generated';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -10,7 +10,7 @@ import { Callout } from '@/components/callout';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { DogAvatar } from '@/features/common/dog-avatar';
-import { EntryRow } from './entry-row';
+import { EntryList } from './entry-list';
 import { WarningCallouts } from './warning-callouts';
 
 export type ParticipantAction = 'edit' | 'withdraw';
@@ -48,11 +48,7 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
         </Column>
         {isInHeat && <Badge label={t('entries.details.inHeat')} tone="primary" />}
       </Row>
-      <View>
-        {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} />
-        ))}
-      </View>
+      <EntryList entries={entries} />
       {listDistinctReasons(entries.map((entry) => entry.reason)).map((reason) => (
         <Callout
           key={reason}

@@ -45,7 +45,7 @@ export function TrialPicker({ trials, value, onChange }: TrialPickerProps): Reac
     onChange(trialIds);
   }
   const selectAllAction = {
-    label: t(areAllSelected ? 'common.clear' : 'entries.form.selectAll'),
+    label: t(areAllSelected ? 'entries.form.clearAll' : 'entries.form.selectAll'),
     onPress: () => changeSelection(areAllSelected ? [] : selectableIds),
   };
 

@@ -38,6 +38,16 @@ describe('without a connection', () => {
     await waitForRuns([{ entryId: ARIA.entryId }, { entryId: BORIS.entryId }]);
   });
 
+  it('shows no connection toast over the next dog', async () => {
+    const app = await openAssistant();
+    standIn.isReachable = false;
+    await pressLabels('Eliminated', 'Confirm');
+    await screen.findByText('1 to sync');
+    await waitFor(() => expect(app.store.getState().connection.isOffline).toBe(true));
+
+    expect(screen.queryByText(/can’t be reached/)).not.toBeOnTheScreen();
+  });
+
   it('restores the trial and the run in progress after a cold launch', async () => {
     const app = await openAssistant();
     await pressLabels('+ Refusal');

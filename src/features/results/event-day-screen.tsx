@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { navigateBack } from '@/lib/navigate-back';
 import { NextRunCard } from './next-run-card';
+import { omitEmptyTrials } from './omit-empty-trials';
 import { OwnRunRow } from './own-run-row';
 import { LiveTrials, RingSchedule } from './ring-schedule';
 import { selectResponse, usePollingOptions } from './use-polling-options';
@@ -113,7 +114,7 @@ export function EventDayScreen({ eventId }: { eventId: string }): ReactNode {
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton="rows">
-        {(eventDay) => <EventSchedule eventDay={eventDay} />}
+        {(eventDay) => <EventSchedule eventDay={{ ...eventDay, trials: omitEmptyTrials(eventDay.trials) }} />}
       </QueryView>
     </Screen>
   );

@@ -23,6 +23,7 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { useLanguage } from '@/hooks/use-language';
 import { useOrganisationRole } from '@/hooks/use-roles';
 import { shareFile } from '@/lib/share-file';
+import { omitEmptyTrials } from './omit-empty-trials';
 import { ResultsOverviewRow } from './results-overview-row';
 import { TrialReviewSheet } from './trial-review-sheet';
 import { selectResponse, usePollingOptions } from './use-polling-options';
@@ -68,7 +69,7 @@ export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode
   const { publishTrials, isPublishing } = usePublishResults(eventId);
   const [selectedTrialId, setSelectedTrialId] = useState<string | null>(null);
 
-  const allTrials = getQueryData(query)?.trials ?? [];
+  const allTrials = omitEmptyTrials(getQueryData(query)?.trials ?? []);
   const trials = STATE_ORDER.flatMap((state) => allTrials.filter((trial) => trial.state === state));
   const readyTrials = trials.filter(isReadyToPublish);
   const selectedTrial = trials.find((trial) => trial.id === selectedTrialId);

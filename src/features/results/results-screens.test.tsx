@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { DogHistoryPage, DogStatistics, EventDay, ResultsOverview, ResultsOverviewTrial } from '@/api/generated';
 import { createOwnDog } from '@/features/dogs/dogs.fixtures';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createCompetitor, createOwnRun, createResult, createScheduledTrial } from './results.fixtures';
 
@@ -71,9 +72,8 @@ describe('the organiser’s Results tab', () => {
   }
 
   async function confirmPublication() {
-    fireEvent.press(await screen.findByRole('button', { name: 'Publish' }));
-    await waitFor(() => expect(standIn.listRequests(PUBLISH_ROUTE)).toHaveLength(1));
-    return standIn.listRequests(PUBLISH_ROUTE)[0].body;
+    await pressButton('Publish');
+    return (await waitForRequest(PUBLISH_ROUTE)).body;
   }
 
   it('publishes only the complete trials that need no decision', async () => {
@@ -98,6 +98,13 @@ describe('the organiser’s Results tab', () => {
 
     expect(await screen.findByText(/1 dog has no run/)).toBeOnTheScreen();
     expect(await confirmPublication()).toEqual({ trialIds: ['trial-1'], allowsMissingRuns: true });
+  });
+
+  it('leaves out an empty trial once start lists are published', async () => {
+    await openResultsTab({}, { id: 'empty', sizeCategory: 'S', state: 'scheduled', entryCount: 0, runCount: 0 });
+    await screen.findByText('Agility · Level 2 · M');
+
+    expect(screen.queryByText('Agility · Level 2 · S')).not.toBeOnTheScreen();
   });
 
   it('blocks publication until the course times are set', async () => {

@@ -71,6 +71,15 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
           <TrialStateBadge state={state} />
         </Row>
         <ProgressBar fraction={runCount / entryCount} />
+        {canCorrectRuns && (state === 'ready' || state === 'live') && (
+          <Button
+            label={t('results.review.scoreRuns')}
+            icon="stopwatch-outline"
+            variant="tonal"
+            size="small"
+            onPress={() => openRoute(`/trials/${trial.id}/judge`)}
+          />
+        )}
       </Card>
       {state === 'scheduled' && (
         <Callout
@@ -91,7 +100,7 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
           }}
         />
       )}
-      <RunReview trialId={trial.id} />
+      {runCount + trial.heldRunCount + trial.overwrittenRunCount > 0 && <RunReview trialId={trial.id} />}
       {isScorable && competitorsWithoutRun.length > 0 && (
         <Section
           title={t('results.review.withoutRun')}
