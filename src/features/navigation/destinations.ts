@@ -2,7 +2,7 @@ import { type Href, router, usePathname, useSegments } from 'expo-router';
 import type { IconName } from '@/components/icon';
 import { type Role, useActiveRole } from '@/hooks/use-roles';
 
-export const DESTINATIONS = {
+const DESTINATIONS = {
   home: { href: '/', icon: 'home' },
   events: { href: '/events', icon: 'calendar' },
   entries: { href: '/entries', icon: 'ticket' },
