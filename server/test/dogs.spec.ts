@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { Dog } from '../src/dogs/dog.entity.js';
 import { HealthRecord } from '../src/dogs/health-record.entity.js';
-import type { Entry } from '../src/entries/entry.entity.js';
+import { Entry } from '../src/entries/entry.entity.js';
 import { License } from '../src/licenses/license.entity.js';
 import { createFactories, createMicrochip } from './support/factories.js';
 import { createNewDog } from './support/new-dog.js';
@@ -183,6 +183,14 @@ describe('deletion', () => {
 
     await client.delete(`/dogs/${dog.id}`);
     expect(await server.manager.countBy(HealthRecord, { dogId: dog.id })).toBe(0);
+  });
+
+  it('withdraws a past entry that the organiser never reviewed', async () => {
+    const { id } = await enterDog({ status: 'submitted' });
+    server.clock.setTime('2027-03-28T12:00:00Z');
+
+    await client.delete(`/dogs/${dog.id}`).expect(204);
+    expect(await server.manager.findOneBy(Entry, { id })).toMatchObject({ status: 'withdrawn' });
   });
 
   it('withdraws a pending license', async () => {

@@ -45,6 +45,16 @@ it('does not count the license of a deleted dog, which the register omits', asyn
   expect((await client.get(`${path}/setup`)).body.approvedLicenseCount).toBe(0);
 });
 
+it("keeps a pending license's season when a new time zone starts the next season", async () => {
+  server.clock.setTime('2027-12-31T23:30:00Z');
+  const { client, path, createDogLicense } = await createManagedFederation();
+  const { id } = await createDogLicense({ status: 'pending', season: 2028 });
+
+  await client.patch(path).send({ timeZone: 'Europe/Madrid' }).expect(200);
+
+  expect(await server.manager.findOneBy(License, { id })).toMatchObject({ season: 2028 });
+});
+
 describe('regime', () => {
   it.each([
     ['pending', 'informative'],

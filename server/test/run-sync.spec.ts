@@ -213,6 +213,19 @@ describe('published results', () => {
     expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([{ type: 'results_amended' }]);
   });
 
+  it('notifies an organiser once for a batch with an amendment and a held run', async () => {
+    const ring = await createPublishedRing(5);
+
+    await ring.syncRuns([
+      createRunUpload(ring.entry, { confirmedAt: getMinutesAgo(10) }),
+      createRunUpload(ring.entries[1]!),
+    ]);
+
+    expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([
+      { type: 'runs_held', params: { areResultsAmended: true } },
+    ]);
+  });
+
   it("holds a judge's run confirmed after publication", async () => {
     const ring = await createPublishedRing(5);
 

@@ -6,6 +6,7 @@ import type { Trial } from '../src/events/trial.entity.js';
 import { CompetitionModel } from '../src/federations/competition-model.entity.js';
 import { createFactories } from './support/factories.js';
 import { createOrganiserFixture } from './support/organiser-fixture.js';
+import { listReceivedNotices } from './support/received-notices.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -144,6 +145,31 @@ describe('editing trials', () => {
     await createEntries(trial, ['A', 'B']);
 
     expect((await updateTrials([trial], changes)).body.code).toBe(expectedCode);
+  });
+
+  it('notifies a handler once when two of their trials move to another day', async () => {
+    const { event, updateTrials } = await createFixture();
+    const trials = [await factories.createTrial(event), await factories.createTrial(event, { discipline: 'jumping' })];
+    const handler = await factories.createUser();
+    const dog = await factories.createDog(handler);
+    for (const trial of trials) await factories.createEntry(trial, dog);
+
+    await updateTrials(trials, { date: '2027-03-28' }).expect(200);
+
+    expect(await listReceivedNotices(server, handler)).toMatchObject([
+      { type: 'trials_rescheduled', params: { date: '2027-03-28' } },
+    ]);
+  });
+
+  it('does not notify the handlers of a trial that is already on that day', async () => {
+    const { event, createEntries, updateTrials } = await createFixture();
+    const saturdayTrial = await factories.createTrial(event);
+    const sundayTrial = await factories.createTrial(event, { level: 2, date: '2027-03-28' });
+    const [entry] = await createEntries(sundayTrial, ['A']);
+
+    await updateTrials([saturdayTrial, sundayTrial], { date: '2027-03-28' }).expect(200);
+
+    expect(await listReceivedNotices(server, { id: entry.handlerId })).toEqual([]);
   });
 
   it('refuses a change that duplicates another trial', async () => {

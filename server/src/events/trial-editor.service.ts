@@ -2,11 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { type EntityManager, In } from 'typeorm';
 import { LIMITS } from '../domain/limits.js';
 import { getNewSlots, getSlotKey } from '../domain/trial-slots.js';
+import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { RunConfirmation } from '../runs/run-confirmation.entity.js';
 import { getDefaultModelId } from './default-model.js';
+import { listEnteredHandlerIds } from './entered-handlers.js';
 import { assertTrialsEditable, findEventTrials, selectTrials } from './event-trials.js';
 import { EventWriterService } from './event-writer.service.js';
+import type { Event } from './event.entity.js';
 import { assertNoBlockers } from './publication-blockers.js';
 import type { RingOrder, TrialBatch, TrialsDeletion, TrialSettings, TrialsUpdate } from './trial-editor.schemas.js';
 import {
@@ -23,7 +26,10 @@ type ScheduledTrial = Pick<Trial, 'id' | 'sequenceIndex' | 'startTime'>;
 
 @Injectable()
 export class TrialEditorService {
-  constructor(private readonly eventWriter: EventWriterService) {}
+  constructor(
+    private readonly eventWriter: EventWriterService,
+    private readonly noticesService: NoticesService,
+  ) {}
 
   /** Appends one trial per combination in `batch` to its ring. Combinations that the event has are skipped. */
   createTrials(userId: string, eventId: string, batch: TrialBatch): Promise<void> {
@@ -72,6 +78,7 @@ export class TrialEditorService {
       const ringChangedTrials = selectedTrials.filter((trial) => getRingKey(applyChanges(trial)) !== getRingKey(trial));
       const movedTrials = ringChangedTrials.map((trial) => ({ ...applyChanges(trial), startTime: null }));
       await saveSchedule(manager, appendToRings(movedTrials, trials));
+      if (changes.date) await this.notifyRescheduledHandlers(manager, event, selectedTrials, changes.date);
     });
   }
 
@@ -106,6 +113,19 @@ export class TrialEditorService {
         trials.map((trial, sequenceIndex) => ({ ...trial, sequenceIndex })),
       );
     });
+  }
+
+  /** Notifies the handlers of those `trials` that were not on `date` before. */
+  private async notifyRescheduledHandlers(
+    manager: EntityManager,
+    event: Event,
+    trials: Trial[],
+    date: string,
+  ): Promise<void> {
+    const trialIds = trials.filter((trial) => trial.date !== date).map((trial) => trial.id);
+    const handlerIds = await listEnteredHandlerIds(manager, event.id, trialIds);
+    const params = { eventId: event.id, eventTitle: event.title, date };
+    await this.noticesService.sendNoticeToUsers(manager, handlerIds, { type: 'trials_rescheduled', params });
   }
 }
 

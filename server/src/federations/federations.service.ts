@@ -89,7 +89,8 @@ export class FederationsService {
       const federation = await lockFederation(manager, federationId);
       await this.accessService.assertPermission(userId, federationId, 'federation:manage', manager);
       const { seasonStartMonth = federation.seasonStartMonth, licenseRegime } = changes;
-      if (seasonStartMonth !== federation.seasonStartMonth && (await hasApprovedAnyLicense(manager, federationId))) {
+      const isSeasonStartChanged = seasonStartMonth !== federation.seasonStartMonth;
+      if (isSeasonStartChanged && (await hasApprovedAnyLicense(manager, federationId))) {
         throw new ProblemException('SEASON_START_LOCKED', 'seasonStartMonth cannot change after a license approval.', {
           field: 'seasonStartMonth',
         });
@@ -97,7 +98,8 @@ export class FederationsService {
 
       const previousSeason = getCurrentSeason(federation, this.clock.now());
       const profile = this.toProfile(await manager.save(Object.assign(federation, changes)));
-      await shiftPendingSeasons(manager, federationId, profile.currentSeason - previousSeason);
+      if (isSeasonStartChanged)
+        await shiftPendingSeasons(manager, federationId, profile.currentSeason - previousSeason);
       if (licenseRegime) await manager.update(License, { federationId, status: 'pending' }, { regime: licenseRegime });
       await this.ensureRankingDefinition(manager, profile);
       return profile;

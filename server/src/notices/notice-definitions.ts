@@ -84,6 +84,11 @@ export const NOTICE_DEFINITIONS: { [Type in NoticeType]: Definition<Type> } = {
     getPath: getEventPath,
     getTextValues: ({ startDate, endDate }, { formatDateRange }) => ({ dates: formatDateRange(startDate, endDate) }),
   },
+  trials_rescheduled: {
+    category: 'events',
+    getPath: getEntriesPath,
+    getTextValues: ({ date }, { formatDate }) => ({ date: formatDate(date) }),
+  },
   event_cancelled: { category: 'events', getPath: getEventPath },
   trial_cancelled: {
     category: 'events',
@@ -98,7 +103,11 @@ export const NOTICE_DEFINITIONS: { [Type in NoticeType]: Definition<Type> } = {
   },
   results_published: { category: 'competition', getPath: getEventDayPath },
   results_amended: { category: 'competition', getPath: getEventDayPath },
-  runs_held: { category: 'competition', getPath: ({ eventId }) => `/events/${eventId}/manage/results` },
+  runs_held: {
+    category: 'competition',
+    getPath: ({ eventId }) => `/events/${eventId}/manage/results`,
+    getTextValues: ({ areResultsAmended }) => ({ context: areResultsAmended ? 'amended' : undefined }),
+  },
   license_approved: LICENSE_DECISION,
   license_rejected: LICENSE_DECISION,
   license_amended: LICENSE_DECISION,

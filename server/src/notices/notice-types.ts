@@ -45,13 +45,14 @@ export interface NoticeParams {
   entry_moved: TrialSubject & { dogName: string; isSizeChanged: boolean };
   organiser_message: EventSubject & { clubName: string; message: string };
   event_changed: EventSubject & { startDate: string; endDate: string; venue: string };
+  trials_rescheduled: EventSubject & { date: string };
   event_cancelled: EventSubject & { reason: string };
   trial_cancelled: TrialSubject & { reason: string };
   start_lists_published: EventSubject;
   start_list_changed: TrialSubject;
   results_published: EventSubject;
   results_amended: EventSubject;
-  runs_held: EventSubject;
+  runs_held: EventSubject & { areResultsAmended: boolean };
   license_approved: LicenseSubject;
   license_rejected: LicenseSubject & { reason: string };
   license_amended: LicenseSubject;

@@ -24,6 +24,8 @@ const params = {
   entryCount: 3,
   waitlistedCount: 0,
   isSizeChanged: false,
+  areResultsAmended: true,
+  date: '2027-03-28',
   reason: 'Storm',
   message: 'Gates open at 8',
   venue: 'Parque Oriental',

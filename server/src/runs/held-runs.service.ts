@@ -68,7 +68,8 @@ export class HeldRunsService {
       status: 'counted',
       trialId: entry.trialId,
     });
-    await this.resultChangesService.recordChanges(manager, event, await rebuildRuns(manager, [entry.id]));
+    const changedTrialIds = await rebuildRuns(manager, [entry.id]);
+    await this.resultChangesService.recordChanges(manager, event, { changedTrialIds });
   }
 
   private async acceptEntry(manager: EntityManager, { id, trial }: Entry): Promise<void> {

@@ -6,8 +6,14 @@ import { isEventActionAllowed } from '../events/event-transitions.js';
 import { Event } from '../events/event.entity.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
+import type { NoticeContent } from '../notices/notice-types.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { Run } from './run.entity.js';
+
+interface ResultChanges {
+  changedTrialIds: string[];
+  hasNewHeldRuns?: boolean;
+}
 
 /** Applies the consequences of a change to runs or course figures. */
 @Injectable()
@@ -18,10 +24,21 @@ export class ResultChangesService {
     private readonly clock: Clock,
   ) {}
 
-  async recordChanges(manager: EntityManager, event: Event, changedTrialIds: string[]): Promise<void> {
-    if (changedTrialIds.length === 0) return;
+  /** The organisers get one notice, also when the change both amends published results and holds runs. */
+  async recordChanges(
+    manager: EntityManager,
+    event: Event,
+    { changedTrialIds, hasNewHeldRuns = false }: ResultChanges,
+  ): Promise<void> {
     await this.startEvent(manager, event, changedTrialIds);
-    await this.amendPublishedResults(manager, event, changedTrialIds);
+    const areResultsAmended = await this.amendPublishedResults(manager, changedTrialIds);
+
+    const params = { eventId: event.id, eventTitle: event.title };
+    if (hasNewHeldRuns) {
+      await this.notifyOrganisers(manager, event, { type: 'runs_held', params: { ...params, areResultsAmended } });
+    } else if (areResultsAmended) {
+      await this.notifyOrganisers(manager, event, { type: 'results_amended', params });
+    }
   }
 
   private async startEvent(manager: EntityManager, event: Event, trialIds: string[]): Promise<void> {
@@ -31,18 +48,18 @@ export class ResultChangesService {
     }
   }
 
-  private async amendPublishedResults(manager: EntityManager, event: Event, trialIds: string[]): Promise<void> {
+  /** Returns whether any of `trialIds` has published results. */
+  private async amendPublishedResults(manager: EntityManager, trialIds: string[]): Promise<boolean> {
     const { affected } = await manager.update(
       Trial,
       { id: Any(trialIds), resultsPublished: true },
       { resultsAmendedAt: this.clock.now() },
     );
-    if (affected) await this.notifyOrganisers(manager, event, 'results_amended');
+    return Boolean(affected);
   }
 
-  async notifyOrganisers(manager: EntityManager, event: Event, type: 'results_amended' | 'runs_held'): Promise<void> {
+  private async notifyOrganisers(manager: EntityManager, event: Event, content: NoticeContent): Promise<void> {
     const organiserIds = await this.accessService.listPermittedUserIds(manager, event.clubId, 'events:manage');
-    const params = { eventId: event.id, eventTitle: event.title };
-    await this.noticesService.sendNoticeToUsers(manager, organiserIds, { type, params });
+    await this.noticesService.sendNoticeToUsers(manager, organiserIds, content);
   }
 }

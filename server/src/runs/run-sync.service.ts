@@ -37,9 +37,10 @@ export class RunSyncService {
         const runsOutcome = await storeConfirmations(context, runs);
         const figuresOutcome = await storeCourseFigures(context, courseFigures);
         const changedTrialIds = [...runsOutcome.changedTrialIds, ...figuresOutcome.changedTrialIds];
-        await this.resultChangesService.recordChanges(manager, context.event, changedTrialIds);
-        if (runsOutcome.hasNewHeldRuns)
-          await this.resultChangesService.notifyOrganisers(manager, context.event, 'runs_held');
+        await this.resultChangesService.recordChanges(manager, context.event, {
+          changedTrialIds,
+          hasNewHeldRuns: runsOutcome.hasNewHeldRuns,
+        });
 
         runs.forEach((upload, index) => answersByUpload.set(upload, runsOutcome.answers[index]));
         courseFigures.forEach((upload, index) => answersByUpload.set(upload, figuresOutcome.answers[index]));
