@@ -43,8 +43,11 @@ interface RenderOptions {
   dependencies?: Partial<AppDependencies>;
 }
 
-/** Launches the whole app at `path`. Unmounting and calling it again without `user` simulates a restart. */
-export async function renderApp(path: string, { user, dependencies }: RenderOptions = {}) {
+/**
+ * Launches the whole app at `path`, or at the system's launch URL when `path` is null.
+ * Unmounting and calling it again without `user` simulates a restart.
+ */
+export async function renderApp(path: string | null, { user, dependencies }: RenderOptions = {}) {
   if (user) {
     standInData.profile = createProfile(user);
     await writeSecret(SESSION_STORAGE_KEY, JSON.stringify({ token: STAND_IN_TOKEN, userId: standInData.profile.id }));

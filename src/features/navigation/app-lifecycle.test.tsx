@@ -1,6 +1,6 @@
 import { addEventListener, type NetInfoState } from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { createEventDetail } from '@/features/events/events.fixtures';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 
@@ -17,6 +17,13 @@ async function openEvent() {
   await screen.findByText('Open do Douro');
 }
 
+/** expo-router reads the launch URL from expo-linking on iOS, and from React Native on Android. */
+function launchFromLink(url: string) {
+  jest.requireMock('expo-linking').getLinkingURL = () => url;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  return renderApp(null);
+}
+
 function reportNoNetwork() {
   const [listener] = jest.mocked(addEventListener).mock.calls[0];
   return act(async () => listener({ isConnected: false } as NetInfoState));
@@ -25,11 +32,17 @@ function reportNoNetwork() {
 it.each(['salto://events/event-1', 'https://salto.example/events/event-1'])(
   'launches on the event of %s',
   async (url) => {
-    await renderApp(url);
+    await launchFromLink(url);
 
     expect(await screen.findByText('Open do Douro')).toBeOnTheScreen();
   },
 );
+
+it('opens sign-in when a visitor launches from a link to a private screen', async () => {
+  await launchFromLink('salto://dogs/dog-1');
+
+  expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+});
 
 it('shows the offline banner when the phone loses its network', async () => {
   await openEvent();
