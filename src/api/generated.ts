@@ -2252,6 +2252,7 @@ export type ClubEvent = {
   trialCount: number;
   submittedCount: number;
   acceptedCount: number;
+  reviewableCount: number;
 };
 export type ClubEventPage = {
   items: ClubEvent[];

@@ -74,7 +74,13 @@ export const clubEventsQuerySchema = pageQuerySchema.extend({ group: clubEventGr
 export type ClubEventsQuery = z.output<typeof clubEventsQuerySchema>;
 
 const clubEventSchema = eventSummarySchema
-  .extend({ trialCount: z.int(), submittedCount: z.int(), acceptedCount: z.int() })
+  .extend({
+    trialCount: z.int(),
+    submittedCount: z.int(),
+    acceptedCount: z.int(),
+    /** The submitted entries that are not on a waitlist. */
+    reviewableCount: z.int(),
+  })
   .meta({ id: 'ClubEvent' });
 
 export const clubEventPageSchema = createPageSchema(clubEventSchema)

@@ -25,6 +25,7 @@ interface EventCounts {
   trialCount: number;
   submittedCount: number;
   acceptedCount: number;
+  reviewableCount: number;
 }
 
 /** Reads events as their organisers see them. */
@@ -87,7 +88,12 @@ export class ManagedEventsService {
     return {
       items: page.items.map((event) => ({
         ...event,
-        ...(countsByEventId.get(event.id) ?? { trialCount: 0, submittedCount: 0, acceptedCount: 0 }),
+        ...(countsByEventId.get(event.id) ?? {
+          trialCount: 0,
+          submittedCount: 0,
+          acceptedCount: 0,
+          reviewableCount: 0,
+        }),
         status: getEventStatus(event, this.clock.now()),
         entryCloseLocal: toLocalDateTime(event.entryClose, event.timeZone),
       })),
@@ -98,12 +104,15 @@ export class ManagedEventsService {
 
   private async countTrialsAndEntries(eventIds: string[]): Promise<Map<string, EventCounts>> {
     const rows = await this.dataSource.manager.sql<(EventCounts & { eventId: string })[]>`
-      SELECT trials.event_id AS "eventId", count(DISTINCT trials.id) AS "trialCount",
-        count(*) FILTER (WHERE entries.status = 'submitted') AS "submittedCount",
-        count(*) FILTER (WHERE entries.status = 'accepted') AS "acceptedCount"
-      FROM trials LEFT JOIN entries ON entries.trial_id = trials.id
-      WHERE trials.event_id = ANY(${eventIds})
-      GROUP BY trials.event_id`;
+      SELECT event_id AS "eventId", count(*) AS "trialCount", sum(submitted)::int AS "submittedCount",
+        sum(accepted)::int AS "acceptedCount", sum(least(submitted, entry_limit - accepted))::int AS "reviewableCount"
+      FROM trials CROSS JOIN LATERAL (
+        SELECT count(*) FILTER (WHERE status = 'submitted') AS submitted,
+          count(*) FILTER (WHERE status = 'accepted') AS accepted
+        FROM entries WHERE entries.trial_id = trials.id
+      ) entry_counts
+      WHERE event_id = ANY(${eventIds})
+      GROUP BY event_id`;
     return new Map(rows.map((row) => [row.eventId, row]));
   }
 

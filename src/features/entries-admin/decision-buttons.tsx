@@ -1,17 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewEntry } from '@/api/generated';
-import { Button } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
+import { RowActionButton } from '@/features/common/row-action-button';
 import type { Rejection } from './rejection-sheet';
 import { getDecidableEntries } from './review-rows';
 import { useEntryDecisions } from './use-entry-decisions';
-
-const BUTTON_STYLES = {
-  reject: { icon: 'close', color: 'textSecondary', variant: 'quiet' },
-  accept: { icon: 'checkmark-sharp', color: 'primary', variant: 'text' },
-  reinstate: { icon: 'arrow-undo', color: 'primary', variant: 'text' },
-} as const;
 
 interface DecisionButtonsProps {
   eventId: string;
@@ -39,22 +32,17 @@ export function DecisionButtons({
     { name: 'reinstate', targets: reinstatable, onPress: () => reinstate(reinstatable) },
   ] as const;
 
-  return decisions.map(({ name, targets, onPress }) => {
-    if (targets.length === 0) return null;
-    const { icon, color, variant } = BUTTON_STYLES[name];
-    const accessibleLabel = t(`entriesAdmin.${name}.dog`, { name: dogName });
-    const props = { onPress, isDisabled: isRunning, requiresConnection: true };
-    return isCompact ? (
-      <IconButton key={name} {...props} icon={icon} color={color} variant="flat" label={accessibleLabel} />
-    ) : (
-      <Button
+  return decisions
+    .filter(({ targets }) => targets.length > 0)
+    .map(({ name, onPress }) => (
+      <RowActionButton
         key={name}
-        {...props}
+        action={name}
         label={t(`entriesAdmin.${name}.label`)}
-        aria-label={accessibleLabel}
-        variant={variant}
-        size="small"
+        accessibleLabel={t(`entriesAdmin.${name}.dog`, { name: dogName })}
+        isCompact={isCompact}
+        isDisabled={isRunning}
+        onPress={onPress}
       />
-    );
-  });
+    ));
 }

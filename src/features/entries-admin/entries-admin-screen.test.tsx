@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import type { EntryReview, ReviewParticipant } from '@/api/generated';
 import { shareFile } from '@/lib/share-file';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createReviewEntry, createReviewParticipant, createReviewTrial } from './entry-review.fixtures';
 
@@ -31,10 +32,6 @@ async function openEntries(participants: ReviewParticipant[]) {
   await renderApp('/events/event-1/manage/entries', { user: {} });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function expectAction(action: string, body: object) {
   return waitFor(() =>
     expect(standIn.listRequests('POST /events/:id/entries/:action')).toMatchObject([{ params: { action }, body }]),
@@ -59,6 +56,20 @@ it('accepts a selection of dogs', async () => {
 it('leaves warned and waitlisted entries out of "without warnings"', async () => {
   await openEntries([KIRA, BORIS, THOR]);
   await pressButton('Accept 2 without warnings');
+  await pressButton('Accept 2 entries');
+
+  await expectAction('accept', { entryIds: ['kira-agility', 'kira-jumping'] });
+});
+
+it('counts waitlisted entries apart from those to review', async () => {
+  await openEntries([KIRA, THOR]);
+
+  expect(await screen.findByRole('radio', { name: 'To review 2' })).toBeChecked();
+});
+
+it("accepts all of a dog's entries from its sheet", async () => {
+  await openEntries([KIRA, BORIS]);
+  await pressButton(/^Kira/);
   await pressButton('Accept 2 entries');
 
   await expectAction('accept', { entryIds: ['kira-agility', 'kira-jumping'] });
@@ -99,7 +110,7 @@ it('moves all entries of a measured dog to the new size', async () => {
 it('sends a message to everyone entered', async () => {
   await openEntries([KIRA]);
   await pressButton('More actions');
-  await pressButton('Message everyone');
+  await pressButton(/^Message everyone/);
   fireEvent.changeText(screen.getByLabelText('Message'), 'Parking opens at 8:00.');
   await pressButton('Send');
 
@@ -110,7 +121,7 @@ it('shares the CSV file in the language of the app', async () => {
   standIn.setRoute('GET /events/:id/entries/export', ({ query }) => ({ content: query.language }));
   await openEntries([KIRA]);
   await pressButton('More actions');
-  await pressButton('Export CSV');
+  await pressButton(/^Export CSV/);
 
   await waitFor(() => expect(shareFile).toHaveBeenCalledWith({ content: 'en' }));
 });
@@ -118,9 +129,18 @@ it('shares the CSV file in the language of the app', async () => {
 it('prints the dogs in alphabetical order', async () => {
   await openEntries([KIRA, BORIS]);
   await pressButton('More actions');
-  await pressButton('Print');
+  await pressButton(/^Print/);
 
   await waitFor(() => expect(Print.printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/Bóris.*Kira/) }));
+});
+
+it('prints the accepted dogs when the list is empty', async () => {
+  await openEntries([createReviewParticipant('Nala', [createReviewEntry('nala', { status: 'accepted' })])]);
+  fireEvent.press(await screen.findByRole('radio', { name: 'To review 0' }));
+  await pressButton('More actions');
+  await pressButton(/^Print/);
+
+  await waitFor(() => expect(Print.printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('Nala') }));
 });
 
 it('shows the empty state of an event without entries', async () => {

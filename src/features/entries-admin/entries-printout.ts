@@ -5,7 +5,7 @@ import { collectWarnings, formatEntryStatus } from '@/features/entries/entry-bad
 import { createFormatter } from '@/i18n/formatter';
 import type { PrintedTable } from '@/lib/print-tables';
 import { listEntries, type ReviewRow } from './review-rows';
-import { formatShortTrialName, getHandlerName } from './review-text';
+import { formatParticipantHandler, formatShortTrialName } from './review-text';
 
 /** Creates a check-in list of `rows`, one line per dog in alphabetical order. */
 export function createEntriesPrintout(
@@ -45,7 +45,7 @@ export function createEntriesPrintout(
         return [
           participant.bib ?? '',
           participant.dog.name,
-          getHandlerName(t, participant),
+          formatParticipantHandler(t, participant),
           formatMicrochip(participant.dog.microchip ?? ''),
           participant.license?.number ?? '',
           entries.map(describeEntry).join('; '),

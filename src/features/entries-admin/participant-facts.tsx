@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewParticipant } from '@/api/generated';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
 
@@ -26,7 +27,7 @@ export function ParticipantFacts({ participant }: { participant: ReviewParticipa
     <RowGroup>
       <ListRow
         icon="mail-outline"
-        title={owner.name ?? t('sport.withdrawnHandler')}
+        title={formatHandlerName(t, owner.name)}
         subtitle={email ?? undefined}
         onPress={email === null ? undefined : () => openMail.run(email)}
       />

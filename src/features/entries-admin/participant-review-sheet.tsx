@@ -17,6 +17,8 @@ import { DecisionButtons } from './decision-buttons';
 import { type MovedEntry, MoveSheet } from './move-sheet';
 import { ParticipantFacts } from './participant-facts';
 import { type Rejection, RejectionSheet } from './rejection-sheet';
+import { getDecidableEntries } from './review-rows';
+import { useEntryDecisions } from './use-entry-decisions';
 
 interface ParticipantReviewSheetProps {
   eventId: string;
@@ -25,7 +27,7 @@ interface ParticipantReviewSheetProps {
   onClose: () => void;
 }
 
-/** One dog's records and entries, with the decisions for each single entry. */
+/** One dog's records and entries, with the decisions for each entry. */
 export function ParticipantReviewSheet({
   eventId,
   participant,
@@ -37,6 +39,8 @@ export function ParticipantReviewSheet({
   const [rejection, setRejection] = useState<Rejection | null>(null);
   const [movedEntry, setMovedEntry] = useState<MovedEntry | null>(null);
   const { dog, bib, note, isInHeat, entries } = participant;
+  const { accept, isRunning } = useEntryDecisions(eventId, onClose);
+  const { acceptable } = getDecidableEntries(entries);
   const details = [
     bib !== null && t('entries.list.bib', { bib }),
     dog.breed,
@@ -87,7 +91,21 @@ export function ParticipantReviewSheet({
   }
 
   return (
-    <Sheet title={dog.name} subtitle={details.filter(Boolean).join(' · ')} onClose={onClose}>
+    <Sheet
+      title={dog.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onClose={onClose}
+      footer={
+        acceptable.length > 1 && (
+          <Button
+            label={t('entriesAdmin.accept.confirm', { count: acceptable.length })}
+            requiresConnection
+            isLoading={isRunning}
+            onPress={() => accept(acceptable)}
+          />
+        )
+      }
+    >
       {note !== '' && <Callout icon="chatbubble-ellipses" title={t('entriesAdmin.facts.note')} message={note} />}
       {isInHeat && (
         <Callout
@@ -97,8 +115,8 @@ export function ParticipantReviewSheet({
           message={t('entriesAdmin.facts.runsLast')}
         />
       )}
-      <RowGroup>{entries.map(renderEntry)}</RowGroup>
       <ParticipantFacts participant={participant} />
+      <RowGroup>{entries.map(renderEntry)}</RowGroup>
       {rejection && <RejectionSheet {...rejection} eventId={eventId} onClose={() => setRejection(null)} />}
       {movedEntry && (
         <MoveSheet

@@ -21,11 +21,9 @@ const MIN_WIDTH_FOR_ASIDE = 1280;
 
 const TABLE_HEADER = 'table-header';
 
-function getInitialFilters({ trials }: EntryReview): ReviewFilters {
-  const hasSubmittedEntries = trials.some((trial) => trial.activeCount > trial.acceptedCount);
-  const hasAcceptedEntries = trials.some((trial) => trial.acceptedCount > 0);
-  if (hasSubmittedEntries) return { status: 'submitted', trialId: null };
-  return { status: hasAcceptedEntries ? 'accepted' : 'all', trialId: null };
+function getInitialFilters({ participants }: EntryReview): ReviewFilters {
+  const candidates = (['submitted', 'accepted'] as const).map((status) => ({ status, trialId: null }));
+  return candidates.find((filters) => filterRows(participants, filters).length > 0) ?? { status: 'all', trialId: null };
 }
 
 export function ReviewList({
@@ -84,6 +82,8 @@ export function ReviewList({
     }
     return (
       <ReviewTableRow
+        // Without a key, a decided row is recycled further down while focused, and a browser scrolls after it.
+        key={item.participant.id}
         eventId={eventId}
         row={item}
         hasColumns={hasColumns}

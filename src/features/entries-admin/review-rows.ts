@@ -26,6 +26,7 @@ export interface ReviewFilters {
 
 function matchesStatus(entry: ReviewEntry, status: StatusFilter): boolean {
   if (status === 'all') return true;
+  if (status === 'submitted') return entry.status === 'submitted' && entry.waitlistPosition === null;
   if (status === 'waitlisted') return entry.waitlistPosition !== null;
   if (status === 'warned') return entry.warnings.length > 0;
   return entry.status === status;

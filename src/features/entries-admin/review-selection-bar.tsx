@@ -24,7 +24,7 @@ export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: Revie
   const acceptLabel = t('entriesAdmin.accept.confirm', { count: acceptable.length });
   const buttonProps = { size: 'small', requiresConnection: true } as const;
   return (
-    <SelectionBar label={t('entriesAdmin.table.selected', { count: rows.length })}>
+    <SelectionBar label={t(isWide ? 'entriesAdmin.table.selected' : 'sport.dogCount', { count: rows.length })}>
       <Row wrap justify="flex-end" style={styles.buttons}>
         {rejectable.length > 0 && (
           <Button
@@ -37,7 +37,7 @@ export function ReviewSelectionBar({ eventId, rows, onDecided, onReject }: Revie
         {acceptable.length > 0 && (
           <Button
             {...buttonProps}
-            label={isWide ? acceptLabel : t('entriesAdmin.accept.short', { entryCount: acceptable.length })}
+            label={isWide ? acceptLabel : t('entriesAdmin.accept.label')}
             aria-label={acceptLabel}
             isLoading={isRunning}
             onPress={() => accept(acceptable)}

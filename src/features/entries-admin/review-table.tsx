@@ -10,11 +10,14 @@ import { Text } from '@/components/text';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { Cell, HeaderCell } from '@/features/common/table-cells';
 import { collectWarnings, EntryStatusBadge, WarningBadge } from '@/features/entries/entry-badges';
 import { DecisionButtons } from './decision-buttons';
 import type { Rejection } from './rejection-sheet';
 import { getWaitlistPosition, isRowDecidable, type ReviewRow } from './review-rows';
-import { describeEntries, getHandlerName } from './review-text';
+import { describeEntries, formatParticipantHandler } from './review-text';
+
+const COLUMN_FLEX = { dog: 5, size: 3, entries: 5, checks: 5 };
 
 interface TableHeaderProps {
   hasColumns: boolean;
@@ -26,7 +29,7 @@ interface TableHeaderProps {
 
 export function ReviewTableHeader({ hasColumns, dogCount, areAllSelected, onSelectAll }: TableHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const labelProps = { variant: 'eyebrow', color: 'textSecondary' } as const;
+
   return (
     <CardSegment isFirst isLast={false} style={styles.segment}>
       <View style={styles.selector}>
@@ -35,20 +38,12 @@ export function ReviewTableHeader({ hasColumns, dogCount, areAllSelected, onSele
         )}
       </View>
       <Row fill gap="md">
-        <Text {...labelProps} style={styles.dogCell}>
-          {t('sport.dogCount', { count: dogCount })}
-        </Text>
+        <HeaderCell flex={COLUMN_FLEX.dog} label={t('sport.dogCount', { count: dogCount })} />
         {hasColumns && (
           <>
-            <Text {...labelProps} style={styles.sizeCell}>
-              {t('sport.size')}
-            </Text>
-            <Text {...labelProps} style={styles.entriesCell}>
-              {t('entriesAdmin.table.entered')}
-            </Text>
-            <Text {...labelProps} style={styles.checksCell}>
-              {t('entriesAdmin.table.checks')}
-            </Text>
+            <HeaderCell flex={COLUMN_FLEX.size} label={t('sport.size')} />
+            <HeaderCell flex={COLUMN_FLEX.entries} label={t('entriesAdmin.table.entered')} />
+            <HeaderCell flex={COLUMN_FLEX.checks} label={t('entriesAdmin.table.checks')} />
           </>
         )}
       </Row>
@@ -60,7 +55,7 @@ export function ReviewTableHeader({ hasColumns, dogCount, areAllSelected, onSele
 function DogName({ row: { participant } }: { row: ReviewRow }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.cellContent}>
       <Row gap="xs">
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {participant.dog.name}
@@ -72,7 +67,7 @@ function DogName({ row: { participant } }: { row: ReviewRow }): ReactNode {
         )}
       </Row>
       <Text variant="caption" numberOfLines={1}>
-        {getHandlerName(t, participant)}
+        {formatParticipantHandler(t, participant)}
       </Text>
     </View>
   );
@@ -141,17 +136,21 @@ export function ReviewTableRow({
       <Touchable onPress={() => onOpen(id)} style={styles.summary}>
         {hasColumns ? (
           <Row gap="md">
-            <View style={styles.dogCell}>
+            <Cell flex={COLUMN_FLEX.dog}>
               <DogName row={row} />
-            </View>
-            <Row style={styles.sizeCell}>
+            </Cell>
+            <Cell flex={COLUMN_FLEX.size}>
               <Badge label={dog.sizeCategory} />
-            </Row>
-            <Text style={styles.entriesCell}>{describeEntries(t, entries)}</Text>
-            <Row wrap gap="xs" style={styles.checksCell}>
-              {isInOrder && !showsStatuses && <Badge label={t('entriesAdmin.table.inOrder')} tone="success" />}
-              <RowBadges row={row} showsStatuses={showsStatuses} />
-            </Row>
+            </Cell>
+            <Cell flex={COLUMN_FLEX.entries}>
+              <Text>{describeEntries(t, entries)}</Text>
+            </Cell>
+            <Cell flex={COLUMN_FLEX.checks}>
+              <Row wrap gap="xs" style={styles.cellContent}>
+                {isInOrder && !showsStatuses && <Badge label={t('entriesAdmin.table.inOrder')} tone="success" />}
+                <RowBadges row={row} showsStatuses={showsStatuses} />
+              </Row>
+            </Cell>
           </Row>
         ) : (
           <Column gap="xs">
@@ -166,7 +165,6 @@ export function ReviewTableRow({
       </Touchable>
       <Row gap="none" justify="flex-end" style={hasColumns && styles.actionsCell}>
         <DecisionButtons
-          key={id}
           eventId={eventId}
           entries={entries}
           dogName={dog.name}
@@ -189,9 +187,6 @@ const styles = StyleSheet.create({
   selector: { width: MIN_TOUCH_SIZE },
   summary: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   name: { flexShrink: 1 },
-  dogCell: { flex: 4, minWidth: 0 },
-  sizeCell: { width: 80 },
-  entriesCell: { flex: 4, minWidth: 0 },
-  checksCell: { flex: 4, minWidth: 0 },
+  cellContent: { maxWidth: '100%' },
   actionsCell: { width: 160 },
 });

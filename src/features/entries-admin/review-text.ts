@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReviewEntry, ReviewParticipant, ReviewTrial } from '@/api/generated';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { getWaitlistPosition } from './review-rows';
 
-export function getHandlerName(t: TFunction, { handlerName, owner }: ReviewParticipant): string {
-  return handlerName ?? owner.name ?? t('sport.withdrawnHandler');
+export function formatParticipantHandler(t: TFunction, { handlerName, owner }: ReviewParticipant): string {
+  return formatHandlerName(t, handlerName ?? owner.name);
 }
 
 /** Returns "4 trials", or "1 trial · Waitlist 2". */

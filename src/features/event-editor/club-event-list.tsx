@@ -21,7 +21,7 @@ const GROUPS: ClubEventGroup[] = ['active', 'draft', 'finished', 'cancelled'];
 function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const needsReview = event.submittedCount > 0 && event.status !== 'finished';
+  const needsReview = event.reviewableCount > 0 && event.status !== 'finished';
 
   return (
     <Card onPress={() => router.push(`/events/${event.id}/manage`)}>
@@ -38,7 +38,7 @@ function ClubEventCard({ event }: { event: ClubEvent }): ReactNode {
       <MetadataStrip
         icon="flag-outline"
         label={`${t('sport.trialCount', { count: event.trialCount })} · ${t('sport.entryCount', { count: event.acceptedCount + event.submittedCount })}`}
-        value={needsReview ? t('eventEditor.list.undecided', { count: event.submittedCount }) : undefined}
+        value={needsReview ? t('eventEditor.list.reviewable', { count: event.reviewableCount }) : undefined}
       />
     </Card>
   );

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, type ManagedTrial, useUpdateTrialsMutation } from '@/api/generated';
 import { Button } from '@/components/button';
+import { CheckboxChipField } from '@/components/chip-fields';
 import { Sheet } from '@/components/sheet';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useFormSubmit } from '@/features/common/use-form-submit';
@@ -23,6 +24,9 @@ import { useVersionedForm } from './use-versioned-form';
 
 /** The fields that the first entry locks. */
 const CLASS_FIELD_NAMES = ['discipline', 'level', 'sizeCategory'] as const;
+
+/** The optional typed fields. When the trials differ in one, an empty input means "unchanged", so clearing is a separate choice. */
+const CLEARABLE_FIELD_NAMES = ['entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
 
 interface EditTrialsSheetProps {
   event: ManagedEvent;
@@ -46,11 +50,20 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
   const trials = selectTrials(baseEvent);
   const baseValues = toTrialFormValues(trials, format);
   const mixedNames = getMixedFieldNames(trials, format);
+  const clearableNames = CLEARABLE_FIELD_NAMES.filter((name) => mixedNames.includes(name));
+  const [clearedNames, setClearedNames] = useState<typeof clearableNames>([]);
+  const hasChanges = isDirty || clearedNames.length > 0;
   const singleTrial = trialIds.length === 1 ? trials[0] : undefined;
   const fieldProps = { control: form.control, fields, mixedNames };
 
   async function saveTrials(values: TrialFormValues): Promise<void> {
-    const trialsUpdate = { ...toTrialChanges(baseValues, values), trialIds, version: baseEvent.version };
+    const clearedValues = Object.fromEntries(clearedNames.map((name) => [name, null]));
+    const trialsUpdate = {
+      ...clearedValues,
+      ...toTrialChanges(baseValues, values),
+      trialIds,
+      version: baseEvent.version,
+    };
     await updateTrials({ id: event.id, trialsUpdate }).unwrap();
     onClose();
     showToast({ message: t('common.saved') });
@@ -72,7 +85,7 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
       subtitle={
         singleTrial ? format.dateHeading(singleTrial.date, 'weekdayDayMonth') : t('eventEditor.trials.editMessage')
       }
-      hasChanges={isDirty}
+      hasChanges={hasChanges}
       onClose={onClose}
       footer={
         <>
@@ -80,7 +93,7 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
           <Button
             label={t('common.save')}
             requiresConnection
-            isDisabled={!isDirty}
+            isDisabled={!hasChanges}
             isLoading={isSubmitting}
             onPress={submit}
           />
@@ -89,6 +102,14 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
     >
       <TrialSettingFields {...fieldProps} />
       <CourseFigureFields {...fieldProps} />
+      {clearableNames.length > 0 && (
+        <CheckboxChipField
+          label={t('eventEditor.trials.clearFields')}
+          options={clearableNames.map((name) => ({ value: name, label: fields[name].label }))}
+          value={clearedNames}
+          onChange={setClearedNames}
+        />
+      )}
       {event.startDate !== event.endDate && <TrialChoiceField {...fieldProps} name="date" />}
       {singleTrial?.entryCount === 0 &&
         CLASS_FIELD_NAMES.map((name) => <TrialChoiceField key={name} {...fieldProps} name={name} />)}

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ClubEventPage, ClubWorkspace, ManagedEvent } from '@/api/generated';
+import type { ClubEventPage, ManagedEvent } from '@/api/generated';
+import { createClubWorkspace } from '@/features/clubs/clubs.fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createManagedEvent, createManagedTrial, ORGANISER } from './managed-event.fixtures';
 
@@ -8,19 +10,7 @@ const TWO_TRIALS = [
   createManagedTrial({ id: 'trial-2', level: 2, sequenceIndex: 1, sctSeconds: 44 }),
 ];
 
-const CLUB: ClubWorkspace = {
-  id: 'club-1',
-  name: 'Clube do Douro',
-  country: 'PT',
-  region: 'PT-13',
-  description: '',
-  contact: '',
-  federation: null,
-  affiliationStatus: 'none',
-  affiliationReason: null,
-  affiliationRequestedAt: null,
-  memberCount: 1,
-};
+const CLUB = createClubWorkspace();
 
 function serveEvent(values: Partial<ManagedEvent> = {}) {
   standIn.setRoute('GET /events/:id/management', createManagedEvent(values));
@@ -29,10 +19,6 @@ function serveEvent(values: Partial<ManagedEvent> = {}) {
 function openEvent(path: string, values: Partial<ManagedEvent> = {}) {
   serveEvent(values);
   return renderApp(`/events/event-1/${path}`, { user: ORGANISER });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 }
 
 /** Waits for the toast that confirms a write, then returns the body of that write. */
@@ -47,7 +33,13 @@ describe("the club's events", () => {
     standIn.setRoute<ClubEventPage>('GET /clubs/:id/managed-events', ({ query }) => ({
       items:
         query.group === 'draft'
-          ? drafts.map((draft) => ({ ...draft, trialCount: 1, submittedCount: 0, acceptedCount: 0 }))
+          ? drafts.map((draft) => ({
+              ...draft,
+              trialCount: 1,
+              submittedCount: 0,
+              acceptedCount: 0,
+              reviewableCount: 0,
+            }))
           : [],
       nextCursor: null,
       groupCounts: { active: 0, draft: drafts.length, finished: 0, cancelled: 0 },
@@ -92,6 +84,20 @@ describe('overview', () => {
     await pressButton('Cancel event');
 
     expect(await waitForSavedBody('POST /events/:id/cancel', 'Event cancelled')).toEqual({ reason: 'Storm warning' });
+  });
+
+  it.each([
+    ['admin', 1],
+    ['staff', 0],
+  ] as const)('shows a club %s %i buttons to score the next trial', async (role, buttonCount) => {
+    const trials = [createManagedTrial({ acceptedCount: 3, startListVersion: 1, startListPublished: true })];
+    serveEvent({ status: 'entries_closed', trials });
+    const memberships = ORGANISER.memberships?.map((membership) => ({ ...membership, role }));
+
+    await renderApp('/events/event-1/manage', { user: { memberships } });
+
+    await screen.findByRole('button', { name: 'Follow the rings' });
+    expect(screen.queryAllByRole('button', { name: 'Score Agility · Level 1 · M' })).toHaveLength(buttonCount);
   });
 
   it('refuses a user from another club', async () => {
@@ -165,6 +171,18 @@ describe('trials', () => {
       trialIds: ['trial-1', 'trial-2'],
       entryLimit: 30,
     });
+  });
+
+  it('clears a field in which the selected trials differ', async () => {
+    standIn.setRoute('PATCH /events/:id/trials', createManagedEvent());
+    await openEvent('manage/trials', { trials: TWO_TRIALS });
+    await pressButton('Select all');
+    await pressButton('Edit');
+
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'SCT' }));
+    await pressButton('Save');
+
+    expect(await waitForSavedBody('PATCH /events/:id/trials', 'Changes saved')).toMatchObject({ sctSeconds: null });
   });
 
   it('moves a trial and leaves each start time at its position', async () => {

@@ -54,8 +54,8 @@ function EventDetails({ event }: { event: ManagedEvent }): ReactNode {
       <RowGroup>
         <ListRow
           icon="calendar"
-          title={format.dateRange(event.startDate, event.endDate, 'long')}
-          subtitle={event.title}
+          title={event.title}
+          subtitle={format.dateRange(event.startDate, event.endDate, 'long')}
         />
         <ListRow icon="location" title={event.venue} subtitle={format.region(event.region)} />
         <ListRow

@@ -9,11 +9,13 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
+import { formatTrialName } from '@/features/common/trial-names';
 import { useShareLink } from '@/features/common/use-share-link';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { useOrganisationRole } from '@/hooks/use-roles';
 import { AddTrialsSheet } from './add-trials-sheet';
-import { getNextStep, type NextStep } from './next-step';
+import { findTrialToScore, getNextStep, type NextStep } from './next-step';
 import { useEventActions } from './use-event-actions';
 import { openWorkspaceTab } from './use-workspace-frame';
 
@@ -102,6 +104,8 @@ export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
   const [isAddingTrials, setIsAddingTrials] = useState(false);
   const action = useNextStepAction(event, step, () => setIsAddingTrials(true));
 
+  const trialToScore = useOrganisationRole(event.clubId) === 'admin' ? findTrialToScore(event) : undefined;
+
   if (step.kind === 'cancelled') {
     return (
       <Callout tone="danger" title={t('eventEditor.overview.cancelled')} message={event.cancellationReason ?? ''} />
@@ -122,10 +126,19 @@ export function NextStepCard({ event }: { event: ManagedEvent }): ReactNode {
           })}
         </Text>
       </Column>
-      {action && <Button {...action} style={isWide && styles.wideButton} />}
+      <Column gap="sm" style={isWide && styles.wideActions}>
+        {action && <Button {...action} />}
+        {trialToScore && (
+          <Button
+            label={t('eventEditor.overview.score', { trialName: formatTrialName(t, trialToScore) })}
+            variant="secondary"
+            onPress={() => router.push(`/trials/${trialToScore.id}/judge`)}
+          />
+        )}
+      </Column>
       {isAddingTrials && <AddTrialsSheet event={event} onClose={() => setIsAddingTrials(false)} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ wideActions: { flexDirection: 'row', flexWrap: 'wrap' } });

@@ -28,6 +28,13 @@ export function countReviewableEntries({ trials }: ManagedEvent): number {
     );
 }
 
+/** Returns the first trial, in running order, that has a published start list and a dog without a run. */
+export function findTrialToScore(event: ManagedEvent): ManagedTrial | undefined {
+  return getRunnableTrials(event).find(
+    (trial) => trial.startListPublished && !trial.resultsPublished && trial.runCount < trial.acceptedCount,
+  );
+}
+
 function getCompetitionStep(event: ManagedEvent): NextStep {
   const trials = getRunnableTrials(event).filter((trial) => !trial.resultsPublished);
   const candidates = [

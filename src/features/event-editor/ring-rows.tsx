@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ManagedTrial } from '@/api/generated';
 import type { ButtonProps } from '@/components/button';
 import { CardSegment } from '@/components/card-segment';
@@ -38,6 +38,8 @@ interface RingSegmentProps {
   row: RingRow;
   /** Shown in the heading above the ring's first trial. */
   ringAction?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'aria-label'>;
+  /** The column headings, shown above the ring's first trial. */
+  tableHeader?: ReactNode;
   style?: ViewStyle;
   children: ReactNode;
 }
@@ -45,18 +47,30 @@ interface RingSegmentProps {
 export function RingSegment({
   row: { trial, isFirst, isLast },
   ringAction,
+  tableHeader,
   style,
   children,
 }: RingSegmentProps): ReactNode {
   const { t } = useTranslation();
+  const hasTableHeader = isFirst && !!tableHeader;
   return (
     <Column style={isLast && styles.lastRow}>
       {isFirst && <SectionHeader title={formatRingName(t, trial)} action={ringAction} />}
-      <CardSegment isFirst={isFirst} isLast={isLast} style={style}>
-        {children}
-      </CardSegment>
+      <View>
+        {hasTableHeader && (
+          <CardSegment isFirst isLast={false} style={[styles.tableHeader, style]}>
+            {tableHeader}
+          </CardSegment>
+        )}
+        <CardSegment isFirst={isFirst && !hasTableHeader} isLast={isLast} style={style}>
+          {children}
+        </CardSegment>
+      </View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ lastRow: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  tableHeader: { paddingVertical: SPACING.md },
+  lastRow: { paddingBottom: SPACING.lg },
+});

@@ -10,9 +10,12 @@ import { Text } from '@/components/text';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { Cell, EMPTY_CELL_TEXT, HeaderCell } from '@/features/common/table-cells';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { createFormatter } from '@/i18n/formatter';
+
+const COLUMN_FLEX = { time: 2, trial: 6, judge: 5, course: 6, entries: 3 };
 
 interface TrialRowProps {
   trial: ManagedTrial;
@@ -49,6 +52,19 @@ function TrialStatusBadge({ trial }: { trial: ManagedTrial }): ReactNode {
   );
 }
 
+export function TrialTableHeader(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.header}>
+      <HeaderCell flex={COLUMN_FLEX.time} label={t('eventEditor.columns.time')} />
+      <HeaderCell flex={COLUMN_FLEX.trial} label={t('eventEditor.columns.trial')} />
+      <HeaderCell flex={COLUMN_FLEX.judge} label={t('sport.role.judge')} />
+      <HeaderCell flex={COLUMN_FLEX.course} label={t('eventEditor.columns.course')} />
+      <HeaderCell flex={COLUMN_FLEX.entries} label={t('eventEditor.titles.entries')} />
+    </Row>
+  );
+}
+
 export function TrialRow({ trial, isEditable, isSelected, onSelect, onEdit }: TrialRowProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -58,26 +74,34 @@ export function TrialRow({ trial, isEditable, isSelected, onSelect, onEdit }: Tr
 
   const wideColumns = (
     <>
-      <Text color="textSecondary" style={styles.timeColumn}>
-        {trial.startTime}
-      </Text>
-      <Text variant="bodyStrong" style={styles.column}>
-        {name}
-      </Text>
-      <Text color="textSecondary" style={styles.column}>
-        {judge}
-      </Text>
-      <Text color="textSecondary" style={styles.column}>
-        {course}
-      </Text>
+      <Cell flex={COLUMN_FLEX.time}>
+        <Text color="textSecondary">{trial.startTime ?? EMPTY_CELL_TEXT}</Text>
+      </Cell>
+      <Cell flex={COLUMN_FLEX.trial}>
+        <Text variant="bodyStrong">{name}</Text>
+      </Cell>
+      <Cell flex={COLUMN_FLEX.judge}>
+        <Text color="textSecondary">{judge}</Text>
+      </Cell>
+      <Cell flex={COLUMN_FLEX.course}>
+        <Text color="textSecondary">{course || t('eventEditor.trials.noCourse')}</Text>
+      </Cell>
+      <Cell flex={COLUMN_FLEX.entries}>
+        <TrialStatusBadge trial={trial} />
+      </Cell>
     </>
   );
-  const phoneColumn = (
-    <Column fill gap="none">
-      <Text variant="bodyStrong">{name}</Text>
-      <Text variant="caption">{[trial.startTime, judge].filter(Boolean).join(' · ')}</Text>
-      {!!course && <Text variant="caption">{course}</Text>}
-    </Column>
+  const phoneColumns = (
+    <>
+      <Column fill gap="none">
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption">{[trial.startTime, judge].filter(Boolean).join(' · ')}</Text>
+        {!!course && <Text variant="caption">{course}</Text>}
+      </Column>
+      <View>
+        <TrialStatusBadge trial={trial} />
+      </View>
+    </>
   );
 
   return (
@@ -90,10 +114,7 @@ export function TrialRow({ trial, isEditable, isSelected, onSelect, onEdit }: Tr
         </View>
       )}
       <Touchable disabled={!isEditable} onPress={onEdit} style={styles.content}>
-        {isWide ? wideColumns : phoneColumn}
-        <View style={isWide && styles.statusColumn}>
-          <TrialStatusBadge trial={trial} />
-        </View>
+        {isWide ? wideColumns : phoneColumns}
       </Touchable>
     </Row>
   );
@@ -109,7 +130,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   lock: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
-  column: { flex: 1 },
-  timeColumn: { width: 52 },
-  statusColumn: { width: 110, alignItems: 'flex-end' },
+  header: { paddingLeft: MIN_TOUCH_SIZE },
 });

@@ -18,7 +18,7 @@ import { AddTrialsSheet } from './add-trials-sheet';
 import { EditTrialsSheet } from './edit-trials-sheet';
 import { formatRingName, type RingRow, RingSegment, toRingRows } from './ring-rows';
 import { matchesTrialFilter, type TrialFilter, TrialFilters } from './trial-filters';
-import { TrialRow } from './trial-row';
+import { TrialRow, TrialTableHeader } from './trial-row';
 import { useDeleteTrials } from './use-delete-trials';
 
 function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () => unknown }): ReactNode {
@@ -55,7 +55,12 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
       onPress: () => router.push({ pathname: '/events/[id]/manage/ring-order', params: { id: event.id, date, ring } }),
     } as const;
     return (
-      <RingSegment row={row} ringAction={isEventEditable ? ringAction : undefined} style={styles.segment}>
+      <RingSegment
+        row={row}
+        ringAction={isEventEditable ? ringAction : undefined}
+        tableHeader={isWide && <TrialTableHeader />}
+        style={styles.segment}
+      >
         <TrialRow
           trial={row.trial}
           isEditable={editableTrials.includes(row.trial)}

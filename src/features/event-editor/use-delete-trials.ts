@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { type ManagedEvent, useDeleteTrialsMutation, useLazyGetManagedEventQuery } from '@/api/generated';
+import { type ManagedEvent, useDeleteTrialsMutation } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
+import { useAppDispatch } from '@/store/hooks';
 
 /** Returns an action that deletes trials after a confirmation, then calls `onDeleted`. */
 export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (trialIds: string[]) => Promise<void> {
   const { t } = useTranslation();
   const [deleteTrials] = useDeleteTrialsMutation();
-  const [fetchEvent] = useLazyGetManagedEventQuery();
+  const dispatch = useAppDispatch();
 
   async function confirmAndDelete(trialIds: string[]): Promise<void> {
     const count = trialIds.length;
@@ -24,5 +26,5 @@ export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (tr
     showToast({ message: t('eventEditor.trials.deleted', { count }) });
   }
 
-  return useRefetchingAction(confirmAndDelete, () => fetchEvent({ id: event.id })).run;
+  return useRefetchingAction(confirmAndDelete, () => dispatch(refetchAllQueries())).run;
 }

@@ -3,14 +3,15 @@ import {
   type ManagedEvent,
   useCloseEntriesMutation,
   useDeleteEventMutation,
-  useLazyGetManagedEventQuery,
   usePublishEventMutation,
 } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { useFormat } from '@/hooks/use-format';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
+import { useAppDispatch } from '@/store/hooks';
 
 interface EventActions {
   publishEvent: () => void;
@@ -20,13 +21,14 @@ interface EventActions {
 }
 
 /** Returns the actions that need only a confirmation. Each states its consequence first. */
-export function useEventActions(event: ManagedEvent): EventActions {
+export function useEventActions(event: ManagedEvent, onCompleted?: () => void): EventActions {
   const { t } = useTranslation();
   const format = useFormat();
+  const dispatch = useAppDispatch();
   const [publishEvent, publication] = usePublishEventMutation();
   const [closeEntries, closing] = useCloseEntriesMutation();
   const [deleteEvent, deletion] = useDeleteEventMutation();
-  const [fetchEvent] = useLazyGetManagedEventQuery();
+
   const { id } = event;
 
   const { run } = useRefetchingAction(
@@ -42,9 +44,10 @@ export function useEventActions(event: ManagedEvent): EventActions {
       });
       if (!isConfirmed) return;
       await write();
+      onCompleted?.();
       showToast({ message: t(`eventEditor.${action}.done`) });
     },
-    () => fetchEvent({ id }),
+    () => dispatch(refetchAllQueries()),
   );
 
   return {

@@ -1,8 +1,15 @@
 import { EVENT_LIMITS } from '@domain/event-limits';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { type ManagedEvent, useListClubMembersQuery, useListCompetitionModelsQuery } from '@/api/generated';
+import {
+  type ManagedEvent,
+  type ManagedTrial,
+  type Member,
+  useListClubMembersQuery,
+  useListCompetitionModelsQuery,
+} from '@/api/generated';
 import type { Option } from '@/components/option';
 import { DISCIPLINES, LEVELS, SIZE_CATEGORIES } from '@/features/common/trial-names';
 import { useFormat } from '@/hooks/use-format';
@@ -23,6 +30,20 @@ export function getEventDayOptions({ startDate, endDate }: ManagedEvent, format:
   }));
 }
 
+/** Lists the club's judges, then its other members, then any former member whom a trial still names. */
+function getJudgeOptions(t: TFunction, members: Member[], trials: ManagedTrial[]): Option<string>[] {
+  const options = new Map<string, Option<string>>();
+  const judges = members.filter(({ role }) => role === 'judge');
+  for (const { userId, name, role } of [...judges, ...members]) {
+    if (userId && name) options.set(userId, { value: userId, label: name, description: t(`sport.role.${role}`) });
+  }
+  for (const { judgeUserId, judgeName } of trials) {
+    if (judgeUserId && judgeName && !options.has(judgeUserId))
+      options.set(judgeUserId, { value: judgeUserId, label: judgeName });
+  }
+  return [...options.values()];
+}
+
 /** Returns the label and the choices of each field of the trial form. */
 export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, TrialField> {
   const { t } = useTranslation();
@@ -30,13 +51,6 @@ export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, Tria
   const models = useListCompetitionModelsQuery({ id: event.federationId }).data?.items ?? [];
   const members = useListClubMembersQuery({ id: event.clubId }).data?.items ?? [];
 
-  // A judge who has left the club stays on the trials that name them.
-  const judgeNames = new Map([
-    ...event.trials.flatMap(({ judgeUserId, judgeName }) =>
-      judgeUserId && judgeName ? [[judgeUserId, judgeName] as const] : [],
-    ),
-    ...members.flatMap(({ userId, name }) => (userId && name ? [[userId, name] as const] : [])),
-  ]);
   const highestRing = Math.max(1, ...event.trials.map((trial) => trial.ring));
   const rings = Array.from({ length: Math.min(highestRing + 2, EVENT_LIMITS.ringCount) }, (_value, index) => index + 1);
 
@@ -63,7 +77,7 @@ export function useTrialFields(event: ManagedEvent): Record<TrialFieldName, Tria
       label: t('sport.role.judge'),
       options: [
         { value: NO_JUDGE, label: t('eventEditor.trials.noJudge') },
-        ...[...judgeNames].map(([value, label]) => ({ value, label })),
+        ...getJudgeOptions(t, members, event.trials),
         { value: GUEST_JUDGE, label: t('eventEditor.trials.guestJudge') },
       ],
     },

@@ -2,19 +2,21 @@ import { formatSeason } from '@domain/seasons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/button';
+import { Badge } from '@/components/badge';
 import { CardSegment } from '@/components/card-segment';
-import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { RowActionButton } from '@/features/common/row-action-button';
+import { Cell, HeaderCell } from '@/features/common/table-cells';
 import { VaccinationBadge } from '@/features/dogs/dog-badges';
+import { getVaccinationStatus } from '@/features/dogs/vaccination-status';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { DogCell } from './dog-cell';
 import type { LicenseViewProps } from './license-details';
-import { Cell, DogCell, HeaderCell } from './table-cells';
 
 const COLUMN_FLEX = { dog: 6, request: 4, vaccination: 5 };
 
@@ -86,70 +88,61 @@ export function QueueRow({
   });
   const requestDate = format.date(license.createdAt, 'dayMonth');
   const vaccinationBadge = <VaccinationBadge endDate={vaccinationEndDate} />;
-  const actions = (
-    <Row gap="none" justify="flex-end" style={isWide && styles.actionsColumn}>
-      <Button
-        label={t('licenses.decision.reject')}
-        aria-label={t('licenses.queue.rejectDog', { name })}
-        variant="quiet"
-        size="small"
-        requiresConnection
-        isDisabled={isBusy}
-        onPress={onReject}
-      />
-      <Button
-        label={t('licenses.decision.approve')}
-        aria-label={t('licenses.queue.approveDog', { name })}
-        variant="text"
-        size="small"
-        requiresConnection
-        isDisabled={isBusy}
-        onPress={onApprove}
-      />
-    </Row>
-  );
+  const actionProps = { isCompact: !isWide, isDisabled: isBusy };
+
   return (
     <CardSegment isFirst={false} isLast={isLast} style={styles.segment}>
       <Row gap="xs">
         <Checkbox label={t('licenses.queue.selectDog', { name })} value={isSelected} onChange={onSelect} />
-        <Touchable onPress={onOpen} style={[styles.summary, isWide && styles.wideSummary]}>
-          <DogCell flex={COLUMN_FLEX.dog} license={license} detail={isWide ? undefined : `${kind} · ${requestDate}`} />
+        <Touchable onPress={onOpen} style={styles.summary}>
           {isWide ? (
-            <>
+            <Row>
+              <DogCell flex={COLUMN_FLEX.dog} license={license} />
               <Cell flex={COLUMN_FLEX.request}>
                 <Text>{kind}</Text>
                 <Text variant="caption">{requestDate}</Text>
               </Cell>
               <Cell flex={COLUMN_FLEX.vaccination}>{vaccinationBadge}</Cell>
-            </>
+            </Row>
           ) : (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
+            <Column gap="xs">
+              <View>
+                <Text variant="bodyStrong" numberOfLines={1}>
+                  {name}
+                </Text>
+                <Text variant="caption" numberOfLines={1}>{`${license.handler.name} · ${requestDate}`}</Text>
+              </View>
+              <Row wrap gap="xs">
+                <Badge label={kind} tone={license.previousLicense ? 'info' : 'neutral'} />
+                {getVaccinationStatus(vaccinationEndDate) !== 'valid' && vaccinationBadge}
+              </Row>
+            </Column>
           )}
         </Touchable>
-        {isWide && actions}
-      </Row>
-      {!isWide && (
-        <Row gap="none" style={styles.phoneActions}>
-          <Row fill>{vaccinationBadge}</Row>
-          {actions}
+        <Row gap="none" justify="flex-end" style={isWide && styles.actionsColumn}>
+          <RowActionButton
+            {...actionProps}
+            action="reject"
+            label={t('licenses.decision.reject')}
+            accessibleLabel={t('licenses.queue.rejectDog', { name })}
+            onPress={onReject}
+          />
+          <RowActionButton
+            {...actionProps}
+            action="accept"
+            label={t('licenses.decision.approve')}
+            accessibleLabel={t('licenses.queue.approveDog', { name })}
+            onPress={onApprove}
+          />
         </Row>
-      )}
+      </Row>
     </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingTop: SPACING.md,
-  },
-  wideSummary: { paddingBottom: SPACING.md },
+  segment: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  summary: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   actionsColumn: { width: 164 },
-  phoneActions: { paddingLeft: SPACING.md, paddingBottom: SPACING.xs },
-  order: { flexShrink: 1 },
+  order: { flexShrink: 1, marginRight: SPACING.sm },
 });

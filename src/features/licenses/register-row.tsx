@@ -1,3 +1,4 @@
+import { formatMicrochip } from '@domain/format-microchip';
 import { formatSeason } from '@domain/seasons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +8,13 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/constants/theme';
+import { Cell, EMPTY_CELL_TEXT, HeaderCell } from '@/features/common/table-cells';
 import { useIsWide } from '@/hooks/use-is-wide';
+import { DogCell } from './dog-cell';
 import type { LicenseViewProps } from './license-details';
 import { LicenseStatusBadge } from './license-status-badge';
-import { Cell, DogCell, HeaderCell } from './table-cells';
 
-const COLUMN_FLEX = { dog: 6, number: 3, season: 3, level: 2, status: 3 };
-
-const NO_VALUE = '–';
+const COLUMN_FLEX = { dog: 6, microchip: 5, number: 3, season: 3, level: 2, status: 3 };
 
 function RegisterHeaderRow(): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ function RegisterHeaderRow(): ReactNode {
     <CardSegment isFirst isLast={false}>
       <Row style={styles.row}>
         <HeaderCell flex={COLUMN_FLEX.dog} label={t('sport.dog')} />
+        <HeaderCell flex={COLUMN_FLEX.microchip} label={t('entriesAdmin.facts.microchip')} />
         <HeaderCell flex={COLUMN_FLEX.number} label={t('licenses.number')} />
         <HeaderCell flex={COLUMN_FLEX.season} label={t('sport.season')} />
         <HeaderCell flex={COLUMN_FLEX.level} label={t('sport.level')} />
@@ -40,6 +41,7 @@ interface RegisterRowProps extends LicenseViewProps {
 
 export function RegisterRow({ license, seasonStartMonth, isFirst, isLast, onOpen }: RegisterRowProps): ReactNode {
   const isWide = useIsWide();
+  const { microchip } = license.dog;
   const season = formatSeason(license.season, seasonStartMonth);
   return (
     <>
@@ -50,14 +52,17 @@ export function RegisterRow({ license, seasonStartMonth, isFirst, isLast, onOpen
             <DogCell flex={COLUMN_FLEX.dog} license={license} />
             {isWide ? (
               <>
+                <Cell flex={COLUMN_FLEX.microchip}>
+                  <Text color="textSecondary">{microchip ? formatMicrochip(microchip) : EMPTY_CELL_TEXT}</Text>
+                </Cell>
                 <Cell flex={COLUMN_FLEX.number}>
-                  <Text variant="bodyStrong">{license.number ?? NO_VALUE}</Text>
+                  <Text variant="bodyStrong">{license.number ?? EMPTY_CELL_TEXT}</Text>
                 </Cell>
                 <Cell flex={COLUMN_FLEX.season}>
                   <Text>{season}</Text>
                 </Cell>
                 <Cell flex={COLUMN_FLEX.level}>
-                  <Text>{license.level ?? NO_VALUE}</Text>
+                  <Text>{license.level ?? EMPTY_CELL_TEXT}</Text>
                 </Cell>
 
                 <Cell flex={COLUMN_FLEX.status}>

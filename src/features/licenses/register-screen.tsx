@@ -26,7 +26,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
   const language = useLanguage();
   const membership = useProfile()?.memberships.find(({ orgId }) => orgId === federationId);
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<RegisterFilter>({});
+  const [filter, setFilter] = useState<RegisterFilter>({ status: 'approved' });
   const [openLicense, setOpenLicense] = useState<RegisteredLicense | null>(null);
   const search = useDebouncedValue(searchText).trim() || undefined;
   const queryArguments = { id: federationId, search, ...filter };
@@ -37,7 +37,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
   const page = getQueryData(list);
   const licenses: RegisteredLicense[] = page ? list.items : [];
   const seasonStartMonth = page?.seasonStartMonth ?? 1;
-  const isFiltered = !!(search || filter.status || filter.season);
+  const isFiltered = !!(search || filter.season) || (!!filter.status && filter.status !== 'approved');
   const exportAction = {
     label: t('common.exportCsv'),
     icon: 'download-outline',
@@ -45,6 +45,12 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
     isDisabled: licenses.length === 0 || csvExport.isRunning,
     onPress: csvExport.run,
   } as const;
+
+  function changeSearchText(text: string): void {
+    // A search covers every status, so that a pending or revoked license is found too.
+    if (searchText === '') setFilter({ season: filter.season });
+    setSearchText(text);
+  }
 
   function clearFilters(): void {
     setSearchText('');
@@ -73,7 +79,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
           (isWide ? <Button {...exportAction} variant="secondary" size="small" /> : <IconButton {...exportAction} />)
         }
         toolbar={
-          membership && <SearchField label={t('licenses.searchLabel')} value={searchText} onChange={setSearchText} />
+          membership && <SearchField label={t('licenses.searchLabel')} value={searchText} onChange={changeSearchText} />
         }
         listHeader={
           page && (

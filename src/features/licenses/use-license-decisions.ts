@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '@/api/api-error';
 import {
-  api,
   type LicenseApproval,
   type LicenseDecisionOutcome,
   type LicenseRejection,
   useApproveLicensesMutation,
   useRejectLicensesMutation,
 } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { showToast } from '@/lib/toast';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -34,7 +34,7 @@ export function useLicenseDecisions(federationId: string): LicenseDecisions {
 
   function handleStaleRequests(error: unknown): void {
     if (toApiError(error).code !== 'LICENSE_ALREADY_DECIDED') throw error;
-    dispatch(api.util.invalidateTags(['LicenseRegister']));
+    dispatch(refetchAllQueries());
     showToast({ tone: 'info', message: t('problems.LICENSE_ALREADY_DECIDED') });
   }
 

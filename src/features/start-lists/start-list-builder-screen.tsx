@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,11 +17,14 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { QueryScreen } from '@/features/common/query-view';
 import { formatTrialName } from '@/features/common/trial-names';
+import { CloseEntriesButton } from '@/features/event-editor/close-entries-button';
 import { formatRingName } from '@/features/event-editor/ring-rows';
 import { LazyOrderScreen } from '@/features/ordering/lazy-order-screen';
 import { useOrderDraft } from '@/features/ordering/use-order-draft';
+import { useOrganisationRole } from '@/hooks/use-roles';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
+import { AdjacentTrialLinks } from './adjacent-trial-links';
 import { PrintStartListsButton } from './print-start-lists-button';
 import { StartListBadge } from './start-list-badge';
 import { findTightEntryIds, StarterSummary } from './starter-summary';
@@ -44,6 +48,7 @@ function countMovedHandlers(savedStarters: ManagedStarter[], starters: ManagedSt
 
 function StartListBuilder({ event, trial, startList, refetch }: StartListBuilderProps): ReactNode {
   const { t } = useTranslation();
+  const isAdmin = useOrganisationRole(event.clubId) === 'admin';
   const [saveStartList] = useSaveStartListMutation();
   const { generateLists, publishLists, isGenerating, isPublishing } = useStartListActions(event, refetch);
 
@@ -70,7 +75,7 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
   const hasStarters = draft.items.length > 0;
   const isEditable =
     event.allowedActions.includes('order_starts') && trial.cancellationReason === null && !trial.resultsPublished;
-  const areEntriesOpen = event.status === 'published';
+
   const generateAction = {
     requiresConnection: true,
     icon: 'shuffle',
@@ -78,12 +83,46 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
     onPress: () => generateLists([trial]),
   } as const;
 
+  function renderFooterAction(): ReactNode {
+    if (!isEditable || !hasStarters) return null;
+    if (trial.startListPublished) {
+      return (
+        isAdmin && (
+          <Button
+            label={t('startLists.score')}
+            icon="stopwatch-outline"
+            onPress={() => router.push(`/trials/${trial.id}/judge`)}
+          />
+        )
+      );
+    }
+    if (event.status === 'published') {
+      return (
+        <>
+          <Text variant="caption" align="center">
+            {t('problems.START_LIST_ENTRIES_STILL_OPEN')}
+          </Text>
+          <CloseEntriesButton event={event} variant="tonal" />
+        </>
+      );
+    }
+    return (
+      <Button
+        label={t('startLists.publish.action')}
+        requiresConnection
+        isLoading={isPublishing}
+        onPress={() => publishLists([trial])}
+      />
+    );
+  }
+
   return (
     <LazyOrderScreen
       eyebrow={formatRingName(t, trial)}
       title={formatTrialName(t, trial)}
       onBack={() => navigateBack(`/events/${event.id}/manage/start-lists`)}
       actions={hasStarters && <PrintStartListsButton event={event} trials={[trial]} isDisabled={draft.hasChanges} />}
+      toolbar={<AdjacentTrialLinks event={event} trialId={trial.id} isDisabled={draft.hasChanges} />}
       draft={draft}
       isEditable={isEditable}
       getItemKey={getStarterKey}
@@ -125,26 +164,7 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
           <EmptyState icon="list" title={t('startLists.emptyTitle')} message={t('startLists.emptyMessage')} />
         )
       }
-      footer={
-        isEditable &&
-        hasStarters &&
-        !trial.startListPublished && (
-          <>
-            {areEntriesOpen && (
-              <Text variant="caption" align="center">
-                {t('problems.START_LIST_ENTRIES_STILL_OPEN')}
-              </Text>
-            )}
-            <Button
-              label={t('startLists.publish.action')}
-              requiresConnection
-              isDisabled={areEntriesOpen}
-              isLoading={isPublishing}
-              onPress={() => publishLists([trial])}
-            />
-          </>
-        )
-      }
+      footer={renderFooterAction()}
     />
   );
 }

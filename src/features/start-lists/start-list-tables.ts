@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ManagedStarter, ManagedTrial } from '@/api/generated';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { formatTrialName } from '@/features/common/trial-names';
 import { createFormatter } from '@/i18n/formatter';
 import type { PrintedTable } from '@/lib/print-tables';
@@ -55,7 +56,7 @@ export function createStartListTable(
       index + 1,
       starter.bib ?? '',
       starter.isInHeat ? `${starter.dogName} (${t('startLists.inHeat')})` : starter.dogName,
-      starter.handlerName ?? t('sport.withdrawnHandler'),
+      formatHandlerName(t, starter.handlerName),
       ...(isWorksheet ? scoreColumns.map(() => '') : [starter.breed ?? '']),
     ]),
   };

@@ -1,18 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetManagedEventQuery } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
-import { ListRow } from '@/components/list-row';
 import { ListScreen } from '@/components/list-screen';
 import { getQueryData, QueryView } from '@/features/common/query-view';
-import { formatTrialName } from '@/features/common/trial-names';
 import { getRunnableTrials } from '@/features/event-editor/next-step';
 import { RingSegment, toRingRows } from '@/features/event-editor/ring-rows';
 import { openWorkspaceTab, useWorkspaceFrame } from '@/features/event-editor/use-workspace-frame';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { PrintStartListsButton } from './print-start-lists-button';
-import { StartListBadge } from './start-list-badge';
+import { StartListRow, StartListTableHeader } from './start-list-row';
 import { StartListsSummary } from './start-lists-summary';
 
 export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
@@ -36,15 +33,8 @@ export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
       getItemKey={(row) => row.trial.id}
       itemGap="none"
       renderItem={(row) => (
-        <RingSegment row={row}>
-          <ListRow
-            title={formatTrialName(t, row.trial)}
-            subtitle={[row.trial.startTime, t('sport.dogCount', { count: row.trial.acceptedCount })]
-              .filter(Boolean)
-              .join(' · ')}
-            trailing={<StartListBadge trial={row.trial} />}
-            onPress={() => router.push(`/trials/${row.trial.id}/start-list`)}
-          />
+        <RingSegment row={row} tableHeader={isWide && <StartListTableHeader />}>
+          <StartListRow trial={row.trial} />
         </RingSegment>
       )}
       placeholder={

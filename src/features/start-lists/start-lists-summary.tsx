@@ -6,6 +6,7 @@ import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
+import { CloseEntriesButton } from '@/features/event-editor/close-entries-button';
 import { countReviewableEntries, getRunnableTrials } from '@/features/event-editor/next-step';
 import { openWorkspaceTab } from '@/features/event-editor/use-workspace-frame';
 import { useStartListActions } from './use-start-list-actions';
@@ -44,7 +45,12 @@ export function StartListsSummary({ event, refetch }: { event: ManagedEvent; ref
         )}
         {isEditable && draftTrials.length > 0 && (
           <>
-            {areEntriesOpen && <Text variant="caption">{t('problems.START_LIST_ENTRIES_STILL_OPEN')}</Text>}
+            {areEntriesOpen && (
+              <>
+                <Text variant="caption">{t('problems.START_LIST_ENTRIES_STILL_OPEN')}</Text>
+                <CloseEntriesButton event={event} variant="tonal" />
+              </>
+            )}
             <Button
               label={t('startLists.publishCount', { count: draftTrials.length })}
               variant={missingTrials.length > 0 ? 'secondary' : 'primary'}

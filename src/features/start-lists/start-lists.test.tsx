@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import type { ManagedEvent, ManagedStarter, ManagedStartList, ManagedTrial } from '@/api/generated';
 import { createManagedEvent, createManagedTrial, ORGANISER } from '@/features/event-editor/managed-event.fixtures';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
@@ -42,10 +43,6 @@ beforeEach(() => {
   serveEvent();
   serveStartList([createStarter('A'), createStarter('C'), createStarter('D'), createStarter('B', { isInHeat: true })]);
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getDogNames() {
   return screen.getAllByText(/^[A-E]$/).map((text) => text.props.children);
@@ -111,6 +108,26 @@ describe('the builder', () => {
 
     await screen.findByText('Order saved');
     expect(standIn.listRequests(SAVE_ROUTE)).toMatchObject([{ body: { version: 1, entryIds: ['D', 'A', 'C', 'B'] } }]);
+  });
+
+  it("opens the event's next start list", async () => {
+    const trials = [1, 2].map((number) =>
+      createManagedTrial({ id: `trial-${number}`, acceptedCount: 4, startListVersion: 1 }),
+    );
+    serveEvent({}, { trials });
+    await openBuilder();
+
+    await pressButton('Next start list');
+
+    expect(await screen.findByText('List 2 of 2')).toBeOnTheScreen();
+  });
+
+  it('offers to close entries in place of publishing while they are open', async () => {
+    serveEvent({}, { status: 'published' });
+
+    await openBuilder();
+
+    expect(await screen.findByRole('button', { name: 'Close entries' })).toBeEnabled();
   });
 
   it('refuses a position beyond the list', async () => {

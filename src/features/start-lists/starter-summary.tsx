@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
+import { formatHandlerName } from '@/features/common/handler-name';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Two dogs of one handler need at least this many dogs between them for the handler to change over. */
@@ -37,7 +38,7 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
       </View>
       <Column fill gap="none" style={styles.names}>
         <Text variant="bodyStrong">{starter.dogName}</Text>
-        <Text variant="caption">{starter.handlerName ?? t('sport.withdrawnHandler')}</Text>
+        <Text variant="caption">{formatHandlerName(t, starter.handlerName)}</Text>
         {(starter.isInHeat || isTight) && (
           <Row wrap gap="xs" style={styles.badges}>
             {starter.isInHeat && <Badge tone="info" label={t('startLists.inHeat')} />}
