@@ -10,10 +10,15 @@ export function getDateFromToday(dayCount: number) {
   return format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
 }
 
-export async function runOperatorCommand(...commandArguments: string[]) {
+/** Runs `scriptPath`, relative to the server's dev build, and returns its output. */
+export async function runServerScript(scriptPath: string, ...scriptArguments: string[]) {
   const options = { cwd: 'server', env: SERVER_ENVIRONMENT as NodeJS.ProcessEnv };
-  const { stdout } = await promisify(execFile)('node', ['.build/src/operator/main.js', ...commandArguments], options);
+  const { stdout } = await promisify(execFile)('node', [`.build/${scriptPath}`, ...scriptArguments], options);
   return stdout.trim();
+}
+
+export function runOperatorCommand(...commandArguments: string[]) {
+  return runServerScript('src/operator/main.js', ...commandArguments);
 }
 
 async function acceptInvitation(user: TestUser) {

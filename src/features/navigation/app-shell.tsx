@@ -1,6 +1,3 @@
-import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -16,12 +13,13 @@ import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { usePreferenceUpload } from '@/hooks/use-preferences';
 import { ThemeContext, useSystemTheme } from '@/hooks/use-theme';
+import { FONT_SOURCES } from '@/lib/fonts';
 import { useAppSelector } from '@/store/hooks';
 import { Sidebar } from './sidebar';
 
 /** Runs the app-wide effects, and surrounds the navigator with the theme, the sidebar and the overlays. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ Fredoka_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold });
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const { isRestored, token } = useAppSelector((state) => state.session);
   const themePreference = useAppSelector((state) => state.preferences.theme);
   const systemTheme = useSystemTheme();
