@@ -1,12 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, type DimensionValue, StyleSheet, View } from 'react-native';
+import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { HAS_NATIVE_DRIVER } from '@/lib/animation';
+import { loopValue } from '@/lib/animation';
 import { Card } from './card';
 import { Column, Row } from './layout';
 import { RowGroup } from './list-row';
+
+const PULSE_DURATION_MS = 1600;
 
 function SkeletonBlock({ width = '100%', height }: { width?: DimensionValue; height: number }): ReactNode {
   const { colors } = useTheme();
@@ -28,24 +30,7 @@ function SkeletonRow({ leadingSize }: { leadingSize: number }): ReactNode {
 /** Returns an opacity that pulses, or stays at 1 when the system asks for reduced motion. */
 function usePulsingOpacity(): Animated.AnimatedInterpolation<number> {
   const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const pulse = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: 1600,
-        isInteraction: false,
-        useNativeDriver: HAS_NATIVE_DRIVER,
-      }),
-    );
-    let isMounted = true;
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
-      if (isMounted && !isReduced) pulse.start();
-    });
-    return () => {
-      isMounted = false;
-      pulse.stop();
-    };
-  }, [progress]);
+  useEffect(() => loopValue(progress, PULSE_DURATION_MS), [progress]);
   return progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.55, 1] });
 }
 

@@ -13,6 +13,7 @@ import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { usePreferenceUpload } from '@/hooks/use-preferences';
 import { ThemeContext, useSystemTheme } from '@/hooks/use-theme';
+import { watchReducedMotion } from '@/lib/animation';
 import { FONT_SOURCES } from '@/lib/fonts';
 import { useAppSelector } from '@/store/hooks';
 import { Sidebar } from './sidebar';
@@ -29,6 +30,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   useConnectionMonitor();
   usePreferenceUpload();
   useSessionExpiry();
+  useEffect(() => watchReducedMotion(), []);
 
   const isSignIn = pathname === '/sign-in';
   const theme = themePreference === 'system' || isSignIn ? systemTheme : THEMES[themePreference];

@@ -22,7 +22,7 @@ function TabHighlight({ index, tabCount }: { index: number; tabCount: number }):
   const { colors } = useTheme();
   const [animatedIndex] = useState(() => new Animated.Value(index));
   const [width, setWidth] = useState(0);
-  useEffect(() => void animateValue(animatedIndex, index), [animatedIndex, index]);
+  useEffect(() => animateValue(animatedIndex, index), [animatedIndex, index]);
   return (
     <Animated.View
       // A hidden tab bar measures 0 in the browser.

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import type { JudgingStarter, JudgingTrial } from '@/api/generated';
 import { useObservableValue } from '@/lib/observable-value';
 import { useJudgingSession } from '../run-sync-provider';
@@ -45,6 +45,12 @@ export function useRing(trial: JudgingTrial): Ring {
   // Commands read the store, not `state`: two key presses can arrive before the next render.
   const getCurrentState = (): RingState => findRing(drafts.state.get().rings, trial.id);
 
+  // Reading the starters through a ref keeps `edit` stable, so a confirmed run or a poll does not re-render the keypad.
+  const startersRef = useRef(trial.starters);
+  useLayoutEffect(() => {
+    startersRef.current = trial.starters;
+  }, [trial.starters]);
+
   // Pinning the dog on screen keeps it there when the office reorders the start list.
   useEffect(() => {
     if (openStarter && openStarter.entryId !== state.openStarter?.entryId) drafts.setRing({ ...state, openStarter });
@@ -67,7 +73,7 @@ export function useRing(trial: JudgingTrial): Ring {
   });
 
   function withOpenStarter(command: (starter: JudgingStarter) => unknown): void {
-    const starter = getOpenStarter(getCurrentState(), trial.starters);
+    const starter = getOpenStarter(getCurrentState(), startersRef.current);
     if (starter) command(starter);
   }
 

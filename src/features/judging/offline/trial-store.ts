@@ -30,6 +30,14 @@ function mergeTrial(trial: JudgingTrial, storedTrials: JudgingTrial[]): JudgingT
   };
 }
 
+/** Serializes only the trials that were replaced, because this runs after every poll and upload. */
+function areTrialsEqual(left: JudgingTrial[], right: JudgingTrial[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((trial, index) => trial === right[index] || JSON.stringify(trial) === JSON.stringify(right[index]))
+  );
+}
+
 /** One user's downloaded trials. They can be downloaded again, so a storage failure only clears `isSaved`. */
 export class TrialStore {
   readonly state = new ObservableState<TrialStoreState>({ isLoaded: false, trials: null, isSaved: false });
@@ -81,7 +89,7 @@ export class TrialStore {
     await this.load();
     const { trials, isSaved } = this.state.get();
     const nextTrials = getNextTrials(trials ?? []);
-    if (isSaved && JSON.stringify(nextTrials) === JSON.stringify(trials)) return;
+    if (isSaved && trials && areTrialsEqual(nextTrials, trials)) return;
 
     this.state.update({ trials: nextTrials });
     await this.item.write(nextTrials).then(
