@@ -41,7 +41,7 @@ export default [
     path: '/settings/passkeys',
     async prepare(page, context) {
       await page.route('**/api/me/passkeys/*', (route) =>
-        route.fulfill({ status: 403, json: { code: 'RECENT_SIGN_IN_REQUIRED' } }),
+        route.fulfill({ status: 403, json: { status: 403, code: 'RECENT_SIGN_IN_REQUIRED', errors: [] } }),
       );
       await createButtonClick('passkeys.add')(page, context);
       await page.getByText(context.t('settings.reauthentication.title')).waitFor();

@@ -37,7 +37,7 @@ export default [
   { name: 'event-cancelled', path: createEventPath('Prova de Sagres') },
   { name: 'club-page', path: async (context) => `/clubs/${(await getDemoEvent(context)).clubId}` },
   { name: 'federation-page', path: async (context) => `/federations/${(await getDemoEvent(context)).federationId}` },
-  { name: 'catalogue-failed', path: '/events', failingPath: '/events?*' },
+  { name: 'catalogue-failed', path: '/events', failingPath: '/events*' },
   { name: 'event-offline', account: 'handler', path: createEventPath('Open do Douro'), prepare: disconnect },
   { name: 'event-not-found', path: '/events/00000000-0000-4000-8000-000000000000' },
 ] satisfies ScreenDefinition[];

@@ -60,7 +60,7 @@ async function interceptResponses(
   }
   if (failingPath)
     await page.route(`**/api${failingPath}`, (route) =>
-      route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR' } }),
+      route.fulfill({ status: 500, json: { status: 500, code: 'INTERNAL_ERROR', errors: [] } }),
     );
 }
 

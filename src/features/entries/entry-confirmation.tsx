@@ -62,7 +62,7 @@ export function EntryConfirmation({
           <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={40} />
           <Column fill gap="none">
             <Text variant="headline">{dog.name}</Text>
-            <Text variant="caption">{event.venue}</Text>
+            <Text variant="caption">{t(`sport.sizeCategory.${dog.sizeCategory}`)}</Text>
           </Column>
         </Row>
         <EntryList entries={entries} />

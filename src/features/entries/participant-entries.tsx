@@ -39,7 +39,7 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
   ];
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Row gap="md">
         <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={40} />
         <Column fill gap="none">

@@ -1,18 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ClubDashboard, FederationDashboard, HandlerDashboard, OwnMembership } from '@/api/generated';
+import type { ClubDashboard, FederationDashboard, OwnMembership } from '@/api/generated';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
-
-const EMPTY_DASHBOARD: HandlerDashboard = {
-  dogs: [],
-  hasEntries: false,
-  nextRuns: [],
-  latestResults: [],
-  rankingPositions: [],
-  enteredEvents: [],
-  closingEvents: [],
-  pendingLicenses: [],
-};
+import { EMPTY_DASHBOARD } from './home.fixtures';
 
 function createMember(role: OwnMembership['role']) {
   const orgType = role === 'officer' ? 'federation' : 'club';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as passkeysLibrary from 'react-native-passkeys';
 import { api, type Passkey, type PasskeyList, type SessionGrant } from '@/api/generated';
+import { EMPTY_DASHBOARD } from '@/features/home/home.fixtures';
 import { currentToast } from '@/lib/toast';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
@@ -120,6 +121,7 @@ describe('passkey settings', () => {
 });
 
 it('does not repeat the offer on Home after a restart', async () => {
+  standIn.setRoute('GET /me/dashboard', EMPTY_DASHBOARD);
   const app = await renderApp('/', { user: {} });
   await pressButton('Not now');
   app.unmount();

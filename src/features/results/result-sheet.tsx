@@ -1,18 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { TrialOverview, TrialResult } from '@/api/generated';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
+import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
-import { SPACING } from '@/constants/theme';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { RunResultBadge } from '@/features/common/status-badges';
 import { RunCorrectionSheet } from '@/features/judging/run-correction-sheet';
 import { PositionMarker } from './position-marker';
-import { listResultFigures } from './trial-tables';
+import { listResultFigures, type ResultFigure } from './trial-tables';
+
+/** The two figures that decide the rank. */
+function isRankingFigure({ column }: ResultFigure): boolean {
+  return column === 'total' || column === 'time';
+}
 
 interface ResultSheetProps {
   trial: TrialOverview;
@@ -30,6 +34,8 @@ export function ResultSheet({ trial, result, onClose }: ResultSheetProps): React
     result.breed,
   ];
   const figures = listResultFigures(t, result).filter((figure) => figure.text !== '');
+  const rankingFigures = figures.filter(isRankingFigure);
+  const otherFigures = figures.filter((figure) => !isRankingFigure(figure));
   return (
     <Sheet
       title={result.dogName}
@@ -47,30 +53,30 @@ export function ResultSheet({ trial, result, onClose }: ResultSheetProps): React
         )
       }
     >
-      <Card>
-        <Row wrap>
-          {result.rank !== null && <PositionMarker position={result.rank} isRanked />}
-          <RunResultBadge result={result} />
-          {result.eliminationReason && (
-            <Text color="textSecondary">{t(`sport.eliminationReason.${result.eliminationReason}`)}</Text>
-          )}
-        </Row>
-        {figures.length > 0 && (
-          <Row wrap gap="none" align="flex-start">
-            {figures.map(({ label, text }) => (
-              <Column key={label} accessible gap="none" style={styles.figure}>
-                <Text variant="headline">{text}</Text>
-                <Text variant="caption">{label}</Text>
-              </Column>
-            ))}
-          </Row>
+      <Row wrap>
+        {result.rank !== null && <PositionMarker position={result.rank} isRanked />}
+        <RunResultBadge result={result} />
+        {result.eliminationReason && (
+          <Text color="textSecondary">{t(`sport.eliminationReason.${result.eliminationReason}`)}</Text>
         )}
-      </Card>
+      </Row>
+      {rankingFigures.length > 0 && (
+        <Row gap="md" align="stretch">
+          {rankingFigures.map(({ column, label, text }) => (
+            <StatTile key={column} caption={label} value={text} />
+          ))}
+        </Row>
+      )}
+      {otherFigures.length > 0 && (
+        <RowGroup>
+          {otherFigures.map(({ column, label, text }) => (
+            <ListRow key={column} title={label} value={text} />
+          ))}
+        </RowGroup>
+      )}
       {isCorrecting && (
         <RunCorrectionSheet trialId={trial.id} entryId={result.entryId} onClose={() => setIsCorrecting(false)} />
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ figure: { width: '50%', paddingRight: SPACING.sm, paddingVertical: 6 } });

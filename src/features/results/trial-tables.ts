@@ -9,8 +9,14 @@ function formatCount(count: number | null): string {
   return count === null ? '' : String(count);
 }
 
+export interface ResultFigure {
+  column: (typeof RESULT_COLUMNS)[number];
+  label: string;
+  text: string;
+}
+
 /** Returns the labelled figures of one run. A figure that the run does not have is empty. */
-export function listResultFigures(t: TFunction, result: TrialResult): { label: string; text: string }[] {
+export function listResultFigures(t: TFunction, result: TrialResult): ResultFigure[] {
   const hasStarted = result.outcome !== 'dns';
   const isSctPending = result.totalFaults !== null && result.timeFaults === null;
   const texts = {
@@ -22,7 +28,7 @@ export function listResultFigures(t: TFunction, result: TrialResult): { label: s
     total: formatFigure(t, result.totalFaults),
     points: formatCount(result.rank === null ? null : result.points),
   };
-  return RESULT_COLUMNS.map((column) => ({ label: t(`results.column.${column}`), text: texts[column] }));
+  return RESULT_COLUMNS.map((column) => ({ column, label: t(`results.column.${column}`), text: texts[column] }));
 }
 
 export function createResultsTable(t: TFunction, { items }: TrialResults): CompetitorTable {

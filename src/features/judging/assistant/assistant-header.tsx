@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { JudgingTrial } from '@/api/generated';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
@@ -27,32 +27,35 @@ export function AssistantHeader({ trial, onOpenCourse, onOpenSync }: AssistantHe
   return (
     <Row>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigateBack('/judging')} />
-      <Touchable
-        aria-label={`${trialName}, ${courseText}, ${t('judging.course.title')}`}
-        onPress={onOpenCourse}
-        style={styles.titles}
-      >
-        <PadText variant="bodyStrong" numberOfLines={1}>
-          {trialName}
-        </PadText>
-        <Row gap="xs">
-          <PadText
-            variant={hasCourseTimes ? 'caption' : 'captionStrong'}
-            color={hasCourseTimes ? 'textSecondary' : 'primary'}
-            numberOfLines={1}
-            style={styles.courseText}
-          >
-            {courseText}
+      <View role="heading" style={styles.heading}>
+        <Touchable
+          aria-label={`${trialName}, ${courseText}, ${t('judging.course.title')}`}
+          onPress={onOpenCourse}
+          style={styles.titles}
+        >
+          <PadText variant="bodyStrong" numberOfLines={1}>
+            {trialName}
           </PadText>
-          <Icon name="pencil" size={13} color="primary" />
-        </Row>
-      </Touchable>
+          <Row gap="xs">
+            <PadText
+              variant={hasCourseTimes ? 'caption' : 'captionStrong'}
+              color={hasCourseTimes ? 'textSecondary' : 'primary'}
+              numberOfLines={1}
+              style={styles.courseText}
+            >
+              {courseText}
+            </PadText>
+            <Icon name="pencil" size={13} color="primary" />
+          </Row>
+        </Touchable>
+      </View>
       <SyncStatus onPress={onOpenSync} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  heading: { flex: 1 },
+  titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   courseText: { flexShrink: 1 },
 });
