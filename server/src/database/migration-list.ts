@@ -3,6 +3,7 @@ import { Schema1799600001000 } from './migrations/1799600001000-schema.js';
 import { TrialRevisionTriggers1799600002000 } from './migrations/1799600002000-trial-revision-triggers.js';
 import { CatalogueIndexes1799600002100 } from './migrations/1799600002100-catalogue-indexes.js';
 import { LicenseSearchIndexes1799600002300 } from './migrations/1799600002300-license-search-indexes.js';
+import { LicenseSequenceIndex1799600002400 } from './migrations/1799600002400-license-sequence-index.js';
 
 /** Every migration, oldest first. Add each new one here. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   TrialRevisionTriggers1799600002000,
   CatalogueIndexes1799600002100,
   LicenseSearchIndexes1799600002300,
+  LicenseSequenceIndex1799600002400,
 ];

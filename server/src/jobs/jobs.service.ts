@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { Inject, Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import PgBoss from 'pg-boss';
-import type { EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { describeError } from '../common/describe-error.js';
 import { CONFIGURATION, type Configuration } from '../configuration/configuration.js';
 
@@ -29,7 +29,10 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly shutdownController = new AbortController();
   private loops: Promise<void>[] = [];
 
-  constructor(@Inject(CONFIGURATION) configuration: Configuration) {
+  constructor(
+    @Inject(CONFIGURATION) configuration: Configuration,
+    private readonly dataSource: DataSource,
+  ) {
     this.boss = new PgBoss({ connectionString: configuration.DATABASE_URL, max: 2, schedule: false });
     this.boss.on('error', (error) => this.logger.error(`pg-boss failed: ${describeError(error)}`));
   }
@@ -58,8 +61,12 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.boss.start();
-    for (const queueName of this.handlers.keys()) await this.boss.createQueue(queueName);
+    await this.dataSource.transaction(async (manager) => {
+      // Instances that create the queues' tables at the same time deadlock, so they take turns.
+      await manager.query(`SELECT pg_advisory_xact_lock(hashtext('job-queue-setup'))`);
+      await this.boss.start();
+      for (const queueName of this.handlers.keys()) await this.boss.createQueue(queueName);
+    });
 
     // `boss.work` is not used: in pg-boss 10 it leaves a rejection unhandled, which terminates the process,
     // when PostgreSQL stops while a job is active.

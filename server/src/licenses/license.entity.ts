@@ -18,6 +18,7 @@ export type LicenseStatus = (typeof LICENSE_STATUSES)[number];
 @Index(['handlerId'])
 @Index(['federationId', 'createdAt', 'id'])
 @Index('licenses_search_index', { synchronize: false })
+@Index('licenses_sequence_index', { synchronize: false })
 @Index(['federationId', 'status', 'createdAt'])
 export class License extends IdentifiedEntity {
   @Column('uuid')

@@ -1,6 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { createEmailAddress } from '../support/factories.js';
 import { createRing, createRunUpload, getMinutesAgo } from '../support/ring.js';
+import { getTestDatabaseUrl } from '../support/test-database.js';
 import { useTestServer } from '../support/test-server.js';
 import { postRuns } from './blocked-sync.js';
 
@@ -43,6 +45,18 @@ it('shows the later confirmation on both when each receives one at the same time
     const { body } = await instance.createClient(ring.handler).get(`/trials/${ring.trial.id}/results`);
     expect(body.items).toMatchObject([{ faults: 2 }]);
   }
+});
+
+it('starts several at the same time on a new database', async () => {
+  const databaseUrl = getTestDatabaseUrl('first_start');
+  await createDatabaseIfMissing(databaseUrl, getTestDatabaseUrl('template'));
+  onTestFinished(() => dropDatabase(databaseUrl));
+
+  const starts = await Promise.allSettled(
+    Array.from({ length: 3 }, () => server.startOtherInstance({ DATABASE_URL: databaseUrl })),
+  );
+
+  expect(starts.filter(({ status }) => status === 'rejected')).toEqual([]);
 });
 
 it('shares rate limits', async () => {

@@ -366,6 +366,22 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
         `);
     await queryRunner.query(`
+            CREATE TABLE "notices" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "user_id" uuid NOT NULL,
+                "type" text NOT NULL,
+                "params" jsonb NOT NULL,
+                "deduplication_key" text,
+                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
+                "read_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_43ec8baaa62a6eafb2168641bbc" UNIQUE ("user_id", "deduplication_key"),
+                CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
+        `);
+    await queryRunner.query(`
             CREATE TABLE "passkeys" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "user_id" uuid NOT NULL,
@@ -381,22 +397,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_02227b9a8a34a808e3e23800b0" ON "passkeys" ("user_id")
-        `);
-    await queryRunner.query(`
-            CREATE TABLE "notices" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "user_id" uuid NOT NULL,
-                "type" text NOT NULL,
-                "params" jsonb NOT NULL,
-                "deduplication_key" text,
-                "created_at" TIMESTAMP WITH TIME ZONE NOT NULL,
-                "read_at" TIMESTAMP WITH TIME ZONE,
-                CONSTRAINT "UQ_43ec8baaa62a6eafb2168641bbc" UNIQUE ("user_id", "deduplication_key"),
-                CONSTRAINT "PK_3eb18c29da25d6935fcbe584237" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_c7fa265c58eca0ea2b5ed76f4d" ON "notices" ("user_id", "created_at")
         `);
     await queryRunner.query(`
             CREATE TABLE "entries" (
@@ -570,12 +570,12 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "passkeys"
-            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "notices"
             ADD CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "passkeys"
+            ADD CONSTRAINT "FK_02227b9a8a34a808e3e23800b00" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "entries"
@@ -651,10 +651,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "entries" DROP CONSTRAINT "FK_dfd97b8b7466123b7ec46f8b95d"
         `);
     await queryRunner.query(`
-            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
+            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
         `);
     await queryRunner.query(`
-            ALTER TABLE "passkeys" DROP CONSTRAINT "FK_02227b9a8a34a808e3e23800b00"
+            ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
@@ -747,16 +747,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "entries"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "notices"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_02227b9a8a34a808e3e23800b0"
         `);
     await queryRunner.query(`
             DROP TABLE "passkeys"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_c7fa265c58eca0ea2b5ed76f4d"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "notices"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"

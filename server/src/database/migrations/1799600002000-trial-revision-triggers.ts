@@ -65,8 +65,10 @@ const SOURCES: RevisionSource[] = [
     tracksRowSet: true,
     trialIdsSql: `
       SELECT trials.id FROM changed
-      JOIN events ON events.federation_id = changed.federation_id
-      JOIN trials ON trials.event_id = events.id AND extract(year FROM trials.date) >= changed.season`,
+      JOIN federations ON federations.id = changed.federation_id
+      JOIN events ON events.federation_id = federations.id
+        AND events.end_date >= make_date(changed.season, federations.season_start_month, 1)
+      JOIN trials ON trials.event_id = events.id`,
   },
   {
     table: 'federations',
