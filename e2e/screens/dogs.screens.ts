@@ -76,12 +76,6 @@ export default [
     name: 'license-amendment',
     account: 'officer',
     path: getRegisterPath,
-    async prepare(page, { t }) {
-      await page.getByRole('checkbox', { name: t('licenses.status.approved') }).click();
-      await page
-        .getByRole('button', { name: t('licenses.status.approved') })
-        .first()
-        .click();
-    },
+    prepare: openFirstLicense,
   },
 ] satisfies ScreenDefinition[];

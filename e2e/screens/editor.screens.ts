@@ -1,23 +1,30 @@
 import type { Page } from '@playwright/test';
-import type { ManagedEvent } from '../../src/api/generated';
+import type { ClubEvent, ClubEventPage, ManagedEvent, Profile } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
+import { createEventPath, disconnect } from './screen-steps';
 
-const DRAFT = 'Troféu das Pontes';
 const OPEN = 'Open do Douro';
 const CLOSED = 'Prova dos Rabelos';
 const RUNNING = 'Taça Cidade do Porto';
+const FINISHED = 'Troféu da Foz';
 
-function createPath(title: string, getPath: (event: ManagedEvent) => string) {
+function createManagedEventPath(title: string, getPath: (event: ManagedEvent) => string) {
   return async ({ user, findEventId }: ScreenContext) =>
     getPath(await callApi(user, `GET /events/${await findEventId(title)}/management`));
 }
 
-function createEventPath(title: string, suffix: string) {
-  return createPath(title, ({ id }) => `/events/${id}/${suffix}`);
+/** A draft is not in the public catalogue, so it is found through its club. */
+function createDraftPath(getPath: (draft: ClubEvent, clubId: string) => string) {
+  return async ({ user }: ScreenContext) => {
+    const { memberships }: Profile = await callApi(user, 'GET /me');
+    const clubId = memberships[0].orgId;
+    const { items }: ClubEventPage = await callApi(user, `GET /clubs/${clubId}/managed-events?group=draft`);
+    return getPath(items[0], clubId);
+  };
 }
 
-function pressButtons(...keys: string[]) {
+function createButtonClicks(...keys: string[]) {
   return async (page: Page, { t }: ScreenContext) => {
     for (const key of keys)
       await page
@@ -27,61 +34,82 @@ function pressButtons(...keys: string[]) {
   };
 }
 
-const builderPath = createPath(
+async function openMessageSheet(page: Page, context: ScreenContext) {
+  // A wide screen has the button in its header.
+  if (page.viewportSize()!.width < 1280) await createButtonClicks('entriesAdmin.actions')(page, context);
+  await createButtonClicks('entriesAdmin.message.title')(page, context);
+}
+
+const builderPath = createManagedEventPath(
   RUNNING,
   ({ trials }) =>
     `/trials/${trials.find((trial) => trial.acceptedCount > 0 && !trial.resultsPublished)?.id}/start-list`,
 );
 
 const screens: ScreenDefinition[] = [
-  { name: 'event-new', path: createPath(DRAFT, ({ clubId }) => `/events/new?clubId=${clubId}`) },
-  { name: 'event-edit', path: createEventPath(OPEN, 'edit') },
-  { name: 'workspace-draft', path: createEventPath(DRAFT, 'manage') },
-  { name: 'workspace-open', path: createEventPath(OPEN, 'manage') },
+  { name: 'event-new', path: createDraftPath((_draft, clubId) => `/events/new?clubId=${clubId}`) },
+  { name: 'event-edit', path: createEventPath(OPEN, '/edit') },
+  { name: 'workspace-draft', path: createDraftPath(({ id }) => `/events/${id}/manage`) },
+  { name: 'workspace-open', path: createEventPath(OPEN, '/manage') },
+  { name: 'workspace-running', path: createEventPath(RUNNING, '/manage') },
+  { name: 'workspace-running-staff', account: 'staff', path: createEventPath(RUNNING, '/manage') },
+  { name: 'workspace-finished', path: createEventPath(FINISHED, '/manage') },
+  { name: 'workspace-offline', path: createEventPath(OPEN, '/manage'), prepare: disconnect },
+  { name: 'workspace-refused', account: 'newcomer', path: createEventPath(OPEN, '/manage') },
+  { name: 'entries-admin-empty', path: createDraftPath(({ id }) => `/events/${id}/manage/entries`) },
+  { name: 'entries-admin-offline', path: createEventPath(OPEN, '/manage/entries'), prepare: disconnect },
+  { name: 'entries-admin-message', path: createEventPath(OPEN, '/manage/entries'), prepare: openMessageSheet },
+  { name: 'start-lists-empty', path: createDraftPath(({ id }) => `/events/${id}/manage/start-lists`) },
   {
     name: 'workspace-publish',
-    path: createEventPath(DRAFT, 'manage'),
-    prepare: pressButtons('eventEditor.publish.action'),
+    path: createDraftPath(({ id }) => `/events/${id}/manage`),
+    prepare: createButtonClicks('eventEditor.publish.action'),
   },
   {
     name: 'workspace-duplicate',
-    path: createEventPath(OPEN, 'manage'),
-    prepare: pressButtons('eventEditor.duplicate.title'),
+    path: createEventPath(OPEN, '/manage'),
+    prepare: createButtonClicks('eventEditor.duplicate.title'),
   },
   {
     name: 'workspace-reopen',
-    path: createEventPath(CLOSED, 'manage'),
-    prepare: pressButtons('eventEditor.reopen.action'),
+    path: createEventPath(CLOSED, '/manage'),
+    prepare: createButtonClicks('eventEditor.reopen.action'),
   },
   {
     name: 'workspace-cancel',
-    path: createEventPath(OPEN, 'manage'),
-    prepare: pressButtons('eventEditor.cancel.action'),
+    path: createEventPath(OPEN, '/manage'),
+    prepare: createButtonClicks('eventEditor.cancel.action'),
   },
-  { name: 'trials', path: createEventPath(OPEN, 'manage/trials') },
+  { name: 'trials', path: createEventPath(OPEN, '/manage/trials') },
   {
     name: 'trials-add',
-    path: createEventPath(CLOSED, 'manage/trials'),
-    prepare: pressButtons('eventEditor.trials.add'),
+    path: createEventPath(CLOSED, '/manage/trials'),
+    prepare: createButtonClicks('eventEditor.trials.add'),
   },
   {
     name: 'trials-edit',
-    path: createEventPath(OPEN, 'manage/trials'),
-    prepare: pressButtons('eventEditor.trials.selectAll', 'common.edit'),
+    path: createEventPath(OPEN, '/manage/trials'),
+    prepare: createButtonClicks('eventEditor.trials.selectAll', 'common.edit'),
   },
   {
     name: 'ring-order',
-    path: createPath(OPEN, ({ id, startDate }) => `/events/${id}/manage/ring-order?date=${startDate}&ring=1`),
+    path: createManagedEventPath(
+      OPEN,
+      ({ id, startDate }) => `/events/${id}/manage/ring-order?date=${startDate}&ring=1`,
+    ),
   },
-  { name: 'start-lists', path: createEventPath(CLOSED, 'manage/start-lists') },
+  { name: 'start-lists', path: createEventPath(CLOSED, '/manage/start-lists') },
   {
     name: 'start-lists-print',
-    path: createEventPath(RUNNING, 'manage/start-lists'),
-    prepare: pressButtons('common.print'),
+    path: createEventPath(RUNNING, '/manage/start-lists'),
+    prepare: createButtonClicks('common.print'),
   },
-  { name: 'start-list-not-generated', path: createPath(CLOSED, ({ trials }) => `/trials/${trials[0]?.id}/start-list`) },
+  {
+    name: 'start-list-not-generated',
+    path: createManagedEventPath(CLOSED, ({ trials }) => `/trials/${trials[0]?.id}/start-list`),
+  },
   { name: 'start-list-builder', path: builderPath },
   { name: 'start-list-move', path: builderPath, prepare: (page) => page.getByRole('button', { name: /^1 / }).click() },
 ];
 
-export default screens.map((screen): ScreenDefinition => ({ ...screen, account: 'admin' }));
+export default screens.map((screen): ScreenDefinition => ({ account: 'admin', ...screen }));

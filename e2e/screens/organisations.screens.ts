@@ -1,6 +1,7 @@
 import type { CompetitionModelList, FederationProfile, Profile } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
+import { createButtonClick, disconnect } from './screen-steps';
 
 async function findOrganisationId({ user }: ScreenContext) {
   const { memberships }: Profile = await callApi(user, 'GET /me');
@@ -27,14 +28,6 @@ async function findRankingRulesPath(context: ScreenContext) {
   return `${federationPath}/ranking-rules/${currentSeason}`;
 }
 
-function createButtonPress(labelKey: string): ScreenDefinition['prepare'] {
-  return (page, { t }) =>
-    page
-      .getByRole('button', { name: t(labelKey) })
-      .first()
-      .click();
-}
-
 export default [
   { name: 'club', account: 'admin', path: '/club' },
   { name: 'club-without-membership', account: 'newcomer', path: '/club' },
@@ -46,13 +39,37 @@ export default [
     name: 'club-staff-invite',
     account: 'admin',
     path: createClubPath('staff'),
-    prepare: createButtonPress('clubs.members.invite.club'),
+    prepare: createButtonClick('clubs.members.invite.club'),
   },
   {
     name: 'club-staff-member',
     account: 'admin',
     path: createClubPath('staff'),
-    prepare: createButtonPress('sport.role.judge'),
+    prepare: (page) => page.getByRole('button', { name: 'Rui Matos' }).click(),
+  },
+  { name: 'club-as-staff', account: 'staff', path: '/club' },
+  {
+    name: 'club-no-cancelled-events',
+    account: 'admin',
+    path: '/club',
+    prepare: (page, { t }) => page.getByRole('radio', { name: t('eventEditor.list.groups.cancelled') }).click(),
+  },
+  { name: 'queue-offline', account: 'officer', path: '/queue', prepare: disconnect },
+  {
+    name: 'queue-no-matches',
+    account: 'officer',
+    path: '/queue',
+    async prepare(page, { t }) {
+      await page.getByLabel(t('licenses.searchLabel')).fill('Xyz');
+      await page.getByText(t('licenses.noMatchesTitle')).waitFor();
+    },
+  },
+  { name: 'queue-refused', account: 'newcomer', path: '/queue' },
+  {
+    name: 'federation-officers-invite',
+    account: 'officer',
+    path: createFederationPath('officers'),
+    prepare: createButtonClick('clubs.members.invite.federation'),
   },
   { name: 'federation', account: 'officer', path: '/federation' },
   {
@@ -68,7 +85,7 @@ export default [
     name: 'federation-clubs-reject',
     account: 'officer',
     path: createFederationPath('clubs'),
-    prepare: createButtonPress('federations.requests.reject'),
+    prepare: createButtonClick('federations.requests.rejectClub', { name: 'Saltos do Sado' }),
   },
   {
     name: 'federation-clubs-club',

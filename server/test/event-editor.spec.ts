@@ -204,6 +204,19 @@ describe("listing a club's events", () => {
     expect(body.groupCounts).toEqual({ active: 2, draft: 1, finished: 1, cancelled: 0 });
   });
 
+  it('leaves waitlisted entries out of the count to review', async () => {
+    const { client, club, event } = await createFixture({ status: 'published' });
+    const trial = await factories.createTrial(event, { entryLimit: 2 });
+    const owner = await factories.createUser();
+    for (const status of ['accepted', 'submitted', 'submitted'] as const) {
+      await factories.createEntry(trial, await factories.createDog(owner), { status });
+    }
+
+    const { body } = await client.get(`/clubs/${club.id}/managed-events`).query({ group: 'active' });
+
+    expect(body.items).toMatchObject([{ acceptedCount: 1, submittedCount: 2, reviewableCount: 1 }]);
+  });
+
   it('continues with older finished events from the cursor', async () => {
     const { client, club, event } = await createFixture({ status: 'finished', startDate: '2027-03-20' });
     await factories.createEvent(club, { status: 'finished' });

@@ -21,13 +21,13 @@ function seedClub(
   federations: SeededFederations,
   members?: DemoAccounts,
 ): SeededClub {
-  const { name, country, region, isAffiliationPending } = CLUBS[key];
+  const { name, country, region, description, isAffiliationPending } = CLUBS[key];
   const federation = federations[country];
   const record = context.addRecord(Club, {
     name,
     country,
     region,
-    description: CLUB_DESCRIPTIONS[country],
+    description: description ?? CLUB_DESCRIPTIONS[country],
     contact: `info@${key}.example`,
     federationId: federation.record.id,
     affiliationStatus: isAffiliationPending ? 'pending' : 'affiliated',

@@ -2,7 +2,7 @@ import type { EntityManager } from 'typeorm';
 import { EVENTS } from './data/events.js';
 import { seedClubs } from './seed-clubs.js';
 import { SeedContext } from './seed-context.js';
-import { seedDogs } from './seed-dogs.js';
+import { seedDogs, seedRenewalRequests } from './seed-dogs.js';
 import { type SeededEntry, seedEntries } from './seed-entries.js';
 import { type SeededEvent, seedEvent } from './seed-events.js';
 import { seedFederations } from './seed-federations.js';
@@ -32,6 +32,7 @@ export async function seedDemoData(manager: EntityManager, now: Date): Promise<v
     seedCompetition(context, event, seedEntries(context, event, competitors));
     seedEventNotices(context, event, accounts);
   }
+  seedRenewalRequests(context, federations);
   seedOrganisationNotices(context, clubs, accounts);
   await context.insertRecords(manager);
   // Without statistics, the planner treats the new tables as empty until autovacuum visits them.

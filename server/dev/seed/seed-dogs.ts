@@ -7,7 +7,7 @@ import type { User } from '../../src/users/user.entity.js';
 import { type DemoCountry, DOG_NAMES, SIZE_PROFILES } from './data/names.js';
 import type { SeedContext } from './seed-context.js';
 import type { SeededFederations } from './seed-federations.js';
-import { seedApprovedLicenses, seedPendingLicense, seedRejectedLicense } from './seed-licenses.js';
+import { seedApprovedLicenses, seedPendingLicense, seedPendingRenewal, seedRejectedLicense } from './seed-licenses.js';
 import { type DemoAccounts, seedRandomUser } from './seed-users.js';
 
 /** A dog with approved licenses. */
@@ -28,6 +28,7 @@ export interface SeededCompetitors {
 
 const COMPETITOR_COUNTS = { PT: 190, ES: 90 };
 const PENDING_LICENSE_COUNTS = { PT: 48, ES: 5 };
+const PENDING_RENEWAL_COUNT = 12;
 // Repeated values weight the random choice.
 const WEIGHTED_SIZES: SizeCategory[] = ['S', 'S', 'M', 'M', 'M', 'I', 'I', 'L', 'L', 'L', 'L'];
 const WEIGHTED_LEVELS: Level[] = [1, 1, 1, 2, 2, 2, 3, 3];
@@ -133,6 +134,13 @@ function seedRandomDogs(context: SeedContext, country: DemoCountry, dogCount: nu
     if (!owner || context.random.nextBoolean(0.7)) owner = seedRandomUser(context, country);
     return seedDog(context, owner);
   });
+}
+
+export function seedRenewalRequests(context: SeedContext, federations: SeededFederations): void {
+  for (const dog of seedRandomDogs(context, 'PT', PENDING_RENEWAL_COUNT)) {
+    seedHealthRecords(context, dog, context.random.nextInteger(40, 350));
+    seedPendingRenewal(context, dog, federations.PT, context.random.pickItem(WEIGHTED_LEVELS));
+  }
 }
 
 export function seedDogs(

@@ -32,10 +32,10 @@ function canEnterTrial({ dog, level, licenses, vaccinations }: Competitor, trial
   );
 }
 
-/** In an open event, a few level 2 dogs enter level 3, which gives the organiser a warning to review. */
-function varyLevel({ random }: SeedContext, event: SeededEvent, competitor: Competitor): Competitor {
-  const entersHigherLevel = event.definition.stage === 'open' && competitor.level === 2 && random.nextBoolean(0.15);
-  return entersHigherLevel ? { ...competitor, level: 3 } : competitor;
+/** In an open event, every seventh dog enters one level above its own, which gives the organiser a warning to review. */
+function varyLevel(event: SeededEvent, competitor: Competitor, index: number): Competitor {
+  if (event.definition.stage !== 'open' || index % 7 !== 1) return competitor;
+  return { ...competitor, level: competitor.level === 1 ? 2 : 3 };
 }
 
 /** Returns the event's dogs in order of submission. The demo dogs are last, so that they reach a waitlist. */
@@ -44,7 +44,7 @@ function selectCompetitors(context: SeedContext, event: SeededEvent, competitors
     event.trials.some((trial) => canEnterTrial(competitor, trial, event));
   const others = context.random
     .shuffleItems(competitors.others.filter(isEligible))
-    .map((competitor) => varyLevel(context, event, competitor));
+    .map((competitor, index) => varyLevel(event, competitor, index));
   const demo = event.definition.hasDemoDogs ? competitors.demo.filter(isEligible) : [];
   return [...others.slice(0, event.definition.dogCount), ...demo];
 }

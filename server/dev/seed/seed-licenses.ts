@@ -19,6 +19,10 @@ function addLicense(context: SeedContext, dog: Dog, federation: SeededFederation
   });
 }
 
+function createLicenseNumber(federation: SeededFederation): string {
+  return String(++federation.licenseCount).padStart(4, '0');
+}
+
 /** Adds an approved license for the previous season, the current one, and the next one if it starts soon. */
 export function seedApprovedLicenses(
   context: SeedContext,
@@ -28,7 +32,7 @@ export function seedApprovedLicenses(
 ): License[] {
   const { seasonStartMonth } = federation.record;
   const lastSeason = getSeason(context.getDate(RENEWAL_LEAD_DAYS), seasonStartMonth);
-  const number = String(++federation.licenseCount).padStart(4, '0');
+  const number = createLicenseNumber(federation);
   const licenses: License[] = [];
   for (let season = federation.currentSeason - 1; season <= lastSeason; season++) {
     const renewalDate = subDays(getSeasonStartDate(season, seasonStartMonth), context.random.nextInteger(20, 60));
@@ -54,6 +58,22 @@ export function seedPendingLicense(context: SeedContext, dog: Dog, federation: S
     status: 'pending',
     createdAt: subHours(context.now, context.random.nextInteger(2, 200)),
   });
+}
+
+/** Adds a pending license whose dog held one in the previous season. */
+export function seedPendingRenewal(context: SeedContext, dog: Dog, federation: SeededFederation, level: Level): void {
+  const season = federation.currentSeason - 1;
+  const decidedAt = subDays(getSeasonStartDate(season, federation.record.seasonStartMonth), 20);
+  addLicense(context, dog, federation, {
+    season,
+    number: createLicenseNumber(federation),
+    level,
+    status: 'approved',
+    decidedBy: federation.officer.id,
+    decidedAt,
+    createdAt: subDays(decidedAt, 2),
+  });
+  seedPendingLicense(context, dog, federation);
 }
 
 export function seedRejectedLicense(context: SeedContext, dog: Dog, federation: SeededFederation): void {

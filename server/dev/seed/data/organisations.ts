@@ -31,6 +31,8 @@ interface ClubDefinition {
   region: RegionCode;
   venue: string;
   isAffiliationPending?: boolean;
+  /** Replaces the country's default description. */
+  description?: string;
 }
 
 const CLUB_DEFINITIONS = {
@@ -40,8 +42,22 @@ const CLUB_DEFINITIONS = {
   mondego: { name: 'Cães do Mondego', country: 'PT', region: 'PT-06', venue: 'Parque Verde, Coimbra' },
   algarve: { name: 'Algarve Dog Sport', country: 'PT', region: 'PT-08', venue: 'Parque das Cidades, Loulé' },
   azores: { name: 'Agility Atlântico', country: 'PT', region: 'PT-20', venue: 'Parque Urbano, Ponta Delgada' },
-  sado: { name: 'Saltos do Sado', country: 'PT', region: 'PT-15', venue: 'Setúbal', isAffiliationPending: true },
-  estrela: { name: 'Matilha da Estrela', country: 'PT', region: 'PT-09', venue: 'Guarda', isAffiliationPending: true },
+  sado: {
+    name: 'Saltos do Sado',
+    country: 'PT',
+    region: 'PT-15',
+    venue: 'Setúbal',
+    description: 'Somos 24 condutores de Setúbal e Palmela e queremos organizar a primeira prova na primavera.',
+    isAffiliationPending: true,
+  },
+  estrela: {
+    name: 'Matilha da Estrela',
+    country: 'PT',
+    region: 'PT-09',
+    venue: 'Guarda',
+    description: 'Escola canina com pista coberta na Guarda, a competir há duas épocas.',
+    isAffiliationPending: true,
+  },
   galicia: { name: 'Club Agility Rías Baixas', country: 'ES', region: 'ES-GA', venue: 'Recinto Ferial, Pontevedra' },
   madrid: { name: 'Agility Sierra Norte', country: 'ES', region: 'ES-MD', venue: 'Dehesa de Navalvillar, Colmenar' },
   asturias: { name: 'Club Canino Costa Verde', country: 'ES', region: 'ES-AS', venue: 'Las Mestas, Gijón' },
