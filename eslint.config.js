@@ -16,7 +16,7 @@ const DATE_FNS_ROOT_IMPORTS = {
   message: 'Import one function, such as date-fns/format.',
 };
 const DRAG_IMPORTS = {
-  regex: '^(react-native-(gesture-handler|reanimated|reorderable-list)|@/features/ordering/order-(row|screen))$',
+  regex: '^(react-native-(gesture-handler|reanimated|reorderable-list)|@/features/ordering/order-(list|row|screen))$',
   message: 'Only features/ordering imports the drag libraries. Use LazyOrderScreen, or Animated from react-native.',
 };
 const SOURCE_RESTRICTIONS = [DEV_IMPORTS, ROUTE_IMPORTS, DATE_FNS_ROOT_IMPORTS];

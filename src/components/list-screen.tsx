@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { Column } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
@@ -21,28 +21,69 @@ interface ListScreenProps<Item> extends ScreenFrameProps, Pick<FlashListProps<It
   aside?: ReactNode;
 }
 
+type VirtualListProps<Item> = Pick<ListScreenProps<Item>, 'items' | 'getItemKey' | 'renderItem' | 'itemGap'> &
+  Omit<FlashListProps<Item>, 'data' | 'renderItem'> & { columnStyle: ViewStyle };
+
+/**
+ * FlashList re-renders every row when its `renderItem` changes. React Compiler memoizes that function in a component,
+ * but not inside the render prop of `ScreenFrame`.
+ */
+function VirtualList<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  itemGap = 'md',
+  columnStyle,
+  ...listProps
+}: VirtualListProps<Item>): ReactNode {
+  const itemStyle = [columnStyle, { paddingBottom: itemGap === 'none' ? 0 : SPACING[itemGap] }];
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={({ item, index }) => <View style={itemStyle}>{renderItem(item, index)}</View>}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
 /** A screen whose content is one virtualized list. */
-export function ListScreen<Item>({ items, getItemKey, renderItem, getItemType, onEndReached, itemGap = 'md', listHeader, listFooter, placeholder, aside, ...frameProps }: ListScreenProps<Item>): ReactNode {
-  const itemStyle = { paddingBottom: itemGap === 'none' ? 0 : SPACING[itemGap] };
+export function ListScreen<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  getItemType,
+  onEndReached,
+  itemGap,
+  listHeader,
+  listFooter,
+  placeholder,
+  aside,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
   return (
     <ScreenFrame {...frameProps}>
       {({ columnStyle, scrollingHeader, bottomPadding, refreshControl }) => (
         <View style={[styles.body, !!aside && { maxWidth: columnStyle.maxWidth }]}>
-          <FlashList
-            data={items}
-            keyExtractor={getItemKey}
+          <VirtualList
+            items={items}
+            getItemKey={getItemKey}
+            renderItem={renderItem}
             getItemType={getItemType}
-            renderItem={({ item, index }) => <View style={[columnStyle, itemStyle]}>{renderItem(item, index)}</View>}
+            itemGap={itemGap}
+            columnStyle={columnStyle}
             onEndReached={onEndReached}
-            onEndReachedThreshold={1}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <>
                 {scrollingHeader}
-                <Column style={[columnStyle, styles.listHeader, !!listHeader && styles.filledListHeader]}>{listHeader}</Column>
+                <Column style={[columnStyle, styles.listHeader, !!listHeader && styles.filledListHeader]}>
+                  {listHeader}
+                </Column>
               </>
             }
             ListFooterComponent={
@@ -52,7 +93,11 @@ export function ListScreen<Item>({ items, getItemKey, renderItem, getItemType, o
               </Column>
             }
           />
-          {!!aside && <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>{aside}</ScrollView>}
+          {!!aside && (
+            <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
+              {aside}
+            </ScrollView>
+          )}
         </View>
       )}
     </ScreenFrame>

@@ -85,6 +85,17 @@ function Titles({ title, eyebrow, subtitle, isLarge }: ScreenFrameProps & { isLa
   );
 }
 
+/** A hook of its own keeps the style's identity between renders; list rows re-render when it changes. */
+function useColumnStyle(width: keyof typeof MAX_WIDTHS): ViewStyle {
+  const isWide = useIsWide();
+  return {
+    width: '100%',
+    maxWidth: MAX_WIDTHS[width],
+    alignSelf: 'center',
+    paddingHorizontal: isWide ? SPACING.xxxl : SPACING.xl,
+  };
+}
+
 function useRefreshControl(onRefresh: ScreenFrameProps['onRefresh']): ScreenLayout['refreshControl'] {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -127,6 +138,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const tabBarHeight = use(TabBarHeightContext);
+  const columnStyle = useColumnStyle(width);
   const refreshControl = useRefreshControl(props.onRefresh);
   useDocumentTitle(props.title);
 
@@ -134,12 +146,6 @@ export function ScreenFrame({
   const hasHero = hero !== undefined;
   const headerColor = hasHero ? colors.primaryContainer : colors.background;
   const bottomInset = tabBarHeight || insets.bottom;
-  const columnStyle: ViewStyle = {
-    width: '100%',
-    maxWidth: MAX_WIDTHS[width],
-    alignSelf: 'center',
-    paddingHorizontal: isWide ? SPACING.xxxl : SPACING.xl,
-  };
 
   const header = (
     <Column style={[columnStyle, styles.header, (isWide || isTab) && styles.spaciousHeader]}>

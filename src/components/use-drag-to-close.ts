@@ -29,10 +29,10 @@ export function useDragToClose(onClose: () => void): DragToClose {
       onResponderMove: (event) => translateY.setValue(getDistance(event)),
       onResponderRelease: (event) => {
         // Also after a long drag, because `onClose` may ask about unsaved changes and leave the sheet open.
-        void animateValue(translateY, 0);
+        animateValue(translateY, 0);
         if (getDistance(event) >= MIN_CLOSE_DISTANCE) onClose();
       },
-      onResponderTerminate: () => void animateValue(translateY, 0),
+      onResponderTerminate: () => animateValue(translateY, 0),
     },
   };
 }

@@ -30,7 +30,8 @@ export function useAction<Arguments extends unknown[]>(
   // State updates after the next render, which is too late for a double tap.
   const isRunningRef = useRef(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
+  // React Compiler skips a hook that has a recursive function declaration.
+  const run = async (...actionArguments: Arguments): Promise<void> => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -40,6 +41,6 @@ export function useAction<Arguments extends unknown[]>(
     });
     isRunningRef.current = false;
     setIsRunning(false);
-  }
+  };
   return { run, isRunning };
 }

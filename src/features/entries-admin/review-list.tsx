@@ -35,6 +35,7 @@ export function ReviewList({
   const { width } = useWindowDimensions();
   const [filters, setFilters] = useState(() => getInitialFilters(review));
   const [search, setSearch] = useState('');
+  const deferredSearch = useDeferredValue(search);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [openParticipantId, setOpenParticipantId] = useState<string | null>(null);
   const [rejection, setRejection] = useState<Rejection | null>(null);
@@ -42,7 +43,7 @@ export function ReviewList({
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS;
   const hasAside = width >= MIN_WIDTH_FOR_ASIDE;
   const filteredRows = filterRows(review.participants, filters);
-  const rows = searchRows(filteredRows, useDeferredValue(search));
+  const rows = searchRows(filteredRows, deferredSearch);
   const selectableIds = rows.filter(isRowDecidable).map((row) => row.participant.id);
   // A selection outlasts the search, so that dogs can be found and selected one after another.
   const selectedRows = filteredRows.filter((row) => selectedIds.has(row.participant.id));

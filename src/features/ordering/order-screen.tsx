@@ -1,26 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
-import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
-import { Column } from '@/components/layout';
+import { AccessibilityInfo } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { reorderItems } from 'react-native-reorderable-list';
 import { ScreenFrame, type ScreenFrameProps } from '@/components/screen-frame';
-import { SPACING } from '@/constants/theme';
 import { MoveSheet } from './move-sheet';
 import { OrderDraftActions } from './order-draft-actions';
-import { OrderRow } from './order-row';
+import { OrderList, type OrderListContent } from './order-list';
 import type { OrderDraft } from './use-order-draft';
 
-export interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'> {
+export interface OrderScreenProps<Item> extends Omit<ScreenFrameProps, 'onRefresh'>, OrderListContent<Item> {
   draft: OrderDraft<Item>;
-  isEditable: boolean;
-  getItemKey: (item: Item) => string;
-  getItemName: (item: Item) => string;
-  renderItem: (item: Item) => ReactNode;
   /** Further fields for the sheet that opens when an item is pressed. */
   renderItemFields?: (item: Item) => ReactNode;
-  listHeader?: ReactNode;
-  placeholder: ReactNode;
 }
 
 /** A screen that reorders a list by dragging or through a sheet. `footer` shows while nothing is unsaved. */
@@ -38,15 +30,13 @@ export function OrderScreen<Item>({
 }: OrderScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [openItemKey, setOpenItemKey] = useState<string | null>(null);
-  // The horizontal offset leaves the back swipe to the navigator.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
-  const { items } = draft;
+  const { items, isSaving, setItems } = draft;
   const openIndex = items.findIndex((item) => getItemKey(item) === openItemKey);
   const openItem = items[openIndex];
 
   function moveItem(fromIndex: number, toIndex: number): void {
-    if (fromIndex === toIndex || draft.isSaving) return;
-    draft.setItems(reorderItems(items, fromIndex, toIndex));
+    if (fromIndex === toIndex || isSaving) return;
+    setItems(reorderItems(items, fromIndex, toIndex));
     AccessibilityInfo.announceForAccessibility(
       t('eventEditor.ordering.position', { position: toIndex + 1, total: items.length }),
     );
@@ -56,28 +46,18 @@ export function OrderScreen<Item>({
     <GestureHandlerRootView>
       <ScreenFrame {...frameProps} footer={draft.hasChanges ? <OrderDraftActions draft={draft} /> : footer}>
         {({ columnStyle, bottomPadding }) => (
-          <ReorderableList
-            data={items}
-            keyExtractor={getItemKey}
-            panGesture={panGesture}
-            dragEnabled={isEditable && !draft.isSaving}
-            onReorder={({ from, to }) => moveItem(from, to)}
-            initialNumToRender={20}
-            contentContainerStyle={[columnStyle, { paddingBottom: bottomPadding }]}
-            ListHeaderComponent={<Column style={styles.listHeader}>{listHeader}</Column>}
-            ListEmptyComponent={<View>{placeholder}</View>}
-            renderItem={({ item, index }) => (
-              <OrderRow
-                name={getItemName(item)}
-                index={index}
-                itemCount={items.length}
-                isEditable={isEditable}
-                onMove={(toIndex) => moveItem(index, toIndex)}
-                onOpen={() => setOpenItemKey(getItemKey(item))}
-              >
-                {renderItem(item)}
-              </OrderRow>
-            )}
+          <OrderList
+            items={items}
+            isEditable={isEditable}
+            isSaving={isSaving}
+            getItemKey={getItemKey}
+            getItemName={getItemName}
+            renderItem={renderItem}
+            onMove={moveItem}
+            onOpen={setOpenItemKey}
+            listHeader={listHeader}
+            placeholder={placeholder}
+            contentStyle={[columnStyle, { paddingBottom: bottomPadding }]}
           />
         )}
       </ScreenFrame>
@@ -95,5 +75,3 @@ export function OrderScreen<Item>({
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ listHeader: { paddingTop: SPACING.sm, paddingBottom: SPACING.md } });
