@@ -17,6 +17,7 @@ export function createButtonClick(labelKey: string, values?: Record<string, stri
 
 /** A `prepare` step that ends the connection and waits for the offline banner. */
 export async function disconnect(page: Page, { t }: ScreenContext) {
+  await page.evaluate(async () => void (await document.fonts.ready));
   await page.context().setOffline(true);
   await page.getByText(t('common.offlineBanner')).first().waitFor();
 }
