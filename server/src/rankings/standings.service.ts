@@ -34,6 +34,8 @@ interface CachedRanking {
 @Injectable()
 export class StandingsService {
   private readonly cache = new VersionedCache<CachedRanking>(CACHED_RANKING_COUNT);
+  /** Rankings are computed one at a time. After a restart, all at once would occupy the whole connection pool. */
+  private lastComputation: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly dataSource: DataSource) {}
 
@@ -54,9 +56,13 @@ export class StandingsService {
 
     // The definition is part of the key, so that points computed under another definition are never reused.
     const key = JSON.stringify([classParameters, definition]);
-    const { standings } = await this.cache.getValue(key, String(checksum), async (previousRanking) =>
-      this.computeRanking(classParameters, definition, await previousRanking),
-    );
+    const { standings } = await this.cache.getValue(key, String(checksum), (previousRanking) => {
+      const ranking = this.lastComputation.then(async () =>
+        this.computeRanking(classParameters, definition, await previousRanking),
+      );
+      this.lastComputation = ranking.catch(() => undefined);
+      return ranking;
+    });
     return { standings, bestResultCount: definition.bestResultCount };
   }
 

@@ -53,9 +53,9 @@ function getTrialState({ trial, isCancelled }: TrialSheet, runCount: number, has
   return runCount > 0 ? 'complete' : 'ready';
 }
 
-export function getTrialProgress(sheet: TrialSheet, now: Date): TrialProgress {
+function computeTrialProgress(sheet: TrialSheet, openEntryId: string | null): TrialProgress {
   const scoredEntries = sheet.entries.filter((entry) => entry.hasRun);
-  const runningEntry = findRunningEntry(sheet.entries, getOpenEntryId(sheet.trial, now)) ?? null;
+  const runningEntry = findRunningEntry(sheet.entries, openEntryId) ?? null;
   const state = getTrialState(sheet, scoredEntries.length, runningEntry !== null);
   // A DNS is confirmed at once, so it says nothing about the pace.
   const confirmationTimes = scoredEntries.flatMap((entry) =>
@@ -70,7 +70,22 @@ export function getTrialProgress(sheet: TrialSheet, now: Date): TrialProgress {
   };
 }
 
-export function toScheduledTrial({ trial }: TrialSheet, { state, entryCount, runCount }: TrialProgress): ScheduledTrial {
+/** A sheet never changes, and each poll of an event day needs the progress of all its trials. */
+const progressCache = new WeakMap<TrialSheet, { openEntryId: string | null; progress: TrialProgress }>();
+
+export function getTrialProgress(sheet: TrialSheet, now: Date): TrialProgress {
+  const openEntryId = getOpenEntryId(sheet.trial, now);
+  const cached = progressCache.get(sheet);
+  if (cached?.openEntryId === openEntryId) return cached.progress;
+  const progress = computeTrialProgress(sheet, openEntryId);
+  progressCache.set(sheet, { openEntryId, progress });
+  return progress;
+}
+
+export function toScheduledTrial(
+  { trial }: TrialSheet,
+  { state, entryCount, runCount }: TrialProgress,
+): ScheduledTrial {
   const { id, date, discipline, level, sizeCategory, ring, startTime } = trial;
   return { id, date, discipline, level, sizeCategory, ring, startTime, state, entryCount, runCount };
 }
