@@ -74,3 +74,18 @@ test("sets a ring's order and a start time", async ({ page, club }) => {
   const { trials } = await callApi(club.admin, `GET /events/${event.id}/management`);
   expect(trials).toMatchObject([{ discipline: 'jumping', startTime: '08:30' }, { discipline: 'agility' }]);
 });
+
+test("asks before the browser's Back button discards a changed form", async ({ page, club }) => {
+  await openAs(page, club.admin, '/club');
+  await page.getByRole('button', { name: 'New event' }).click();
+  await page.getByLabel('Event name').click();
+  await page.keyboard.type('Troféu da Ria');
+
+  // The traversal is cancelled, so `page.goBack()` would wait for a navigation that never happens.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+
+  await expect(page).toHaveURL('/club');
+});

@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/lib/confirmation';
+import { useBrowserLeaveGuard } from './use-browser-leave-guard';
 import { useProfile } from './use-profile';
 
 export function useDiscardConfirmation(): () => Promise<boolean> {
@@ -30,6 +31,10 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   usePreventRemove(hasChanges && isSignedIn, async ({ data }) => {
     if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+  useBrowserLeaveGuard(
+    () => hasChanges && isSignedIn && navigation.isFocused() && !isDisabledRef.current,
+    confirmDiscard,
+  );
   return () => {
     isDisabledRef.current = true;
   };

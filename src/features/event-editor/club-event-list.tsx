@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { DateTile } from '@/features/events/date-tile';
 import { useFormat } from '@/hooks/use-format';
 
@@ -55,6 +56,7 @@ function ClubEventGroupList({
 }): ReactNode {
   const { t } = useTranslation();
   const list = useEndlessList('listClubEvents', { id: clubId, group });
+  useRefetchOnReturn(list.refetch);
   const canStartHere = group === 'active' || group === 'draft';
 
   return (

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,13 +11,18 @@ import { Section } from '@/components/section';
 import { StatTile } from '@/components/stat-tile';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOffline } from '@/hooks/use-is-offline';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { EventActionList } from './event-action-list';
 import { NextStepCard } from './next-step-card';
 import { PublicationChecklist } from './publication-checklist';
 import { formatTimeZone } from './time-zone-field';
 import { openWorkspaceTab, useWorkspaceFrame } from './use-workspace-frame';
+
+/** How soon another person's entries and runs reach an open overview. */
+const POLLING_INTERVAL_MS = 30_000;
 
 function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
@@ -76,7 +81,13 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
   const { t } = useTranslation();
   const isWide = useIsWide();
   const frame = useWorkspaceFrame(eventId, 'overview');
-  const query = useGetManagedEventQuery({ id: eventId });
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const query = useGetManagedEventQuery(
+    { id: eventId },
+    { pollingInterval: isFocused && !isOffline ? POLLING_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
+  );
+  useRefetchOnReturn(query.refetch);
   const status = getQueryData(query)?.status;
 
   return (

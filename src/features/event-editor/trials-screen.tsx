@@ -21,12 +21,21 @@ import { matchesTrialFilter, type TrialFilter, TrialFilters } from './trial-filt
 import { TrialRow, TrialTableHeader } from './trial-row';
 import { useDeleteTrials } from './use-delete-trials';
 
-function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () => unknown }): ReactNode {
+interface TrialListProps {
+  event: ManagedEvent;
+  /** The trial whose sheet is open at first. */
+  initialTrialId?: string;
+  onRefresh: () => unknown;
+}
+
+function TrialList({ event, initialTrialId, onRefresh }: TrialListProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [filter, setFilter] = useState<TrialFilter>({});
   const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [editedIds, setEditedIds] = useState<string[] | null>(null);
+  const [editedIds, setEditedIds] = useState(
+    initialTrialId && event.trials.some(({ id }) => id === initialTrialId) ? [initialTrialId] : null,
+  );
   const [isAdding, setIsAdding] = useState(false);
   const deleteTrials = useDeleteTrials(event, () => setTickedIds([]));
 
@@ -149,13 +158,13 @@ function TrialList({ event, onRefresh }: { event: ManagedEvent; onRefresh: () =>
   );
 }
 
-export function TrialsScreen({ eventId }: { eventId: string }): ReactNode {
+export function TrialsScreen({ eventId, initialTrialId }: { eventId: string; initialTrialId?: string }): ReactNode {
   const { t } = useTranslation();
   const query = useGetManagedEventQuery({ id: eventId });
 
   return (
     <QueryScreen query={query} width="wide" title={t('eventEditor.trials.title')} skeleton="rows">
-      {(event) => <TrialList event={event} onRefresh={query.refetch} />}
+      {(event) => <TrialList event={event} initialTrialId={initialTrialId} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

@@ -17,6 +17,7 @@ import { SPACING } from '@/constants/theme';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { AffiliationRequests } from '@/features/federations/affiliation-requests';
 import { OfficerTab } from '@/features/federations/officer-tab';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -49,6 +50,8 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
     search,
     limit: LIMITS.pageSize,
   });
+  const refetchRequests = (): unknown => Promise.all([list.refetch(), affiliationsQuery.refetch()]);
+  useRefetchOnReturn(refetchRequests);
   const { approveLicenses } = useLicenseDecisions(federationId);
   const quickApproval = useAction((licenseId: string) => approveLicenses({ licenseIds: [licenseId] }));
 
@@ -81,7 +84,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
     ) : (
       <IconButton {...registerAction} />
     ),
-    onRefresh: () => Promise.all([list.refetch(), affiliationsQuery.refetch()]),
+    onRefresh: refetchRequests,
     toolbar: hasSections && <SegmentedControl options={[...sectionOptions]} value={section} onChange={setSection} />,
   };
 

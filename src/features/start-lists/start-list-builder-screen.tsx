@@ -17,6 +17,7 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { QueryScreen } from '@/features/common/query-view';
 import { formatTrialName } from '@/features/common/trial-names';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { CloseEntriesButton } from '@/features/event-editor/close-entries-button';
 import { formatRingName } from '@/features/event-editor/ring-rows';
 import { LazyOrderScreen } from '@/features/ordering/lazy-order-screen';
@@ -182,6 +183,8 @@ export function StartListBuilderScreen({ trialId }: { trialId: string }): ReactN
     error: startListQuery.error ?? eventQuery.error,
     refetch: () => Promise.all([startListQuery.refetch(), startList && eventQuery.refetch()]),
   };
+
+  useRefetchOnReturn(query.refetch);
 
   return (
     <QueryScreen query={query} title={t('startLists.title')} skeleton="rows">
