@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 export interface ModalWindowProps {
+  /** The name of the dialog on the web. */
   label: string;
   /** True when another modal window can be open beneath this one. */
   isStacked: boolean;

@@ -3,14 +3,14 @@ import { Modal } from 'react-native';
 import type { ModalWindowProps } from './modal-window-props';
 
 /** A transparent window above the whole app. */
-export function ModalWindow({ label, onClose, children }: ModalWindowProps): ReactNode {
+export function ModalWindow({ onClose, children }: ModalWindowProps): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={label}
+
       onRequestClose={onClose}
     >
       {children}

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useId } from 'react';
-import { ObservableValue, useObservableValue } from '@/lib/observable-value';
+import type { ReactNode } from 'react';
+import { ObservableValue } from '@/lib/observable-value';
 import { ConfirmationDialog } from './confirmation-dialog';
 import { ToastView } from './toast-view';
+import { useIsTopmost } from './use-is-topmost';
 
 const mountedHostIds = new ObservableValue<string[]>([]);
 
@@ -10,18 +11,14 @@ const mountedHostIds = new ObservableValue<string[]>([]);
  * sheet mount a host, and only the most recent one renders.
  */
 export function OverlayHost(): ReactNode {
-  const hostId = useId();
-  const isTopmost = useObservableValue(mountedHostIds).at(-1) === hostId;
+  const isTopmost = useIsTopmost(mountedHostIds);
 
-  useEffect(() => {
-    mountedHostIds.set([...mountedHostIds.get(), hostId]);
-    return () => mountedHostIds.set(mountedHostIds.get().filter((id) => id !== hostId));
-  }, [hostId]);
-
-  return isTopmost && (
-    <>
-      <ToastView />
-      <ConfirmationDialog />
-    </>
+  return (
+    isTopmost && (
+      <>
+        <ToastView />
+        <ConfirmationDialog />
+      </>
+    )
   );
 }
