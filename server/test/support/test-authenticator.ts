@@ -4,7 +4,7 @@ import { isoCBOR } from '@simplewebauthn/server/helpers';
 const USER_PRESENT_AND_VERIFIED = 0x05;
 const HAS_CREDENTIAL_DATA = 0x40;
 
-function hash(data: string | Buffer) {
+function computeSha256(data: string | Buffer) {
   return createHash('sha256').update(data).digest();
 }
 
@@ -37,7 +37,11 @@ export class TestAuthenticator {
   createAssertion(options: { challenge: string; rpId: string }) {
     const clientData = this.createClientData('webauthn.get', options.challenge);
     const authenticatorData = this.createAuthenticatorData(options.rpId, USER_PRESENT_AND_VERIFIED);
-    const signature = sign('sha256', Buffer.concat([authenticatorData, hash(clientData)]), this.keyPair.privateKey);
+    const signature = sign(
+      'sha256',
+      Buffer.concat([authenticatorData, computeSha256(clientData)]),
+      this.keyPair.privateKey,
+    );
     return this.createResponse({
       clientDataJSON: clientData.toString('base64url'),
       authenticatorData: authenticatorData.toString('base64url'),
@@ -55,7 +59,7 @@ export class TestAuthenticator {
   }
 
   private createAuthenticatorData(relyingPartyId: string, flags: number) {
-    return Buffer.concat([hash(relyingPartyId), Buffer.from([flags]), Buffer.alloc(4)]);
+    return Buffer.concat([computeSha256(relyingPartyId), Buffer.from([flags]), Buffer.alloc(4)]);
   }
 
   /** Encodes a COSE_Key (RFC 9053): key type EC2, algorithm ES256, curve P-256 and the point's coordinates. */
