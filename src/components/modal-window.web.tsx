@@ -11,12 +11,10 @@ export function ModalWindow({ label, onClose, children }: ModalWindowProps): Rea
   return (
     <Modal
       transparent
-
       animationType="fade"
       aria-label={label}
       // react-native-web removes the dialog role from a covered window, but leaves it in the accessibility tree.
       aria-hidden={!isTopmost}
-
       onRequestClose={onClose}
     >
       {children}
