@@ -32,6 +32,15 @@ it("does not confirm a handler's cached copy to a visitor", async () => {
   expect((await getEventDay(event.id).set('If-None-Match', headers.etag!)).body.ownRuns).toEqual([]);
 });
 
+it("advances a handler's next runs after a run", async () => {
+  const { handler, entries, syncRuns } = await createRing(server, 2);
+
+  await syncRuns([createRunUpload(entries[0]!)]);
+
+  const { body } = await server.createClient(handler).get('/me/next-runs');
+  expect(body.items).toMatchObject([{ entryId: entries[1]!.id, isRunning: true }]);
+});
+
 it('gives each of several concurrent viewers only their own runs', async () => {
   const { event, handler, judge } = await createRing(server, 2);
 

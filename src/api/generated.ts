@@ -1035,6 +1035,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/dashboard` }),
         providesTags: ['Dashboard'],
       }),
+      listNextRuns: build.query<ListNextRunsApiResponse, ListNextRunsApiArg>({
+        query: () => ({ url: `/me/next-runs` }),
+        providesTags: ['Dashboard'],
+      }),
       getClubDashboard: build.query<GetClubDashboardApiResponse, GetClubDashboardApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/dashboard`,
@@ -1666,6 +1670,8 @@ export type CheckAccountDeletionApiResponse = /** status 200  */ AccountDeletion
 export type CheckAccountDeletionApiArg = void;
 export type GetHandlerDashboardApiResponse = /** status 200  */ HandlerDashboard;
 export type GetHandlerDashboardApiArg = void;
+export type ListNextRunsApiResponse = /** status 200  */ NextRunList;
+export type ListNextRunsApiArg = void;
 export type GetClubDashboardApiResponse = /** status 200  */ ClubDashboard;
 export type GetClubDashboardApiArg = {
   id: string;
@@ -3174,6 +3180,9 @@ export type HandlerDashboard = {
     seasonLabel: string;
   }[];
 };
+export type NextRunList = {
+  items: OwnRun[];
+};
 export type ClubTask = {
   kind: 'heldRuns' | 'results' | 'overwrittenRuns' | 'entries' | 'startLists' | 'draft';
   count: number;
@@ -3386,6 +3395,8 @@ export const {
   useLazyCheckAccountDeletionQuery,
   useGetHandlerDashboardQuery,
   useLazyGetHandlerDashboardQuery,
+  useListNextRunsQuery,
+  useLazyListNextRunsQuery,
   useGetClubDashboardQuery,
   useLazyGetClubDashboardQuery,
   useGetFederationDashboardQuery,

@@ -1,7 +1,16 @@
 import { Controller, Get } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith } from '../common/route.decorators.js';
-import { type ClubDashboard, clubDashboardSchema, type FederationDashboard, federationDashboardSchema, type HandlerDashboard, handlerDashboardSchema } from './dashboard.schemas.js';
+import {
+  type ClubDashboard,
+  clubDashboardSchema,
+  type FederationDashboard,
+  federationDashboardSchema,
+  type HandlerDashboard,
+  handlerDashboardSchema,
+  type NextRunList,
+  nextRunListSchema,
+} from './dashboard.schemas.js';
 import { HandlerDashboardService } from './handler-dashboard.service.js';
 import { OfficeDashboardsService } from './office-dashboards.service.js';
 
@@ -18,6 +27,13 @@ export class DashboardController {
     return this.handlerDashboardService.getDashboard(userId);
   }
 
+  /** The part of the handler's dashboard that changes during a trial, for polling. */
+  @Get('me/next-runs')
+  @RespondsWith(nextRunListSchema)
+  async listNextRuns(@CurrentUserId() userId: string): Promise<NextRunList> {
+    return { items: await this.handlerDashboardService.listNextRuns(userId) };
+  }
+
   @Get('clubs/:id/dashboard')
   @RespondsWith(clubDashboardSchema)
   getClubDashboard(@CurrentUserId() userId: string, @IdParam() clubId: string): Promise<ClubDashboard> {
@@ -26,7 +42,10 @@ export class DashboardController {
 
   @Get('federations/:id/dashboard')
   @RespondsWith(federationDashboardSchema)
-  getFederationDashboard(@CurrentUserId() userId: string, @IdParam() federationId: string): Promise<FederationDashboard> {
+  getFederationDashboard(
+    @CurrentUserId() userId: string,
+    @IdParam() federationId: string,
+  ): Promise<FederationDashboard> {
     return this.officeDashboardsService.getFederationDashboard(userId, federationId);
   }
 }

@@ -8,6 +8,9 @@ import { ownRunSchema } from '../results/results.schemas.js';
 
 const eventListSchema = catalogueEventPageSchema.shape.items;
 
+export const nextRunListSchema = z.object({ items: z.array(ownRunSchema) }).meta({ id: 'NextRunList' });
+export type NextRunList = z.input<typeof nextRunListSchema>;
+
 export const handlerDashboardSchema = z
   .object({
     dogs: z.array(ownDogSchema),
@@ -17,7 +20,9 @@ export const handlerDashboardSchema = z
     rankingPositions: z.array(rankingPositionSchema),
     enteredEvents: eventListSchema.describe('Upcoming events with a submitted or accepted entry.'),
     closingEvents: eventListSchema.describe("Open events for the user's dogs, not yet entered, that close soonest."),
-    pendingLicenses: z.array(z.object({ id: idSchema, dogId: idSchema, federationShortName: z.string(), seasonLabel: z.string() })),
+    pendingLicenses: z.array(
+      z.object({ id: idSchema, dogId: idSchema, federationShortName: z.string(), seasonLabel: z.string() }),
+    ),
   })
   .meta({ id: 'HandlerDashboard' });
 export type HandlerDashboard = z.input<typeof handlerDashboardSchema>;
@@ -30,7 +35,11 @@ const clubTaskSchema = z
 export type ClubTask = z.input<typeof clubTaskSchema>;
 
 export const clubDashboardSchema = z
-  .object({ affiliationStatus: z.enum(AFFILIATION_STATUSES), tasks: z.array(clubTaskSchema), upcomingEvents: eventListSchema })
+  .object({
+    affiliationStatus: z.enum(AFFILIATION_STATUSES),
+    tasks: z.array(clubTaskSchema),
+    upcomingEvents: eventListSchema,
+  })
   .meta({ id: 'ClubDashboard' });
 export type ClubDashboard = z.input<typeof clubDashboardSchema>;
 

@@ -31,23 +31,50 @@ export class HandlerDashboardService {
   async getDashboard(userId: string): Promise<HandlerDashboard> {
     const { manager } = this.dataSource;
     const now = this.clock.now();
-    const [dogs, hasEntries, nextRuns, latestResults, rankingPositions, enteredEvents, closingEvents, pendingLicenses] = await Promise.all([
-      listOwnDogs(manager, userId).then((ownDogs) => describeDogs(manager, ownDogs, now)),
-      manager.existsBy(Entry, { handlerId: userId }),
-      this.ownRunsService.listNextRuns(userId, RUN_LIMIT),
-      this.ownRunsService.listLatestResults({ userId }, RUN_LIMIT),
-      this.rankingsService.listPositions(userId),
-      listDashboardEvents(manager, userId, now, { condition: IS_ENTERED }),
-      listDashboardEvents(manager, userId, now, { filters: { entriesOpen: 'true', forMyDogs: 'true' }, condition: `NOT ${IS_ENTERED}`, sortColumn: 'event.entryClose' }),
-      this.listPendingLicenses(userId, now),
-    ]);
-    return { dogs, hasEntries, nextRuns, latestResults, rankingPositions, enteredEvents, closingEvents, pendingLicenses };
+    const [dogs, hasEntries, nextRuns, latestResults, rankingPositions, enteredEvents, closingEvents, pendingLicenses] =
+      await Promise.all([
+        listOwnDogs(manager, userId).then((ownDogs) => describeDogs(manager, ownDogs, now)),
+        manager.existsBy(Entry, { handlerId: userId }),
+        this.listNextRuns(userId),
+        this.ownRunsService.listLatestResults({ userId }, RUN_LIMIT),
+        this.rankingsService.listPositions(userId),
+        listDashboardEvents(manager, userId, now, { condition: IS_ENTERED }),
+        listDashboardEvents(manager, userId, now, {
+          filters: { entriesOpen: 'true', forMyDogs: 'true' },
+          condition: `NOT ${IS_ENTERED}`,
+          sortColumn: 'event.entryClose',
+        }),
+        this.listPendingLicenses(userId, now),
+      ]);
+    return {
+      dogs,
+      hasEntries,
+      nextRuns,
+      latestResults,
+      rankingPositions,
+      enteredEvents,
+      closingEvents,
+      pendingLicenses,
+    };
+  }
+
+  listNextRuns(userId: string): Promise<HandlerDashboard['nextRuns']> {
+    return this.ownRunsService.listNextRuns(userId, RUN_LIMIT);
   }
 
   private async listPendingLicenses(handlerId: string, now: Date): Promise<HandlerDashboard['pendingLicenses']> {
-    const licenses = await this.dataSource.manager.find(License, { where: { handlerId, status: 'pending' }, relations: { federation: true }, order: { createdAt: 'ASC' } });
+    const licenses = await this.dataSource.manager.find(License, {
+      where: { handlerId, status: 'pending' },
+      relations: { federation: true },
+      order: { createdAt: 'ASC' },
+    });
     return licenses
       .filter((license) => getLicenseStatus(license, getCurrentSeason(license.federation, now)) === 'pending')
-      .map(({ id, dogId, season, federation }) => ({ id, dogId, federationShortName: federation.shortName, seasonLabel: formatSeason(season, federation.seasonStartMonth) }));
+      .map(({ id, dogId, season, federation }) => ({
+        id,
+        dogId,
+        federationShortName: federation.shortName,
+        seasonLabel: formatSeason(season, federation.seasonStartMonth),
+      }));
   }
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ClubDashboard, FederationDashboard, OwnMembership } from '@/api/generated';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createOwnRun, createScheduledTrial } from '../results/results.fixtures';
 import { EMPTY_DASHBOARD } from './home.fixtures';
 
 function createMember(role: OwnMembership['role']) {
@@ -35,6 +36,16 @@ it('refetches the dashboard on return from another screen', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Find your next event')).toBeOnTheScreen();
+});
+
+it('shows the polled next runs during a live trial', async () => {
+  const trial = createScheduledTrial({ state: 'live' });
+  standIn.setRoute('GET /me/dashboard', { ...EMPTY_DASHBOARD, nextRuns: [createOwnRun({ trial, dogName: 'Faísca' })] });
+  standIn.setRoute('GET /me/next-runs', { items: [createOwnRun({ trial, dogName: 'Bóris' })] });
+
+  await renderApp('/', { user: {} });
+
+  expect(await screen.findByText(/Bóris/)).toBeOnTheScreen();
 });
 
 it('opens the workspace tab that resolves a club task', async () => {

@@ -15,11 +15,14 @@ export function selectResponse<Data>(result: { currentData?: Data; error?: unkno
 }
 
 /** Returns query options that poll only while the screen is focused, the app is in the foreground and online. */
-export function usePollingOptions(): { pollingInterval: number; skipPollingIfUnfocused: true } {
+export function usePollingOptions(intervalMs = POLLING_INTERVAL_MS): {
+  pollingInterval: number;
+  skipPollingIfUnfocused: true;
+} {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   return {
-    pollingInterval: isFocused && !isOffline ? POLLING_INTERVAL_MS : 0,
+    pollingInterval: isFocused && !isOffline ? intervalMs : 0,
     // RTK Query's "unfocused" is the app in the background.
     skipPollingIfUnfocused: true,
   };
