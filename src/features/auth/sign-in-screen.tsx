@@ -1,3 +1,4 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/hooks/use-profile';
 import { CodeStep } from './code-step';
@@ -7,11 +8,19 @@ import { useReturnNavigation } from './return-path';
 export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
-  useReturnNavigation(useProfile() !== null);
+  const { returnTo } = useLocalSearchParams<{ returnTo?: string }>();
+  const profile = useProfile();
+  useReturnNavigation(!!profile?.name);
 
   function showCodeStep(recipientEmail: string): void {
     setEmail(recipientEmail);
     setIsCodeSent(true);
   }
-  return isCodeSent ? <CodeStep email={email} onBack={() => setIsCodeSent(false)} /> : <EmailStep initialEmail={email} onCodeSent={showCodeStep} />;
+
+  if (profile && !profile.name) return <Redirect href={{ pathname: '/profile-setup', params: { returnTo } }} />;
+  return isCodeSent ? (
+    <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
+  ) : (
+    <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
+  );
 }

@@ -59,6 +59,13 @@ it('sends a new user through profile setup', async () => {
   await waitFor(() => expect(standInData.profile).toMatchObject({ name: 'Rui Matos', country: 'PT', language: 'en' }));
 });
 
+it('sets up the profile of a new user before returning to a public screen', async () => {
+  const app = await renderApp('/sign-in?returnTo=/events', { user: { name: null } });
+  await screen.findByLabelText('Your name');
+
+  expect(app.getSearchParams()).toEqual({ returnTo: '/events' });
+});
+
 it('returns to sign-in after a 401', async () => {
   const app = await renderApp('/', { user: {} });
   app.unmount();

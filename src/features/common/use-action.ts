@@ -10,6 +10,11 @@ interface Action<Arguments extends unknown[]> {
   isRunning: boolean;
 }
 
+/** Matches the rejection of a request that was in flight when its session ended and the API state was reset. */
+function isAbortError(error: unknown): boolean {
+  return typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError';
+}
+
 function showErrorToast(t: TFunction, error: ApiError, retry: () => void): void {
   // The session guard reports an ended session.
   if (error.code === 'SESSION_CHANGED' || error.code === 'UNAUTHENTICATED') return;
@@ -36,6 +41,7 @@ export function useAction<Arguments extends unknown[]>(
     isRunningRef.current = true;
     setIsRunning(true);
     await perform(...actionArguments).catch((caughtError: unknown) => {
+      if (isAbortError(caughtError)) return;
       const error = toApiError(caughtError);
       if (!handleError?.(error)) showErrorToast(t, error, () => void run(...actionArguments));
     });

@@ -138,6 +138,15 @@ describe('health record form', () => {
     await waitFor(() => expect(app.getPathname()).toBe('/dogs/dog-1'));
   });
 
+  it('reports only the ended session when saving answers 401', async () => {
+    standIn.setProblem('POST /dogs/:id/health-records', 401, 'UNAUTHENTICATED');
+    await renderWithDog('/dogs/dog-1/health-record');
+    await pressButton('Save');
+    await screen.findByText('Send me a code');
+
+    expect(screen.getByText(/session has ended/)).toBeOnTheScreen();
+  });
+
   it('deletes a record after confirmation', async () => {
     standIn.setRoute('DELETE /health-records/:id', null);
     await renderWithDog('/dogs/dog-1/health-record?recordId=record-1');

@@ -51,7 +51,7 @@ export function EventEntryFooter({ event }: { event: Pick<EventDetail, 'id'> }):
         <Button
           label={t('entries.list.title')}
           variant="tonal"
-          onPress={() => router.navigate('/entries')}
+          onPress={() => router.dismissTo('/entries')}
           style={styles.button}
         />
       ) : (

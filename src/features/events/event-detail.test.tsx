@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import type { CatalogueTrial, EventDetail, ExportedFile, Profile } from '@/api/generated';
 import { shareFile } from '@/lib/share-file';
+import { waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import { createCatalogueTrial, createEventDetail } from './events.fixtures';
 
@@ -99,7 +100,15 @@ it('asks a visitor to sign in before following', async () => {
   const { app } = await openEvent();
   fireEvent.press(screen.getByRole('switch', { name: /Follow this event/ }));
 
-  await waitFor(() => expect(app.getSearchParams()).toEqual({ returnTo: '/events/event-1' }));
+  await waitFor(() => expect(app.getSearchParams()).toEqual({ returnTo: '/events/event-1?follow=true' }));
+});
+
+it('follows the event on return from sign-in', async () => {
+  standInData.events = [createEventDetail()];
+  standIn.setRoute('PUT /events/:id/follow', null);
+  await renderApp('/events/event-1?follow=true', { user: {} });
+
+  expect((await waitForRequest('PUT /events/:id/follow')).params).toEqual({ id: 'event-1' });
 });
 
 it('shares the event’s public link', async () => {

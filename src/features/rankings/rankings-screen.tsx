@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { Screen } from '@/components/screen';
-import type { ScreenFrameProps } from '@/components/screen-frame';
 import { SectionHeader } from '@/components/section';
 import { Text } from '@/components/text';
 import { QueryScreen, QueryView } from '@/features/common/query-view';
@@ -26,10 +25,7 @@ import { useProfile } from '@/hooks/use-profile';
 import { CountedResultsSheet } from './counted-results-sheet';
 import { RankingFilters } from './ranking-filters';
 import { listSeasons, type RankingParams, selectRankingClass } from './ranking-selection';
-
-function getFrameProps(t: TFunction): ScreenFrameProps {
-  return { eyebrow: t('sport.season'), title: t('rankings.title') };
-}
+import { useRankingsFrame } from './use-rankings-frame';
 
 function createRankingTable(t: TFunction, items: RankingItem[]): CompetitorTable {
   return {
@@ -70,6 +66,7 @@ function RankingList({
   classes,
 }: FederationRankingProps & { classes: RankingClass[] }): ReactNode {
   const { t } = useTranslation();
+  const frameProps = useRankingsFrame();
   const shareLink = useShareLink();
   const [selectedDogId, setSelectedDogId] = useState<string | null>(null);
   const rankingClass = selectRankingClass(params, federation, classes);
@@ -84,7 +81,7 @@ function RankingList({
   return (
     <>
       <ListScreen
-        {...getFrameProps(t)}
+        {...frameProps}
         actions={
           <IconButton
             icon="share-outline"
@@ -141,21 +138,21 @@ function RankingList({
 }
 
 function FederationRanking(props: FederationRankingProps): ReactNode {
-  const { t } = useTranslation();
+  const frameProps = useRankingsFrame();
   const query = useListRankingClassesQuery({ id: props.federation.id });
   return (
-    <QueryScreen {...getFrameProps(t)} query={query} skeleton="rows">
+    <QueryScreen {...frameProps} query={query} skeleton="rows">
       {({ items }) => <RankingList {...props} classes={items} />}
     </QueryScreen>
   );
 }
 
 export function RankingsScreen({ params }: { params: RankingParams }): ReactNode {
-  const { t } = useTranslation();
+  const frameProps = useRankingsFrame();
   const country = useProfile()?.country;
   const query = useListFederationsQuery();
   return (
-    <QueryScreen {...getFrameProps(t)} query={query} skeleton="rows">
+    <QueryScreen {...frameProps} query={query} skeleton="rows">
       {({ items: federations }) => {
         const federation =
           federations.find(({ id }) => id === params.federationId) ??
@@ -163,7 +160,7 @@ export function RankingsScreen({ params }: { params: RankingParams }): ReactNode
           federations[0];
         if (!federation)
           return (
-            <Screen {...getFrameProps(t)}>
+            <Screen {...frameProps}>
               <EmptyRanking />
             </Screen>
           );

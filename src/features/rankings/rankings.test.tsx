@@ -1,16 +1,40 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FederationList, RankingClassList, RankingPage, RankingResultList } from '@/api/generated';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 
 const RANKING_ROUTE = 'GET /federations/:id/ranking';
 
 beforeEach(() => {
   standIn.setRoute<FederationList>('GET /federations', {
-    items: [{ id: 'federation-1', name: 'Federação de Agility', shortName: 'FA', country: 'PT', timeZone: 'Europe/Lisbon', licenseRegime: 'official', seasonStartMonth: 9, currentSeason: 2026, description: '', contact: '' }],
+    items: [
+      {
+        id: 'federation-1',
+        name: 'Federação de Agility',
+        shortName: 'FA',
+        country: 'PT',
+        timeZone: 'Europe/Lisbon',
+        licenseRegime: 'official',
+        seasonStartMonth: 9,
+        currentSeason: 2026,
+        description: '',
+        contact: '',
+      },
+    ],
   });
-  standIn.setRoute<RankingClassList>('GET /federations/:id/ranking-classes', { items: [{ season: 2025, level: 2, sizeCategory: 'L' }] });
+  standIn.setRoute<RankingClassList>('GET /federations/:id/ranking-classes', {
+    items: [{ season: 2025, level: 2, sizeCategory: 'L' }],
+  });
   standIn.setRoute<RankingPage>(RANKING_ROUTE, ({ query }) => {
-    const standing = { dogId: 'dog-1', dogName: 'Kira', handlerName: 'Tiago Nunes', rank: 1, points: 18, countedResultCount: 2, isOwnDog: false };
+    const standing = {
+      dogId: 'dog-1',
+      dogName: 'Kira',
+      handlerName: 'Tiago Nunes',
+      rank: 1,
+      points: 18,
+      countedResultCount: 2,
+      isOwnDog: false,
+    };
     const items = query.sizeCategory === 'L' ? [standing] : [];
     return { items, nextCursor: null, dogCount: items.length, bestResultCount: 2 };
   });
@@ -26,13 +50,23 @@ it('opens on a season, level and size that have results', async () => {
 it('opens the ranking that a link names', async () => {
   await renderApp('/rankings?season=2026&level=3&sizeCategory=M');
 
-  await waitFor(() => expect(standIn.listRequests(RANKING_ROUTE)[0]?.query).toEqual({ season: '2026', level: '3', sizeCategory: 'M' }));
+  await waitFor(() =>
+    expect(standIn.listRequests(RANKING_ROUTE)[0]?.query).toEqual({ season: '2026', level: '3', sizeCategory: 'M' }),
+  );
 });
 
 it('ignores malformed values in a link', async () => {
   await renderApp('/rankings?federationId=missing&season=soon&level=9&sizeCategory=XL');
 
   expect(await screen.findByText('Level 2 · Large')).toBeOnTheScreen();
+});
+
+it('gives a handler, who has no Rankings tab, a way back', async () => {
+  const app = await renderApp('/rankings', { user: {} });
+  await screen.findByText('Level 2 · Large');
+  await pressButton('Back');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/events'));
 });
 
 it('explains a size without points', async () => {
@@ -56,5 +90,10 @@ it('separates a dog’s counted results from the others', async () => {
   fireEvent.press(await screen.findByText('Tiago Nunes'));
 
   const texts = await screen.findAllByText(/Results that count|Other results|Troféu|Prova/);
-  expect(texts.map((text) => text.props.children)).toEqual(['Results that count', 'Troféu de Inverno', 'Other results', 'Prova de Reis']);
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Results that count',
+    'Troféu de Inverno',
+    'Other results',
+    'Prova de Reis',
+  ]);
 });

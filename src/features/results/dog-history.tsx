@@ -71,7 +71,7 @@ export function DogHistory({ dogId }: { dogId: string }): ReactNode {
             icon="trophy"
             title={t('results.history.emptyTitle')}
             message={t('results.history.emptyMessage')}
-            action={{ label: t('results.findEvent'), onPress: () => router.navigate('/events') }}
+            action={{ label: t('results.findEvent'), onPress: () => router.dismissTo('/events') }}
           />
         ) : (
           <Column>
