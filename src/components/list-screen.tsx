@@ -1,14 +1,15 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { Column } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+import { VirtualList } from './virtual-list';
+import type { VirtualListProps } from './virtual-list-props';
 
-interface ListScreenProps<Item> extends ScreenFrameProps, Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
+interface ListScreenProps<Item> extends ScreenFrameProps, Pick<VirtualListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
   getItemKey: (item: Item) => string;
-  /** Rows are recycled: keep no per-item state inside a row. */
+  /** Rows are recycled or unmounted: keep no per-item state inside a row. */
   renderItem: (item: Item, index: number) => ReactNode;
   itemGap?: keyof typeof SPACING | 'none';
   /** Scrolls above the items. */
@@ -21,24 +22,21 @@ interface ListScreenProps<Item> extends ScreenFrameProps, Pick<FlashListProps<It
   aside?: ReactNode;
 }
 
-type VirtualListProps<Item> = Pick<ListScreenProps<Item>, 'items' | 'getItemKey' | 'renderItem' | 'itemGap'> &
-  Omit<FlashListProps<Item>, 'data' | 'renderItem'> & { columnStyle: ViewStyle };
+type ItemListProps<Item> = Pick<ListScreenProps<Item>, 'items' | 'getItemKey' | 'renderItem' | 'itemGap'> &
+  Omit<VirtualListProps<Item>, 'data' | 'renderItem'> & { columnStyle: ViewStyle };
 
-/**
- * FlashList re-renders every row when its `renderItem` changes. React Compiler memoizes that function in a component,
- * but not inside the render prop of `ScreenFrame`.
- */
-function VirtualList<Item>({
+/** A component of its own, because React Compiler does not memoize `renderItem` inside a render prop. */
+function ItemList<Item>({
   items,
   getItemKey,
   renderItem,
   itemGap = 'md',
   columnStyle,
   ...listProps
-}: VirtualListProps<Item>): ReactNode {
+}: ItemListProps<Item>): ReactNode {
   const itemStyle = [columnStyle, { paddingBottom: itemGap === 'none' ? 0 : SPACING[itemGap] }];
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={items}
       keyExtractor={getItemKey}
@@ -46,7 +44,6 @@ function VirtualList<Item>({
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
@@ -69,7 +66,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       {({ columnStyle, scrollingHeader, bottomPadding, refreshControl }) => (
         <View style={[styles.body, !!aside && { maxWidth: columnStyle.maxWidth }]}>
-          <VirtualList
+          <ItemList
             items={items}
             getItemKey={getItemKey}
             renderItem={renderItem}

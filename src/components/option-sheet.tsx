@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { OptionCard } from './option-card';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { VirtualList } from './virtual-list';
 
 const MAX_UNSEARCHABLE_OPTION_COUNT = 12;
 
@@ -48,14 +48,13 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose }:
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
       <SearchField label={t('common.search')} value={search} onChange={setSearch} />
-      <FlashList
+      <VirtualList
         role="radiogroup"
         aria-label={title}
         data={options.filter((option) => matchesSearch(option.label, search))}
         renderItem={({ item }) => <View style={styles.row}>{renderOption(item)}</View>}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text color="textSecondary" align="center">
             {t('common.noMatches')}

@@ -106,8 +106,6 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
           />
         )}
         <QueueRow
-          // Without a key, a decided row is recycled further down while focused, and a browser scrolls after it.
-          key={license.id}
           license={license}
           seasonStartMonth={seasonStartMonth}
           isLast={index === licenses.length - 1}

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { Column } from '@/components/layout';
+import { MemoizedItem } from '@/components/memoized-item';
 import { SPACING } from '@/constants/theme';
 import { OrderRow } from './order-row';
 
@@ -39,6 +40,22 @@ export function OrderList<Item>({
 }: OrderListProps<Item>): ReactNode {
   // The horizontal offset leaves the back swipe to the navigator.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
+
+  function renderRow({ item, index }: { item: Item; index: number }): ReactNode {
+    return (
+      <OrderRow
+        name={getItemName(item)}
+        index={index}
+        itemCount={items.length}
+        isEditable={isEditable}
+        onMove={(toIndex) => onMove(index, toIndex)}
+        onOpen={() => onOpen(getItemKey(item))}
+      >
+        {renderItem(item)}
+      </OrderRow>
+    );
+  }
+
   return (
     <ReorderableList
       data={items}
@@ -50,18 +67,7 @@ export function OrderList<Item>({
       contentContainerStyle={contentStyle}
       ListHeaderComponent={<Column style={styles.listHeader}>{listHeader}</Column>}
       ListEmptyComponent={<View>{placeholder}</View>}
-      renderItem={({ item, index }) => (
-        <OrderRow
-          name={getItemName(item)}
-          index={index}
-          itemCount={items.length}
-          isEditable={isEditable}
-          onMove={(toIndex) => onMove(index, toIndex)}
-          onOpen={() => onOpen(getItemKey(item))}
-        >
-          {renderItem(item)}
-        </OrderRow>
-      )}
+      renderItem={({ item, index }) => <MemoizedItem item={item} index={index} renderItem={renderRow} />}
     />
   );
 }
