@@ -1,7 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
+/** Under load, a batch stays open at least this long, so that a busy server sends fewer queries. A lone read does not wait. */
+const BUSY_COLLECTION_MS = 3;
 
 interface Batch<Value> {
-  keys: Set<string>;
+  keys: string[];
   values: Promise<Map<string, Value>>;
 }
 
@@ -12,22 +15,25 @@ interface Batch<Value> {
 export class ReadBatcher<Value> {
   private openBatch: Batch<Value> | undefined;
   private previousRead: Promise<unknown> = Promise.resolve();
+  private isBusy = false;
 
   constructor(private readonly readValues: (keys: string[]) => Promise<Map<string, Value>>) {}
 
   async readValue(key: string): Promise<Value | undefined> {
     const batch = (this.openBatch ??= this.createBatch());
-    batch.keys.add(key);
+    batch.keys.push(key);
     return (await batch.values).get(key);
   }
 
   private createBatch(): Batch<Value> {
-    const keys = new Set<string>();
-    const values = this.previousRead.then(async () => {
+    const keys: string[] = [];
+    const collection = this.isBusy ? setTimeout(BUSY_COLLECTION_MS) : undefined;
+    const values = Promise.all([this.previousRead, collection]).then(async () => {
       // Requests that the event loop has already received join this batch.
       await setImmediate();
       this.openBatch = undefined;
-      return this.readValues([...keys]);
+      this.isBusy = keys.length > 1;
+      return this.readValues([...new Set(keys)]);
     });
     this.previousRead = Promise.allSettled([values]);
     return { keys, values };

@@ -31,7 +31,9 @@ async function spawnServer(overrides: NodeJS.ProcessEnv = {}) {
   const { DATABASE_URL, SMTP_URL, MAIL_FROM, APP_URL, SIGN_IN_CODE_SECRET } = server.configuration;
   const environment = { DATABASE_URL, SMTP_URL, MAIL_FROM, APP_URL, SIGN_IN_CODE_SECRET, ...overrides };
   const serverProcess = await ServerProcess.spawn([`${OUTPUT_DIRECTORY}/main.js`], environment);
-  onTestFinished(async () => void (await serverProcess.stop('SIGKILL')));
+  onTestFinished(async () => {
+    await serverProcess.stop('SIGKILL');
+  });
   return serverProcess;
 }
 
