@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as passkeysLibrary from 'react-native-passkeys';
 import { api, type Passkey, type PasskeyList, type SessionGrant } from '@/api/generated';
 import { EMPTY_DASHBOARD } from '@/features/home/home.fixtures';

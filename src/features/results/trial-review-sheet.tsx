@@ -96,7 +96,7 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
           message={t('problems.RESULTS_COURSE_TIMES_MISSING')}
           action={{
             label: t('results.review.setCourseTimes'),
-            onPress: () => openRoute(`/events/${eventId}/manage/trials`),
+            onPress: () => openRoute(`/events/${eventId}/manage/trials?trialId=${trial.id}`),
           }}
         />
       )}
