@@ -54,12 +54,14 @@ module.exports = defineConfig([
               'title',
             ],
           },
-          callees: { exclude: ['t', 'format\\..*'] },
+          callees: { exclude: ['t', 'format\\..*', 'render.*'] },
           words: { exclude: ['[^A-Za-z]+', 'Salto'] },
         },
       ],
     },
   },
+  // A Playwright fixture must destructure its first parameter, even when it uses no other fixture.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   restrictImports(['src/**'], [...SOURCE_RESTRICTIONS, DRAG_IMPORTS]),
   restrictImports(['src/features/ordering/**'], SOURCE_RESTRICTIONS),
   restrictImports(
