@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, use } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { createContext, type ReactNode, use, useEffect } from 'react';
 import { useDiscardConfirmation } from '@/hooks/use-discard-guard';
 import { ModalFrame, type ModalFrameProps } from './modal-frame';
 import { OverlayHost } from './overlay-host';
@@ -14,6 +15,14 @@ interface SheetProps extends ModalFrameProps {
 export function Sheet({ hasChanges = false, onClose, ...frameProps }: SheetProps): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
   const isInsideSheet = use(IsInsideSheetContext);
+  // Undefined outside a screen, as in the sidebar.
+  const navigation = use(NavigationContext);
+
+  // A link or the browser's Back button can leave the screen beneath the sheet. Unsaved changes keep it open.
+  useEffect(
+    () => (hasChanges ? undefined : navigation?.addListener('blur', () => onClose())),
+    [hasChanges, navigation, onClose],
+  );
 
   async function closeSheet(): Promise<void> {
     if (!hasChanges || (await confirmDiscard())) onClose();

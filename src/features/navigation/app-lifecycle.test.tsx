@@ -1,8 +1,12 @@
 import { addEventListener, type NetInfoState } from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { AppState, Linking } from 'react-native';
 import { createEventDetail } from '@/features/events/events.fixtures';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 
 const OFFLINE_BANNER = /You’re offline/;
 
@@ -19,7 +23,7 @@ async function openEvent() {
 
 /** expo-router reads the launch URL from expo-linking on iOS, and from React Native on Android. */
 function launchFromLink(url: string) {
-  jest.requireMock('expo-linking').getLinkingURL = () => url;
+  jest.mocked(getLinkingURL).mockReturnValue(url);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   return renderApp(null);
 }
@@ -42,6 +46,16 @@ it('opens sign-in when a visitor launches from a link to a private screen', asyn
   await launchFromLink('salto://dogs/dog-1');
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
+});
+
+it('closes an open sheet when a link opens another screen', async () => {
+  await renderApp('/settings');
+  fireEvent.press(await screen.findByText('Language'));
+  await screen.findByText('Español');
+  await act(async () => router.push('/events/event-1'));
+  await screen.findByText('Open do Douro');
+
+  expect(screen.queryByText('Español', { includeHiddenElements: true })).toBeNull();
 });
 
 it('shows the offline banner when the phone loses its network', async () => {
