@@ -12,12 +12,12 @@ async function insertEntries(eventId: string, dogCount: number) {
   const rows = await server.manager.sql<{ id: string }[]>`
     WITH handlers AS (
       INSERT INTO users (name, email, language, created_at)
-      SELECT 'Handler ' || index, index || '@salto.example', 'en', ${server.clock.now()}
+      SELECT 'Handler ' || index, gen_random_uuid() || '@salto.example', 'en', ${server.clock.now()}
       FROM generate_series(1, ${dogCount}) AS index
       RETURNING id, created_at
     ), new_dogs AS (
       INSERT INTO dogs (owner_id, name, breed, sex, birth_date, microchip, height_cm, size_category, created_at)
-      SELECT id, 'Kira', 'Mudi', 'F', '2022-05-01', 620000000000000 + row_number() OVER (), 41, 'M', created_at
+      SELECT id, 'Kira', 'Mudi', 'F', '2022-05-01', 620000000000000 + (SELECT count(*) FROM dogs) + row_number() OVER (), 41, 'M', created_at
       FROM handlers
       RETURNING id, owner_id, created_at
     ), new_participants AS (
@@ -42,4 +42,11 @@ it('accepts 3,000 entries in one request and appends them to the start lists', a
 
   expect(body).toEqual({ acceptedCount: 3000, waitlistedCount: 0 });
   expect(await server.manager.count(StartPosition)).toBe(3000);
+});
+
+it('names the limit of 1,000 entries in a trial', async () => {
+  const { event, submitEntries } = await createEntryFixture(server);
+  await insertEntries(event.id, 1000);
+
+  expect((await submitEntries()).body).toMatchObject({ code: 'ENTRY_COUNT_EXCEEDED', params: { limit: 1000 } });
 });

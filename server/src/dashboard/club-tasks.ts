@@ -20,7 +20,8 @@ export async function listClubTasks(manager: EntityManager, clubId: string, now:
         count(*) FILTER (WHERE entries.status = 'submitted') AS submitted,
         count(*) FILTER (WHERE entries.status = 'accepted') AS accepted,
         count(runs.id) AS scored
-      FROM entries LEFT JOIN runs ON runs.entry_id = entries.id WHERE entries.trial_id = trials.id
+      FROM entries LEFT JOIN runs ON runs.entry_id = entries.id AND runs.trial_id = trials.id
+      WHERE entries.trial_id = trials.id AND NOT trials.results_published
     ) entry_counts
     CROSS JOIN LATERAL (
       SELECT count(*) FILTER (WHERE has_held) AS held, count(*) FILTER (WHERE judge_count > 1) AS overwritten
@@ -36,6 +37,11 @@ export async function listClubTasks(manager: EntityManager, clubId: string, now:
     ORDER BY events.start_date, events.id`;
 
   return events.flatMap(({ eventId, eventTitle, ...counts }) =>
-    CLUB_TASK_KINDS.filter((kind) => counts[kind] > 0).map((kind) => ({ kind, count: counts[kind], eventId, eventTitle })),
+    CLUB_TASK_KINDS.filter((kind) => counts[kind] > 0).map((kind) => ({
+      kind,
+      count: counts[kind],
+      eventId,
+      eventTitle,
+    })),
   );
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Event } from '../events/event.entity.js';
+import { EVENT_LIMITS } from '../domain/event-limits.js';
 import { lockEvent } from '../events/lock-event.js';
 import { AccessService } from '../memberships/access.service.js';
 import type { NoticeContent } from '../notices/notice-types.js';
@@ -32,6 +33,7 @@ export class FederationCalendarService {
                  AND other.status NOT IN ('draft', 'cancelled') AND other.sanction_revocation_reason IS NULL
                  AND other.federation_id = event.federation_id AND other.id <> event.id
                  AND other.start_date <= event.end_date AND other.end_date >= event.start_date
+                 AND other.start_date > event.start_date - ${EVENT_LIMITS.dayCount}::int -- bounds the index scan
                  AND other.country = event.country
                  AND normalize_search_text(other.region) = normalize_search_text(event.region)
                ORDER BY other.start_date, other.title

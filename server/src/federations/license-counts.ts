@@ -1,5 +1,4 @@
-import { type EntityManager, IsNull, MoreThanOrEqual } from 'typeorm';
-import { License } from '../licenses/license.entity.js';
+import type { EntityManager } from 'typeorm';
 
 interface LicenseCounts {
   approvedLicenseCount: number;
@@ -12,17 +11,11 @@ export async function countLicenses(
   federationId: string,
   currentSeason: number,
 ): Promise<LicenseCounts> {
-  return {
-    approvedLicenseCount: await manager.countBy(License, {
-      federationId,
-      status: 'approved',
-      season: currentSeason,
-      dog: { deletedAt: IsNull() },
-    }),
-    pendingLicenseCount: await manager.countBy(License, {
-      federationId,
-      status: 'pending',
-      season: MoreThanOrEqual(currentSeason),
-    }),
-  };
+  const [counts] = await manager.sql<[LicenseCounts]>`
+    SELECT count(*) FILTER (WHERE status = 'approved' AND season = ${currentSeason}) AS "approvedLicenseCount",
+      count(*) FILTER (WHERE status = 'pending') AS "pendingLicenseCount"
+    FROM licenses
+    WHERE federation_id = ${federationId} AND season >= ${currentSeason}
+      AND NOT EXISTS (SELECT FROM dogs WHERE dogs.id = licenses.dog_id AND dogs.deleted_at IS NOT NULL)`;
+  return counts;
 }
