@@ -45,3 +45,25 @@ test('the downloaded CSV keeps accents and keeps a formula as text', async ({ pa
 
   expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFF.*,'=1\+1,.*,João Muñoz,/s);
 });
+
+test.describe('by keyboard', () => {
+  test.use({ viewport: { width: 1360, height: 840 } });
+
+  test('Space selects the focused dog', async ({ page, club }) => {
+    await openEntries(page, club, ['Kira']);
+
+    await page.getByRole('checkbox', { name: 'Select Kira' }).press('Space');
+
+    await expect(page.getByText('1 dog selected')).toBeVisible();
+  });
+
+  test('Tab continues with the next dog after one is accepted', async ({ page, club }) => {
+    await openEntries(page, club, ['Kira', 'Nala', 'Zeus']);
+    await page.getByRole('button', { name: 'Accept Nala' }).press('Enter');
+    await expect(page.getByRole('checkbox', { name: 'Select Nala' })).toBeHidden();
+
+    await page.keyboard.press('Tab');
+
+    await expect(page.getByRole('checkbox', { name: 'Select Zeus' })).toBeFocused();
+  });
+});

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { animateValue } from '@/lib/animation';
+import { getSpaceKeyProps } from './space-key-props';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -18,6 +19,7 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
       onPressIn={() => animateValue(scale, 0.97)}
       onPressOut={() => animateValue(scale, 1)}
       style={[style, { transform: [{ scale }] }]}
+      {...getSpaceKeyProps(role)}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/icon-button';
 import { SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { ClubEventList } from '@/features/event-editor/club-event-list';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -41,6 +42,7 @@ function ClubWorkspaceScreen({ membership: { orgId, orgName, role } }: { members
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
   const query = useGetClubWorkspaceQuery({ id: orgId });
+  useRefetchOnReturn(query.refetch);
 
   function refreshQueries(): unknown {
     // The event list has its own queries.

@@ -6,6 +6,7 @@ import { SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { MonthCard } from '@/features/common/month-card';
 import { QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useNow } from '@/hooks/use-now';
 import { toCalendarDate } from '@/lib/dates';
 import { CalendarAgenda } from './calendar-agenda';
@@ -21,6 +22,8 @@ function FederationCalendar({ membership: { orgId, orgName } }: { membership: Ow
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   // `data` would keep the previous month's events while the new month loads.
   const { currentData, error, refetch } = useGetFederationCalendarQuery({ id: orgId, month });
+
+  useRefetchOnReturn(refetch);
 
   function showMonth(newMonth: string): void {
     setMonth(newMonth);

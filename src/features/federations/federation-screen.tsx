@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { StatTile } from '@/components/stat-tile';
 import { QueryView } from '@/features/common/query-view';
+import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { OfficerTab } from './officer-tab';
@@ -98,6 +99,7 @@ function FederationOverview({ membership: { orgId, orgName } }: { membership: Ow
   const format = useFormat();
   const isWide = useIsWide();
   const query = useGetFederationSetupQuery({ id: orgId });
+  useRefetchOnReturn(query.refetch);
   return (
     <Screen
       width="wide"

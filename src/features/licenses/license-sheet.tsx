@@ -4,7 +4,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAmendLicenseMutation, useRevokeLicenseMutation } from '@/api/generated';
-import { Button } from '@/components/button';
+import { Button, type ButtonProps } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
@@ -24,7 +24,8 @@ interface LicenseSheetProps extends LicenseViewProps {
 
 interface DetailsSheetProps extends LicenseSheetProps {
   hasChanges?: boolean;
-  actions?: ReactNode;
+  /** The footer's two buttons. */
+  actions?: { destructive: ButtonProps; primary: ButtonProps };
   children?: ReactNode;
 }
 
@@ -44,7 +45,14 @@ function DetailsSheet({
       subtitle={subtitle}
       hasChanges={hasChanges}
       onClose={onClose}
-      footer={actions && <Row>{actions}</Row>}
+      footer={
+        actions && (
+          <Row>
+            <Button {...actions.destructive} variant="danger" requiresConnection style={styles.action} />
+            <Button {...actions.primary} requiresConnection style={styles.action} />
+          </Row>
+        )
+      }
     >
       <LicenseDetails license={license} seasonStartMonth={seasonStartMonth} />
       {children}
@@ -71,24 +79,10 @@ function ReviewSheet(props: LicenseSheetProps): ReactNode {
     <DetailsSheet
       {...props}
       hasChanges={isDirty}
-      actions={
-        <>
-          <Button
-            label={t('licenses.decision.reject')}
-            variant="danger"
-            requiresConnection
-            onPress={() => setIsRejecting(true)}
-            style={styles.action}
-          />
-          <Button
-            label={t('licenses.decision.approve')}
-            requiresConnection
-            isLoading={isSubmitting}
-            onPress={submit}
-            style={styles.action}
-          />
-        </>
-      }
+      actions={{
+        destructive: { label: t('licenses.decision.reject'), onPress: () => setIsRejecting(true) },
+        primary: { label: t('licenses.decision.approve'), isLoading: isSubmitting, onPress: submit },
+      }}
     >
       <FormField
         control={control}
@@ -139,25 +133,10 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
     <DetailsSheet
       {...props}
       hasChanges={isDirty}
-      actions={
-        <>
-          <Button
-            label={t('licenses.register.revoke')}
-            variant="danger"
-            requiresConnection
-            onPress={() => setIsRevoking(true)}
-            style={styles.action}
-          />
-          <Button
-            label={t('common.save')}
-            requiresConnection
-            isDisabled={!isDirty}
-            isLoading={isSubmitting}
-            onPress={submit}
-            style={styles.action}
-          />
-        </>
-      }
+      actions={{
+        destructive: { label: t('licenses.register.revoke'), onPress: () => setIsRevoking(true) },
+        primary: { label: t('common.save'), isDisabled: !isDirty, isLoading: isSubmitting, onPress: submit },
+      }}
     >
       <FormField
         control={control}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ManagedEvent } from '@/api/generated';
+import type { ManagedEvent, ManagedTrial } from '@/api/generated';
+import type { ButtonProps } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -20,27 +21,32 @@ export function AdjacentTrialLinks({ event, trialId, isDisabled }: AdjacentTrial
   const index = trials.findIndex(({ id }) => id === trialId);
   if (index === -1 || trials.length === 1) return null;
 
-  function renderLink(direction: 'previous' | 'next'): ReactNode {
-    const trial = trials[direction === 'next' ? index + 1 : index - 1];
-    return (
-      <IconButton
-        icon={direction === 'next' ? 'arrow-forward' : 'arrow-back'}
-        label={t(`startLists.${direction}`)}
-        variant="flat"
-        color="primary"
-        isDisabled={isDisabled || !trial}
-        onPress={() => trial && router.replace(`/trials/${trial.id}/start-list`)}
-      />
-    );
+  function getLinkProps(trial: ManagedTrial | undefined): Pick<ButtonProps, 'isDisabled' | 'onPress'> {
+    return {
+      isDisabled: isDisabled || !trial,
+      onPress: () => trial && router.replace(`/trials/${trial.id}/start-list`),
+    };
   }
 
   return (
     <Row justify="space-between">
-      {renderLink('previous')}
+      <IconButton
+        {...getLinkProps(trials[index - 1])}
+        icon="arrow-back"
+        label={t('startLists.previous')}
+        variant="flat"
+        color="primary"
+      />
       <Text variant="captionStrong" color="textSecondary">
         {t('startLists.position', { position: index + 1, total: trials.length })}
       </Text>
-      {renderLink('next')}
+      <IconButton
+        {...getLinkProps(trials[index + 1])}
+        icon="arrow-forward"
+        label={t('startLists.next')}
+        variant="flat"
+        color="primary"
+      />
     </Row>
   );
 }
