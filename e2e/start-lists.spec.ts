@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { ManagedStartList } from '../src/api/generated';
 import { callApi, createUser, openAs } from './support/accounts';
+import { IS_SERVER_MANAGED } from './support/environment';
 import { createEvent, enterDogsAndClose, publishStartLists, type TestClub } from './support/factories';
 import { test } from './support/fixtures';
 
@@ -51,4 +52,16 @@ test('saves the order after a dog is dragged first', async ({ page, club }) => {
 
   await expect(page.getByText('Order saved')).toBeVisible();
   expect(await getSavedDogNames(club, trialId)).toEqual([third, first, second, fourth]);
+});
+
+test('retries a failed download of the reorder screen', async ({ page, club }) => {
+  test.skip(!IS_SERVER_MANAGED, 'The dev server has one bundle.');
+  const event = await createClosedEvent(club);
+  await publishStartLists(club, event);
+  await page.route('**/order-screen-*.js', (route) => route.abort(), { times: 1 });
+  await openAs(page, club.admin, `/trials/${event.trials[0]!.id}/start-list`);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('button', { name: 'Move Kira', exact: true })).toBeVisible();
 });

@@ -1,3 +1,7 @@
+import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -14,9 +18,11 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { usePreferenceUpload } from '@/hooks/use-preferences';
 import { ThemeContext, useSystemTheme } from '@/hooks/use-theme';
 import { watchReducedMotion } from '@/lib/animation';
-import { FONT_SOURCES } from '@/lib/fonts';
 import { useAppSelector } from '@/store/hooks';
 import { Sidebar } from './sidebar';
+
+// The icon font is listed too: on the web, adding a font later reloads the others and renders every icon twice.
+const FONT_SOURCES = { Fredoka_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, ...Ionicons.font };
 
 /** Runs the app-wide effects, and surrounds the navigator with the theme, the sidebar and the overlays. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {

@@ -1,5 +1,6 @@
 import { type Href, router, usePathname, useSegments } from 'expo-router';
 import type { IconName } from '@/components/icon';
+import type { ColorName } from '@/constants/theme';
 import { type Role, useActiveRole } from '@/hooks/use-roles';
 
 const DESTINATIONS = {
@@ -30,6 +31,10 @@ const ROLE_TABS: Record<Role['kind'], DestinationName[]> = {
 
 export function useRoleTabs(): DestinationName[] {
   return ROLE_TABS[useActiveRole().kind];
+}
+
+export function getDestinationColor(isActive: boolean): ColorName {
+  return isActive ? 'primary' : 'textSecondary';
 }
 
 export function getDestinationIcon(name: DestinationName, isActive: boolean): IconName {

@@ -9,7 +9,13 @@ import { Touchable } from '@/components/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { animateValue } from '@/lib/animation';
-import { getDestinationIcon, useActiveDestination, useOpenDestination, useRoleTabs } from './destinations';
+import {
+  getDestinationColor,
+  getDestinationIcon,
+  useActiveDestination,
+  useOpenDestination,
+  useRoleTabs,
+} from './destinations';
 
 const BAR_HEIGHT = 64;
 
@@ -64,7 +70,7 @@ export function TabBar(): ReactNode {
           {activeIndex >= 0 && <TabHighlight index={activeIndex} tabCount={tabs.length} />}
           {tabs.map((name) => {
             const isActive = name === activeDestination;
-            const color = isActive ? 'primary' : 'textSecondary';
+            const color = getDestinationColor(isActive);
             return (
               <Touchable
                 key={name}
