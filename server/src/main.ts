@@ -3,11 +3,16 @@ import { parseConfiguration } from './configuration/configuration.js';
 import { createApplication } from './create-application.js';
 import { runEntryPoint } from './run-entry-point.js';
 
+/** The default of 511 overflows when an event's followers reconnect at once, and a dropped attempt waits for seconds. */
+const CONNECTION_BACKLOG = 4096;
+
 await runEntryPoint(async () => {
   const configuration = parseConfiguration(process.env);
   const application = await createApplication(configuration);
   if (await application.get(DataSource).showMigrations()) {
     throw new Error('The database in DATABASE_URL has pending migrations. Run `npm run migrate` first.');
   }
-  await application.enableShutdownHooks().listen(configuration.PORT, configuration.HOST);
+  await application
+    .enableShutdownHooks()
+    .listen({ port: configuration.PORT, host: configuration.HOST, backlog: CONNECTION_BACKLOG });
 });

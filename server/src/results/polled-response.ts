@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import { HttpStatus } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 
@@ -11,12 +10,13 @@ export interface SerializedBody {
 
 export interface PolledResponse {
   etag: string;
-  getBody: () => Promise<SerializedBody>;
+  getBody: () => SerializedBody | Promise<SerializedBody>;
 }
 
-export async function compressJson(text: string): Promise<SerializedBody> {
+/** Synchronous, because for bodies this small a round trip to the thread pool costs more than the compression. */
+export function compressJson(text: string): SerializedBody {
   const json = Buffer.from(text);
-  return { json, gzip: await promisify(gzip)(json) };
+  return { json, gzip: gzipSync(json) };
 }
 
 /** For a body that differs per viewer, and so has no shared revision: its ETag is the hash of its JSON. */
