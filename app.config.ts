@@ -11,7 +11,9 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     ios: { ...config.ios, associatedDomains: [`applinks:${host}`, `webcredentials:${host}`] },
     android: {
       ...config.android,
-      intentFilters: [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: 'https', host }] }],
+      intentFilters: [
+        { action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: 'https', host }] },
+      ],
     },
   };
 }

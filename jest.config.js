@@ -1,8 +1,33 @@
-const UNTRANSPILED_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@shopify/flash-list', '@reduxjs/toolkit', 'immer', 'react-redux', 'redux-remember', 'intl-pluralrules'];
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'redux-remember',
+  'intl-pluralrules',
+];
 
 // expo-router's test library enables fake timers, but HTTP needs real ones. hrtime stays faked because Jest fakes
 // everything when nothing is left to fake.
-const TIMER_APIS = ['Date','nextTick','performance','queueMicrotask','requestAnimationFrame','cancelAnimationFrame','setImmediate','clearImmediate','setInterval','clearInterval','setTimeout','clearTimeout'];
+const TIMER_APIS = [
+  'Date',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
 
 function createProject(platform) {
   return {
@@ -23,4 +48,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000, workerIdleMemoryLimit: '1500MB' };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

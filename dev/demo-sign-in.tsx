@@ -26,7 +26,9 @@ export function DemoSignIn(): ReactNode {
     <Column gap="xs" align="center">
       <Text variant="eyebrow">Demo accounts</Text>
       <Row wrap justify="center" gap="xs">
-        {DEMO_ACCOUNTS.map((account) => <Chip key={account} label={account} onPress={() => signIn.run(`${account}@salto.example`)} />)}
+        {DEMO_ACCOUNTS.map((account) => (
+          <Chip key={account} label={account} onPress={() => signIn.run(`${account}@salto.example`)} />
+        ))}
       </Row>
     </Column>
   );

@@ -88,7 +88,11 @@ test('scrolling loads the events beyond the first page', async ({ page, club }) 
   }).toPass();
 });
 
-test('a shared link opens the event for a visitor, with a way back to the catalogue', async ({ page, context, club }) => {
+test('a shared link opens the event for a visitor, with a way back to the catalogue', async ({
+  page,
+  context,
+  club,
+}) => {
   const event = await createEvent(club, { title: 'Troféu da Ria' });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto(`/events/${event.id}`);

@@ -6,14 +6,30 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; background: #fff9f4; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #fff9f4;
+      }
+      #root {
+        display: flex;
+      }
       /* The splash screen: visible until the app renders. */
-      #root:empty { background: url('/splash-light.svg') center / 220px no-repeat; }
+      #root:empty {
+        background: url('/splash-light.svg') center / 220px no-repeat;
+      }
       @media (prefers-color-scheme: dark) {
-        body { background: #17120f; }
-        #root:empty { background-image: url('/splash-dark.svg'); }
+        body {
+          background: #17120f;
+        }
+        #root:empty {
+          background-image: url('/splash-dark.svg');
+        }
       }
     </style>
   </head>

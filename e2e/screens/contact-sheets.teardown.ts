@@ -19,8 +19,12 @@ test('write the contact sheets', async ({ page }) => {
     const figuresPerSheet = directory.startsWith('phone') ? 12 : 6;
     const fileNames = readdirSync(`${OUTPUT_DIRECTORY}/${directory}`).sort();
     for (let sheetIndex = 0; sheetIndex * figuresPerSheet < fileNames.length; sheetIndex++) {
-      const figures = fileNames.slice(sheetIndex * figuresPerSheet, (sheetIndex + 1) * figuresPerSheet).map((fileName) => renderFigure(directory, fileName));
-      await page.setContent(`<body style="display:grid;grid-template-columns:repeat(${columnCount},1fr);gap:10px;background:#bbb;font:14px sans-serif">${figures.join('')}</body>`);
+      const figures = fileNames
+        .slice(sheetIndex * figuresPerSheet, (sheetIndex + 1) * figuresPerSheet)
+        .map((fileName) => renderFigure(directory, fileName));
+      await page.setContent(
+        `<body style="display:grid;grid-template-columns:repeat(${columnCount},1fr);gap:10px;background:#bbb;font:14px sans-serif">${figures.join('')}</body>`,
+      );
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${directory}-${sheetIndex + 1}.png`, fullPage: true });
     }
   }

@@ -17,7 +17,13 @@ async function createScenario(eventValues: Partial<Event> = {}, trialValues: Par
   const dog = await factories.createDog(handler);
   const admin = await factories.createMember(club, 'admin');
   return {
-    federation, club, event, trial, handler, dog, admin,
+    federation,
+    club,
+    event,
+    trial,
+    handler,
+    dog,
+    admin,
     getHandlerDashboard: async () => (await server.createClient(handler).get('/me/dashboard').expect(200)).body,
     listTasks: async () => (await server.createClient(admin).get(`/clubs/${club.id}/dashboard`).expect(200)).body.tasks,
   };
@@ -86,8 +92,20 @@ describe('club tasks', () => {
     const entry = await factories.createEntry(trial, dog);
     await factories.createStartList(trial, [entry]);
     for (const judge of [admin, await factories.createMember(club, 'judge')]) {
-      const run = { id: randomUUID(), trialId: trial.id, entryId: entry.id, confirmedAt: server.clock.now(), faults: 0, refusals: 0, timeSeconds: 38, manualOutcome: null };
-      await server.createClient(judge).post('/runs/sync').send({ runs: [run] });
+      const run = {
+        id: randomUUID(),
+        trialId: trial.id,
+        entryId: entry.id,
+        confirmedAt: server.clock.now(),
+        faults: 0,
+        refusals: 0,
+        timeSeconds: 38,
+        manualOutcome: null,
+      };
+      await server
+        .createClient(judge)
+        .post('/runs/sync')
+        .send({ runs: [run] });
     }
 
     expect(await listTasks()).toContainEqual(expect.objectContaining({ kind: 'overwrittenRuns', count: 1 }));

@@ -68,12 +68,41 @@ it.each<[string, (trial: Trial) => Promise<unknown>, object[]]>([
   ['a corrected run', ({ id }) => server.manager.update(Run, { trialId: id }, { faults: 2 }), [{ totalFaults: 10 }]],
   ['a voided run', ({ id }) => server.manager.delete(Run, { trialId: id }), []],
   ['a renamed dog', () => server.manager.update(Dog, fixture.dogs.A!.id, { name: 'Kira' }), [{ dogName: 'Kira' }]],
-  ['a renamed handler', () => server.manager.update(User, fixture.handler.id, { name: 'Rui' }), [{ handlerName: 'Rui' }]],
-  ['another handler for the dog', ({ eventId }) => server.manager.update(Participant, { eventId }, { handlerName: 'Eva' }), [{ handlerName: 'Eva' }]],
-  ['a deleted account', () => server.manager.update(User, fixture.handler.id, { deletedAt: TEST_START_TIME }), [{ handlerName: null }]],
-  ['an edited competition model', ({ modelId }) => server.manager.update(CompetitionModel, modelId, { faultPoints: 2 }), [{ totalFaults: 2 }]],
-  ['a new ranking definition', () => server.manager.insert(RankingDefinition, { federationId: fixture.federation.id, season: 2027, pointsByRank: [25] }), [{ points: 25 }]],
-  ['a revoked sanction', ({ eventId }) => server.manager.update(Event, eventId, { sanctionRevocationReason: 'Unsafe ring' }), [{ points: null }]],
+  [
+    'a renamed handler',
+    () => server.manager.update(User, fixture.handler.id, { name: 'Rui' }),
+    [{ handlerName: 'Rui' }],
+  ],
+  [
+    'another handler for the dog',
+    ({ eventId }) => server.manager.update(Participant, { eventId }, { handlerName: 'Eva' }),
+    [{ handlerName: 'Eva' }],
+  ],
+  [
+    'a deleted account',
+    () => server.manager.update(User, fixture.handler.id, { deletedAt: TEST_START_TIME }),
+    [{ handlerName: null }],
+  ],
+  [
+    'an edited competition model',
+    ({ modelId }) => server.manager.update(CompetitionModel, modelId, { faultPoints: 2 }),
+    [{ totalFaults: 2 }],
+  ],
+  [
+    'a new ranking definition',
+    () =>
+      server.manager.insert(RankingDefinition, {
+        federationId: fixture.federation.id,
+        season: 2027,
+        pointsByRank: [25],
+      }),
+    [{ points: 25 }],
+  ],
+  [
+    'a revoked sanction',
+    ({ eventId }) => server.manager.update(Event, eventId, { sanctionRevocationReason: 'Unsafe ring' }),
+    [{ points: null }],
+  ],
 ])('shows %s in the next poll', async (_description, applyChange, expectedItems) => {
   const trial = await fixture.createScoredTrial({ A: { faults: 1 } });
   const path = `/trials/${trial.id}/results`;
@@ -116,7 +145,14 @@ it('keeps the revision through a change that the polled routes do not show', asy
 
 it("counts the dogs before a handler's dog and estimates the wait from the pace", async () => {
   const createRunAt = (seconds: number) => ({ recordedAt: addSeconds(TEST_START_TIME, seconds) });
-  await fixture.createScoredTrial({ A: createRunAt(-180), B: createRunAt(-90), C: createRunAt(0), D: null, E: null, F: null });
+  await fixture.createScoredTrial({
+    A: createRunAt(-180),
+    B: createRunAt(-90),
+    C: createRunAt(0),
+    D: null,
+    E: null,
+    F: null,
+  });
 
   const { body } = await fixture.handlerClient.get(`/events/${fixture.event.id}/day`);
 

@@ -20,7 +20,12 @@ const B_BEFORE_A = { A: { timeSeconds: 36 }, B: { timeSeconds: 35 } };
 
 async function getRanking(query: object = {}) {
   const path = `/federations/${fixture.federation.id}/ranking`;
-  return (await fixture.visitorClient.get(path).query({ ...RANKING_CLASS, ...query }).expect(200)).body;
+  return (
+    await fixture.visitorClient
+      .get(path)
+      .query({ ...RANKING_CLASS, ...query })
+      .expect(200)
+  ).body;
 }
 
 function limitBestResults(bestResultCount: number) {

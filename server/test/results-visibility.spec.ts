@@ -57,7 +57,16 @@ it('reveals no score in the start list', async () => {
 
   const { body } = await server.createClient(await fixture.factories.createUser()).get(`/trials/${trial.id}/startlist`);
 
-  expect(Object.keys(body.items[0]).sort()).toEqual(['bib', 'breed', 'dogId', 'dogName', 'entryId', 'handlerName', 'hasRun', 'order']);
+  expect(Object.keys(body.items[0]).sort()).toEqual([
+    'bib',
+    'breed',
+    'dogId',
+    'dogName',
+    'entryId',
+    'handlerName',
+    'hasRun',
+    'order',
+  ]);
 });
 
 it('hides a start list that is not published', async () => {

@@ -20,10 +20,23 @@ export function Avatar({ name, imageUri, size = 44 }: AvatarProps): ReactNode {
   const tone = TONES[AVATAR_TONES[(name.charCodeAt(0) + name.length) % AVATAR_TONES.length] ?? 'primary'];
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: colors[tone.background] }]}>
-      <Text variant="heading" color={tone.foreground} maxFontSizeMultiplier={1} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
+      <Text
+        variant="heading"
+        color={tone.foreground}
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
         {initial.toUpperCase()}
       </Text>
-      {!!imageUri && <Image source={{ uri: imageUri }} recyclingKey={imageUri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />}
+      {!!imageUri && (
+        <Image
+          source={{ uri: imageUri }}
+          recyclingKey={imageUri}
+          alt=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

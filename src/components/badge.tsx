@@ -17,12 +17,22 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={icon === 'ellipse' ? 8 : 13} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>{label}</Text>
+      <Text variant="label" color={foreground} style={styles.label}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%', borderRadius: RADII.full, paddingHorizontal: 10, paddingVertical: 3 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    borderRadius: RADII.full,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+  },
   label: { flexShrink: 1 },
 });

@@ -37,7 +37,18 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, isLoading = false, isDisabled = false, requiresConnection = false, 'aria-label': accessibleLabel, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  requiresConnection = false,
+  'aria-label': accessibleLabel,
+  style,
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const isUnavailable = isDisabled || (requiresConnection && isOffline);
@@ -58,8 +69,17 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
         style,
       ]}
     >
-      {isLoading ? <ActivityIndicator size="small" color={colors[foreground]} aria-hidden /> : icon && <Icon name={icon} size={size === 'small' ? 18 : 20} color={foreground} />}
-      <Text variant="bodyStrong" color={foreground} align="center" style={[styles.label, size === 'regular' && styles.regularLabel]}>
+      {isLoading ? (
+        <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={size === 'small' ? 18 : 20} color={foreground} />
+      )}
+      <Text
+        variant="bodyStrong"
+        color={foreground}
+        align="center"
+        style={[styles.label, size === 'regular' && styles.regularLabel]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -67,7 +87,14 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, borderRadius: RADII.full, paddingVertical: SPACING.xs },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    borderRadius: RADII.full,
+    paddingVertical: SPACING.xs,
+  },
   regular: { minHeight: 52, paddingHorizontal: SPACING.xxl },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   borderless: { paddingHorizontal: SPACING.sm },

@@ -7,7 +7,11 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
-const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = { success: 'checkmark-circle', warning: 'alert-circle', danger: 'alert-circle' };
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'alert-circle',
+};
 
 interface CalloutProps {
   tone?: Tone;
@@ -21,12 +25,29 @@ export function Callout({ tone = 'info', icon, title, message, action }: Callout
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <Row align="flex-start" role={tone === 'danger' ? 'alert' : undefined} style={[styles.callout, { backgroundColor: colors[background] }]}>
+    <Row
+      align="flex-start"
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.callout, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={foreground} />
       <Column fill gap="none" align="flex-start">
-        {!!title && <Text variant="bodyStrong" color={foreground} style={styles.text}>{title}</Text>}
-        <Text color={foreground} style={styles.text}>{message}</Text>
-        {action && <Button {...action} variant="text" size="small" style={[styles.action, { backgroundColor: colors.surface }]} />}
+        {!!title && (
+          <Text variant="bodyStrong" color={foreground} style={styles.text}>
+            {title}
+          </Text>
+        )}
+        <Text color={foreground} style={styles.text}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            size="small"
+            style={[styles.action, { backgroundColor: colors.surface }]}
+          />
+        )}
       </Column>
     </Row>
   );

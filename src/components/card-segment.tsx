@@ -14,7 +14,15 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children, style }: CardSegmentProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.segment, { backgroundColor: colors.surface, borderColor: colors.border }, isFirst && styles.first, isLast && styles.last, style]}>
+    <View
+      style={[
+        styles.segment,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        isFirst && styles.first,
+        isLast && styles.last,
+        style,
+      ]}
+    >
       {children}
     </View>
   );

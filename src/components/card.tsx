@@ -18,7 +18,13 @@ interface CardProps {
 export function Card({ children, tone = 'plain', onPress, style }: CardProps): ReactNode {
   const { colors, shadows } = useTheme();
   const cardStyle = [styles.card, { backgroundColor: colors[TONES[tone].background], boxShadow: shadows.card }, style];
-  return onPress ? <Touchable onPress={() => onPress()} style={cardStyle}>{children}</Touchable> : <View style={cardStyle}>{children}</View>;
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={cardStyle}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={cardStyle}>{children}</View>
+  );
 }
 
 interface MetadataStripProps {
@@ -33,8 +39,14 @@ export function MetadataStrip({ icon, label, value }: MetadataStripProps): React
   return (
     <Row style={[styles.strip, { backgroundColor: colors.surfaceMuted }]}>
       {icon && <Icon name={icon} size={15} color="textSecondary" />}
-      <Text variant="caption" style={styles.stripLabel}>{label}</Text>
-      {!!value && <Text variant="captionStrong" align="right" style={styles.stripValue}>{value}</Text>}
+      <Text variant="caption" style={styles.stripLabel}>
+        {label}
+      </Text>
+      {!!value && (
+        <Text variant="captionStrong" align="right" style={styles.stripValue}>
+          {value}
+        </Text>
+      )}
     </Row>
   );
 }

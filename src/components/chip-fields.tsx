@@ -12,12 +12,26 @@ interface ChipFieldProps<Value, Selection> extends Omit<FieldProps, 'isDisabled'
 }
 
 /** Chooses one of a few options, all visible. */
-export function RadioChipField<Value>({ options, value, onChange, label, hint, error }: ChipFieldProps<Value, Value>): ReactNode {
+export function RadioChipField<Value>({
+  options,
+  value,
+  onChange,
+  label,
+  hint,
+  error,
+}: ChipFieldProps<Value, Value>): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => (
-          <Chip key={String(option.value)} role="radio" label={option.label} icon={option.icon} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
         ))}
       </Row>
     </FieldFrame>
@@ -25,7 +39,14 @@ export function RadioChipField<Value>({ options, value, onChange, label, hint, e
 }
 
 /** Chooses any number of a few options. The value keeps the order of `options`. */
-export function CheckboxChipField<Value>({ options, value, onChange, label, hint, error }: ChipFieldProps<Value, Value[]>): ReactNode {
+export function CheckboxChipField<Value>({
+  options,
+  value,
+  onChange,
+  label,
+  hint,
+  error,
+}: ChipFieldProps<Value, Value[]>): ReactNode {
   const selection = value ?? [];
 
   function toggleValue(toggledValue: Value): void {
@@ -36,7 +57,13 @@ export function CheckboxChipField<Value>({ options, value, onChange, label, hint
     <FieldFrame label={label} hint={hint} error={error}>
       <Row wrap role="group" aria-label={label} style={styles.chips}>
         {options.map((option) => (
-          <Chip key={String(option.value)} role="checkbox" label={option.label} isSelected={selection.includes(option.value)} onPress={() => toggleValue(option.value)} />
+          <Chip
+            key={String(option.value)}
+            role="checkbox"
+            label={option.label}
+            isSelected={selection.includes(option.value)}
+            onPress={() => toggleValue(option.value)}
+          />
         ))}
       </Row>
     </FieldFrame>

@@ -17,7 +17,18 @@ import { Sheet } from './sheet';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function DateField({ mode = 'date', value, onChange, minimumDate = '1990-01-01', maximumDate = '2100-01-01', isClearable, label, hint, error, isDisabled }: DateFieldProps): ReactNode {
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  minimumDate = '1990-01-01',
+  maximumDate = '2100-01-01',
+  isClearable,
+  label,
+  hint,
+  error,
+  isDisabled,
+}: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
@@ -33,7 +44,9 @@ export function DateField({ mode = 'date', value, onChange, minimumDate = '1990-
 
   function openPicker(): void {
     Keyboard.dismiss();
-    const initialDate = value ? parse(value, VALUE_PATTERNS[mode], new Date()) : clamp(new Date(), { start: bounds.minimumDate, end: bounds.maximumDate });
+    const initialDate = value
+      ? parse(value, VALUE_PATTERNS[mode], new Date())
+      : clamp(new Date(), { start: bounds.minimumDate, end: bounds.maximumDate });
     if (Platform.OS === 'ios') return setDraftDate(initialDate);
     DateTimePickerAndroid.open({
       ...bounds,
@@ -49,7 +62,16 @@ export function DateField({ mode = 'date', value, onChange, minimumDate = '1990-
   const text = mode === 'date' && value ? format.date(value, 'long') : value || undefined;
   return (
     <>
-      <PickerBox label={label} hint={hint} error={error} isDisabled={isDisabled} text={text} placeholder={t('common.choose')} icon={mode === 'date' ? 'calendar-outline' : 'time-outline'} onPress={openPicker} />
+      <PickerBox
+        label={label}
+        hint={hint}
+        error={error}
+        isDisabled={isDisabled}
+        text={text}
+        placeholder={t('common.choose')}
+        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        onPress={openPicker}
+      />
       {draftDate && (
         <Sheet
           title={label}
@@ -61,7 +83,18 @@ export function DateField({ mode = 'date', value, onChange, minimumDate = '1990-
             </>
           }
         >
-          <DateTimePicker {...bounds} testID="date-picker" mode={mode} display={mode === 'date' ? 'inline' : 'spinner'} value={draftDate} locale={LOCALE_TAGS[language]} themeVariant={scheme} accentColor={colors.primary} onValueChange={(_event, date) => setDraftDate(date)} style={styles.picker} />
+          <DateTimePicker
+            {...bounds}
+            testID="date-picker"
+            mode={mode}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            value={draftDate}
+            locale={LOCALE_TAGS[language]}
+            themeVariant={scheme}
+            accentColor={colors.primary}
+            onValueChange={(_event, date) => setDraftDate(date)}
+            style={styles.picker}
+          />
         </Sheet>
       )}
     </>

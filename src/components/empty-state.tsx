@@ -20,8 +20,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
     <Column gap="lg" align="center" style={styles.container}>
       <SittingMascot icon={icon} />
       <Column gap="xs">
-        <Text variant="heading" role="heading" aria-level={2} align="center">{title}</Text>
-        <Text color="textSecondary" align="center">{message}</Text>
+        <Text variant="heading" role="heading" aria-level={2} align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
       </Column>
       {action && <Button {...action} />}
     </Column>

@@ -1,5 +1,12 @@
 import type { ReactNode, RefCallback } from 'react';
-import { type Control, type FieldPath, type FieldPathValue, type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 
 interface BoundField<Value> {
   value: Value;
@@ -17,7 +24,15 @@ interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Valu
 }
 
 /** Binds a react-hook-form field to any control: `render={(field) => <TextField {...field} label={…} />}`. */
-export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({ control, name, rules, render }: FormFieldProps<Values, Name>): ReactNode {
-  const { field: { value, onChange, ref }, fieldState } = useController({ control, name, rules });
+export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  rules,
+  render,
+}: FormFieldProps<Values, Name>): ReactNode {
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController({ control, name, rules });
   return render({ value, onChange, ref, error: fieldState.error?.message });
 }

@@ -16,7 +16,16 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'isDis
   badgeCount?: number;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'raised', color, badgeCount = 0, isDisabled = false, requiresConnection = false }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'raised',
+  color,
+  badgeCount = 0,
+  isDisabled = false,
+  requiresConnection = false,
+}: IconButtonProps): ReactNode {
   const { colors, shadows } = useTheme();
   const isOffline = useIsOffline();
   const isUnavailable = isDisabled || (requiresConnection && isOffline);
@@ -25,12 +34,18 @@ export function IconButton({ icon, label, onPress, variant = 'raised', color, ba
       onPress={() => onPress()}
       disabled={isUnavailable}
       aria-label={label}
-      style={[styles.button, variant === 'raised' && { backgroundColor: colors.surface, boxShadow: shadows.raised }, isUnavailable && styles.disabled]}
+      style={[
+        styles.button,
+        variant === 'raised' && { backgroundColor: colors.surface, boxShadow: shadows.raised },
+        isUnavailable && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-          <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1}>{badgeCount > 99 ? '99+' : badgeCount}</Text>
+          <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1}>
+            {badgeCount > 99 ? '99+' : badgeCount}
+          </Text>
         </View>
       )}
     </Touchable>
@@ -38,7 +53,23 @@ export function IconButton({ icon, label, onPress, variant = 'raised', color, ba
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.45 },
-  badge: { position: 'absolute', top: -3, right: -3, minWidth: 20, height: 20, paddingHorizontal: SPACING.xs, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    minWidth: 20,
+    height: 20,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

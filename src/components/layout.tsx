@@ -27,8 +27,12 @@ export function SplitLayout({ aside, children }: { aside: ReactNode; children: R
   const isWide = useIsWide();
   return (
     <Column gap={isWide ? 'xl' : 'lg'} style={isWide && styles.split}>
-      <Column gap="lg" style={isWide && styles.main}>{children}</Column>
-      <Column gap="lg" style={isWide && styles.aside}>{aside}</Column>
+      <Column gap="lg" style={isWide && styles.main}>
+        {children}
+      </Column>
+      <Column gap="lg" style={isWide && styles.aside}>
+        {aside}
+      </Column>
     </Column>
   );
 }

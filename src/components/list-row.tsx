@@ -21,21 +21,42 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, leading, value, trailing, color, onPress, role, ...touchableProps }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  color,
+  onPress,
+  role,
+  ...touchableProps
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={color ?? 'primary'} />)}
       <Column fill gap="none">
-        <Text variant="bodyStrong" color={color}>{title}</Text>
+        <Text variant="bodyStrong" color={color}>
+          {title}
+        </Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
       </Column>
-      {!!value && <Text color="textSecondary" align="right" style={styles.value}>{value}</Text>}
+      {!!value && (
+        <Text color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
       {trailing}
       {onPress && !trailing && !role && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
-  return <Touchable onPress={() => onPress()} role={role} style={styles.row} {...touchableProps}>{content}</Touchable>;
+  return (
+    <Touchable onPress={() => onPress()} role={role} style={styles.row} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
 }
 
 /** A card of rows with dividers between them. */

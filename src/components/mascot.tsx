@@ -39,8 +39,14 @@ function Hurdle(): ReactNode {
 function DogHead(): ReactNode {
   return (
     <>
-      <Path d="M204 48c0-20 16-30 32-30 16 0 26 10 30 22l16 6c8 4 6 20-6 24-10 4-22 10-38 10-20 0-34-12-34-32z" fill={COAT} />
-      <Path d="M252 22c7 4 12 10 14 18l16 6c8 4 6 20-6 24-10 4-22 10-38 10-2-12 4-22 14-26 6-8 4-22 0-32z" fill={WHITE} />
+      <Path
+        d="M204 48c0-20 16-30 32-30 16 0 26 10 30 22l16 6c8 4 6 20-6 24-10 4-22 10-38 10-20 0-34-12-34-32z"
+        fill={COAT}
+      />
+      <Path
+        d="M252 22c7 4 12 10 14 18l16 6c8 4 6 20-6 24-10 4-22 10-38 10-2-12 4-22 14-26 6-8 4-22 0-32z"
+        fill={WHITE}
+      />
       <Path d="M226 22c-10-14-32-16-50-4 8 16 22 26 36 26z" fill={COAT} />
       <Path d="M256 68c-4 10-2 18 5 18s9-8 8-17" fill="#F58F8F" />
       <Path d="M250 62c6 7 16 8 24 5" fill="none" />
@@ -60,7 +66,10 @@ export function Mascot({ width }: { width: number }): ReactNode {
         <Path d="M62 52c-5 11-3 24 4 34l13-10c-8-6-13-13-17-24z" fill={WHITE} />
         <Path d="M128 108c-12 18-28 28-48 34-9 3-6 16 4 14 28-5 52-18 68-40z" fill={FAR_LEG} />
         <Path d="M208 100l56 4c10 1 9 15-1 15l-58 1z" fill={FAR_LEG} />
-        <Path d="M100 96c4-24 44-30 78-30l38-6 12 40c-2 14-14 22-34 22-20 0-40-6-58-4-14 10-40 16-66 14-10-1-10-14 0-15 16-2 27-8 30-21z" fill={COAT} />
+        <Path
+          d="M100 96c4-24 44-30 78-30l38-6 12 40c-2 14-14 22-34 22-20 0-40-6-58-4-14 10-40 16-66 14-10-1-10-14 0-15 16-2 27-8 30-21z"
+          fill={COAT}
+        />
         <Path d="M186 66l30-8 14 42 26 18c9 6 1 18-8 13l-40-14c-18-6-26-30-22-51z" fill={WHITE} />
         <Path d="M86 115l2 18-18-1c-10-1-10-14 0-15z" fill={WHITE} />
         <Path d="M198 60l30 30-10 8-32 2z" fill={BANDANA} />
@@ -88,7 +97,10 @@ export function SittingMascot({ icon }: { icon: IconName }): ReactNode {
         <G transform="translate(-70 46)">
           <DogHead />
         </G>
-        <Path d="M262 12h36a30 30 0 0 1 30 30v20a30 30 0 0 1-30 30h-42l-26 12 6-24a30 30 0 0 1-4-18V42a30 30 0 0 1 30-30z" fill={colors.surface} />
+        <Path
+          d="M262 12h36a30 30 0 0 1 30 30v20a30 30 0 0 1-30 30h-42l-26 12 6-24a30 30 0 0 1-4-18V42a30 30 0 0 1 30-30z"
+          fill={colors.surface}
+        />
       </Scene>
       <View style={styles.bubbleIcon}>
         <Icon name={icon} size={28} color="primary" />

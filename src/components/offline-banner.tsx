@@ -11,11 +11,15 @@ import { Text } from './text';
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return useIsOffline() && (
-    <Row justify="center" role="status" style={[styles.banner, { backgroundColor: colors.warningContainer }]}>
-      <Icon name="cloud-offline" size={16} color="warning" />
-      <Text variant="captionStrong" color="warning" style={styles.message}>{t('common.offlineBanner')}</Text>
-    </Row>
+  return (
+    useIsOffline() && (
+      <Row justify="center" role="status" style={[styles.banner, { backgroundColor: colors.warningContainer }]}>
+        <Icon name="cloud-offline" size={16} color="warning" />
+        <Text variant="captionStrong" color="warning" style={styles.message}>
+          {t('common.offlineBanner')}
+        </Text>
+      </Row>
+    )
   );
 }
 

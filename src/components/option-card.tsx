@@ -23,7 +23,14 @@ export function OptionCard({ label, description, icon, isSelected, isDisabled, o
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.card, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface, borderColor: isSelected ? colors.primary : colors.border }, isDisabled && styles.disabled]}
+      style={[
+        styles.card,
+        {
+          backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
+          borderColor: isSelected ? colors.primary : colors.border,
+        },
+        isDisabled && styles.disabled,
+      ]}
     >
       {icon && <Icon name={icon} size={22} color="primary" />}
       <Column fill gap="none">
@@ -36,6 +43,15 @@ export function OptionCard({ label, description, icon, isSelected, isDisabled, o
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 54, paddingHorizontal: SPACING.lg, paddingVertical: 10, borderRadius: RADII.md, borderWidth: 1.5 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 54,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.md,
+    borderWidth: 1.5,
+  },
   disabled: { opacity: 0.5 },
 });

@@ -15,7 +15,9 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <Row style={styles.header}>
-      <Text variant="heading" role="heading" aria-level={2} style={styles.title}>{title}</Text>
+      <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </Text>
       {!!detail && <Text variant="caption">{detail}</Text>}
       {action && <Button {...action} variant="text" size="small" style={styles.action} />}
     </Row>

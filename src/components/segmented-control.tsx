@@ -11,7 +11,11 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number>({ options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors, shadows } = useTheme();
   const thumbStyle = { backgroundColor: colors.surface, boxShadow: shadows.raised };
   return (
@@ -19,9 +23,20 @@ export function SegmentedControl<Value extends string | number>({ options, value
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable key={option.value} role="tab" aria-selected={isSelected} onPress={() => onChange(option.value)} style={({ pressed }) => [styles.segment, pressed && styles.pressed]}>
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+          >
             <View style={[styles.thumb, isSelected && thumbStyle]}>
-              <Text variant="captionStrong" color={isSelected ? 'textPrimary' : 'textSecondary'} align="center" style={options.length < 4 && styles.largeLabel}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                align="center"
+                style={options.length < 4 && styles.largeLabel}
+              >
                 {option.label}
               </Text>
             </View>

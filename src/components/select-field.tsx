@@ -12,7 +12,16 @@ export interface SelectFieldProps<Value> extends FieldProps {
   placeholder?: string;
 }
 
-export function SelectField<Value>({ options, value, onChange, placeholder, label, hint, error, isDisabled }: SelectFieldProps<Value>): ReactNode {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  label,
+  hint,
+  error,
+  isDisabled,
+}: SelectFieldProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -22,8 +31,25 @@ export function SelectField<Value>({ options, value, onChange, placeholder, labe
   }
   return (
     <>
-      <PickerBox label={label} hint={hint} error={error} isDisabled={isDisabled} text={options.find((option) => option.value === value)?.label} placeholder={placeholder ?? t('common.choose')} icon="chevron-down" onPress={openSheet} />
-      {isOpen && <OptionSheet title={label} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      <PickerBox
+        label={label}
+        hint={hint}
+        error={error}
+        isDisabled={isDisabled}
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={placeholder ?? t('common.choose')}
+        icon="chevron-down"
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

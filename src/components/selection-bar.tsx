@@ -10,7 +10,9 @@ export function SelectionBar({ label, children }: { label: string; children: Rea
   const { colors } = useTheme();
   return (
     <Row wrap justify="flex-end" style={[styles.bar, { backgroundColor: colors.textPrimary }]}>
-      <Text variant="bodyStrong" color="background" aria-live="polite" style={styles.label}>{label}</Text>
+      <Text variant="bodyStrong" color="background" aria-live="polite" style={styles.label}>
+        {label}
+      </Text>
       {children}
     </Row>
   );

@@ -24,11 +24,17 @@ export function StatTile({ value, caption, label, icon, tone = 'plain', onPress 
       {!!label && (
         <Row gap="xs">
           {icon && <Icon name={icon} size={16} color={tone === 'plain' ? 'primary' : foreground} />}
-          <Text variant="captionStrong" color={secondaryColor} style={styles.label}>{label}</Text>
+          <Text variant="captionStrong" color={secondaryColor} style={styles.label}>
+            {label}
+          </Text>
         </Row>
       )}
-      <Text variant={label ? 'largeTitle' : 'title'} color={foreground}>{value}</Text>
-      <Text variant="caption" color={secondaryColor}>{caption}</Text>
+      <Text variant={label ? 'largeTitle' : 'title'} color={foreground}>
+        {value}
+      </Text>
+      <Text variant="caption" color={secondaryColor}>
+        {caption}
+      </Text>
     </Card>
   );
 }

@@ -28,9 +28,18 @@ export function ToastView(): ReactNode {
   const { message, tone = 'success', action } = toast;
   return (
     <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
-      <View role="alert" style={[styles.toast, !action && styles.passive, { backgroundColor: colors.textPrimary, boxShadow: shadows.floating }]}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          !action && styles.passive,
+          { backgroundColor: colors.textPrimary, boxShadow: shadows.floating },
+        ]}
+      >
         <Icon name={ICONS[tone]} color={`${tone}Container`} />
-        <Text color="background" style={styles.message}>{message}</Text>
+        <Text color="background" style={styles.message}>
+          {message}
+        </Text>
         {action && (
           <Button
             label={action.label}
@@ -48,8 +57,24 @@ export function ToastView(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: SPACING.md, right: SPACING.md, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: 520, minHeight: 52, paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm, borderRadius: RADII.lg },
+  container: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: 520,
+    minHeight: 52,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.lg,
+  },
   passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingRight: SPACING.sm },
 });

@@ -15,32 +15,90 @@ interface ToggleProps {
 type ToggleRowProps = ToggleProps & Pick<ListRowProps, 'title' | 'subtitle'>;
 
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
-  return <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={28} color={isChecked ? 'primary' : 'inputBorder'} />;
+  return (
+    <Icon
+      name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+      size={28}
+      color={isChecked ? 'primary' : 'inputBorder'}
+    />
+  );
 }
 
 /** A square checkbox with no visible label, for selecting table rows. */
 export function Checkbox({ label, value, onChange, isDisabled }: ToggleProps & { label: string }): ReactNode {
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={value} disabled={isDisabled} onPress={() => onChange(!value)} style={styles.checkbox}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={styles.checkbox}
+    >
       <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'primary' : 'inputBorder'} />
     </Touchable>
   );
 }
 
-export function CheckboxRow({ value, onChange, isDisabled, ...rowProps }: ToggleRowProps & Pick<ListRowProps, 'trailing'>): ReactNode {
-  const leading = isDisabled && !value ? <View style={styles.lock}><Icon name="lock-closed-outline" color="inputBorder" /></View> : <CheckMark isChecked={value} />;
-  return <ListRow {...rowProps} role="checkbox" aria-checked={value} disabled={isDisabled} leading={leading} onPress={() => onChange(!value)} />;
+export function CheckboxRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: ToggleRowProps & Pick<ListRowProps, 'trailing'>): ReactNode {
+  const leading =
+    isDisabled && !value ? (
+      <View style={styles.lock}>
+        <Icon name="lock-closed-outline" color="inputBorder" />
+      </View>
+    ) : (
+      <CheckMark isChecked={value} />
+    );
+  return (
+    <ListRow
+      {...rowProps}
+      role="checkbox"
+      aria-checked={value}
+      disabled={isDisabled}
+      leading={leading}
+      onPress={() => onChange(!value)}
+    />
+  );
 }
 
 /** The whole row is the switch, so that its touch target and label are one element. */
-export function SwitchRow({ value, onChange, isDisabled, title, subtitle, icon }: ToggleRowProps & Pick<ListRowProps, 'icon'>): ReactNode {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  title,
+  subtitle,
+  icon,
+}: ToggleRowProps & Pick<ListRowProps, 'icon'>): ReactNode {
   const { colors } = useTheme();
   const track = (
-    <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.inputBorder, alignItems: value ? 'flex-end' : 'flex-start' }, isDisabled && styles.disabled]}>
+    <View
+      style={[
+        styles.track,
+        { backgroundColor: value ? colors.primary : colors.inputBorder, alignItems: value ? 'flex-end' : 'flex-start' },
+        isDisabled && styles.disabled,
+      ]}
+    >
       <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
     </View>
   );
-  return <ListRow title={title} subtitle={subtitle} icon={icon} role="switch" aria-checked={value} disabled={isDisabled} trailing={track} onPress={() => onChange(!value)} />;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      role="switch"
+      aria-checked={value}
+      disabled={isDisabled}
+      trailing={track}
+      onPress={() => onChange(!value)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

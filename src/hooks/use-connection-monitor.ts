@@ -33,7 +33,9 @@ export function useConnectionMonitor(): void {
   useEffect(
     () =>
       setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost }) => {
-        const subscription = AppState.addEventListener('change', (status) => dispatch(status === 'active' ? onFocus() : onFocusLost()));
+        const subscription = AppState.addEventListener('change', (status) =>
+          dispatch(status === 'active' ? onFocus() : onFocusLost()),
+        );
         return () => subscription.remove();
       }),
     [dispatch],

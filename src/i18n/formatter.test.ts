@@ -2,7 +2,9 @@ import { createFormatter } from './formatter';
 import { i18n } from './i18n';
 import { LOCALE_TAGS } from './languages';
 
-const [en, pt, es] = [LOCALE_TAGS.en, LOCALE_TAGS.pt, LOCALE_TAGS.es].map((tag) => createFormatter(i18n.getFixedT(tag)));
+const [en, pt, es] = [LOCALE_TAGS.en, LOCALE_TAGS.pt, LOCALE_TAGS.es].map((tag) =>
+  createFormatter(i18n.getFixedT(tag)),
+);
 
 it('uses a decimal comma in Portuguese and Spanish', () => {
   expect([en, pt, es].map((format) => format.number(8.2, 2))).toEqual(['8.20', '8,20', '8,20']);

@@ -33,5 +33,7 @@ function renderTable({ title, subtitle = '', columns, rows, isWorksheet }: Print
 
 /** Opens the print dialog with each table on its own page. All text is escaped. */
 export function printTables(tables: PrintedTable[]): Promise<void> {
-  return printHtml(`<!doctype html><meta charset="utf-8"><style>${STYLESHEET}</style>${tables.map(renderTable).join('')}`);
+  return printHtml(
+    `<!doctype html><meta charset="utf-8"><style>${STYLESHEET}</style>${tables.map(renderTable).join('')}`,
+  );
 }

@@ -10,7 +10,10 @@ interface AccountState {
 
 const initialState: AccountState = { profile: null, activeRoleKey: null };
 
-export const isProfileReceived = isAnyOf(api.endpoints.getProfile.matchFulfilled, api.endpoints.updateProfile.matchFulfilled);
+export const isProfileReceived = isAnyOf(
+  api.endpoints.getProfile.matchFulfilled,
+  api.endpoints.updateProfile.matchFulfilled,
+);
 
 export const accountSlice = createSlice({
   name: 'account',

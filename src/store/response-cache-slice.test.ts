@@ -1,8 +1,12 @@
 import { MAX_CACHE_LENGTH, responseCached, responseCacheSlice } from './response-cache-slice';
 
 function listCachedKeys(responseLengths: Record<string, number>) {
-  const actions = Object.entries(responseLengths).map(([key, length]) => responseCached({ key, json: 'x'.repeat(length) }));
-  return actions.reduce(responseCacheSlice.reducer, responseCacheSlice.getInitialState()).responses.map(({ key }) => key);
+  const actions = Object.entries(responseLengths).map(([key, length]) =>
+    responseCached({ key, json: 'x'.repeat(length) }),
+  );
+  return actions
+    .reduce(responseCacheSlice.reducer, responseCacheSlice.getInitialState())
+    .responses.map(({ key }) => key);
 }
 
 it('evicts the oldest response beyond the size limit', () => {

@@ -7,7 +7,14 @@ import { preferencesSlice } from './preferences-slice';
 import { responseCacheSlice } from './response-cache-slice';
 import { sessionSlice } from './session-slice';
 
-export const rootReducer = combineSlices(api, accountSlice, connectionSlice, preferencesSlice, responseCacheSlice, sessionSlice);
+export const rootReducer = combineSlices(
+  api,
+  accountSlice,
+  connectionSlice,
+  preferencesSlice,
+  responseCacheSlice,
+  sessionSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -15,9 +15,21 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionRestored: (_state, { payload: token }: PayloadAction<string>) => ({ isRestored: true, token, isExpired: false }),
-    sessionStarted: (_state, { payload }: PayloadAction<{ token: string; profile: Profile }>) => ({ isRestored: true, token: payload.token, isExpired: false }),
-    sessionEnded: (_state, { payload }: PayloadAction<{ isExpired: boolean }>) => ({ isRestored: true, token: null, isExpired: payload.isExpired }),
+    sessionRestored: (_state, { payload: token }: PayloadAction<string>) => ({
+      isRestored: true,
+      token,
+      isExpired: false,
+    }),
+    sessionStarted: (_state, { payload }: PayloadAction<{ token: string; profile: Profile }>) => ({
+      isRestored: true,
+      token: payload.token,
+      isExpired: false,
+    }),
+    sessionEnded: (_state, { payload }: PayloadAction<{ isExpired: boolean }>) => ({
+      isRestored: true,
+      token: null,
+      isExpired: payload.isExpired,
+    }),
     sessionNotFound: () => ({ isRestored: true, token: null, isExpired: false }),
   },
 });

@@ -27,7 +27,9 @@ it('never answers a read from a call that started before it', async () => {
 });
 
 it('reads again after a failed call', async () => {
-  const readValues = vi.fn<ReadValues>(async () => new Map([['key', 'value']])).mockRejectedValueOnce(new Error('Connection lost'));
+  const readValues = vi
+    .fn<ReadValues>(async () => new Map([['key', 'value']]))
+    .mockRejectedValueOnce(new Error('Connection lost'));
   const batcher = new ReadBatcher(readValues);
 
   await expect(batcher.readValue('key')).rejects.toThrow('Connection lost');

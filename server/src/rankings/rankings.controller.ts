@@ -2,7 +2,24 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith } from '../common/route.decorators.js';
 import { DogHistoryService } from './dog-history.service.js';
-import { type DogHistoryPage, dogHistoryPageSchema, type DogHistoryQuery, dogHistoryQuerySchema, type DogStatistics, dogStatisticsSchema, type RankingClass, type RankingClassList, rankingClassListSchema, rankingClassQuerySchema, type RankingPage, rankingPageSchema, type RankingQuery, rankingQuerySchema, type RankingResultList, rankingResultListSchema } from './rankings.schemas.js';
+import {
+  type DogHistoryPage,
+  dogHistoryPageSchema,
+  type DogHistoryQuery,
+  dogHistoryQuerySchema,
+  type DogStatistics,
+  dogStatisticsSchema,
+  type RankingClass,
+  type RankingClassList,
+  rankingClassListSchema,
+  rankingClassQuerySchema,
+  type RankingPage,
+  rankingPageSchema,
+  type RankingQuery,
+  rankingQuerySchema,
+  type RankingResultList,
+  rankingResultListSchema,
+} from './rankings.schemas.js';
 import { RankingsService } from './rankings.service.js';
 
 @Controller()

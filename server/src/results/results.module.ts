@@ -15,7 +15,15 @@ import { TrialVisibilityService } from './trial-visibility.service.js';
 @Module({
   imports: [AccessModule, NoticesModule],
   controllers: [PolledController, TrialResultsController, EventResultsController],
-  providers: [EventDayService, OwnRunsService, PolledResponsesService, ResultsPublicationService, TrialResultsService, TrialSheetsService, TrialVisibilityService],
+  providers: [
+    EventDayService,
+    OwnRunsService,
+    PolledResponsesService,
+    ResultsPublicationService,
+    TrialResultsService,
+    TrialSheetsService,
+    TrialVisibilityService,
+  ],
   exports: [OwnRunsService],
 })
 export class ResultsModule {}

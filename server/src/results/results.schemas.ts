@@ -131,7 +131,9 @@ export const eventDaySchema = z
     /** The current date at the venue. */
     today: dateSchema,
     trials: z.array(
-      z.object({ ...scheduledTrialSchema.shape, runningDog: competitorSchema.nullable() }).meta({ id: 'EventDayTrial' }),
+      z
+        .object({ ...scheduledTrialSchema.shape, runningDog: competitorSchema.nullable() })
+        .meta({ id: 'EventDayTrial' }),
     ),
     ownRuns: z.array(ownRunSchema),
   })

@@ -1,8 +1,18 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
-import { type ExportedFile, exportedFileSchema, type LanguageQuery, languageQuerySchema } from '../common/common.schemas.js';
+import {
+  type ExportedFile,
+  exportedFileSchema,
+  type LanguageQuery,
+  languageQuerySchema,
+} from '../common/common.schemas.js';
 import { IdParam, RespondsWith } from '../common/route.decorators.js';
-import { type CombinedResults, combinedResultsSchema, type TrialOverview, trialOverviewSchema } from './results.schemas.js';
+import {
+  type CombinedResults,
+  combinedResultsSchema,
+  type TrialOverview,
+  trialOverviewSchema,
+} from './results.schemas.js';
 import { TrialResultsService } from './trial-results.service.js';
 
 @Controller('trials/:id')

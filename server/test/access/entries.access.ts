@@ -31,7 +31,10 @@ export default {
   reinstateEntries: { allowed: ORGANISERS, createRequest: createSelectionRequest },
   rejectEntries: {
     allowed: ORGANISERS,
-    createRequest: ({ event, entry }) => ({ params: { id: event.id }, body: { entryIds: [entry.id], reason: 'Unpaid' } }),
+    createRequest: ({ event, entry }) => ({
+      params: { id: event.id },
+      body: { entryIds: [entry.id], reason: 'Unpaid' },
+    }),
   },
   moveEntries: {
     allowed: ORGANISERS,

@@ -3,5 +3,9 @@ import { RequireSession } from '@/features/auth/require-session';
 import { MyEntriesScreen } from '@/features/entries/my-entries-screen';
 
 export default function EntriesRoute(): ReactNode {
-  return <RequireSession><MyEntriesScreen /></RequireSession>;
+  return (
+    <RequireSession>
+      <MyEntriesScreen />
+    </RequireSession>
+  );
 }

@@ -12,7 +12,15 @@ export function LanguageChip(): ReactNode {
   return (
     <>
       <Chip icon="language" label={LANGUAGE_NAMES[language]} onPress={() => setIsOpen(true)} />
-      {isOpen && <OptionSheet title={t('common.language')} options={LANGUAGE_OPTIONS} value={language} onChange={(value) => changePreferences({ language: value })} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <OptionSheet
+          title={t('common.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={(value) => changePreferences({ language: value })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

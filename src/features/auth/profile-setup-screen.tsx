@@ -29,20 +29,56 @@ export function ProfileSetupScreen(): ReactNode {
   const rules = useFieldRules();
   const { language, changePreferences } = usePreferences();
   const [updateProfile] = useUpdateProfileMutation();
-  const form = useForm({ defaultValues: { name: '', country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? '' } });
-  const { submit, isSubmitting } = useFormSubmit(form, (values) => updateProfile({ profileChanges: { ...values, language } }).unwrap());
+  const form = useForm({
+    defaultValues: { name: '', country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? '' },
+  });
+  const { submit, isSubmitting } = useFormSubmit(form, (values) =>
+    updateProfile({ profileChanges: { ...values, language } }).unwrap(),
+  );
   useReturnNavigation(!!profile?.name);
 
   if (!profile) return <Redirect href="/sign-in" />;
   return (
-    <AuthFrame title={t('auth.setup.title')} leading={<Button label={t('auth.setup.otherAccount')} variant="quiet" size="small" onPress={() => dispatch(signOut())} />}>
+    <AuthFrame
+      title={t('auth.setup.title')}
+      leading={
+        <Button label={t('auth.setup.otherAccount')} variant="quiet" size="small" onPress={() => dispatch(signOut())} />
+      }
+    >
       <Column gap="sm" align="center">
         <SittingMascot icon="heart" />
-        <Text variant="largeTitle" role="heading" align="center">{t('auth.setup.title')}</Text>
+        <Text variant="largeTitle" role="heading" align="center">
+          {t('auth.setup.title')}
+        </Text>
       </Column>
-      <FormField control={form.control} name="name" rules={rules.name} render={(field) => <TextField {...field} label={t('auth.setup.name')} hint={t('auth.setup.nameHint')} autoComplete="name" autoCapitalize="words" enterKeyHint="done" onSubmitEditing={submit} />} />
-      <RadioChipField label={t('common.language')} options={LANGUAGE_OPTIONS} value={language} onChange={(value) => changePreferences({ language: value })} />
-      <FormField control={form.control} name="country" rules={rules.required} render={(field) => <CountryField {...field} />} />
+      <FormField
+        control={form.control}
+        name="name"
+        rules={rules.name}
+        render={(field) => (
+          <TextField
+            {...field}
+            label={t('auth.setup.name')}
+            hint={t('auth.setup.nameHint')}
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="done"
+            onSubmitEditing={submit}
+          />
+        )}
+      />
+      <RadioChipField
+        label={t('common.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={(value) => changePreferences({ language: value })}
+      />
+      <FormField
+        control={form.control}
+        name="country"
+        rules={rules.required}
+        render={(field) => <CountryField {...field} />}
+      />
       <Button label={t('common.continue')} requiresConnection isLoading={isSubmitting} onPress={submit} />
     </AuthFrame>
   );

@@ -6,7 +6,9 @@ export function useCurrentPath(): string {
   const pathname = usePathname();
   const segments: string[] = useSegments();
   const params = useGlobalSearchParams<Record<string, string>>();
-  const query = new URLSearchParams(Object.entries(params).filter(([name]) => !segments.includes(`[${name}]`))).toString();
+  const query = new URLSearchParams(
+    Object.entries(params).filter(([name]) => !segments.includes(`[${name}]`)),
+  ).toString();
   return query ? `${pathname}?${query}` : pathname;
 }
 

@@ -33,5 +33,9 @@ export function RegionField({ country, value, onChange, error }: LocationFieldPr
     .map((code): { value: string; label: string } => ({ value: code, label: format.region(code) }))
     .sort((left, right) => format.compare(left.label, right.label));
   const field = { label: t('common.region'), value, onChange, error };
-  return options.length > 0 ? <SelectField {...field} options={options} /> : <TextField {...field} autoCapitalize="words" />;
+  return options.length > 0 ? (
+    <SelectField {...field} options={options} />
+  ) : (
+    <TextField {...field} autoCapitalize="words" />
+  );
 }

@@ -64,12 +64,19 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
 }
 
 /** Like `QueryView`, for `children` that render the whole screen. The other states get a frame from `frameProps`. */
-export function QueryScreen<Data>({ query, skeleton, children, ...frameProps }: QueryViewProps<Data> & ScreenFrameProps): ReactNode {
+export function QueryScreen<Data>({
+  query,
+  skeleton,
+  children,
+  ...frameProps
+}: QueryViewProps<Data> & ScreenFrameProps): ReactNode {
   const data = getQueryData(query);
   if (data !== undefined) return children(data);
   return (
     <Screen {...frameProps}>
-      <QueryView query={query} skeleton={skeleton}>{children}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

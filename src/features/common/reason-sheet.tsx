@@ -29,8 +29,21 @@ export function ReasonSheet({ title, message, confirmLabel, onConfirm, onClose }
     onClose();
   });
   return (
-    <Sheet title={title} subtitle={message} hasChanges={isDirty} onClose={onClose} footer={<Button label={confirmLabel} variant="danger" requiresConnection isLoading={isSubmitting} onPress={submit} />}>
-      <FormField control={form.control} name="reason" rules={rules.longText} render={(field) => <TextField {...field} label={t('common.reason')} multiline autoFocus />} />
+    <Sheet
+      title={title}
+      subtitle={message}
+      hasChanges={isDirty}
+      onClose={onClose}
+      footer={
+        <Button label={confirmLabel} variant="danger" requiresConnection isLoading={isSubmitting} onPress={submit} />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="reason"
+        rules={rules.longText}
+        render={(field) => <TextField {...field} label={t('common.reason')} multiline autoFocus />}
+      />
     </Sheet>
   );
 }

@@ -6,14 +6,35 @@ import type { EventStatus } from '@/api/generated';
 import { Badge } from '@/components/badge';
 import type { Tone } from '@/constants/theme';
 
-const EVENT_STATUS_TONES: Record<EventStatus, Tone> = { draft: 'warning', published: 'success', entries_closed: 'neutral', running: 'danger', finished: 'neutral', cancelled: 'danger' };
+const EVENT_STATUS_TONES: Record<EventStatus, Tone> = {
+  draft: 'warning',
+  published: 'success',
+  entries_closed: 'neutral',
+  running: 'danger',
+  finished: 'neutral',
+  cancelled: 'danger',
+};
 
 export function EventStatusBadge({ status }: { status: EventStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`sport.eventStatus.${status}`)} tone={EVENT_STATUS_TONES[status]} icon={status === 'running' ? 'ellipse' : undefined} />;
+  return (
+    <Badge
+      label={t(`sport.eventStatus.${status}`)}
+      tone={EVENT_STATUS_TONES[status]}
+      icon={status === 'running' ? 'ellipse' : undefined}
+    />
+  );
 }
 
-const RUN_RESULT_TONES = { clean: 'success', excellent: 'success', very_good: 'info', good: 'warning', not_classified: 'neutral', eliminated: 'danger', dns: 'neutral' } satisfies Record<string, Tone>;
+const RUN_RESULT_TONES = {
+  clean: 'success',
+  excellent: 'success',
+  very_good: 'info',
+  good: 'warning',
+  not_classified: 'neutral',
+  eliminated: 'danger',
+  dns: 'neutral',
+} satisfies Record<string, Tone>;
 
 type RunResult = Pick<RunScore, 'outcome' | 'qualification'>;
 

@@ -13,5 +13,7 @@ interface TrialClass {
 
 /** Returns "Agility · Level 2 · M", or "Agility · Level 2" without a `sizeCategory`. */
 export function formatTrialName(t: TFunction, { discipline, level, sizeCategory }: TrialClass): string {
-  return [t(`sport.discipline.${discipline}`), t('sport.levelNumber', { level }), sizeCategory].filter(Boolean).join(' · ');
+  return [t(`sport.discipline.${discipline}`), t('sport.levelNumber', { level }), sizeCategory]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -18,9 +18,15 @@ export function useFormSubmit<Values extends FieldValues>(
   const { t } = useTranslation();
 
   function showFieldErrors({ errors }: ApiError): boolean {
-    const knownErrors = errors.filter(({ field }) => field !== '' && form.getValues(field as FieldPath<Values>) !== undefined);
+    const knownErrors = errors.filter(
+      ({ field }) => field !== '' && form.getValues(field as FieldPath<Values>) !== undefined,
+    );
     knownErrors.forEach((error, index) =>
-      form.setError(error.field as FieldPath<Values>, { message: translateProblem(t, error) }, { shouldFocus: index === 0 }),
+      form.setError(
+        error.field as FieldPath<Values>,
+        { message: translateProblem(t, error) },
+        { shouldFocus: index === 0 },
+      ),
     );
     return knownErrors.length > 0;
   }

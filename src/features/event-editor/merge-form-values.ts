@@ -7,7 +7,11 @@ interface MergeResult<Values> {
 }
 
 /** A three-way merge in which a locally changed field always keeps its local value. */
-export function mergeFormValues<Values extends FormValues>(base: Values, local: Values, remote: Values): MergeResult<Values> {
+export function mergeFormValues<Values extends FormValues>(
+  base: Values,
+  local: Values,
+  remote: Values,
+): MergeResult<Values> {
   const values = { ...remote };
   const conflictingNames: (keyof Values)[] = [];
   for (const name of Object.keys(base) as (keyof Values)[]) {

@@ -29,7 +29,11 @@ export function useWorkspaceFrame(eventId: string, tab: WorkspaceTab): ScreenFra
     onBack: () => navigateBack('/club'),
     toolbar: (
       <View style={styles.tabs}>
-        <SegmentedControl options={options} value={tab} onChange={(nextTab) => nextTab !== tab && openWorkspaceTab(eventId, nextTab)} />
+        <SegmentedControl
+          options={options}
+          value={tab}
+          onChange={(nextTab) => nextTab !== tab && openWorkspaceTab(eventId, nextTab)}
+        />
       </View>
     ),
   };

@@ -8,7 +8,10 @@ import { groupTrials } from './trial-groups';
 
 describe('parseCatalogueParams', () => {
   it('drops malformed values', () => {
-    const params = parseCatalogueParams({ level: '7', dateFrom: '2027-02-30', month: '2027-13', entriesOpen: 'yes' }, true);
+    const params = parseCatalogueParams(
+      { level: '7', dateFrom: '2027-02-30', month: '2027-13', entriesOpen: 'yes' },
+      true,
+    );
 
     expect(params).toEqual({ filters: {}, dateFilter: {} });
   });
@@ -24,7 +27,9 @@ describe('parseCatalogueParams', () => {
   });
 
   it('drops the personal filters for a visitor', () => {
-    expect(parseCatalogueParams({ forMyDogs: 'true', following: 'true', level: '2' }, false).filters).toEqual({ level: 2 });
+    expect(parseCatalogueParams({ forMyDogs: 'true', following: 'true', level: '2' }, false).filters).toEqual({
+      level: 2,
+    });
   });
 });
 
@@ -46,12 +51,16 @@ describe('getDisplayStatus', () => {
   });
 
   it('does not show an event as live after its last day', () => {
-    expect(getDisplayStatus(createCatalogueEvent({ status: 'running', isUpcoming: false }), new Date())).toBe('finished');
+    expect(getDisplayStatus(createCatalogueEvent({ status: 'running', isUpcoming: false }), new Date())).toBe(
+      'finished',
+    );
   });
 });
 
 it('puts one month row before the events of each month', () => {
-  const events = ['2027-03-06', '2027-03-13', '2028-03-04'].map((startDate) => createCatalogueEvent({ id: startDate, startDate }));
+  const events = ['2027-03-06', '2027-03-13', '2028-03-04'].map((startDate) =>
+    createCatalogueEvent({ id: startDate, startDate }),
+  );
 
   const rowKeys = groupEventsByMonth(events, []).map((row) => row.key);
 
@@ -60,13 +69,19 @@ it('puts one month row before the events of each month', () => {
 
 describe('groupTrials', () => {
   it('joins the sizes of one class, smallest first, from the earliest start time', () => {
-    const groups = groupTrials([createCatalogueTrial({ sizeCategory: 'L', startTime: '09:00' }), createCatalogueTrial({ sizeCategory: 'S', startTime: '10:00' })]);
+    const groups = groupTrials([
+      createCatalogueTrial({ sizeCategory: 'L', startTime: '09:00' }),
+      createCatalogueTrial({ sizeCategory: 'S', startTime: '10:00' }),
+    ]);
 
     expect(groups).toMatchObject([{ startTime: '09:00', trials: [{ sizeCategory: 'S' }, { sizeCategory: 'L' }] }]);
   });
 
   it('separates the sizes that have different judges', () => {
-    const groups = groupTrials([createCatalogueTrial(), createCatalogueTrial({ sizeCategory: 'L', judgeName: 'Ana Vidal' })]);
+    const groups = groupTrials([
+      createCatalogueTrial(),
+      createCatalogueTrial({ sizeCategory: 'L', judgeName: 'Ana Vidal' }),
+    ]);
 
     expect(groups.map((group) => group.judgeName)).toEqual(['Ana Vidal', 'Rui Matos']);
   });

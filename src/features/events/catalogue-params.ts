@@ -21,7 +21,10 @@ export type CatalogueParams = EventFilters & DateFilter & CalendarSelection;
 
 export type LinkParams = Partial<Record<keyof CatalogueParams, string | string[]>>;
 
-export const NO_DATE_FILTER = { period: undefined, dateFrom: undefined, dateTo: undefined } satisfies Record<keyof DateFilter, undefined>;
+export const NO_DATE_FILTER = { period: undefined, dateFrom: undefined, dateTo: undefined } satisfies Record<
+  keyof DateFilter,
+  undefined
+>;
 
 export const NO_EVENT_FILTERS = {
   search: undefined,
@@ -46,7 +49,10 @@ function parseSwitch(value: LinkParams['search']): 'true' | undefined {
 }
 
 /** Reads the link's parameters. It drops malformed values, and the personal filters of a link opened by a visitor. */
-export function parseCatalogueParams(linkParams: LinkParams, isSignedIn: boolean): { filters: EventFilters; dateFilter: DateFilter } & CalendarSelection {
+export function parseCatalogueParams(
+  linkParams: LinkParams,
+  isSignedIn: boolean,
+): { filters: EventFilters; dateFilter: DateFilter } & CalendarSelection {
   const dateFrom = parseDate(parseText(linkParams.dateFrom));
   const dateTo = parseDate(parseText(linkParams.dateTo));
   const month = parseDate(`${parseText(linkParams.month)}-01`)?.slice(0, 7);

@@ -8,7 +8,15 @@ import { SectionHeader } from '@/components/section';
 import { useFormat } from '@/hooks/use-format';
 import { useProfile } from '@/hooks/use-profile';
 import { toCalendarDate } from '@/lib/dates';
-import { type CatalogueParams, getCalendarRange, hasAnyValue, type LinkParams, NO_DATE_FILTER, NO_EVENT_FILTERS, parseCatalogueParams } from './catalogue-params';
+import {
+  type CatalogueParams,
+  getCalendarRange,
+  hasAnyValue,
+  type LinkParams,
+  NO_DATE_FILTER,
+  NO_EVENT_FILTERS,
+  parseCatalogueParams,
+} from './catalogue-params';
 import { CatalogueSearchField } from './catalogue-search-field';
 import { EventListScreen } from './event-list-screen';
 import { FilterBar } from './filter-bar';
@@ -38,12 +46,23 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
           icon="search"
           title={t('events.noMatch.title')}
           message={filters.forMyDogs ? t('events.noMatch.forMyDogs') : t('events.noMatch.message')}
-          action={{ label: t('events.noMatch.clear'), variant: 'secondary', onPress: () => onChange({ ...NO_EVENT_FILTERS, ...NO_DATE_FILTER }) }}
+          action={{
+            label: t('events.noMatch.clear'),
+            variant: 'secondary',
+            onPress: () => onChange({ ...NO_EVENT_FILTERS, ...NO_DATE_FILTER }),
+          }}
         />
       );
     }
-    if (!month) return <EmptyState icon="calendar" title={t('events.empty.upcoming')} message={t('events.empty.catalogue')} />;
-    return <EmptyState icon="calendar" title={day ? t('events.empty.day') : t('events.empty.month')} message={t('events.empty.calendar')} />;
+    if (!month)
+      return <EmptyState icon="calendar" title={t('events.empty.upcoming')} message={t('events.empty.catalogue')} />;
+    return (
+      <EmptyState
+        icon="calendar"
+        title={day ? t('events.empty.day') : t('events.empty.month')}
+        message={t('events.empty.calendar')}
+      />
+    );
   }
 
   return (
@@ -53,21 +72,40 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
       actions={
         <>
           <IconButton icon="trophy-outline" label={t('events.rankings')} onPress={() => router.navigate('/rankings')} />
-          <IconButton icon={month ? 'list' : 'calendar-outline'} label={month ? t('events.showList') : t('events.showCalendar')} onPress={toggleCalendar} />
+          <IconButton
+            icon={month ? 'list' : 'calendar-outline'}
+            label={month ? t('events.showList') : t('events.showCalendar')}
+            onPress={toggleCalendar}
+          />
         </>
       }
       queryArguments={{ ...filters, ...(month ? getCalendarRange(month, day) : dateFilter) }}
       isGroupedByMonth={!month}
       listHeader={
         <>
-          <CatalogueSearchField value={filters.search ?? ''} onChange={(search) => onChange({ search: search || undefined })} />
+          <CatalogueSearchField
+            value={filters.search ?? ''}
+            onChange={(search) => onChange({ search: search || undefined })}
+          />
           <FilterBar filters={filters} dateFilter={month ? null : dateFilter} onChange={onChange} />
           {month && <MonthCalendar month={month} selectedDay={day} filters={filters} onChange={onChange} />}
-          {month && <SectionHeader title={day ? format.dateHeading(day, 'weekdayDayMonth') : t('events.calendar.wholeMonth')} />}
+          {month && (
+            <SectionHeader title={day ? format.dateHeading(day, 'weekdayDayMonth') : t('events.calendar.wholeMonth')} />
+          )}
         </>
       }
       emptyState={renderEmptyState()}
-      listEnd={isUpcomingList && !filters.entriesOpen && <Button label={t('events.showPast')} icon="time-outline" variant="text" onPress={() => onChange({ period: 'past' })} />}
+      listEnd={
+        isUpcomingList &&
+        !filters.entriesOpen && (
+          <Button
+            label={t('events.showPast')}
+            icon="time-outline"
+            variant="text"
+            onPress={() => onChange({ period: 'past' })}
+          />
+        )
+      }
     />
   );
 }

@@ -20,9 +20,25 @@ export function ClubPageScreen({ clubId }: { clubId: string }): ReactNode {
           organisation={club}
           eyebrow={t('events.club.eyebrow')}
           path={`/clubs/${club.id}`}
-          badges={<Row><Badge tone="plain" icon="location" label={`${format.region(club.region)}, ${format.country(club.country)}`} /></Row>}
+          badges={
+            <Row>
+              <Badge
+                tone="plain"
+                icon="location"
+                label={`${format.region(club.region)}, ${format.country(club.country)}`}
+              />
+            </Row>
+          }
           rows={[
-            federation && <ListRow key="federation" icon="ribbon" title={federation.name} subtitle={t('events.club.affiliation')} onPress={() => router.push(`/federations/${federation.id}`)} />,
+            federation && (
+              <ListRow
+                key="federation"
+                icon="ribbon"
+                title={federation.name}
+                subtitle={t('events.club.affiliation')}
+                onPress={() => router.push(`/federations/${federation.id}`)}
+              />
+            ),
           ]}
           eventFilter={{ clubId }}
         />

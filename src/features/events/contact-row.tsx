@@ -13,5 +13,12 @@ export function ContactRow({ contact }: { contact: string }): ReactNode {
   function openContact(contactUrl: string): void {
     Linking.openURL(contactUrl).catch(() => showToast({ tone: 'danger', message: t('events.contactUnavailable') }));
   }
-  return <ListRow icon="chatbubble-ellipses" title={contact} subtitle={t('events.contact')} onPress={url ? () => openContact(url) : undefined} />;
+  return (
+    <ListRow
+      icon="chatbubble-ellipses"
+      title={contact}
+      subtitle={t('events.contact')}
+      onPress={url ? () => openContact(url) : undefined}
+    />
+  );
 }

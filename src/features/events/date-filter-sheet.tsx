@@ -36,13 +36,24 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
         onClose={onClose}
         footer={
           <>
-            <Button label={t('events.dates.apply')} isDisabled={isReversed || (!dateFrom && !dateTo)} onPress={() => applyFilter({ dateFrom: dateFrom || undefined, dateTo: dateTo || undefined })} />
+            <Button
+              label={t('events.dates.apply')}
+              isDisabled={isReversed || (!dateFrom && !dateTo)}
+              onPress={() => applyFilter({ dateFrom: dateFrom || undefined, dateTo: dateTo || undefined })}
+            />
             <Button label={t('common.back')} variant="quiet" onPress={() => setIsCustom(false)} />
           </>
         }
       >
         <DateField label={t('events.dates.from')} value={dateFrom} onChange={setDateFrom} isClearable />
-        <DateField label={t('events.dates.to')} value={dateTo} onChange={setDateTo} minimumDate={dateFrom || undefined} error={isReversed ? t('events.dates.reversed') : undefined} isClearable />
+        <DateField
+          label={t('events.dates.to')}
+          value={dateTo}
+          onChange={setDateTo}
+          minimumDate={dateFrom || undefined}
+          error={isReversed ? t('events.dates.reversed') : undefined}
+          isClearable
+        />
       </Sheet>
     );
   }
@@ -50,7 +61,12 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
     <Sheet title={t('events.filters.dates')} onClose={onClose}>
       <Column gap="sm" role="radiogroup" aria-label={t('events.filters.dates')}>
         {listDatePresets(today).map(({ name, filter }) => (
-          <OptionCard key={name} label={t(`events.dates.presets.${name}`)} isSelected={name === selectedPreset?.name} onPress={() => applyFilter(filter)} />
+          <OptionCard
+            key={name}
+            label={t(`events.dates.presets.${name}`)}
+            isSelected={name === selectedPreset?.name}
+            onPress={() => applyFilter(filter)}
+          />
         ))}
         <OptionCard label={t('events.dates.custom')} isSelected={!selectedPreset} onPress={() => setIsCustom(true)} />
       </Column>

@@ -27,5 +27,7 @@ export function listDatePresets(today: Date): DatePreset[] {
 
 /** Returns the preset equal to `dateFilter`, or undefined for a custom range. */
 export function findDatePreset({ period, dateFrom, dateTo }: DateFilter, today: Date): DatePreset | undefined {
-  return listDatePresets(today).find(({ filter }) => filter.period === period && filter.dateFrom === dateFrom && filter.dateTo === dateTo);
+  return listDatePresets(today).find(
+    ({ filter }) => filter.period === period && filter.dateFrom === dateFrom && filter.dateTo === dateTo,
+  );
 }

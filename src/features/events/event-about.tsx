@@ -14,8 +14,16 @@ export function EntryRequirements({ event }: { event: EventDetail }): ReactNode 
   return (
     <Section title={t('events.requirements.title')}>
       <RowGroup>
-        <ListRow icon="id-card" title={t('events.requirements.license', { federationShortName, seasonLabel })} subtitle={t(`events.requirements.regime.${licenseRegime}`)} />
-        <ListRow icon="medkit" title={t('events.requirements.vaccination')} subtitle={t('events.requirements.vaccinationHint')} />
+        <ListRow
+          icon="id-card"
+          title={t('events.requirements.license', { federationShortName, seasonLabel })}
+          subtitle={t(`events.requirements.regime.${licenseRegime}`)}
+        />
+        <ListRow
+          icon="medkit"
+          title={t('events.requirements.vaccination')}
+          subtitle={t('events.requirements.vaccinationHint')}
+        />
       </RowGroup>
     </Section>
   );
@@ -26,10 +34,24 @@ export function EventAbout({ event }: { event: EventDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('events.detail.about')}>
-      {event.description !== '' && <Card><Text selectable>{event.description}</Text></Card>}
+      {event.description !== '' && (
+        <Card>
+          <Text selectable>{event.description}</Text>
+        </Card>
+      )}
       <RowGroup>
-        <ListRow icon="people" title={event.clubName} subtitle={t('events.detail.organiser')} onPress={() => router.push(`/clubs/${event.clubId}`)} />
-        <ListRow icon="ribbon" title={event.federationName} subtitle={t('sport.federation')} onPress={() => router.push(`/federations/${event.federationId}`)} />
+        <ListRow
+          icon="people"
+          title={event.clubName}
+          subtitle={t('events.detail.organiser')}
+          onPress={() => router.push(`/clubs/${event.clubId}`)}
+        />
+        <ListRow
+          icon="ribbon"
+          title={event.federationName}
+          subtitle={t('sport.federation')}
+          onPress={() => router.push(`/federations/${event.federationId}`)}
+        />
         {event.contact !== '' && <ContactRow contact={event.contact} />}
       </RowGroup>
     </Section>

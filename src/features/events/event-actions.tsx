@@ -16,14 +16,41 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
   const shareLink = useShareLink();
   const clubRole = useOrganisationRole(event.clubId);
   const [exportEventCalendar] = useLazyExportEventCalendarQuery();
-  const addToCalendar = useAction(async () => shareFile(await exportEventCalendar({ id: event.id, language }).unwrap()));
+  const addToCalendar = useAction(async () =>
+    shareFile(await exportEventCalendar({ id: event.id, language }).unwrap()),
+  );
   const isPublic = event.status !== 'draft';
   return (
     <>
-      {(clubRole === 'admin' || clubRole === 'staff') && <IconButton icon="briefcase-outline" label={t('events.detail.manage')} onPress={() => router.push(`/events/${event.id}/manage`)} />}
-      {clubRole === 'judge' && isPublic && event.isUpcoming && <IconButton icon="stopwatch-outline" label={t('events.detail.judge')} onPress={() => router.dismissTo('/judging')} />}
-      {isPublic && event.isUpcoming && event.status !== 'cancelled' && <IconButton icon="calendar-outline" label={t('events.detail.addToCalendar')} requiresConnection onPress={addToCalendar.run} />}
-      {isPublic && <IconButton icon="share-outline" label={t('common.share')} onPress={() => shareLink(event.title, `/events/${event.id}`)} />}
+      {(clubRole === 'admin' || clubRole === 'staff') && (
+        <IconButton
+          icon="briefcase-outline"
+          label={t('events.detail.manage')}
+          onPress={() => router.push(`/events/${event.id}/manage`)}
+        />
+      )}
+      {clubRole === 'judge' && isPublic && event.isUpcoming && (
+        <IconButton
+          icon="stopwatch-outline"
+          label={t('events.detail.judge')}
+          onPress={() => router.dismissTo('/judging')}
+        />
+      )}
+      {isPublic && event.isUpcoming && event.status !== 'cancelled' && (
+        <IconButton
+          icon="calendar-outline"
+          label={t('events.detail.addToCalendar')}
+          requiresConnection
+          onPress={addToCalendar.run}
+        />
+      )}
+      {isPublic && (
+        <IconButton
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareLink(event.title, `/events/${event.id}`)}
+        />
+      )}
     </>
   );
 }

@@ -10,8 +10,16 @@ export function EventCallouts({ event }: { event: EventDetail }): ReactNode {
   return (
     <>
       {status === 'draft' && <Callout tone="warning" icon="eye-off" message={t('events.detail.draft')} />}
-      {status === 'cancelled' && <Callout tone="danger" title={t('events.detail.cancelled')} message={cancellationReason ?? ''} />}
-      {sanctionRevocationReason !== null && <Callout tone="warning" title={t('events.detail.sanctionRevoked', { federationShortName })} message={sanctionRevocationReason} />}
+      {status === 'cancelled' && (
+        <Callout tone="danger" title={t('events.detail.cancelled')} message={cancellationReason ?? ''} />
+      )}
+      {sanctionRevocationReason !== null && (
+        <Callout
+          tone="warning"
+          title={t('events.detail.sanctionRevoked', { federationShortName })}
+          message={sanctionRevocationReason}
+        />
+      )}
     </>
   );
 }

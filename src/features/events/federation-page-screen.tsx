@@ -24,12 +24,30 @@ export function FederationPageScreen({ federationId }: { federationId: string })
           badges={
             <Row wrap>
               <Badge tone="plain" icon="location" label={format.country(federation.country)} />
-              <Badge tone="plain" icon="calendar" label={t('events.federation.season', { season: formatSeason(federation.currentSeason, federation.seasonStartMonth) })} />
+              <Badge
+                tone="plain"
+                icon="calendar"
+                label={t('events.federation.season', {
+                  season: formatSeason(federation.currentSeason, federation.seasonStartMonth),
+                })}
+              />
             </Row>
           }
           rows={[
-            <ListRow key="rankings" icon="trophy" title={t('events.rankings')} subtitle={t('events.federation.rankingsHint')} onPress={() => router.navigate({ pathname: '/rankings', params: { federationId } })} />,
-            <ListRow key="license" icon="id-card" title={t('events.federation.requestLicense')} subtitle={t(`events.federation.regime.${federation.licenseRegime}`)} onPress={() => router.push({ pathname: '/licenses/request', params: { federationId } })} />,
+            <ListRow
+              key="rankings"
+              icon="trophy"
+              title={t('events.rankings')}
+              subtitle={t('events.federation.rankingsHint')}
+              onPress={() => router.navigate({ pathname: '/rankings', params: { federationId } })}
+            />,
+            <ListRow
+              key="license"
+              icon="id-card"
+              title={t('events.federation.requestLicense')}
+              subtitle={t(`events.federation.regime.${federation.licenseRegime}`)}
+              onPress={() => router.push({ pathname: '/licenses/request', params: { federationId } })}
+            />,
           ]}
           eventFilter={{ federationId }}
         />

@@ -23,7 +23,14 @@ interface OrganisationPageProps {
 }
 
 /** The public page of a club or federation: its profile above its events. */
-export function OrganisationPage({ organisation: { name, description, contact }, eyebrow, path, badges, rows, eventFilter }: OrganisationPageProps): ReactNode {
+export function OrganisationPage({
+  organisation: { name, description, contact },
+  eyebrow,
+  path,
+  badges,
+  rows,
+  eventFilter,
+}: OrganisationPageProps): ReactNode {
   const { t } = useTranslation();
   const shareLink = useShareLink();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
@@ -39,10 +46,16 @@ export function OrganisationPage({ organisation: { name, description, contact },
         <>
           {description !== '' && <Text selectable>{description}</Text>}
           {allRows.length > 0 && <RowGroup>{allRows}</RowGroup>}
-          <SegmentedControl options={PERIODS.map((value) => ({ value, label: t(`events.period.${value}`) }))} value={period} onChange={setPeriod} />
+          <SegmentedControl
+            options={PERIODS.map((value) => ({ value, label: t(`events.period.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
         </>
       }
-      emptyState={<EmptyState icon="calendar" title={t(`events.empty.${period}`)} message={t('events.empty.organisation')} />}
+      emptyState={
+        <EmptyState icon="calendar" title={t(`events.empty.${period}`)} message={t('events.empty.organisation')} />
+      }
     />
   );
 }

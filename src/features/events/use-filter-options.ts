@@ -19,8 +19,14 @@ export function useFilterOptions(): Record<ChoiceFilterName, ChoiceFilter> {
   const federations = useListFederationsQuery().data?.items ?? [];
   const regions = useListEventRegionsQuery().data?.items ?? [];
   const regionOptions = regions
-    .map(({ country, region }) => ({ value: region, label: format.region(region), description: format.country(country) }))
-    .sort((left, right) => format.compare(left.description, right.description) || format.compare(left.label, right.label));
+    .map(({ country, region }) => ({
+      value: region,
+      label: format.region(region),
+      description: format.country(country),
+    }))
+    .sort(
+      (left, right) => format.compare(left.description, right.description) || format.compare(left.label, right.label),
+    );
   return {
     federationId: {
       label: t('sport.federation'),

@@ -13,7 +13,10 @@ import { HighlightCard } from './highlight-card';
 import { HomeColumns } from './home-columns';
 import { HomeFrame } from './home-frame';
 
-const TASK_APPEARANCES: Record<ClubTask['kind'], { icon: IconName; tone: Tone; tab?: 'entries' | 'start-lists' | 'results' }> = {
+const TASK_APPEARANCES: Record<
+  ClubTask['kind'],
+  { icon: IconName; tone: Tone; tab?: 'entries' | 'start-lists' | 'results' }
+> = {
   heldRuns: { icon: 'hand-left', tone: 'danger', tab: 'results' },
   overwrittenRuns: { icon: 'git-compare', tone: 'warning', tab: 'results' },
   results: { icon: 'trophy', tone: 'success', tab: 'results' },
@@ -30,12 +33,28 @@ function getTaskHref({ kind, eventId }: ClubTask): Href {
 function ClubTasks({ clubId, tasks: [firstTask, ...laterTasks] }: { clubId: string; tasks: ClubTask[] }): ReactNode {
   const { t } = useTranslation();
   if (!firstTask) {
-    const action = { label: t('home.club.createEvent'), icon: 'add', onPress: () => router.push(`/events/new?clubId=${clubId}`) } as const;
-    return <EmptyState icon="checkmark-done" title={t('home.club.noTasks.title')} message={t('home.club.noTasks.message')} action={action} />;
+    const action = {
+      label: t('home.club.createEvent'),
+      icon: 'add',
+      onPress: () => router.push(`/events/new?clubId=${clubId}`),
+    } as const;
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        title={t('home.club.noTasks.title')}
+        message={t('home.club.noTasks.message')}
+        action={action}
+      />
+    );
   }
   return (
     <>
-      <HighlightCard eyebrow={t('home.upNext')} title={t(`home.club.tasks.${firstTask.kind}`, { count: firstTask.count })} actionLabel={firstTask.eventTitle} onPress={() => router.push(getTaskHref(firstTask))} />
+      <HighlightCard
+        eyebrow={t('home.upNext')}
+        title={t(`home.club.tasks.${firstTask.kind}`, { count: firstTask.count })}
+        actionLabel={firstTask.eventTitle}
+        onPress={() => router.push(getTaskHref(firstTask))}
+      />
       {laterTasks.length > 0 && (
         <Section title={t('home.club.laterTasks')}>
           <RowGroup>
@@ -60,12 +79,17 @@ export function ClubHome({ membership: { orgId, orgName } }: { membership: OwnMe
   return (
     <HomeFrame query={useGetClubDashboardQuery({ id: orgId })} subtitle={orgName}>
       {({ affiliationStatus, tasks, upcomingEvents }) => (
-        <HomeColumns aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/club" />}>
+        <HomeColumns
+          aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/club" />}
+        >
           {affiliationStatus !== 'affiliated' && (
             <Callout
               tone={affiliationStatus === 'pending' ? 'info' : 'warning'}
               message={t(`home.club.affiliation.${affiliationStatus}`)}
-              action={{ label: t('home.club.openAffiliation'), onPress: () => router.push(`/clubs/${orgId}/affiliation`) }}
+              action={{
+                label: t('home.club.openAffiliation'),
+                onPress: () => router.push(`/clubs/${orgId}/affiliation`),
+              }}
             />
           )}
           <ClubTasks clubId={orgId} tasks={tasks} />

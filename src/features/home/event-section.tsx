@@ -13,9 +13,13 @@ interface EventSectionProps {
 
 export function EventSection({ title, events, seeAllHref }: EventSectionProps): ReactNode {
   const { t } = useTranslation();
-  return events.length > 0 && (
-    <Section title={title} action={{ label: t('common.seeAll'), onPress: () => router.navigate(seeAllHref) }}>
-      {events.map((event) => <EventCard key={event.id} event={event} />)}
-    </Section>
+  return (
+    events.length > 0 && (
+      <Section title={title} action={{ label: t('common.seeAll'), onPress: () => router.navigate(seeAllHref) }}>
+        {events.map((event) => (
+          <EventCard key={event.id} event={event} />
+        ))}
+      </Section>
+    )
   );
 }

@@ -48,11 +48,15 @@ export function HandlerTiles({ dashboard: { dogs, rankingPositions } }: { dashbo
   const now = useNow();
   const [bestPosition] = [...rankingPositions].sort((left, right) => left.rank - right.rank);
   const tiles = dogs.flatMap((dog) =>
-    dog.vaccinationEndDate && getVaccinationStatus(dog.vaccinationEndDate, now) !== 'valid' ? [<VaccinationTile key={dog.id} dog={dog} endDate={dog.vaccinationEndDate} />] : [],
+    dog.vaccinationEndDate && getVaccinationStatus(dog.vaccinationEndDate, now) !== 'valid'
+      ? [<VaccinationTile key={dog.id} dog={dog} endDate={dog.vaccinationEndDate} />]
+      : [],
   );
   if (bestPosition) tiles.unshift(<RankingTile key="ranking" position={bestPosition} />);
 
   return Array.from({ length: Math.ceil(tiles.length / 2) }, (_value, rowIndex) => (
-    <Row key={rowIndex} gap="md" align="stretch">{tiles.slice(rowIndex * 2, rowIndex * 2 + 2)}</Row>
+    <Row key={rowIndex} gap="md" align="stretch">
+      {tiles.slice(rowIndex * 2, rowIndex * 2 + 2)}
+    </Row>
   ));
 }

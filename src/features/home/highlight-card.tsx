@@ -20,12 +20,18 @@ export function HighlightCard({ eyebrow, title, detail, actionLabel, onPress }: 
   return (
     <Card onPress={onPress} style={{ backgroundColor: colors.primary }}>
       <Column gap="xs">
-        <Text variant="eyebrow" color="onPrimary">{eyebrow}</Text>
-<Text variant="largeTitle" color="onPrimary">{title}</Text>
+        <Text variant="eyebrow" color="onPrimary">
+          {eyebrow}
+        </Text>
+        <Text variant="largeTitle" color="onPrimary">
+          {title}
+        </Text>
         {!!detail && <Text color="onPrimary">{detail}</Text>}
       </Column>
       <Row>
-        <Text variant="bodyStrong" color="onPrimary" style={styles.fill}>{actionLabel}</Text>
+        <Text variant="bodyStrong" color="onPrimary" style={styles.fill}>
+          {actionLabel}
+        </Text>
         <Icon name="arrow-forward-circle" size={30} color="onPrimary" />
       </Row>
     </Card>

@@ -25,7 +25,12 @@ function listWaitingTrials(trials: JudgingTrial[]): JudgingTrial[] {
   const [firstDate] = waitingTrials.map((trial) => trial.date).sort();
   return waitingTrials
     .filter((trial) => trial.date === firstDate)
-    .sort((left, right) => Math.sign(countRuns(right)) - Math.sign(countRuns(left)) || left.sequenceIndex - right.sequenceIndex || left.ring - right.ring);
+    .sort(
+      (left, right) =>
+        Math.sign(countRuns(right)) - Math.sign(countRuns(left)) ||
+        left.sequenceIndex - right.sequenceIndex ||
+        left.ring - right.ring,
+    );
 }
 
 function openJudgingTab(): void {
@@ -40,14 +45,24 @@ function JudgeTasks({ trials }: { trials: JudgingTrial[] }): ReactNode {
   const [nextTrial, ...laterTrials] = waitingTrials;
 
   function formatProgress(trial: JudgingTrial): string {
-    return t('home.judge.progress', { ring: trial.ring, runCount: countRuns(trial), starterCount: trial.starters.length });
+    return t('home.judge.progress', {
+      ring: trial.ring,
+      runCount: countRuns(trial),
+      starterCount: trial.starters.length,
+    });
   }
 
   const aside = laterTrials.length > 0 && (
     <Section title={t('home.judge.laterTrials')} action={{ label: t('common.seeAll'), onPress: openJudgingTab }}>
       <RowGroup>
         {laterTrials.slice(0, LATER_TRIAL_LIMIT).map((trial) => (
-          <ListRow key={trial.id} leading={<IconTile name="stopwatch" tone={countRuns(trial) > 0 ? 'primary' : 'neutral'} />} title={formatTrialName(t, trial)} subtitle={formatProgress(trial)} onPress={() => router.push(`/trials/${trial.id}/judge`)} />
+          <ListRow
+            key={trial.id}
+            leading={<IconTile name="stopwatch" tone={countRuns(trial) > 0 ? 'primary' : 'neutral'} />}
+            title={formatTrialName(t, trial)}
+            subtitle={formatProgress(trial)}
+            onPress={() => router.push(`/trials/${trial.id}/judge`)}
+          />
         ))}
       </RowGroup>
     </Section>
@@ -55,13 +70,30 @@ function JudgeTasks({ trials }: { trials: JudgingTrial[] }): ReactNode {
   return (
     <HomeColumns aside={aside}>
       {nextTrial ? (
-        <HighlightCard eyebrow={`${nextTrial.eventTitle} · ${format.date(nextTrial.date, 'dayMonth')}`} title={formatTrialName(t, nextTrial)} detail={formatProgress(nextTrial)} actionLabel={t('home.judge.openAssistant')} onPress={() => router.push(`/trials/${nextTrial.id}/judge`)} />
+        <HighlightCard
+          eyebrow={`${nextTrial.eventTitle} · ${format.date(nextTrial.date, 'dayMonth')}`}
+          title={formatTrialName(t, nextTrial)}
+          detail={formatProgress(nextTrial)}
+          actionLabel={t('home.judge.openAssistant')}
+          onPress={() => router.push(`/trials/${nextTrial.id}/judge`)}
+        />
       ) : (
-        <EmptyState icon="stopwatch" title={t('home.judge.noTrials.title')} message={t('home.judge.noTrials.message')} action={{ label: t('home.judge.noTrials.action'), variant: 'secondary', onPress: openJudgingTab }} />
+        <EmptyState
+          icon="stopwatch"
+          title={t('home.judge.noTrials.title')}
+          message={t('home.judge.noTrials.message')}
+          action={{ label: t('home.judge.noTrials.action'), variant: 'secondary', onPress: openJudgingTab }}
+        />
       )}
       {(nextTrial || unsyncedCount > 0) && (
         <Row gap="md" align="stretch">
-          <StatTile icon="flag" label={t('home.judge.trials')} value={format.number(waitingTrials.length)} caption={t('home.judge.trialsLeft')} onPress={openJudgingTab} />
+          <StatTile
+            icon="flag"
+            label={t('home.judge.trials')}
+            value={format.number(waitingTrials.length)}
+            caption={t('home.judge.trialsLeft')}
+            onPress={openJudgingTab}
+          />
           <StatTile
             icon={unsyncedCount > 0 ? 'cloud-offline' : 'cloud-done'}
             tone={unsyncedCount > 0 ? 'warning' : 'success'}

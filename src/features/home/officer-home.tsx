@@ -20,8 +20,17 @@ export function OfficerHome({ membership: { orgId, orgName } }: { membership: Ow
   const now = useNow();
   return (
     <HomeFrame query={useGetFederationDashboardQuery({ id: orgId })} subtitle={orgName}>
-      {({ oldestRequestAt, pendingLicenseCount, pendingAffiliationCount, approvedLicenseCount, affiliatedClubCount, upcomingEvents }) => (
-        <HomeColumns aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/calendar" />}>
+      {({
+        oldestRequestAt,
+        pendingLicenseCount,
+        pendingAffiliationCount,
+        approvedLicenseCount,
+        affiliatedClubCount,
+        upcomingEvents,
+      }) => (
+        <HomeColumns
+          aside={<EventSection title={t('home.upcomingEvents')} events={upcomingEvents} seeAllHref="/calendar" />}
+        >
           {oldestRequestAt !== null && (
             <HighlightCard
               eyebrow={t('home.upNext')}
@@ -33,15 +42,35 @@ export function OfficerHome({ membership: { orgId, orgName } }: { membership: Ow
           )}
           {pendingAffiliationCount > 0 && (
             <RowGroup>
-              <ListRow leading={<IconTile name="business" tone="warning" />} title={t('home.officer.pendingAffiliations', { count: pendingAffiliationCount })} onPress={() => router.push(`/federations/${orgId}/clubs`)} />
+              <ListRow
+                leading={<IconTile name="business" tone="warning" />}
+                title={t('home.officer.pendingAffiliations', { count: pendingAffiliationCount })}
+                onPress={() => router.push(`/federations/${orgId}/clubs`)}
+              />
             </RowGroup>
           )}
           {pendingLicenseCount + pendingAffiliationCount === 0 && (
-            <EmptyState icon="checkmark-done" title={t('home.officer.noRequests.title')} message={t('home.officer.noRequests.message')} />
+            <EmptyState
+              icon="checkmark-done"
+              title={t('home.officer.noRequests.title')}
+              message={t('home.officer.noRequests.message')}
+            />
           )}
           <Row gap="md" align="stretch">
-            <StatTile icon="ribbon" label={t('home.officer.licenses')} value={format.number(approvedLicenseCount)} caption={t('home.officer.thisSeason')} onPress={() => router.push(`/federations/${orgId}/licenses`)} />
-            <StatTile icon="business" label={t('home.officer.clubs')} value={format.number(affiliatedClubCount)} caption={t('home.officer.affiliated')} onPress={() => router.push(`/federations/${orgId}/clubs`)} />
+            <StatTile
+              icon="ribbon"
+              label={t('home.officer.licenses')}
+              value={format.number(approvedLicenseCount)}
+              caption={t('home.officer.thisSeason')}
+              onPress={() => router.push(`/federations/${orgId}/licenses`)}
+            />
+            <StatTile
+              icon="business"
+              label={t('home.officer.clubs')}
+              value={format.number(affiliatedClubCount)}
+              caption={t('home.officer.affiliated')}
+              onPress={() => router.push(`/federations/${orgId}/clubs`)}
+            />
           </Row>
         </HomeColumns>
       )}

@@ -22,8 +22,18 @@ function listSteps(dogs: OwnDog[]): Step[] {
   const [dog] = dogs;
   return [
     { name: 'dog', icon: 'paw', isDone: dog !== undefined, href: '/dogs/new' },
-    { name: 'vaccination', icon: 'medkit', isDone: dogs.some(({ vaccinationEndDate }) => vaccinationEndDate !== null), href: dog && `/dogs/${dog.id}/health-record` },
-    { name: 'license', icon: 'ribbon', isDone: dogs.some(({ licenseStatus }) => licenseStatus !== 'none'), href: dog && `/licenses/request?dogId=${dog.id}` },
+    {
+      name: 'vaccination',
+      icon: 'medkit',
+      isDone: dogs.some(({ vaccinationEndDate }) => vaccinationEndDate !== null),
+      href: dog && `/dogs/${dog.id}/health-record`,
+    },
+    {
+      name: 'license',
+      icon: 'ribbon',
+      isDone: dogs.some(({ licenseStatus }) => licenseStatus !== 'none'),
+      href: dog && `/licenses/request?dogId=${dog.id}`,
+    },
     { name: 'entry', icon: 'ticket', isDone: false, href: '/events' },
   ];
 }
@@ -39,13 +49,17 @@ export function OnboardingChecklist({ dogs }: { dogs: OwnDog[] }): ReactNode {
       <Card>
         <Column gap="xs" align="center">
           <Mascot width={180} />
-          <Text variant="heading" role="heading" aria-level={2} align="center">{t('home.checklist.title')}</Text>
+          <Text variant="heading" role="heading" aria-level={2} align="center">
+            {t('home.checklist.title')}
+          </Text>
         </Column>
         <Column gap="none">
           {steps.map(({ name, icon, isDone, href }) => (
             <ListRow
               key={name}
-              leading={<IconTile name={icon} tone={isDone ? 'success' : name === nextStep?.name ? 'primary' : 'neutral'} />}
+              leading={
+                <IconTile name={icon} tone={isDone ? 'success' : name === nextStep?.name ? 'primary' : 'neutral'} />
+              }
               title={t(`home.checklist.${name}.title`)}
               subtitle={isDone ? t('common.done') : t(`home.checklist.${name}.hint`)}
               trailing={isDone && <Icon name="checkmark-circle" size={24} color="success" />}
@@ -56,7 +70,12 @@ export function OnboardingChecklist({ dogs }: { dogs: OwnDog[] }): ReactNode {
       </Card>
       {!hasMembership && (
         <RowGroup>
-          <ListRow leading={<IconTile name="briefcase" tone="info" />} title={t('home.checklist.club.title')} subtitle={t('home.checklist.club.hint')} onPress={() => router.push('/clubs/new')} />
+          <ListRow
+            leading={<IconTile name="briefcase" tone="info" />}
+            title={t('home.checklist.club.title')}
+            subtitle={t('home.checklist.club.hint')}
+            onPress={() => router.push('/clubs/new')}
+          />
         </RowGroup>
       )}
     </>

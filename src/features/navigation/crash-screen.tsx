@@ -15,7 +15,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <ThemeContext value={theme}>
       <Column fill justify="center" style={{ backgroundColor: theme.colors.background, padding: SPACING.xl }}>
-        <EmptyState icon="bandage" title={t('navigation.crash.title')} message={t('navigation.crash.message')} action={{ label: t('common.retry'), icon: 'refresh', onPress: retry }} />
+        <EmptyState
+          icon="bandage"
+          title={t('navigation.crash.title')}
+          message={t('navigation.crash.message')}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: retry }}
+        />
       </Column>
     </ThemeContext>
   );

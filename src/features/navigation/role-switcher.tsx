@@ -16,7 +16,13 @@ import { roleSelected } from '@/store/account-slice';
 import { useAppDispatch } from '@/store/hooks';
 import { useOpenDestination } from './destinations';
 
-const ROLE_ICONS: Record<Role['kind'], IconName> = { visitor: 'person', handler: 'paw', club: 'briefcase', judge: 'stopwatch', officer: 'ribbon' };
+const ROLE_ICONS: Record<Role['kind'], IconName> = {
+  visitor: 'person',
+  handler: 'paw',
+  club: 'briefcase',
+  judge: 'stopwatch',
+  officer: 'ribbon',
+};
 
 function toRoleOption(t: TFunction, { key, kind, membership }: Role): Option<string> {
   const roleName = kind === 'judge' ? 'judge' : (membership?.role ?? 'handler');
@@ -24,7 +30,11 @@ function toRoleOption(t: TFunction, { key, kind, membership }: Role): Option<str
 }
 
 /** Renders its trigger only for a user with several roles. */
-function RoleSwitcher({ renderTrigger }: { renderTrigger: (option: Option<string>, openSheet: () => void) => ReactNode }): ReactNode {
+function RoleSwitcher({
+  renderTrigger,
+}: {
+  renderTrigger: (option: Option<string>, openSheet: () => void) => ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const roles = useRoles();
@@ -37,17 +47,39 @@ function RoleSwitcher({ renderTrigger }: { renderTrigger: (option: Option<string
     openDestination('home');
   }
 
-  return roles.length > 1 && (
-    <>
-      {renderTrigger(toRoleOption(t, activeRole), () => setIsOpen(true))}
-      {isOpen && <OptionSheet title={t('navigation.switchRole')} options={roles.map((role) => toRoleOption(t, role))} value={activeRole.key} onChange={selectRole} onClose={() => setIsOpen(false)} />}
-    </>
+  return (
+    roles.length > 1 && (
+      <>
+        {renderTrigger(toRoleOption(t, activeRole), () => setIsOpen(true))}
+        {isOpen && (
+          <OptionSheet
+            title={t('navigation.switchRole')}
+            options={roles.map((role) => toRoleOption(t, role))}
+            value={activeRole.key}
+            onChange={selectRole}
+            onClose={() => setIsOpen(false)}
+          />
+        )}
+      </>
+    )
   );
 }
 
 export function RoleSwitcherChip(): ReactNode {
   const { t } = useTranslation();
-  return <RoleSwitcher renderTrigger={({ label }, openSheet) => <Chip icon="swap-horizontal" trailingIcon="chevron-down" label={label} aria-label={t('navigation.currentRole', { role: label })} onPress={openSheet} />} />;
+  return (
+    <RoleSwitcher
+      renderTrigger={({ label }, openSheet) => (
+        <Chip
+          icon="swap-horizontal"
+          trailingIcon="chevron-down"
+          label={label}
+          aria-label={t('navigation.currentRole', { role: label })}
+          onPress={openSheet}
+        />
+      )}
+    />
+  );
 }
 
 export function SidebarRoleSwitcher(): ReactNode {
@@ -56,10 +88,16 @@ export function SidebarRoleSwitcher(): ReactNode {
   return (
     <RoleSwitcher
       renderTrigger={({ label, description, icon = 'paw' }, openSheet) => (
-        <Touchable aria-label={t('navigation.currentRole', { role: label })} onPress={openSheet} style={[styles.trigger, { backgroundColor: colors.surfaceMuted }]}>
+        <Touchable
+          aria-label={t('navigation.currentRole', { role: label })}
+          onPress={openSheet}
+          style={[styles.trigger, { backgroundColor: colors.surfaceMuted }]}
+        >
           <Icon name={icon} color="primary" />
           <Column fill gap="none">
-            <Text variant="captionStrong" numberOfLines={2}>{description ?? label}</Text>
+            <Text variant="captionStrong" numberOfLines={2}>
+              {description ?? label}
+            </Text>
             {!!description && <Text variant="caption">{label}</Text>}
           </Column>
           <Icon name="chevron-down" size={16} color="textSecondary" />
@@ -70,5 +108,13 @@ export function SidebarRoleSwitcher(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  trigger: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 52, paddingHorizontal: 14, paddingVertical: SPACING.sm, borderRadius: RADII.md },
+  trigger: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+  },
 });

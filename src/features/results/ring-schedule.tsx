@@ -18,7 +18,9 @@ function TrialRow({ trial, showsRing = false }: { trial: EventDayTrial; showsRin
   const { state, runningDog, runCount, entryCount } = trial;
   const isLive = state === 'live';
   const count = isLive ? t('results.progress', { runCount, entryCount }) : t('sport.dogCount', { count: entryCount });
-  const details = [showsRing ? t('sport.ringNumber', { ring: trial.ring }) : trial.startTime, entryCount > 0 && count].filter(Boolean).join(' · ');
+  const details = [showsRing ? t('sport.ringNumber', { ring: trial.ring }) : trial.startTime, entryCount > 0 && count]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable onPress={() => router.push(`/trials/${trial.id}`)} style={styles.row}>
       <Row>

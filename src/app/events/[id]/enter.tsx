@@ -5,5 +5,9 @@ import { EntryScreen } from '@/features/entries/entry-screen';
 
 export default function EnterEventRoute(): ReactNode {
   const { id, dogId } = useLocalSearchParams<{ id: string; dogId?: string }>();
-  return <RequireSession><EntryScreen eventId={id} dogId={dogId} /></RequireSession>;
+  return (
+    <RequireSession>
+      <EntryScreen eventId={id} dogId={dogId} />
+    </RequireSession>
+  );
 }

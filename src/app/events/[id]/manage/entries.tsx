@@ -5,5 +5,9 @@ import { EntriesAdminScreen } from '@/features/entries-admin/entries-admin-scree
 
 export default function ManageEntriesRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequireSession><EntriesAdminScreen eventId={id} /></RequireSession>;
+  return (
+    <RequireSession>
+      <EntriesAdminScreen eventId={id} />
+    </RequireSession>
+  );
 }
