@@ -105,6 +105,6 @@ export class Trial extends IdentifiedEntity {
   cancellationReason: string | null;
 
   /** Database triggers replace it whenever the start list or the results change. */
-  @Column('uuid', { default: () => 'gen_random_uuid()' })
+  @Column('uuid', { generated: 'uuid' })
   revision: string;
 }

@@ -11,7 +11,7 @@ export type Theme = (typeof THEMES)[number];
 @Index('users_search_index', { synchronize: false })
 export class User extends IdentifiedEntity {
   /** The opaque WebAuthn user handle. */
-  @Column('uuid', { unique: true, default: () => 'gen_random_uuid()' })
+  @Column('uuid', { unique: true, generated: 'uuid' })
   authId: string;
 
   @Column('text', { nullable: true })

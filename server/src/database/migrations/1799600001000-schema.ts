@@ -180,17 +180,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_466d39d780bc03d47ba6c8916a" ON "dogs" ("owner_id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "dog_photos" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "dog_id" uuid NOT NULL,
-                "jpeg_data" bytea NOT NULL,
-                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
-            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
-        `);
-    await queryRunner.query(`
             CREATE TABLE "health_records" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -204,6 +193,17 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_0699fddf553e36036df9526190" ON "health_records" ("dog_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "dog_photos" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "dog_id" uuid NOT NULL,
+                "jpeg_data" bytea NOT NULL,
+                CONSTRAINT "PK_fade8b8528730d93a516fca6914" PRIMARY KEY ("id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_94af647736eff70b2e651ca047" ON "dog_photos" ("dog_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "participants" (
@@ -291,20 +291,6 @@ export class Schema1799600001000 implements MigrationInterface {
             CREATE INDEX "IDX_b1c3edf3252b9f133c6b98d1c3" ON "trials" ("event_id", "level", "size_category")
         `);
     await queryRunner.query(`
-            CREATE TABLE "ranking_definitions" (
-                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
-                "federation_id" uuid NOT NULL,
-                "season" smallint NOT NULL,
-                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
-                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
-                "clean_run_bonus" integer NOT NULL DEFAULT '0',
-                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
-                "best_result_count" integer,
-                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
-                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "licenses" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "dog_id" uuid NOT NULL,
@@ -364,6 +350,20 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_7c1e2fdfed4f6838e0c05ae505" ON "memberships" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "ranking_definitions" (
+                "id" uuid NOT NULL DEFAULT gen_random_uuid(),
+                "federation_id" uuid NOT NULL,
+                "season" smallint NOT NULL,
+                "points_by_rank" integer array NOT NULL DEFAULT '{10,8,6,1,1,1,1,1,1,1}',
+                "minimum_qualification" text NOT NULL DEFAULT 'excellent',
+                "clean_run_bonus" integer NOT NULL DEFAULT '0',
+                "excellent_run_bonus" integer NOT NULL DEFAULT '0',
+                "best_result_count" integer,
+                CONSTRAINT "UQ_05aca3509a536eb63248cfcf12f" UNIQUE ("federation_id", "season"),
+                CONSTRAINT "PK_87607753e65d418034868d05c4b" PRIMARY KEY ("id")
+            )
         `);
     await queryRunner.query(`
             CREATE TABLE "notices" (
@@ -518,12 +518,12 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7" FOREIGN KEY ("owner_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "dog_photos"
-            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "health_records"
             ADD CONSTRAINT "FK_0699fddf553e36036df9526190b" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "dog_photos"
+            ADD CONSTRAINT "FK_94af647736eff70b2e651ca0471" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "participants"
@@ -550,10 +550,6 @@ export class Schema1799600001000 implements MigrationInterface {
             ADD CONSTRAINT "FK_302999def8dfd301caa85b1b228" FOREIGN KEY ("judge_user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
-            ALTER TABLE "ranking_definitions"
-            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
-        `);
-    await queryRunner.query(`
             ALTER TABLE "licenses"
             ADD CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe" FOREIGN KEY ("dog_id") REFERENCES "dogs"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
@@ -568,6 +564,10 @@ export class Schema1799600001000 implements MigrationInterface {
     await queryRunner.query(`
             ALTER TABLE "memberships"
             ADD CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "ranking_definitions"
+            ADD CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a" FOREIGN KEY ("federation_id") REFERENCES "federations"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
             ALTER TABLE "notices"
@@ -657,6 +657,9 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "notices" DROP CONSTRAINT "FK_b63e8dcd3d13a55e8099bfee902"
         `);
     await queryRunner.query(`
+            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
+        `);
+    await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c1e2fdfed4f6838e0c05ae5051"
         `);
     await queryRunner.query(`
@@ -667,9 +670,6 @@ export class Schema1799600001000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "licenses" DROP CONSTRAINT "FK_3b38821dd7cc1a68d28a35c25fe"
-        `);
-    await queryRunner.query(`
-            ALTER TABLE "ranking_definitions" DROP CONSTRAINT "FK_43d80f6b37b7367cdbad250c21a"
         `);
     await queryRunner.query(`
             ALTER TABLE "trials" DROP CONSTRAINT "FK_302999def8dfd301caa85b1b228"
@@ -690,10 +690,10 @@ export class Schema1799600001000 implements MigrationInterface {
             ALTER TABLE "participants" DROP CONSTRAINT "FK_1f663d2c0e63c2b9794b6b12802"
         `);
     await queryRunner.query(`
-            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
+            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
         `);
     await queryRunner.query(`
-            ALTER TABLE "dog_photos" DROP CONSTRAINT "FK_94af647736eff70b2e651ca0471"
+            ALTER TABLE "health_records" DROP CONSTRAINT "FK_0699fddf553e36036df9526190b"
         `);
     await queryRunner.query(`
             ALTER TABLE "dogs" DROP CONSTRAINT "FK_466d39d780bc03d47ba6c8916a7"
@@ -759,6 +759,9 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "notices"
         `);
     await queryRunner.query(`
+            DROP TABLE "ranking_definitions"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_7c1e2fdfed4f6838e0c05ae505"
         `);
     await queryRunner.query(`
@@ -786,9 +789,6 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "licenses"
         `);
     await queryRunner.query(`
-            DROP TABLE "ranking_definitions"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_b1c3edf3252b9f133c6b98d1c3"
         `);
     await queryRunner.query(`
@@ -813,16 +813,16 @@ export class Schema1799600001000 implements MigrationInterface {
             DROP TABLE "participants"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "health_records"
-        `);
-    await queryRunner.query(`
             DROP INDEX "public"."IDX_94af647736eff70b2e651ca047"
         `);
     await queryRunner.query(`
             DROP TABLE "dog_photos"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_0699fddf553e36036df9526190"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "health_records"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_466d39d780bc03d47ba6c8916a"
