@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    // These projects need the untouched demo data, so they run in a separate invocation from e2e.
     { name: 'demo-sessions', testDir: 'e2e/screens', testMatch: '*.setup.ts' },
     { name: 'accessibility', testDir: 'e2e/screens', testMatch: '*.check.ts', dependencies: ['demo-sessions'] },
     {
