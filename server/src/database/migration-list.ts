@@ -4,6 +4,7 @@ import { TrialRevisionTriggers1799600002000 } from './migrations/1799600002000-t
 import { CatalogueIndexes1799600002100 } from './migrations/1799600002100-catalogue-indexes.js';
 import { LicenseSearchIndexes1799600002300 } from './migrations/1799600002300-license-search-indexes.js';
 import { LicenseSequenceIndex1799600002400 } from './migrations/1799600002400-license-sequence-index.js';
+import { RulesRevision1799700010000 } from './migrations/1799700010000-rules-revision.js';
 
 /** Every migration, oldest first. Add each new one here. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   CatalogueIndexes1799600002100,
   LicenseSearchIndexes1799600002300,
   LicenseSequenceIndex1799600002400,
+  RulesRevision1799700010000,
 ];

@@ -30,4 +30,8 @@ export class Federation extends IdentifiedEntity {
 
   @Column('text', { default: '' })
   contact: string;
+
+  /** Database triggers replace it whenever a ranking definition, a model's values or the season start changes. */
+  @Column('uuid', { generated: 'uuid' })
+  rulesRevision: string;
 }

@@ -54,8 +54,8 @@ export class StandingsService {
     const definition = await findRankingDefinition(this.dataSource.manager, federation.id, season);
     if (!definition) return { standings: [], bestResultCount: null };
 
-    // The definition is part of the key, so that points computed under another definition are never reused.
-    const key = JSON.stringify([classParameters, definition]);
+    // The rules are part of the key, so that points computed under other rules are never reused.
+    const key = JSON.stringify([classParameters, federation.rulesRevision, definition]);
     const { standings } = await this.cache.getValue(key, String(checksum), (previousRanking) => {
       const ranking = this.lastComputation.then(async () =>
         this.computeRanking(classParameters, definition, await previousRanking),

@@ -6,12 +6,11 @@ import { ReadBatcher } from '../common/read-batcher.js';
 import { toLocalDate } from '../common/time-zones.js';
 import { getEventStatus } from '../events/event-status.js';
 import type { Event } from '../events/event.entity.js';
-import type { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { compareByUrgency, type OwnEntry, toOwnRun } from './own-run.js';
 import type { EventDay, OwnRun } from './results.schemas.js';
-import { getTrialProgress, toScheduledTrial, type TrialSheet } from './trial-sheet.js';
+import { getTrialProgress, type SheetKey, toScheduledTrial, type TrialSheet } from './trial-sheet.js';
 import { TrialSheetsService } from './trial-sheets.service.js';
 
 interface EventSchedule extends Pick<
@@ -19,7 +18,7 @@ interface EventSchedule extends Pick<
   'id' | 'clubId' | 'title' | 'venue' | 'status' | 'entryClose' | 'timeZone'
 > {
   /** By day, ring and order within the ring. */
-  trials: Pick<Trial, 'id' | 'revision'>[];
+  trials: SheetKey[];
 }
 
 interface AcceptedEntry extends OwnEntry {
@@ -66,12 +65,14 @@ export class EventDayService {
 
   private async readSchedules(eventIds: string[]): Promise<Map<string, EventSchedule>> {
     const schedules: EventSchedule[] = await this.dataSource.sql`
-      SELECT id, club_id AS "clubId", title, venue, status, entry_close AS "entryClose", time_zone AS "timeZone",
+      SELECT events.id, club_id AS "clubId", title, venue, status, entry_close AS "entryClose",
+        events.time_zone AS "timeZone",
         to_json(ARRAY(
-          SELECT json_build_object('id', id, 'revision', revision) FROM trials
+          SELECT json_build_object('id', id, 'revision', revision, 'rulesRevision', rules_revision) FROM trials
           WHERE event_id = events.id ORDER BY date, ring, sequence_index, id
         )) AS trials
-      FROM events WHERE id = ANY(${eventIds})`;
+      FROM events JOIN federations ON federations.id = events.federation_id
+      WHERE events.id = ANY(${eventIds})`;
     return new Map(schedules.map((schedule) => [schedule.id, schedule]));
   }
 

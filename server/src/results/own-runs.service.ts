@@ -6,6 +6,7 @@ import { Run } from '../runs/run.entity.js';
 import { StartPosition } from '../start-lists/start-position.entity.js';
 import { compareByUrgency, toOwnRun } from './own-run.js';
 import type { OwnRun } from './results.schemas.js';
+import { toSheetKey } from './trial-sheet.js';
 import { TrialSheetsService } from './trial-sheets.service.js';
 
 /** Bounds the entries that `listNextRuns` compares; it exceeds what one handler runs in a day. */
@@ -64,10 +65,13 @@ export class OwnRunsService {
         'trial.revision',
         'event.id',
         'event.title',
+        'federation.id',
+        'federation.rulesRevision',
       ])
       .innerJoin('entry.dog', 'dog')
       .innerJoin('entry.trial', 'trial')
       .innerJoin('trial.event', 'event')
+      .innerJoin('event.federation', 'federation')
       .leftJoin(StartPosition, 'position', 'position.entryId = entry.id')
       .leftJoin(Run, 'run', 'run.entryId = entry.id')
       .where('entry.handlerId = :userId', { userId });
@@ -78,7 +82,12 @@ export class OwnRunsService {
     const now = this.clock.now();
     return Promise.all(
       entries.map(async ({ id, dogId, dog, trial }) =>
-        toOwnRun({ id, dogId, dogName: dog.name }, trial.event, await this.sheetsService.getSheet(trial), now),
+        toOwnRun(
+          { id, dogId, dogName: dog.name },
+          trial.event,
+          await this.sheetsService.getSheet(toSheetKey(trial)),
+          now,
+        ),
       ),
     );
   }

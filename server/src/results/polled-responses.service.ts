@@ -4,7 +4,7 @@ import { VersionedCache } from '../common/versioned-cache.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { compressJson, type PolledResponse, type SerializedBody } from './polled-response.js';
 import { type LiveStartList, liveStartListSchema, type TrialResults, trialResultsSchema } from './results.schemas.js';
-import { getOpenEntryId, getTrialProgress, type TrialSheet } from './trial-sheet.js';
+import { getOpenEntryId, getSheetVersion, getTrialProgress, type TrialSheet } from './trial-sheet.js';
 import { TrialSheetsService } from './trial-sheets.service.js';
 import { assertResultsVisible, type TrialView, TrialVisibilityService } from './trial-visibility.service.js';
 
@@ -52,8 +52,8 @@ export class PolledResponsesService {
     createBody: (sheet: TrialSheet, now: Date) => object,
   ): PolledResponse {
     const now = this.clock.now();
-    // The judge's open entry expires without a write, so the revision alone does not determine the running dog.
-    const version = getOpenEntryId(view, now) ? `${view.revision}-open` : view.revision;
+    // The judge's open entry expires without a write, so the sheet alone does not determine the running dog.
+    const version = getSheetVersion(view) + (getOpenEntryId(view, now) ? '-open' : '');
     return {
       etag: `W/"${version}-${view.visibilityLevel}"`,
       getBody: () =>

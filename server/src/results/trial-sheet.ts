@@ -1,5 +1,6 @@
 import { findRunningEntry, getSecondsPerDog } from '../domain/running-order.js';
 import type { Trial } from '../events/trial.entity.js';
+import type { Federation } from '../federations/federation.entity.js';
 import type { RawRun } from '../scoring/score-run.js';
 import type { ScheduledTrial, TrialResult, TrialState } from './results.schemas.js';
 
@@ -21,7 +22,19 @@ export interface SheetEntry extends RawRun {
   recordedAt: Date | null;
 }
 
-/** Everything that one revision of a trial determines. It includes unpublished scores: check visibility first. */
+/** Identifies the state of a sheet: the revisions of its trial and of its federation's rules. */
+export type SheetKey = Pick<Trial, 'id' | 'revision'> & Pick<Federation, 'rulesRevision'>;
+
+export function getSheetVersion({ revision, rulesRevision }: SheetKey): string {
+  return `${revision}-${rulesRevision}`;
+}
+
+/** `trial` must be loaded with `event.federation`. */
+export function toSheetKey({ id, revision, event }: Trial): SheetKey {
+  return { id, revision, rulesRevision: event.federation.rulesRevision };
+}
+
+/** Everything that one version of a trial determines. It includes unpublished scores: check visibility first. */
 export interface TrialSheet {
   trial: Omit<Trial, 'event' | 'model' | 'judgeUser'>;
   /** False once the results are published: a later cancellation keeps them. */

@@ -3,14 +3,13 @@ import { DataSource } from 'typeorm';
 import { ReadBatcher } from '../common/read-batcher.js';
 import type { Trial } from '../events/trial.entity.js';
 import { ProblemException } from '../problems/problem.exception.js';
+import type { SheetKey } from './trial-sheet.js';
 
 /** An `insider` has an accepted entry in the event, or is a member of its club. */
 type VisibilityLevel = 'visitor' | 'signed-in' | 'insider';
 
-type TrialVersion = Pick<
-  Trial,
-  'id' | 'revision' | 'startListPublished' | 'resultsPublished' | 'openEntryId' | 'openEntrySetAt'
->;
+type TrialVersion = SheetKey &
+  Pick<Trial, 'startListPublished' | 'resultsPublished' | 'openEntryId' | 'openEntrySetAt'>;
 
 /** The current version of a trial, and what one viewer may see of it. */
 export interface TrialView extends TrialVersion {
@@ -42,6 +41,7 @@ export class TrialVisibilityService {
       SELECT key, trials.id, trials.revision, trials.start_list_published AS "startListPublished",
         trials.results_published AS "resultsPublished", trials.open_entry_id AS "openEntryId",
         trials.open_entry_set_at AS "openEntrySetAt",
+        (SELECT rules_revision FROM federations WHERE id = events.federation_id) AS "rulesRevision",
         CASE
           WHEN viewer.id IS NULL THEN 'visitor'
           WHEN memberships.id IS NOT NULL OR EXISTS (

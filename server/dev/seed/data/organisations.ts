@@ -3,7 +3,7 @@ import type { RegionCode } from '../../../src/domain/regions.js';
 import type { DemoCountry } from './names.js';
 
 /** The federation of each country. Every organisation in the demo data is invented. */
-export const FEDERATIONS: Record<DemoCountry, Omit<Federation, 'id' | 'country'>> = {
+export const FEDERATIONS: Record<DemoCountry, Omit<Federation, 'id' | 'country' | 'rulesRevision'>> = {
   PT: {
     name: 'Federação de Agility Lusitana',
     shortName: 'FAL',
