@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
@@ -24,10 +25,12 @@ interface CalloutProps {
 export function Callout({ tone = 'info', icon, title, message, action }: CalloutProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <Row
       align="flex-start"
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={foreground} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -16,6 +17,7 @@ export interface FieldProps {
 
 /** The visible label above a control, and its hint or error below. */
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error ? `${label}: ${error}` : null);
   return (
     <Column gap="xs">
       <Text variant="captionStrong" style={styles.label}>

@@ -91,7 +91,11 @@ export function ListScreen<Item>({
             }
           />
           {!!aside && (
-            <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.aside}
+              contentContainerStyle={styles.asideContent}
+            >
               {aside}
             </ScrollView>
           )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Row } from './layout';
 import { Text } from './text';
@@ -8,6 +9,7 @@ import { Text } from './text';
 /** The dark capsule that holds the actions for selected rows. Pass small `primary` or `tonal` buttons. */
 export function SelectionBar({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(label);
   return (
     <Row wrap justify="flex-end" style={[styles.bar, { backgroundColor: colors.textPrimary }]}>
       <Text variant="bodyStrong" color="background" aria-live="polite" style={styles.label}>

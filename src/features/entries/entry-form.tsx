@@ -16,6 +16,7 @@ import type { ScreenFrameProps } from '@/components/screen-frame';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/use-discard-guard';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { findRemediableBlocker, getDefaultLevel, isTrialSelectable, listOfferedLevels } from './dog-options';
@@ -56,6 +57,8 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   const candidateTrials = (level === null ? dog.trials : visibleTrials).filter(isTrialSelectable);
   const checkedTrials = selectedTrials.length > 0 ? selectedTrials : candidateTrials;
   const blocker = findRemediableBlocker(selectedTrials);
+  const blockerText = blocker ? t(`entries.readiness.detail.${blocker}`) : null;
+  useAnnouncement(blockerText);
 
   const { submit, isSubmitting } = useFormSubmit(
     form,
@@ -88,9 +91,9 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   const missingInputLabel = t(level === null ? 'entries.form.chooseLevel' : 'entries.form.tickTrials');
   const footer = dog.trials.length > 0 && (
     <>
-      {blocker && (
+      {!!blockerText && (
         <Text variant="captionStrong" color="danger" align="center" aria-live="polite">
-          {t(`entries.readiness.detail.${blocker}`)}
+          {blockerText}
         </Text>
       )}
       <Button

@@ -1,16 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Member, MemberList, MembershipRole, OwnMembership } from '@/api/generated';
 import { Avatar } from '@/components/avatar';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
+import { CardSegment } from '@/components/card-segment';
 import { Icon, IconTile } from '@/components/icon';
-import { SplitLayout } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
-import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
-import type { Tone } from '@/constants/theme';
-import { type QueryResult, QueryView } from '@/features/common/query-view';
+import { ListScreen } from '@/components/list-screen';
+import { Section, SectionHeader } from '@/components/section';
+import { SPACING, type Tone } from '@/constants/theme';
+import { getQueryData, type QueryResult, QueryView } from '@/features/common/query-view';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useProfile } from '@/hooks/use-profile';
 import { InviteSheet } from './invite-sheet';
@@ -88,7 +90,7 @@ export function MembersScreen({ orgId, orgType, query }: MembersScreenProps): Re
   const [openMemberId, setOpenMemberId] = useState<string | null>(null);
 
   const canManage = isManager(ownMembership?.role);
-  const members = query.data?.items ?? [];
+  const members = getQueryData(query)?.items ?? [];
   const activeMembers = members.filter(({ status }) => status === 'active');
   const invitations = members.filter(({ status }) => status === 'invited');
   const managers = activeMembers.filter(({ role }) => isManager(role));
@@ -96,16 +98,32 @@ export function MembersScreen({ orgId, orgType, query }: MembersScreenProps): Re
 
   function renderMember(member: Member): ReactNode {
     const isOwn = member.id === ownMembership?.id;
+    const isInvited = member.status === 'invited';
+    const group = isInvited ? invitations : activeMembers;
+    const isFirst = member === group[0];
     return (
-      <MemberRow
-        key={member.id}
-        member={member}
-        isOwn={isOwn}
-        onPress={canManage || isOwn ? () => setOpenMemberId(member.id) : undefined}
-      />
+      <Column style={isFirst && isInvited && styles.laterSection}>
+        {isFirst &&
+          (isInvited ? (
+            <SectionHeader title={t('clubs.members.invited')} detail={t('clubs.members.awaitingReply')} />
+          ) : (
+            <SectionHeader
+              title={t('clubs.members.active')}
+              detail={t('clubs.members.personCount', { count: activeMembers.length })}
+            />
+          ))}
+        <CardSegment isFirst={isFirst} isLast={member === group.at(-1)}>
+          <MemberRow
+            member={member}
+            isOwn={isOwn}
+            onPress={canManage || isOwn ? () => setOpenMemberId(member.id) : undefined}
+          />
+        </CardSegment>
+      </Column>
     );
   }
 
+  const roleGuide = members.length > 0 && <RoleGuide roles={orgType === 'club' ? CLUB_ROLES : ['officer']} />;
   const inviteButton = canManage && (
     <Button
       label={t(`clubs.members.invite.${orgType}`)}
@@ -116,31 +134,26 @@ export function MembersScreen({ orgId, orgType, query }: MembersScreenProps): Re
     />
   );
   return (
-    <Screen
-      width="wide"
-      eyebrow={ownMembership?.orgName}
-      title={t(`clubs.members.title.${orgType}`)}
-      actions={isWide && inviteButton}
-      footer={!isWide && inviteButton}
-      onRefresh={query.refetch}
-    >
-      <QueryView query={query} skeleton="rows">
-        {() => (
-          <SplitLayout aside={<RoleGuide roles={orgType === 'club' ? CLUB_ROLES : ['officer']} />}>
-            <Section
-              title={t('clubs.members.active')}
-              detail={t('clubs.members.personCount', { count: activeMembers.length })}
-            >
-              <RowGroup>{activeMembers.map(renderMember)}</RowGroup>
-            </Section>
-            {invitations.length > 0 && (
-              <Section title={t('clubs.members.invited')} detail={t('clubs.members.awaitingReply')}>
-                <RowGroup>{invitations.map(renderMember)}</RowGroup>
-              </Section>
-            )}
-          </SplitLayout>
-        )}
-      </QueryView>
+    <>
+      <ListScreen
+        width="wide"
+        eyebrow={ownMembership?.orgName}
+        title={t(`clubs.members.title.${orgType}`)}
+        actions={isWide && inviteButton}
+        footer={!isWide && inviteButton}
+        onRefresh={query.refetch}
+        items={[...activeMembers, ...invitations]}
+        itemGap="none"
+        getItemKey={({ id }) => id}
+        renderItem={renderMember}
+        placeholder={
+          <QueryView query={query} skeleton="rows">
+            {() => null}
+          </QueryView>
+        }
+        listFooter={!isWide && <View style={styles.laterSection}>{roleGuide}</View>}
+        aside={isWide && roleGuide}
+      />
       {ownMembership && isInviting && (
         <InviteSheet ownMembership={ownMembership} onClose={() => setIsInviting(false)} />
       )}
@@ -152,6 +165,8 @@ export function MembersScreen({ orgId, orgType, query }: MembersScreenProps): Re
           onClose={() => setOpenMemberId(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ laterSection: { paddingTop: SPACING.lg } });

@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatHandlerName } from '@/features/common/handler-name';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { BibTile } from '../bib-tile';
 import { formatCompetitor } from '../run-text';
 import { countRuns } from '../trial-progress';
@@ -22,6 +23,7 @@ interface OpenDogCardProps {
 export function OpenDogCard({ trial, starter, nextStarter, onPress }: OpenDogCardProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = usePadMetrics();
+  useAnnouncement(formatCompetitor(starter));
   const isScored = starter.run !== null;
   const nextText = nextStarter && t('judging.pad.next', { dog: formatCompetitor(nextStarter) });
   const details = isScored
