@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { HealthRecord } from '../src/dogs/health-record.entity.js';
 import { Entry } from '../src/entries/entry.entity.js';
 import { Participant } from '../src/entries/participant.entity.js';
@@ -43,6 +43,27 @@ async function findTablesContaining(values: string[]) {
     if (rows.length > 0) matchingTableNames.push(name);
   }
   return matchingTableNames.sort();
+}
+
+/** Deletes a user who, in each of `clubCount` clubs, is a member and has a dog on a start list. */
+async function countDeletionQueries(clubCount: number) {
+  const federation = await factories.createFederation();
+  const user = await factories.createMember(federation, 'officer');
+  const otherDog = await factories.createDog(await factories.createUser());
+  for (let index = 0; index < clubCount; index++) {
+    const club = await factories.createClub(federation);
+    const membership = { orgId: club.id, orgType: 'club', role: 'staff', status: 'active' } as const;
+    await factories.insertRecord(Membership, { ...membership, userId: user.id, createdAt: server.clock.now() });
+    const trial = await factories.createTrial(await factories.createEvent(club, { status: 'entries_closed' }));
+    const entry = await factories.createEntry(trial, await factories.createDog(user));
+    await factories.createStartList(trial, [entry, await factories.createEntry(trial, otherDog)]);
+  }
+
+  const logQuery = vi.spyOn(server.manager.dataSource.logger, 'logQuery');
+  await deleteAccount(user).expect(204);
+  const queryCount = logQuery.mock.calls.length;
+  logQuery.mockRestore();
+  return queryCount;
 }
 
 describe('account deletion', () => {
@@ -131,6 +152,14 @@ describe('account deletion', () => {
 
     await deleteAccount(handler);
     expect((await getResults()).body.items).toMatchObject([{ rank: 1, dogName: 'Faísca', handlerName: null }]);
+  });
+
+  it('makes as many queries for five clubs and events as for one', async () => {
+    expect(await countDeletionQueries(5)).toBe(await countDeletionQueries(1));
+  });
+
+  it('makes at most 30 queries', async () => {
+    expect(await countDeletionQueries(1)).toBeLessThanOrEqual(30);
   });
 
   it('requires a sign-in within the last ten minutes', async () => {

@@ -1,35 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { type EntityManager, In } from 'typeorm';
-import { Session } from '../auth/session.entity.js';
-import { SignInCode } from '../auth/sign-in-code.entity.js';
-import { EventFollow } from '../catalogue/event-follow.entity.js';
-import { Dog } from '../dogs/dog.entity.js';
-import { eraseDogs } from '../dogs/erase-dogs.js';
-import { Participant } from '../entries/participant.entity.js';
-import { Membership } from '../memberships/membership.entity.js';
-import { Notice } from '../notices/notice.entity.js';
-import { PasskeyChallenge } from '../passkeys/passkey-challenge.entity.js';
-import { Passkey } from '../passkeys/passkey.entity.js';
-import { User } from '../users/user.entity.js';
+import type { EntityManager } from 'typeorm';
 
-const USER_OWNED_ENTITIES = [Session, Passkey, PasskeyChallenge, Membership, Notice, EventFollow];
-
-/** Erases the personal data of a user and of their dogs. The `users` row remains, because results refer to it. */
+/** Erases the personal data of a user. The `users` row remains, because results refer to it. */
 export async function eraseUser(manager: EntityManager, userId: string, email: string, now: Date): Promise<void> {
-  const dogs = await manager.find(Dog, { select: { id: true }, where: { ownerId: userId } });
-  const dogIds = dogs.map((dog) => dog.id);
-  await eraseDogs(manager, dogIds, now);
-  await manager.update(Participant, { dogId: In(dogIds) }, { handlerName: null });
-
-  for (const entity of USER_OWNED_ENTITIES) await manager.delete(entity, { userId });
-  await manager.delete(Membership, { invitedEmail: email });
-  await manager.delete(SignInCode, { email });
-  await manager.update(User, userId, {
-    authId: randomUUID(),
-    name: null,
-    email: null,
-    country: null,
-    mutedNoticeCategories: [],
-    deletedAt: now,
-  });
+  // This update comes first because it waits for the transactions that are inserting rows for the user.
+  await manager.sql`
+    UPDATE users SET auth_id = DEFAULT, name = NULL, email = NULL, country = NULL, muted_notice_categories = DEFAULT,
+      deleted_at = ${now}
+    WHERE id = ${userId}`;
+  await manager.sql`
+    WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = ${userId}),
+      deleted_codes AS (DELETE FROM sign_in_codes WHERE email = ${email}),
+      deleted_passkeys AS (DELETE FROM passkeys WHERE user_id = ${userId}),
+      deleted_challenges AS (DELETE FROM passkey_challenges WHERE user_id = ${userId}),
+      deleted_memberships AS (DELETE FROM memberships WHERE user_id = ${userId} OR invited_email = ${email}),
+      deleted_notices AS (DELETE FROM notices WHERE user_id = ${userId}),
+      deleted_follows AS (DELETE FROM event_follows WHERE user_id = ${userId})
+    UPDATE participants SET handler_name = NULL WHERE dog_id IN (SELECT id FROM dogs WHERE owner_id = ${userId})`;
 }

@@ -6,7 +6,7 @@ import { User } from '../users/user.entity.js';
 export const SEXES = ['M', 'F'] as const;
 export type Sex = (typeof SEXES)[number];
 
-/** A deleted dog keeps only its name and size category, for past results; the other fields become null. */
+/** A deleted dog keeps only its size category and, if it has results, its name; the other fields become null. */
 @Entity('dogs')
 @Unique('dogs_microchip_key', ['microchip'])
 @Index(['ownerId'])

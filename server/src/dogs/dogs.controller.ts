@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
+import { DogDeletionService } from './dog-deletion.service.js';
 import {
   type DogChanges,
   dogChangesSchema,
@@ -16,7 +17,10 @@ import { AcceptsPhotoUpload, UploadedPhoto } from './photo-upload.js';
 
 @Controller('dogs')
 export class DogsController {
-  constructor(private readonly dogsService: DogsService) {}
+  constructor(
+    private readonly dogsService: DogsService,
+    private readonly dogDeletionService: DogDeletionService,
+  ) {}
 
   @Get()
   @RespondsWith(ownDogListSchema)
@@ -56,6 +60,6 @@ export class DogsController {
   @Delete(':id')
   @RespondsWithNoContent()
   deleteDog(@CurrentUserId() userId: string, @IdParam() dogId: string): Promise<void> {
-    return this.dogsService.deleteDog(userId, dogId);
+    return this.dogDeletionService.deleteDog(userId, dogId);
   }
 }

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { StartListsModule } from '../start-lists/start-lists.module.js';
+import { DogDeletionService } from './dog-deletion.service.js';
 import { DogPhoto } from './dog-photo.entity.js';
 import { Dog } from './dog.entity.js';
 import { DogsController } from './dogs.controller.js';
@@ -10,8 +12,9 @@ import { HealthRecordsService } from './health-records.service.js';
 import { PhotosController } from './photos.controller.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Dog, DogPhoto, HealthRecord])],
+  imports: [TypeOrmModule.forFeature([Dog, DogPhoto, HealthRecord]), StartListsModule],
   controllers: [DogsController, HealthRecordsController, PhotosController],
-  providers: [DogsService, HealthRecordsService],
+  providers: [DogsService, DogDeletionService, HealthRecordsService],
+  exports: [DogDeletionService],
 })
 export class DogsModule {}

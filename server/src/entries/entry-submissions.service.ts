@@ -11,6 +11,7 @@ import { Federation } from '../federations/federation.entity.js';
 import { NoticesService } from '../notices/notices.service.js';
 import type { ProblemCode } from '../problems/problem-codes.js';
 import { ProblemException } from '../problems/problem.exception.js';
+import { lockUser } from '../users/lock-user.js';
 import { loadDogRecords } from './dog-records.js';
 import { checkEligibility, type EligibilityBlocker } from './eligibility.js';
 import type { EntrySubmission, OwnParticipant } from './entries.schemas.js';
@@ -93,6 +94,8 @@ export class EntrySubmissionsService {
     { dogId, trialIds }: EntrySubmission,
   ): Promise<SubmissionContext> {
     const { eventId } = await manager.findOneByOrFail(Trial, { id: Any(trialIds) });
+    // `lockEnteredEvents` relies on this lock to keep the user's set of events fixed.
+    await lockUser(manager, userId);
     const event = await lockEvent(manager, eventId);
     if (event.status === 'draft') throw new ProblemException('NOT_FOUND', 'trialIds name no published trial.');
     event.federation = await manager.findOneByOrFail(Federation, { id: event.federationId });

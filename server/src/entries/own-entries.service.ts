@@ -14,6 +14,7 @@ import type { OwnEntriesPage, OwnEntriesQuery, OwnParticipant } from './entries.
 import { getWaitlistPositions } from './entry-counts.js';
 import { areParticipantsEditable } from './entry-window.js';
 import { Entry } from './entry.entity.js';
+import { IS_PARTICIPANT_LISTED_SQL } from './listed-participant.js';
 import { Participant } from './participant.entity.js';
 import { TRIAL_ORDER } from './trial-order.js';
 
@@ -48,11 +49,13 @@ export class OwnEntriesService {
   ): Promise<(OwnParticipant & Pick<Participant, 'eventId'>)[]> {
     const now = this.clock.now();
     const eventsById = new Map(events.map((event) => [event.id, event]));
-    const participants = await manager.find(Participant, {
-      where: { eventId: Any([...eventsById.keys()]), dog: { ownerId: userId } },
-      relations: { dog: true },
-      order: { dog: { createdAt: 'ASC', name: 'ASC' } },
-    });
+    const participants = await manager
+      .createQueryBuilder(Participant, 'participants')
+      .innerJoinAndSelect('participants.dog', 'dogs', 'dogs.ownerId = :userId', { userId })
+      .where({ eventId: Any([...eventsById.keys()]) })
+      .andWhere(IS_PARTICIPANT_LISTED_SQL)
+      .orderBy({ 'dogs.createdAt': 'ASC', 'dogs.name': 'ASC' })
+      .getMany();
     const entries = await manager.find(Entry, {
       where: { participantId: Any(participants.map(({ id }) => id)) },
       relations: { trial: true },
@@ -95,7 +98,7 @@ export class OwnEntriesService {
       .where(
         `event.id IN (
           SELECT participants.event_id FROM participants JOIN dogs ON dogs.id = participants.dog_id
-          WHERE dogs.owner_id = :userId
+          WHERE dogs.owner_id = :userId AND ${IS_PARTICIPANT_LISTED_SQL}
         )`,
         { userId },
       )

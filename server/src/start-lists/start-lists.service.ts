@@ -21,15 +21,17 @@ export class StartListsService {
     const shortenedTrialIds = new Set(removedPositions.map((position) => position.trialId));
 
     const trials = await manager.findBy(Trial, { id: In(trialIds), startListVersion: MoreThan(0) });
-    for (const eventId of new Set(trials.map((trial) => trial.eventId))) {
-      const eventTrialIds = trials.filter((trial) => trial.eventId === eventId).map((trial) => trial.id);
-      const changedOrders: StartOrders = new Map();
-      for (const [trialId, starters] of await findStartOrders(manager, eventTrialIds)) {
-        if (shortenedTrialIds.has(trialId) || getMovedStarters(starters).length > 0) {
-          changedOrders.set(trialId, starters);
-        }
+    if (trials.length === 0) return;
+
+    const changedOrders: StartOrders = new Map();
+    for (const [trialId, starters] of await findStartOrders(
+      manager,
+      trials.map((trial) => trial.id),
+    )) {
+      if (shortenedTrialIds.has(trialId) || getMovedStarters(starters).length > 0) {
+        changedOrders.set(trialId, starters);
       }
-      await saveStartOrders(manager, changedOrders);
     }
+    await saveStartOrders(manager, changedOrders);
   }
 }

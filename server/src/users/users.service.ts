@@ -2,6 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { Language } from '../common/common.schemas.js';
+import { lockEnteredEvents } from '../events/lock-entered-events.js';
+import { lockUser } from './lock-user.js';
 import { User } from './user.entity.js';
 import type { OwnMembership, Profile, ProfileChanges } from './users.schemas.js';
 
@@ -32,7 +34,11 @@ export class UsersService {
   }
 
   async updateProfile(userId: string, changes: ProfileChanges): Promise<Profile> {
-    await this.dataSource.manager.save(User, { id: userId, ...changes });
+    await this.dataSource.transaction(async (manager) => {
+      if (changes.name === undefined) await lockUser(manager, userId);
+      else await lockEnteredEvents(manager, userId);
+      await manager.save(User, { id: userId, ...changes });
+    });
     return this.getProfile(userId);
   }
 

@@ -1,5 +1,6 @@
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import type { RunUpload } from '../../src/runs/run-sync.schemas.js';
+import { waitForLockWaits } from '../support/concurrent-transaction.js';
 import type { TestServer } from '../support/test-server.js';
 
 export const POLL_OPTIONS = { timeout: 30_000 };
@@ -32,9 +33,7 @@ export async function startBlockedSync(
   await lockHolder.sql`SELECT FROM trials WHERE id = ${runs[0]!.trialId} FOR NO KEY UPDATE`;
 
   const status = postRuns(origin, judge, runs);
-  const listBlockedBackends = () => server.manager.sql`
-    SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  await expect.poll(listBlockedBackends, POLL_OPTIONS).toHaveLength(1);
+  await waitForLockWaits(server, 1);
   return { status, releaseLock: () => lockHolder.rollbackTransaction() };
 }
 
