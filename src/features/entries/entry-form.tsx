@@ -56,7 +56,9 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
   const selectedIds = selectedTrials.map((trial) => trial.id);
   const candidateTrials = (level === null ? dog.trials : visibleTrials).filter(isTrialSelectable);
   const checkedTrials = selectedTrials.length > 0 ? selectedTrials : candidateTrials;
-  const blocker = findRemediableBlocker(selectedTrials);
+  // A dog that is blocked in every trial is told so before anything is ticked.
+  const isBlockerRelevant = selectedTrials.length > 0 || checkedTrials.every((trial) => trial.blockers.length > 0);
+  const blocker = isBlockerRelevant ? findRemediableBlocker(checkedTrials) : undefined;
   const blockerText = blocker ? t(`entries.readiness.detail.${blocker}`) : null;
   useAnnouncement(blockerText);
 

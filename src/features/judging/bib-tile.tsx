@@ -17,7 +17,7 @@ export function BibTile({ bib, isProminent = false }: { bib: number | null; isPr
       <Text
         variant={isProminent ? 'largeTitle' : 'headline'}
         color={isProminent ? 'background' : 'textPrimary'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={isProminent ? 1 : 1.2}
       >
         {bib ?? '–'}
       </Text>

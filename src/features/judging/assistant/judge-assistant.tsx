@@ -48,46 +48,49 @@ export function JudgeAssistant({ trial, trials }: { trial: JudgingTrial; trials:
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }, isWide && styles.wideScreen]}
     >
-      {/* Scrolls only in a window shorter than a phone. */}
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.pad}
-        contentContainerStyle={[styles.padContent, { gap, paddingVertical: gap }]}
-      >
-        <AssistantHeader
-          trial={trial}
-          onOpenCourse={() => setOpenSheet('course')}
-          onOpenSync={() => setOpenSheet('sync')}
-        />
-        {openStarter && draft ? (
-          <>
-            <OpenDogCard
-              trial={trial}
-              starter={openStarter}
-              nextStarter={getNextStarter(ring.state, trial.starters, openStarter.entryId)}
-              onPress={() => setOpenSheet('starters')}
-            />
-            <RunPad
-              trial={trial}
-              draft={draft}
-              isKeyboardEnabled={isFocused && openSheet === null}
-              onAction={ring.edit}
-              onConfirm={ring.confirmRun}
-            />
-          </>
-        ) : (
-          <TrialComplete
+      <View style={styles.pad}>
+        {/* Scrolls only when the pad does not fit, and Confirm then stays in view. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.padRow, styles.padContent, { gap, paddingVertical: gap }]}
+        >
+          <AssistantHeader
             trial={trial}
-            nextTrial={getNextTrial(trial, trials)}
-            onOpenList={() => setOpenSheet('starters')}
+            onOpenCourse={() => setOpenSheet('course')}
+            onOpenSync={() => setOpenSheet('sync')}
           />
-        )}
-        <ConfirmBar
-          canConfirm={draft !== null && isRunComplete(scoreRun(toRawRun(draft), trial, trial.model))}
-          onConfirm={ring.confirmRun}
-          onOpenLastDog={lastStarter && (() => ring.open(lastStarter))}
-        />
-      </ScrollView>
+          {openStarter && draft ? (
+            <>
+              <OpenDogCard
+                trial={trial}
+                starter={openStarter}
+                nextStarter={getNextStarter(ring.state, trial.starters, openStarter.entryId)}
+                onPress={() => setOpenSheet('starters')}
+              />
+              <RunPad
+                trial={trial}
+                draft={draft}
+                isKeyboardEnabled={isFocused && openSheet === null}
+                onAction={ring.edit}
+                onConfirm={ring.confirmRun}
+              />
+            </>
+          ) : (
+            <TrialComplete
+              trial={trial}
+              nextTrial={getNextTrial(trial, trials)}
+              onOpenList={() => setOpenSheet('starters')}
+            />
+          )}
+        </ScrollView>
+        <View style={[styles.padRow, { paddingBottom: gap }]}>
+          <ConfirmBar
+            canConfirm={draft !== null && isRunComplete(scoreRun(toRawRun(draft), trial, trial.model))}
+            onConfirm={ring.confirmRun}
+            onOpenLastDog={lastStarter && (() => ring.open(lastStarter))}
+          />
+        </View>
+      </View>
       {isWide && (
         <Column style={styles.aside}>
           <SectionHeader
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   wideScreen: { gap: SPACING.lg, maxHeight: 900, marginVertical: SPACING.lg, paddingRight: SPACING.lg },
   pad: { flex: 3, maxWidth: 520 },
-  padContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  padRow: { paddingHorizontal: SPACING.lg },
+  padContent: { flexGrow: 1 },
   aside: { flex: 2, maxWidth: 400, paddingVertical: SPACING.md },
 });

@@ -60,7 +60,13 @@ function OutcomeToggle({
       border={color}
       onPress={() => onAction({ type: 'mark', mark: outcome })}
     >
-      <PadText variant="bodyStrong" color={isChecked ? 'background' : color} align="center" style={styles.label}>
+      <PadText
+        variant="bodyStrong"
+        color={isChecked ? 'background' : color}
+        align="center"
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
         {t(`sport.runResult.${outcome}`)}
       </PadText>
     </PadButton>
@@ -87,7 +93,7 @@ export function MarkButtons({ run, canUndo, onAction }: MarkButtonsProps): React
           onPress={() => onAction({ type: 'undo' })}
         >
           <Icon name="arrow-undo" size={16} />
-          <PadText variant="bodyStrong" numberOfLines={1} style={styles.label}>
+          <PadText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
             {t('judging.pad.undo')}
           </PadText>
         </PadButton>

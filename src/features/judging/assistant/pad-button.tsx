@@ -16,9 +16,10 @@ export function usePadMetrics(): { isCompact: boolean; gap: number } {
   return { isCompact, gap: isCompact ? SPACING.xs : SPACING.sm };
 }
 
-/** The pad's height is fixed, so its text follows the system font scale only up to 1.2. */
+/** The pad's height is fixed, so its text follows the system font scale only up to 1.2, and not at all when compact. */
 export function PadText(props: TextProps): ReactNode {
-  return <Text maxFontSizeMultiplier={1.2} {...props} />;
+  const { isCompact } = usePadMetrics();
+  return <Text maxFontSizeMultiplier={isCompact ? 1 : 1.2} {...props} />;
 }
 
 interface PadButtonProps extends TouchableProps {

@@ -57,7 +57,13 @@ export function ResultPreview({ timeSeconds, score }: { timeSeconds: number | nu
             </PadText>
           )}
           {!!explanation && (
-            <PadText variant="caption" align="right" numberOfLines={isFinal ? 1 : 2} style={styles.explanation}>
+            <PadText
+              variant="caption"
+              align="right"
+              numberOfLines={isFinal ? 1 : 2}
+              maxFontSizeMultiplier={1}
+              style={styles.explanation}
+            >
               {explanation}
             </PadText>
           )}
