@@ -49,7 +49,7 @@ test("keeps both editors' changes when they edit at once", async ({ page, club }
   await callApi(club.admin, `PUT /events/${id}`, { ...event, contact: 'geral@vouga.example' });
 
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Someone else changed this event')).toBeVisible();
+  await expect(page.getByText('This changed while you were editing')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('Changes saved')).toBeVisible();

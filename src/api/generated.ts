@@ -241,7 +241,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
-          body: queryArg.competitionModelInput,
+          body: queryArg.competitionModelUpdate,
         }),
         invalidatesTags: ['CompetitionModels'],
       }),
@@ -262,7 +262,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
           method: 'PUT',
-          body: queryArg.rankingDefinitionInput,
+          body: queryArg.rankingDefinitionUpdate,
         }),
         invalidatesTags: ['RankingDefinitions'],
       }),
@@ -291,7 +291,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
-          body: queryArg.clubInput,
+          body: queryArg.clubUpdate,
         }),
         invalidatesTags: ['Clubs'],
       }),
@@ -399,7 +399,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PUT',
-          body: queryArg.healthRecordFields,
+          body: queryArg.healthRecordUpdate,
         }),
         invalidatesTags: ['HealthRecords'],
       }),
@@ -1171,7 +1171,7 @@ export type CreateCompetitionModelApiArg = {
 export type UpdateCompetitionModelApiResponse = unknown;
 export type UpdateCompetitionModelApiArg = {
   id: string;
-  competitionModelInput: CompetitionModelInput;
+  competitionModelUpdate: CompetitionModelUpdate;
 };
 export type DeleteCompetitionModelApiResponse = unknown;
 export type DeleteCompetitionModelApiArg = {
@@ -1185,7 +1185,7 @@ export type SaveRankingDefinitionApiResponse = unknown;
 export type SaveRankingDefinitionApiArg = {
   id: string;
   season: number;
-  rankingDefinitionInput: RankingDefinitionInput;
+  rankingDefinitionUpdate: RankingDefinitionUpdate;
 };
 export type DeleteRankingDefinitionApiResponse = unknown;
 export type DeleteRankingDefinitionApiArg = {
@@ -1203,7 +1203,7 @@ export type GetClubApiArg = {
 export type UpdateClubApiResponse = /** status 200  */ ClubProfile;
 export type UpdateClubApiArg = {
   id: string;
-  clubInput: ClubInput;
+  clubUpdate: ClubUpdate;
 };
 export type GetClubWorkspaceApiResponse = /** status 200  */ ClubWorkspace;
 export type GetClubWorkspaceApiArg = {
@@ -1271,7 +1271,7 @@ export type CreateHealthRecordApiArg = {
 export type UpdateHealthRecordApiResponse = /** status 200  */ DogHealthRecord;
 export type UpdateHealthRecordApiArg = {
   id: string;
-  healthRecordFields: HealthRecordFields;
+  healthRecordUpdate: HealthRecordUpdate;
 };
 export type DeleteHealthRecordApiResponse = unknown;
 export type DeleteHealthRecordApiArg = {
@@ -1707,6 +1707,7 @@ export type ProblemCode =
   | 'FORBIDDEN'
   | 'NOT_FOUND'
   | 'CONFLICT'
+  | 'BASE_VALUES_STALE'
   | 'BODY_TOO_LARGE'
   | 'RATE_LIMITED'
   | 'INTERNAL_ERROR'
@@ -1932,6 +1933,15 @@ export type FederationChanges = {
   seasonStartMonth?: number;
   description?: string;
   contact?: string;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    name: string;
+    shortName: string;
+    country: string;
+    timeZone: string;
+    description: string;
+    contact: string;
+  };
 };
 export type FederationSetup = {
   id: string;
@@ -2000,21 +2010,22 @@ export type CompetitionModelInput = {
   maxRefusals: number;
   rankingRule: 'faults_then_time' | 'course_faults_then_time';
 };
-export type SeasonRankingDefinition = {
-  season: number;
-  /** Null when the season has its own definition. */
-  inheritedFromSeason: number | null;
-  definition: {
-    pointsByRank: number[];
-    minimumQualification: 'excellent' | 'very_good' | 'good' | 'not_classified';
-    cleanRunBonus: number;
-    excellentRunBonus: number;
-    bestResultCount: number | null;
+export type CompetitionModelUpdate = {
+  name: string;
+  faultPoints: number;
+  refusalPoints: number;
+  timeFaultPerSecond: number;
+  maxRefusals: number;
+  rankingRule: 'faults_then_time' | 'course_faults_then_time';
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    name: string;
+    faultPoints: number;
+    refusalPoints: number;
+    timeFaultPerSecond: number;
+    maxRefusals: number;
+    rankingRule: 'faults_then_time' | 'course_faults_then_time';
   };
-};
-export type RankingDefinitionList = {
-  /** From the next season back to the first. */
-  items: SeasonRankingDefinition[];
 };
 export type RankingDefinitionInput = {
   pointsByRank: number[];
@@ -2022,6 +2033,31 @@ export type RankingDefinitionInput = {
   cleanRunBonus: number;
   excellentRunBonus: number;
   bestResultCount: number | null;
+};
+export type SeasonRankingDefinition = {
+  season: number;
+  /** Null when the season has its own definition. */
+  inheritedFromSeason: number | null;
+  definition: RankingDefinitionInput;
+};
+export type RankingDefinitionList = {
+  /** From the next season back to the first. */
+  items: SeasonRankingDefinition[];
+};
+export type RankingDefinitionUpdate = {
+  pointsByRank: number[];
+  minimumQualification: 'excellent' | 'very_good' | 'good' | 'not_classified';
+  cleanRunBonus: number;
+  excellentRunBonus: number;
+  bestResultCount: number | null;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    pointsByRank: number[];
+    minimumQualification: 'excellent' | 'very_good' | 'good' | 'not_classified';
+    cleanRunBonus: number;
+    excellentRunBonus: number;
+    bestResultCount: number | null;
+  };
 };
 export type ClubProfile = {
   id: string;
@@ -2043,6 +2079,21 @@ export type ClubInput = {
   region: string;
   description?: string;
   contact?: string;
+};
+export type ClubUpdate = {
+  name: string;
+  country: string;
+  region: string;
+  description?: string;
+  contact?: string;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    name: string;
+    country: string;
+    region: string;
+    description: string;
+    contact: string;
+  };
 };
 export type ClubWorkspace = {
   id: string;
@@ -2119,6 +2170,16 @@ export type DogChanges = {
   heightCm?: number;
   sizeCategory?: SizeCategory;
   shouldRemovePhoto?: boolean;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    name: string;
+    breed: string;
+    sex: DogSex;
+    birthDate: string;
+    microchip: string;
+    heightCm: number;
+    sizeCategory: SizeCategory;
+  };
 };
 export type HealthRecordType = 'vaccination' | 'vet_check' | 'other';
 export type DogHealthRecord = {
@@ -2139,6 +2200,19 @@ export type HealthRecordFields = {
   date: string;
   validUntil?: string | null;
   notes?: string;
+};
+export type HealthRecordUpdate = {
+  type: HealthRecordType;
+  date: string;
+  validUntil?: string | null;
+  notes?: string;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    type: HealthRecordType;
+    date: string;
+    validUntil: string | null;
+    notes: string;
+  };
 };
 export type Level = 1 | 2 | 3;
 export type OwnLicense = {
@@ -2192,6 +2266,11 @@ export type LicenseRejection = {
 export type LicenseAmendment = {
   number: string;
   level: Level | null;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    number: string | null;
+    level: Level | null;
+  };
 };
 export type LicenseRevocation = {
   reason: string;

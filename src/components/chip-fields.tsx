@@ -11,26 +11,33 @@ interface ChipFieldProps<Value, Selection> extends Omit<FieldProps, 'isDisabled'
   onChange: (value: Selection) => void;
 }
 
-/** Chooses one of a few options, all visible. */
-export function RadioChipField<Value>({
+interface ChipGroupProps<Value> extends Omit<FieldProps, 'isDisabled'> {
+  chipRole: 'radio' | 'checkbox';
+  options: Option<Value>[];
+  selectedValues: (Value | null)[];
+  onPress: (value: Value) => void;
+}
+
+function ChipGroup<Value>({
+  chipRole,
   options,
-  value,
-  onChange,
+  selectedValues,
+  onPress,
   label,
   hint,
   error,
-}: ChipFieldProps<Value, Value>): ReactNode {
+}: ChipGroupProps<Value>): ReactNode {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Row wrap role="radiogroup" aria-label={label} style={styles.chips}>
+      <Row wrap role={chipRole === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
-            role="radio"
+            role={chipRole}
             label={option.label}
             icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
+            isSelected={selectedValues.includes(option.value)}
+            onPress={() => onPress(option.value)}
           />
         ))}
       </Row>
@@ -38,36 +45,24 @@ export function RadioChipField<Value>({
   );
 }
 
+/** Chooses one of a few options, all visible. */
+export function RadioChipField<Value>({ value, onChange, ...groupProps }: ChipFieldProps<Value, Value>): ReactNode {
+  return <ChipGroup {...groupProps} chipRole="radio" selectedValues={[value]} onPress={onChange} />;
+}
+
 /** Chooses any number of a few options. The value keeps the order of `options`. */
 export function CheckboxChipField<Value>({
-  options,
   value,
   onChange,
-  label,
-  hint,
-  error,
+  ...groupProps
 }: ChipFieldProps<Value, Value[]>): ReactNode {
   const selection = value ?? [];
 
   function toggleValue(toggledValue: Value): void {
-    const allValues = options.map((option) => option.value);
+    const allValues = groupProps.options.map((option) => option.value);
     onChange(allValues.filter((candidate) => selection.includes(candidate) !== (candidate === toggledValue)));
   }
-  return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Row wrap role="group" aria-label={label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="checkbox"
-            label={option.label}
-            isSelected={selection.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
-  );
+  return <ChipGroup {...groupProps} chipRole="checkbox" selectedValues={selection} onPress={toggleValue} />;
 }
 
 const styles = StyleSheet.create({ chips: { rowGap: 0 } });

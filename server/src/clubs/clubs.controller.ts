@@ -6,6 +6,8 @@ import {
   clubInputSchema,
   type ClubProfile,
   clubProfileSchema,
+  type ClubUpdate,
+  clubUpdateSchema,
   type ClubWorkspace,
   clubWorkspaceSchema,
 } from './clubs.schemas.js';
@@ -42,8 +44,8 @@ export class ClubsController {
   updateClub(
     @CurrentUserId() userId: string,
     @IdParam() clubId: string,
-    @Body({ schema: clubInputSchema }) input: ClubInput,
+    @Body({ schema: clubUpdateSchema }) update: ClubUpdate,
   ): Promise<ClubProfile> {
-    return this.clubsService.updateClub(userId, clubId, input);
+    return this.clubsService.updateClub(userId, clubId, update);
   }
 }

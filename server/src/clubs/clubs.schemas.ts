@@ -7,6 +7,7 @@ import {
   longTextSchema,
   nameSchema,
 } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { isValidRegion } from '../domain/regions.js';
 import { AFFILIATION_STATUSES } from './club.entity.js';
 
@@ -48,6 +49,11 @@ export const clubInputSchema = z
   .refine(({ country, region }) => isValidRegion(country, region), { path: ['region'] })
   .meta({ id: 'ClubInput' });
 export type ClubInput = z.output<typeof clubInputSchema>;
+
+export const clubUpdateSchema = clubInputSchema
+  .safeExtend({ base: createBaseSchema(clubFieldsSchema.omit({ id: true }).shape) })
+  .meta({ id: 'ClubUpdate' });
+export type ClubUpdate = z.output<typeof clubUpdateSchema>;
 
 export const affiliationInputSchema = z.object({ federationId: idSchema }).meta({ id: 'AffiliationInput' });
 export type AffiliationInput = z.output<typeof affiliationInputSchema>;

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { AccessService } from '../memberships/access.service.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { Club } from './club.entity.js';
-import type { ClubInput, ClubProfile, ClubWorkspace } from './clubs.schemas.js';
+import type { ClubInput, ClubProfile, ClubUpdate, ClubWorkspace } from './clubs.schemas.js';
+import { lockClub } from './lock-club.js';
 
 @Injectable()
 export class ClubsService {
@@ -43,9 +45,12 @@ export class ClubsService {
     return Object.assign(await this.loadClub(clubId), { memberCount });
   }
 
-  async updateClub(userId: string, clubId: string, input: ClubInput): Promise<ClubProfile> {
+  async updateClub(userId: string, clubId: string, { base, ...input }: ClubUpdate): Promise<ClubProfile> {
     await this.accessService.assertPermission(userId, clubId, 'club:manage');
-    await this.dataSource.manager.update(Club, clubId, input);
+    await this.dataSource.transaction(async (manager) => {
+      assertNoLostUpdate(await lockClub(manager, clubId), base, input);
+      await manager.update(Club, clubId, input);
+    });
     return this.getClub(clubId);
   }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, nameSchema, sizeCategorySchema } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { HEIGHT_RANGE_CM, MICROCHIP_PATTERN, normalizeMicrochip } from '../domain/dogs.js';
 import { SEXES } from './dog.entity.js';
 
@@ -49,5 +50,8 @@ export type NewDog = z.output<typeof newDogSchema>;
 export const dogChangesSchema = z
   .object({ ...dogFields, shouldRemovePhoto: z.boolean() })
   .partial()
+  .extend({
+    base: createBaseSchema(dogProfileSchema.omit({ id: true, photoUrl: true, vaccinationEndDate: true }).shape),
+  })
   .meta({ id: 'DogChanges' });
 export type DogChanges = z.output<typeof dogChangesSchema>;

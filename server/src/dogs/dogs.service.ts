@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { isConstraintViolation } from '../database/database-errors.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { describeDog, describeDogs } from './describe-dogs.js';
@@ -76,12 +77,13 @@ export class DogsService {
 
   async updateDog(ownerId: string, dogId: string, changes: DogChanges, photo?: Buffer): Promise<OwnDog> {
     const now = this.clock.now();
-    const { shouldRemovePhoto, ...fields } = changes;
+    const { base, shouldRemovePhoto, ...fields } = changes;
     if (fields.birthDate) assertDateNotInFuture('birthDate', fields.birthDate, now);
     const jpegData = photo && (await encodePhoto(photo));
 
     await this.dataSource.transaction(async (manager) => {
       const dog = await describeDog(manager, await lockOwnDog(manager, ownerId, dogId), now);
+      assertNoLostUpdate(dog, base, fields);
       assertLockedFieldsUnchanged(dog, fields);
       await manager.save(Dog, { id: dogId, ...fields }).catch(rethrowDuplicateMicrochip);
       if (jpegData || shouldRemovePhoto) await replacePhoto(manager, dogId, jpegData);

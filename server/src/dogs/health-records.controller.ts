@@ -8,6 +8,8 @@ import {
   healthRecordFieldsSchema,
   type HealthRecordList,
   healthRecordListSchema,
+  type HealthRecordUpdate,
+  healthRecordUpdateSchema,
 } from './health-records.schemas.js';
 import { HealthRecordsService } from './health-records.service.js';
 
@@ -36,9 +38,9 @@ export class HealthRecordsController {
   updateHealthRecord(
     @CurrentUserId() userId: string,
     @IdParam() recordId: string,
-    @Body({ schema: healthRecordFieldsSchema }) fields: HealthRecordFields,
+    @Body({ schema: healthRecordUpdateSchema }) update: HealthRecordUpdate,
   ): Promise<DogHealthRecord> {
-    return this.healthRecordsService.updateRecord(userId, recordId, fields);
+    return this.healthRecordsService.updateRecord(userId, recordId, update);
   }
 
   @Delete('health-records/:id')

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, longTextSchema } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { HEALTH_RECORD_TYPES } from './health-record.entity.js';
 
 const healthRecordTypeSchema = z.enum(HEALTH_RECORD_TYPES).meta({ id: 'HealthRecordType' });
@@ -35,3 +36,8 @@ export const healthRecordFieldsSchema = z
   })
   .meta({ id: 'HealthRecordFields' });
 export type HealthRecordFields = z.output<typeof healthRecordFieldsSchema>;
+
+export const healthRecordUpdateSchema = healthRecordFieldsSchema
+  .safeExtend({ base: createBaseSchema(dogHealthRecordSchema.omit({ id: true, dogId: true, endDate: true }).shape) })
+  .meta({ id: 'HealthRecordUpdate' });
+export type HealthRecordUpdate = z.output<typeof healthRecordUpdateSchema>;

@@ -1,8 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { HealthRecord } from './health-record.entity.js';
-import type { DogHealthRecord, HealthRecordFields, HealthRecordList } from './health-records.schemas.js';
+import type {
+  DogHealthRecord,
+  HealthRecordFields,
+  HealthRecordList,
+  HealthRecordUpdate,
+} from './health-records.schemas.js';
 import { getOwnDog, lockOwnDog } from './own-dog.js';
 import { assertDateNotInFuture } from './past-date.js';
 import { getVaccinationEndDate } from './vaccinations.js';
@@ -37,12 +43,15 @@ export class HealthRecordsService {
     });
   }
 
-  async updateRecord(ownerId: string, recordId: string, fields: HealthRecordFields): Promise<DogHealthRecord> {
-    const { manager } = this.dataSource;
-    const { dogId } = await getOwnRecord(manager, ownerId, recordId);
-    assertDateNotInFuture('date', fields.date, this.clock.now());
-    await manager.update(HealthRecord, recordId, fields);
-    return toDogHealthRecord({ ...fields, id: recordId, dogId });
+  updateRecord(ownerId: string, recordId: string, { base, ...fields }: HealthRecordUpdate): Promise<DogHealthRecord> {
+    return this.dataSource.transaction(async (manager) => {
+      const { dogId } = await getOwnRecord(manager, ownerId, recordId);
+      await lockOwnDog(manager, ownerId, dogId);
+      assertDateNotInFuture('date', fields.date, this.clock.now());
+      assertNoLostUpdate(await getOwnRecord(manager, ownerId, recordId), base, fields);
+      await manager.update(HealthRecord, recordId, fields);
+      return toDogHealthRecord({ ...fields, id: recordId, dogId });
+    });
   }
 
   async deleteRecord(ownerId: string, recordId: string): Promise<void> {

@@ -6,6 +6,8 @@ import {
   competitionModelInputSchema,
   type CompetitionModelList,
   competitionModelListSchema,
+  type CompetitionModelUpdate,
+  competitionModelUpdateSchema,
 } from './competition-models.schemas.js';
 import { CompetitionModelsService } from './competition-models.service.js';
 
@@ -35,9 +37,9 @@ export class CompetitionModelsController {
   updateCompetitionModel(
     @CurrentUserId() userId: string,
     @IdParam() modelId: string,
-    @Body({ schema: competitionModelInputSchema }) input: CompetitionModelInput,
+    @Body({ schema: competitionModelUpdateSchema }) update: CompetitionModelUpdate,
   ): Promise<void> {
-    return this.competitionModelsService.updateModel(userId, modelId, input);
+    return this.competitionModelsService.updateModel(userId, modelId, update);
   }
 
   @Delete('competition-models/:id')

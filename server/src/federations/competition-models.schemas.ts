@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { FEDERATION_LIMITS } from '../domain/federation-limits.js';
 import { RANKING_RULES } from '../scoring/rank-runs.js';
 
@@ -17,7 +18,14 @@ export const competitionModelInputSchema = z
   .meta({ id: 'CompetitionModelInput' });
 export type CompetitionModelInput = z.output<typeof competitionModelInputSchema>;
 
-const competitionModelDetailsSchema = competitionModelInputSchema
+const storedModelSchema = competitionModelInputSchema.extend({ name: z.string() });
+
+export const competitionModelUpdateSchema = competitionModelInputSchema
+  .extend({ base: createBaseSchema(storedModelSchema.shape) })
+  .meta({ id: 'CompetitionModelUpdate' });
+export type CompetitionModelUpdate = z.output<typeof competitionModelUpdateSchema>;
+
+const competitionModelDetailsSchema = storedModelSchema
   .extend({
     id: idSchema,
     isInUse: z.boolean().describe('A trial uses the model, so it cannot be deleted.'),

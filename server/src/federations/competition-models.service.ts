@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
@@ -9,6 +10,7 @@ import type {
   CompetitionModelDetails,
   CompetitionModelInput,
   CompetitionModelList,
+  CompetitionModelUpdate,
 } from './competition-models.schemas.js';
 import { lockFederation } from './lock-federation.js';
 
@@ -40,9 +42,10 @@ export class CompetitionModelsService {
     await this.dataSource.manager.insert(CompetitionModel, { ...input, federationId, createdAt: this.clock.now() });
   }
 
-  updateModel(userId: string, modelId: string, input: CompetitionModelInput): Promise<void> {
+  updateModel(userId: string, modelId: string, { base, ...input }: CompetitionModelUpdate): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const model = await this.lockManagedModel(manager, userId, modelId);
+      assertNoLostUpdate(model, base, input);
       // The update precedes the check because its revision trigger locks the model's trials against a publication.
       await manager.update(CompetitionModel, modelId, input);
       const changesScoring = SCORING_FIELDS.some((field) => input[field] !== model[field]);

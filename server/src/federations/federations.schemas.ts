@@ -7,6 +7,7 @@ import {
   nameSchema,
   timeZoneSchema,
 } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { FEDERATION_LIMITS } from '../domain/federation-limits.js';
 import { LICENSE_REGIMES } from './federation.entity.js';
 
@@ -58,6 +59,18 @@ export type NewFederation = z.output<typeof newFederationSchema>;
 export const federationChangesSchema = newFederationSchema
   .extend({ description: longTextSchema, contact: lineSchema })
   .partial()
+  .extend({
+    base: createBaseSchema(
+      federationProfileSchema.pick({
+        name: true,
+        shortName: true,
+        country: true,
+        timeZone: true,
+        description: true,
+        contact: true,
+      }).shape,
+    ),
+  })
   .meta({ id: 'FederationChanges' });
 export type FederationChanges = z.output<typeof federationChangesSchema>;
 

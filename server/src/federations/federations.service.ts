@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { Club } from '../clubs/club.entity.js';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { License } from '../licenses/license.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { Membership } from '../memberships/membership.entity.js';
@@ -84,10 +85,15 @@ export class FederationsService {
     };
   }
 
-  updateFederation(userId: string, federationId: string, changes: FederationChanges): Promise<FederationProfile> {
+  updateFederation(
+    userId: string,
+    federationId: string,
+    { base, ...changes }: FederationChanges,
+  ): Promise<FederationProfile> {
     return this.dataSource.transaction(async (manager) => {
       const federation = await lockFederation(manager, federationId);
       await this.accessService.assertPermission(userId, federationId, 'federation:manage', manager);
+      assertNoLostUpdate(federation, base, changes);
       const { seasonStartMonth = federation.seasonStartMonth, licenseRegime } = changes;
       const isSeasonStartChanged = seasonStartMonth !== federation.seasonStartMonth;
       if (isSeasonStartChanged && (await hasApprovedAnyLicense(manager, federationId))) {

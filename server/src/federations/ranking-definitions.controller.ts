@@ -2,10 +2,10 @@ import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
 import {
-  type RankingDefinitionInput,
-  rankingDefinitionInputSchema,
   type RankingDefinitionList,
   rankingDefinitionListSchema,
+  type RankingDefinitionUpdate,
+  rankingDefinitionUpdateSchema,
   seasonParamSchema,
 } from './ranking-definitions.schemas.js';
 import { RankingDefinitionsService } from './ranking-definitions.service.js';
@@ -29,9 +29,9 @@ export class RankingDefinitionsController {
     @CurrentUserId() userId: string,
     @IdParam() federationId: string,
     @Param('season', { schema: seasonParamSchema }) season: number,
-    @Body({ schema: rankingDefinitionInputSchema }) input: RankingDefinitionInput,
+    @Body({ schema: rankingDefinitionUpdateSchema }) update: RankingDefinitionUpdate,
   ): Promise<void> {
-    return this.rankingDefinitionsService.saveDefinition(userId, federationId, season, input);
+    return this.rankingDefinitionsService.saveDefinition(userId, federationId, season, update);
   }
 
   @Delete(':season')

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { createBaseSchema } from '../common/lost-update.js';
 import { FEDERATION_LIMITS } from '../domain/federation-limits.js';
 
 const rankingPointsSchema = z.int().min(0).max(FEDERATION_LIMITS.rankingPoints);
 
 export const seasonParamSchema = z.coerce.number().int().min(1900).max(2200);
 
-export const rankingDefinitionInputSchema = z
+const rankingDefinitionInputSchema = z
   .object({
     pointsByRank: z.array(rankingPointsSchema).min(1).max(FEDERATION_LIMITS.rankCount),
     minimumQualification: z.enum(['excellent', 'very_good', 'good', 'not_classified']),
@@ -14,13 +15,17 @@ export const rankingDefinitionInputSchema = z
     bestResultCount: z.int().min(1).max(FEDERATION_LIMITS.bestResultCount).nullable(),
   })
   .meta({ id: 'RankingDefinitionInput' });
-export type RankingDefinitionInput = z.output<typeof rankingDefinitionInputSchema>;
+
+export const rankingDefinitionUpdateSchema = rankingDefinitionInputSchema
+  .extend({ base: createBaseSchema(rankingDefinitionInputSchema.shape) })
+  .meta({ id: 'RankingDefinitionUpdate' });
+export type RankingDefinitionUpdate = z.output<typeof rankingDefinitionUpdateSchema>;
 
 const seasonRankingDefinitionSchema = z
   .object({
     season: z.number(),
     inheritedFromSeason: z.number().nullable().describe('Null when the season has its own definition.'),
-    definition: z.object(rankingDefinitionInputSchema.shape),
+    definition: rankingDefinitionInputSchema,
   })
   .meta({ id: 'SeasonRankingDefinition' });
 export type SeasonRankingDefinition = z.input<typeof seasonRankingDefinitionSchema>;

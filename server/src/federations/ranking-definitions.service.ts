@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { getCurrentSeason } from './current-season.js';
@@ -9,8 +10,8 @@ import { findRankingDefinition } from './find-ranking-definition.js';
 import { lockFederation } from './lock-federation.js';
 import { RankingDefinition } from './ranking-definition.entity.js';
 import type {
-  RankingDefinitionInput,
   RankingDefinitionList,
+  RankingDefinitionUpdate,
   SeasonRankingDefinition,
 } from './ranking-definitions.schemas.js';
 
@@ -43,16 +44,23 @@ export class RankingDefinitionsService {
     return { items };
   }
 
-  saveDefinition(userId: string, federationId: string, season: number, input: RankingDefinitionInput): Promise<void> {
+  saveDefinition(
+    userId: string,
+    federationId: string,
+    season: number,
+    { base, ...input }: RankingDefinitionUpdate,
+  ): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const federation = await lockFederation(manager, federationId);
       await this.accessService.assertPermission(userId, federationId, 'federation:manage', manager);
-      if (season > this.getNextSeason(federation) || !(await findRankingDefinition(manager, federationId, season))) {
+      const definition = await findRankingDefinition(manager, federationId, season);
+      if (season > this.getNextSeason(federation) || !definition) {
         throw new ProblemException(
           'RANKING_SEASON_OUT_OF_RANGE',
           `season ${season} is not between the first defined season and the next season.`,
         );
       }
+      assertNoLostUpdate(definition, base, input);
       await manager.upsert(RankingDefinition, { ...input, federationId, season }, ['federationId', 'season']);
     });
   }

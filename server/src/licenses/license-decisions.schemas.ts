@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, levelSchema, longTextSchema } from '../common/common.schemas.js';
+import { createBaseSchema } from '../common/lost-update.js';
 import { LICENSE_NUMBER_MAX_LENGTH, LICENSES_PER_DECISION } from '../domain/licenses.js';
 
 const licenseIdsSchema = z.array(idSchema).min(1).max(LICENSES_PER_DECISION);
@@ -32,7 +33,11 @@ export const licenseDecisionOutcomeSchema = z
 export type LicenseDecisionOutcome = z.input<typeof licenseDecisionOutcomeSchema>;
 
 export const licenseAmendmentSchema = z
-  .object({ number: licenseNumberSchema, level: levelSchema.nullable() })
+  .object({
+    number: licenseNumberSchema,
+    level: levelSchema.nullable(),
+    base: createBaseSchema({ number: z.string().nullable(), level: levelSchema.nullable() }),
+  })
   .meta({ id: 'LicenseAmendment' });
 export type LicenseAmendment = z.output<typeof licenseAmendmentSchema>;
 

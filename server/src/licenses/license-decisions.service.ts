@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, type FindOptionsWhere, In, MoreThanOrEqual } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { groupBy } from '../common/group-by.js';
+import { assertNoLostUpdate } from '../common/lost-update.js';
 import { isConstraintViolation } from '../database/database-errors.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import type { Federation } from '../federations/federation.entity.js';
@@ -98,9 +99,10 @@ export class LicenseDecisionsService {
     });
   }
 
-  async amendLicense(officerId: string, licenseId: string, amendment: LicenseAmendment): Promise<void> {
+  async amendLicense(officerId: string, licenseId: string, { base, ...amendment }: LicenseAmendment): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       const { license, subject } = await this.lockApprovedLicense(manager, officerId, licenseId);
+      assertNoLostUpdate(license, base, amendment);
       if (license.number === amendment.number && license.level === amendment.level) return;
 
       await manager.update(License, licenseId, amendment).catch(rethrowDuplicateNumber);

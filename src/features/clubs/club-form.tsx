@@ -1,90 +1,77 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ClubInput, ClubProfile } from '@/api/generated';
 import { Button } from '@/components/button';
-import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
-import { TextField } from '@/components/text-field';
-import { CountryField, RegionField } from '@/features/common/location-fields';
-import { useFieldRules } from '@/features/common/use-field-rules';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
+import { CountryRegionFields } from '@/features/common/location-fields';
+import { NameField } from '@/features/common/name-field';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createFormatter } from '@/i18n/formatter';
 import { PublicPageFields } from './public-page-fields';
+
+type ClubValues = Required<ClubInput>;
 
 interface ClubFormProps {
   title: string;
   eyebrow: string;
   submitLabel: string;
-  defaultValues: Required<ClubInput>;
-  onSave: (input: ClubInput) => Promise<ClubProfile>;
+  /** The stored club, or the initial values of a new one. */
+  club: ClubValues;
+  onSave: (values: ClubValues, base: ClubValues) => Promise<ClubProfile>;
   onSaved: (club: ClubProfile) => unknown;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-export function ClubForm({
-  title,
-  eyebrow,
-  submitLabel,
-  defaultValues,
-  onSave,
-  onSaved,
-  children,
-}: ClubFormProps): ReactNode {
+function toClubValues({ name, country, region, contact, description }: ClubValues): ClubValues {
+  return { name, country, region, contact, description };
+}
+
+function describeFields(t: TFunction, club: ClubValues): Record<keyof ClubValues, FieldDescription> {
+  const format = createFormatter(t);
+  return {
+    name: { label: t('clubs.form.name'), text: club.name },
+    country: { label: t('common.country'), text: format.country(club.country) },
+    region: { label: t('common.region'), text: format.region(club.region) },
+    contact: { label: t('clubs.form.contact'), text: club.contact },
+    description: { label: t('clubs.form.description'), text: club.description },
+  };
+}
+
+export function ClubForm({ title, eyebrow, submitLabel, club, onSave, onSaved, children }: ClubFormProps): ReactNode {
   const { t } = useTranslation();
-  const rules = useFieldRules();
-  const form = useForm({ defaultValues });
-  const { control } = form;
-  const country = useWatch({ control, name: 'country' });
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(club, toClubValues);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
-    const club = await onSave(values);
+  async function saveClub(values: ClubValues): Promise<void> {
+    const savedClub = await onSave(values, toClubValues(baseRecord));
     disableDiscardGuard();
-    await onSaved(club);
-  });
-
-  function changeCountry(newCountry: string): void {
-    if (newCountry !== country) form.setValue('region', '');
-    form.setValue('country', newCountry, { shouldDirty: true, shouldValidate: true });
+    await onSaved(savedClub);
   }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveClub, handleStaleError);
 
   return (
     <Screen
       eyebrow={eyebrow}
       title={title}
       backIcon="close"
-      footer={<Button label={submitLabel} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseRecord)[name]} />
+          <Button label={submitLabel} requiresConnection isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
       {children}
-      <FormField
-        control={control}
-        name="name"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('clubs.form.name')}
-            autoCapitalize="words"
-            autoComplete="organization"
-            enterKeyHint="done"
-          />
-        )}
-      />
-      <FormField
-        control={control}
-        name="country"
-        rules={rules.required}
-        render={(field) => <CountryField {...field} onChange={changeCountry} />}
-      />
-      <FormField
-        control={control}
-        name="region"
-        rules={rules.name}
-        render={(field) => <RegionField {...field} country={country} />}
-      />
+      <NameField control={form.control} name="name" label={t('clubs.form.name')} autoComplete="organization" />
       <FormProvider {...form}>
+        <CountryRegionFields />
         <PublicPageFields />
       </FormProvider>
     </Screen>

@@ -29,13 +29,13 @@ export function ClubProfileScreen({ clubId }: { clubId: string }): ReactNode {
   }
   return (
     <QueryScreen query={query} title={title} skeleton="rows">
-      {({ name, country, region, contact, description }) => (
+      {(club) => (
         <ClubForm
-          eyebrow={name}
+          eyebrow={club.name}
           title={title}
           submitLabel={t('common.save')}
-          defaultValues={{ name, country, region, contact, description }}
-          onSave={(clubInput) => updateClub({ id: clubId, clubInput }).unwrap()}
+          club={club}
+          onSave={(values, base) => updateClub({ id: clubId, clubUpdate: { ...values, base } }).unwrap()}
           onSaved={closeForm}
         />
       )}

@@ -23,7 +23,7 @@ export function NewClubScreen(): ReactNode {
       eyebrow={t('clubs.new.eyebrow')}
       title={t('clubs.new.title')}
       submitLabel={t('clubs.new.submit')}
-      defaultValues={{ name: '', country: profile?.country ?? '', region: '', contact: '', description: '' }}
+      club={{ name: '', country: profile?.country ?? '', region: '', contact: '', description: '' }}
       onSave={(clubInput) => createClub({ clubInput }).unwrap()}
       onSaved={openClub}
     >

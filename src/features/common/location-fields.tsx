@@ -1,10 +1,14 @@
 import { getRegionCodes } from '@domain/regions';
 import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldPair } from '@/components/field-pair';
+import { FormField } from '@/components/form-field';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
 import { useFormat } from '@/hooks/use-format';
 import { en } from '@/i18n/locales/en/resources';
+import { useFieldRules } from './use-field-rules';
 
 const FIRST_COUNTRIES = ['PT', 'ES'];
 
@@ -26,7 +30,7 @@ export function CountryField({ value, onChange, error }: LocationFieldProps): Re
 }
 
 /** A list in Portugal and Spain; free text in any other `country`. */
-export function RegionField({ country, value, onChange, error }: LocationFieldProps & { country: string }): ReactNode {
+function RegionField({ country, value, onChange, error }: LocationFieldProps & { country: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const options = getRegionCodes(country)
@@ -37,5 +41,39 @@ export function RegionField({ country, value, onChange, error }: LocationFieldPr
     <SelectField {...field} options={options} />
   ) : (
     <TextField {...field} autoCapitalize="words" />
+  );
+}
+
+/** The `country` and `region` of a form. Another country clears the region. Needs a `FormProvider`. */
+export function CountryRegionFields({ onRegionChange }: { onRegionChange?: (region: string) => void }): ReactNode {
+  const rules = useFieldRules();
+  const { control, setValue } = useFormContext<{ country: string; region: string }>();
+  const country = useWatch({ control, name: 'country' });
+
+  function changeCountry(newCountry: string): void {
+    if (newCountry !== country) setValue('region', '', { shouldDirty: true });
+    setValue('country', newCountry, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function changeRegion(region: string): void {
+    setValue('region', region, { shouldDirty: true, shouldValidate: true });
+    onRegionChange?.(region);
+  }
+
+  return (
+    <FieldPair>
+      <FormField
+        control={control}
+        name="country"
+        rules={rules.required}
+        render={(field) => <CountryField {...field} onChange={changeCountry} />}
+      />
+      <FormField
+        control={control}
+        name="region"
+        rules={rules.name}
+        render={(field) => <RegionField {...field} country={country} onChange={changeRegion} />}
+      />
+    </FieldPair>
   );
 }

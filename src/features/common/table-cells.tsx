@@ -15,6 +15,15 @@ export function Cell({ flex, children }: { flex: number; children: ReactNode }):
   );
 }
 
+/** A cell of secondary text. */
+export function TextCell({ flex, text }: { flex: number; text: string | null }): ReactNode {
+  return (
+    <Cell flex={flex}>
+      <Text color="textSecondary">{text ?? EMPTY_CELL_TEXT}</Text>
+    </Cell>
+  );
+}
+
 export function HeaderCell({ flex, label }: { flex: number; label: string }): ReactNode {
   return (
     <Cell flex={flex}>

@@ -1,6 +1,5 @@
 import { MICROCHIP_PATTERN, normalizeMicrochip } from '@domain/dogs';
-import { type ReactNode, useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DogSex, type OwnDog, useGetDogQuery } from '@/api/generated';
 import { Button } from '@/components/button';
@@ -10,9 +9,12 @@ import { FormField } from '@/components/form-field';
 import type { Option } from '@/components/option';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { ConflictCallout } from '@/features/common/conflict-callout';
+import { NameField } from '@/features/common/name-field';
 import { QueryScreen } from '@/features/common/query-view';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormat } from '@/hooks/use-format';
 import { toCalendarDate } from '@/lib/dates';
@@ -21,7 +23,7 @@ import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
 import { BreedField } from './breed-field';
 import { DeleteDogButton } from './delete-dog-button';
-import { EMPTY_DOG_FORM, toDogFormValues, toNewDog } from './dog-form-values';
+import { describeDogFields, type DogFormValues, EMPTY_DOG_FORM, toDogFormValues, toNewDog } from './dog-form-values';
 import { PhotoField } from './photo-field';
 import { SizeFields } from './size-fields';
 import { usePastDateRule } from './use-past-date-rule';
@@ -34,22 +36,26 @@ export function DogFormScreen({ dog }: { dog?: OwnDog }): ReactNode {
   const { apiUrl } = useDependencies();
   const rules = useFieldRules();
   const pastDateRule = usePastDateRule();
-  const saveDog = useSaveDog(dog?.id);
-  const [defaultValues] = useState(dog ? toDogFormValues(dog, apiUrl, format) : EMPTY_DOG_FORM);
-  const form = useForm({ defaultValues });
+  const toValues = (storedDog: OwnDog | undefined): DogFormValues =>
+    storedDog ? toDogFormValues(storedDog, apiUrl, format) : EMPTY_DOG_FORM;
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(dog, toValues);
   const { control } = form;
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const saveDog = useSaveDog(baseRecord);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm(): void {
     navigateBack(dog ? `/dogs/${dog.id}` : '/dogs');
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
-    const { name } = await saveDog(toNewDog(values), values.photo === defaultValues.photo ? undefined : values.photo);
+  async function saveValues(values: DogFormValues): Promise<void> {
+    const isPhotoChanged = values.photo !== toValues(baseRecord).photo;
+    const { name } = await saveDog(toNewDog(values), isPhotoChanged ? values.photo : undefined);
     showToast({ tone: 'success', message: dog ? t('common.saved') : t('dogs.form.added', { name }) });
     disableDiscardGuard();
     closeForm();
-  });
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveValues, handleStaleError);
 
   const sexOptions: Option<DogSex>[] = [
     { value: 'F', label: t('dogs.sex.F'), icon: 'female' },
@@ -61,29 +67,33 @@ export function DogFormScreen({ dog }: { dog?: OwnDog }): ReactNode {
       onBack={closeForm}
       eyebrow={dog?.name ?? t('dogs.list.title')}
       title={t(dog ? 'dogs.editDog' : 'dogs.form.newTitle')}
-      footer={<Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          {baseRecord && (
+            <ConflictCallout
+              names={conflictingNames}
+              describeField={(name) => describeDogFields(t, baseRecord)[name]}
+            />
+          )}
+          <Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
       <FormField
         control={control}
         name="photo"
         render={({ value, onChange, error }) => <PhotoField value={value} onChange={onChange} error={error} />}
       />
-      <FormField
+      <NameField
         control={control}
         name="name"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('dogs.fields.name')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('breed')}
-          />
-        )}
+        label={t('dogs.fields.name')}
+
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('breed')}
       />
       <FormField control={control} name="breed" rules={rules.name} render={(field) => <BreedField {...field} />} />
       <FormField

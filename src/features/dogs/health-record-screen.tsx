@@ -1,5 +1,6 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   type DogHealthRecord,
@@ -16,17 +17,43 @@ import { DateField } from '@/components/date-field';
 import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
 import { AccessRefusal, QueryScreen } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createFormatter } from '@/i18n/formatter';
 import { requestConfirmation } from '@/lib/confirmation';
 import { toCalendarDate } from '@/lib/dates';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
 import { HEALTH_RECORD_ICONS, HEALTH_RECORD_TYPES } from './health-record-types';
 import { usePastDateRule } from './use-past-date-rule';
+
+interface RecordValues extends Pick<DogHealthRecord, 'type' | 'date' | 'notes'> {
+  validUntil: string;
+}
+
+function toRecordValues(record: DogHealthRecord | undefined): RecordValues {
+  return {
+    type: record?.type ?? 'vaccination',
+    date: record?.date ?? toCalendarDate(new Date()),
+    validUntil: record?.validUntil ?? '',
+    notes: record?.notes ?? '',
+  };
+}
+
+function describeFields(t: TFunction, record: DogHealthRecord): Record<keyof RecordValues, FieldDescription> {
+  const format = createFormatter(t);
+  return {
+    type: { label: t('dogs.health.type'), text: t(`dogs.health.types.${record.type}`) },
+    date: { label: t('dogs.health.date'), text: format.date(record.date) },
+    validUntil: { label: t('dogs.health.validUntil'), text: record.validUntil ? format.date(record.validUntil) : '' },
+    notes: { label: t('dogs.health.notes'), text: record.notes },
+  };
+}
 
 function HealthRecordForm({ dog, record }: { dog: OwnDog; record?: DogHealthRecord }): ReactNode {
   const { t } = useTranslation();
@@ -36,17 +63,10 @@ function HealthRecordForm({ dog, record }: { dog: OwnDog; record?: DogHealthReco
   const [updateRecord] = useUpdateHealthRecordMutation();
   const [deleteRecord] = useDeleteHealthRecordMutation();
   const today = toCalendarDate(new Date());
-  const form = useForm({
-    defaultValues: {
-      type: record?.type ?? 'vaccination',
-      date: record?.date ?? today,
-      validUntil: record?.validUntil ?? '',
-      notes: record?.notes ?? '',
-    },
-  });
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(record, toRecordValues);
   const { control } = form;
   const [type, date] = useWatch({ control, name: ['type', 'date'] });
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm(message: string): void {
     showToast({ tone: 'success', message });
@@ -54,15 +74,16 @@ function HealthRecordForm({ dog, record }: { dog: OwnDog; record?: DogHealthReco
     navigateBack(`/dogs/${dog.id}`);
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
+  async function saveRecord(values: RecordValues): Promise<void> {
     const healthRecordFields = { ...values, validUntil: values.validUntil || null };
     const request = record
-      ? updateRecord({ id: record.id, healthRecordFields })
+      ? updateRecord({ id: record.id, healthRecordUpdate: { ...healthRecordFields, base: baseRecord } })
       : createRecord({ id: dog.id, healthRecordFields });
     await request.unwrap();
     closeForm(t('dogs.health.saved'));
-  });
+  }
 
+  const { submit, isSubmitting } = useFormSubmit(form, saveRecord, handleStaleError);
   const deletion = useAction(async (recordId: string) => {
     const isConfirmed = await requestConfirmation({
       title: t('dogs.health.deleteTitle'),
@@ -86,7 +107,14 @@ function HealthRecordForm({ dog, record }: { dog: OwnDog; record?: DogHealthReco
       onBack={() => navigateBack(`/dogs/${dog.id}`)}
       eyebrow={dog.name}
       title={t(record ? 'dogs.health.editTitle' : 'dogs.health.newTitle')}
-      footer={<Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          {baseRecord && (
+            <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseRecord)[name]} />
+          )}
+          <Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
       <FormField
         control={control}

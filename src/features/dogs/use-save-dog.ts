@@ -1,9 +1,16 @@
-import { api, type NewDog, type OwnDog, useCreateDogMutation, useUpdateDogMutation } from '@/api/generated';
+import {
+  api,
+  type DogChanges,
+  type NewDog,
+  type OwnDog,
+  useCreateDogMutation,
+  useUpdateDogMutation,
+} from '@/api/generated';
 import { appendPhoto } from './append-photo';
 
 interface DogUpload {
   dogId: string | undefined;
-  fields: NewDog;
+  fields: DogChanges;
   photoUri: string;
 }
 
@@ -27,15 +34,15 @@ const { useUploadDogMutation } = api.injectEndpoints({
 /** `newPhotoUri` is a local file, an empty string to remove the photo, or undefined to keep it. */
 type SaveDog = (fields: NewDog, newPhotoUri: string | undefined) => Promise<OwnDog>;
 
-/** Returns a function that creates a dog, or updates `dogId`, in one request with its photo. */
-export function useSaveDog(dogId: string | undefined): SaveDog {
+/** Returns a function that creates a dog, or updates `base`, in one request with its photo. */
+export function useSaveDog(base: OwnDog | undefined): SaveDog {
   const [createDog] = useCreateDogMutation();
   const [updateDog] = useUpdateDogMutation();
   const [uploadDog] = useUploadDogMutation();
 
   return (fields, newPhotoUri) => {
-    if (newPhotoUri) return uploadDog({ dogId, fields, photoUri: newPhotoUri }).unwrap();
-    if (!dogId) return createDog({ newDog: fields }).unwrap();
-    return updateDog({ id: dogId, dogChanges: { ...fields, shouldRemovePhoto: newPhotoUri === '' } }).unwrap();
+    if (newPhotoUri) return uploadDog({ dogId: base?.id, fields: { ...fields, base }, photoUri: newPhotoUri }).unwrap();
+    if (!base) return createDog({ newDog: fields }).unwrap();
+    return updateDog({ id: base.id, dogChanges: { ...fields, base, shouldRemovePhoto: newPhotoUri === '' } }).unwrap();
   };
 }

@@ -1,6 +1,5 @@
 import { getNewSlots } from '@domain/trial-slots';
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, type TrialBatch, useCreateTrialsMutation } from '@/api/generated';
 import { Button } from '@/components/button';
@@ -8,15 +7,15 @@ import { CheckboxChipField } from '@/components/chip-fields';
 import { Divider } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { ConflictCallout } from '@/features/common/conflict-callout';
 import { DISCIPLINES, LEVELS, SIZE_CATEGORIES } from '@/features/common/trial-names';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useFormat } from '@/hooks/use-format';
 import { showToast } from '@/lib/toast';
-import { ConflictCallout } from './conflict-callout';
 import { TrialSettingFields } from './trial-form-fields';
 import { NO_JUDGE, toTrialChanges, toTrialFormValues, type TrialFormValues } from './trial-form-values';
 import { getEventDayOptions, useTrialFields } from './use-trial-fields';
-import { useVersionedForm } from './use-versioned-form';
 
 type TrialSelection = Pick<TrialBatch, 'dates' | 'disciplines' | 'levels' | 'sizeCategories'>;
 
@@ -27,8 +26,13 @@ export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClos
   const fields = useTrialFields(event);
   const [createTrials] = useCreateTrialsMutation();
   const initialValues = { ...toTrialFormValues([], format), ring: '1', judge: NO_JUDGE };
-  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, () => initialValues);
-  const { isDirty } = useFormState({ control: form.control });
+  const {
+    form,
+    isDirty,
+    baseRecord: baseEvent,
+    conflictingNames,
+    handleStaleError,
+  } = useRecordForm(event, () => initialValues);
 
   const dayOptions = getEventDayOptions(baseEvent, format);
   const [selection, setSelection] = useState<TrialSelection>({
@@ -48,7 +52,7 @@ export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClos
     showToast({ message: t('eventEditor.trials.added', { count: newCount }) });
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, addTrials, handleStaleVersion);
+  const { submit, isSubmitting } = useFormSubmit(form, addTrials, handleStaleError);
 
   return (
     <Sheet
@@ -58,7 +62,10 @@ export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClos
       onClose={onClose}
       footer={
         <>
-          {conflictingNames && <ConflictCallout conflicts={[]} />}
+          <ConflictCallout
+            names={conflictingNames}
+            describeField={(name) => ({ label: fields[name].label, text: initialValues[name] })}
+          />
           {existingCount > 0 && (
             <Text variant="caption" align="center">
               {t('eventEditor.trials.existing', { count: existingCount })}

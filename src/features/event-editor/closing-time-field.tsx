@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/date-field';
 import type { FieldProps } from '@/components/field-frame';
-import { FieldPair } from './field-pair';
+import { FieldPair } from '@/components/field-pair';
 import { formatTimeZone } from './time-zone-field';
 
 /** No date yet, and the end of the day as the suggested time. */

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { DateField } from '@/components/date-field';
 import { FormField } from '@/components/form-field';
 import { Sheet } from '@/components/sheet';
-import { TextField } from '@/components/text-field';
+import { NameField } from '@/features/common/name-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { toCalendarDate } from '@/lib/dates';
@@ -36,12 +36,7 @@ export function DuplicateEventSheet({ event, onClose }: { event: ManagedEvent; o
         <Button label={t('eventEditor.form.create')} requiresConnection isLoading={isSubmitting} onPress={submit} />
       }
     >
-      <FormField
-        control={form.control}
-        name="title"
-        rules={rules.name}
-        render={(field) => <TextField {...field} label={t('eventEditor.fields.title')} autoCapitalize="words" />}
-      />
+      <NameField control={form.control} name="title" label={t('eventEditor.fields.title')} />
       <FormField
         control={form.control}
         name="startDate"

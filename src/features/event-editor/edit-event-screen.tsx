@@ -1,53 +1,39 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type EventFields, type ManagedEvent, useGetManagedEventQuery, useUpdateEventMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Screen } from '@/components/screen';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
 import { QueryScreen } from '@/features/common/query-view';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createFormatter } from '@/i18n/formatter';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
-import { ConflictCallout, type FieldConflict } from './conflict-callout';
 import { EventFormFields } from './event-form-fields';
 import { formatTimeZone } from './time-zone-field';
-import { useVersionedForm } from './use-versioned-form';
 
 function toEventFields(event: ManagedEvent): EventFields {
-  const {
-    federationId,
-    title,
-    startDate,
-    endDate,
-    entryCloseLocal,
-    venue,
-    country,
-    region,
-    timeZone,
-    description,
-    contact,
-  } = event;
   return {
-    federationId,
-    title,
-    startDate,
-    endDate,
-    entryCloseLocal,
-    venue,
-    country,
-    region,
-    timeZone,
-    description,
-    contact,
+    federationId: event.federationId,
+    title: event.title,
+    startDate: event.startDate,
+    endDate: event.endDate,
+    entryCloseLocal: event.entryCloseLocal,
+    venue: event.venue,
+    country: event.country,
+    region: event.region,
+    timeZone: event.timeZone,
+    description: event.description,
+    contact: event.contact,
   };
 }
 
-function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFields, FieldConflict> {
+function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFields, FieldDescription> {
   const format = createFormatter(t);
   return {
     federationId: { label: t('sport.federation'), text: event.federationName },
@@ -70,8 +56,13 @@ function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFi
 function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
   const [updateEvent] = useUpdateEventMutation();
-  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, toEventFields);
-  const { isDirty } = useFormState({ control: form.control });
+  const {
+    form,
+    isDirty,
+    baseRecord: baseEvent,
+    conflictingNames,
+    handleStaleError,
+  } = useRecordForm(event, toEventFields);
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeScreen(): void {
@@ -98,7 +89,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
     closeScreen();
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, saveEvent, handleStaleVersion);
+  const { submit, isSubmitting } = useFormSubmit(form, saveEvent, handleStaleError);
   const isEditable = event.allowedActions.includes('edit');
 
   return (
@@ -109,9 +100,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
       onBack={closeScreen}
       footer={
         <>
-          {conflictingNames && (
-            <ConflictCallout conflicts={conflictingNames.map((name) => describeFields(t, baseEvent)[name])} />
-          )}
+          <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseEvent)[name]} />
           <Button
             label={t('common.save')}
             requiresConnection

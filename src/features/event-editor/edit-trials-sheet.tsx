@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, type ManagedTrial, useUpdateTrialsMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { CheckboxChipField } from '@/components/chip-fields';
 import { Sheet } from '@/components/sheet';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useFormat } from '@/hooks/use-format';
 import { showToast } from '@/lib/toast';
-import { ConflictCallout, type FieldConflict } from './conflict-callout';
 import { RemoveTrialButton } from './remove-trial-button';
 import { CourseFigureFields, TrialChoiceField, TrialSettingFields } from './trial-form-fields';
 import {
@@ -20,7 +20,6 @@ import {
   type TrialFormValues,
 } from './trial-form-values';
 import { useTrialFields } from './use-trial-fields';
-import { useVersionedForm } from './use-versioned-form';
 
 /** The fields that the first entry locks. */
 const CLASS_FIELD_NAMES = ['discipline', 'level', 'sizeCategory'] as const;
@@ -42,10 +41,13 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
   const [updateTrials] = useUpdateTrialsMutation();
   const selectTrials = ({ trials }: ManagedEvent): ManagedTrial[] =>
     trials.filter((trial) => trialIds.includes(trial.id));
-  const { form, baseEvent, conflictingNames, handleStaleVersion } = useVersionedForm(event, (version) =>
-    toTrialFormValues(selectTrials(version), format),
-  );
-  const { isDirty } = useFormState({ control: form.control });
+  const {
+    form,
+    isDirty,
+    baseRecord: baseEvent,
+    conflictingNames,
+    handleStaleError,
+  } = useRecordForm(event, (version) => toTrialFormValues(selectTrials(version), format));
 
   const trials = selectTrials(baseEvent);
   const baseValues = toTrialFormValues(trials, format);
@@ -69,13 +71,13 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
     showToast({ message: t('common.saved') });
   }
 
-  function describeConflict(name: TrialFieldName): FieldConflict {
+  function describeField(name: TrialFieldName): FieldDescription {
     const { label, options } = fields[name];
     const text = options?.find((option) => option.value === baseValues[name])?.label ?? baseValues[name];
     return { label, text: mixedNames.includes(name) ? t('eventEditor.trials.mixed') : text };
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, saveTrials, handleStaleVersion);
+  const { submit, isSubmitting } = useFormSubmit(form, saveTrials, handleStaleError);
 
   return (
     <Sheet
@@ -89,7 +91,7 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
       onClose={onClose}
       footer={
         <>
-          {conflictingNames && <ConflictCallout conflicts={conflictingNames.map(describeConflict)} />}
+          <ConflictCallout names={conflictingNames} describeField={describeField} />
           <Button
             label={t('common.save')}
             requiresConnection

@@ -125,7 +125,7 @@ describe('event form', () => {
     serveEvent({ ...remoteChanges, version: 2 });
     standIn.setProblem('PUT /events/:id', 409, 'EVENT_VERSION_STALE');
     await pressButton('Save');
-    await screen.findByText('Someone else changed this event');
+    await screen.findByText('This changed while you were editing');
   }
 
   it("saves both editors' changes after a version conflict", async () => {

@@ -3,19 +3,20 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { FormProvider, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type EventFields, type EventStatus, useListFederationsQuery } from '@/api/generated';
 import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { FormField } from '@/components/form-field';
 import { Section } from '@/components/section';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
-import { CountryField, RegionField } from '@/features/common/location-fields';
+import { CountryRegionFields } from '@/features/common/location-fields';
+import { NameField } from '@/features/common/name-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { toCalendarDate } from '@/lib/dates';
 import { ClosingTimeField, useClosingTimeRule } from './closing-time-field';
-import { FieldPair } from './field-pair';
 import { TimeZoneField } from './time-zone-field';
 
 interface EventFormFieldsProps {
@@ -83,50 +84,18 @@ function ScheduleFields({ form, status }: EventFormFieldsProps): ReactNode {
 
 function LocationFields({ form }: Pick<EventFormFieldsProps, 'form'>): ReactNode {
   const { t } = useTranslation();
-  const rules = useFieldRules();
   const { control } = form;
-  const country = useWatch({ control, name: 'country' });
 
-  function changeCountry(newCountry: string): void {
-    if (newCountry !== country) form.setValue('region', '', { shouldDirty: true });
-    form.setValue('country', newCountry, { shouldDirty: true });
-  }
-
-  function changeRegion(region: string): void {
-    form.setValue('region', region, { shouldDirty: true, shouldValidate: true });
+  function suggestTimeZone(region: string): void {
     if (isRegionCode(region)) form.setValue('timeZone', REGION_TIME_ZONES[region], { shouldDirty: true });
   }
 
   return (
     <Section title={t('eventEditor.form.where')}>
-      <FormField
-        control={control}
-        name="venue"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('eventEditor.fields.venue')}
-            icon="location-outline"
-            autoCapitalize="words"
-            enterKeyHint="done"
-          />
-        )}
-      />
-      <FieldPair>
-        <FormField
-          control={control}
-          name="country"
-          rules={rules.required}
-          render={(field) => <CountryField {...field} onChange={changeCountry} />}
-        />
-        <FormField
-          control={control}
-          name="region"
-          rules={rules.name}
-          render={(field) => <RegionField {...field} country={country} onChange={changeRegion} />}
-        />
-      </FieldPair>
+      <NameField control={control} name="venue" label={t('eventEditor.fields.venue')} icon="location-outline" />
+      <FormProvider {...form}>
+        <CountryRegionFields onRegionChange={suggestTimeZone} />
+      </FormProvider>
       <FormField control={control} name="timeZone" render={(field) => <TimeZoneField {...field} />} />
     </Section>
   );
@@ -141,14 +110,7 @@ export function EventFormFields({ form, status }: EventFormFieldsProps): ReactNo
 
   return (
     <>
-      <FormField
-        control={control}
-        name="title"
-        rules={rules.name}
-        render={(field) => (
-          <TextField {...field} label={t('eventEditor.fields.title')} autoCapitalize="words" enterKeyHint="done" />
-        )}
-      />
+      <NameField control={control} name="title" label={t('eventEditor.fields.title')} />
       <FormField
         control={control}
         name="federationId"

@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { Cell, EMPTY_CELL_TEXT, HeaderCell } from '@/features/common/table-cells';
+import { Cell, HeaderCell, TextCell } from '@/features/common/table-cells';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { createFormatter } from '@/i18n/formatter';
@@ -74,18 +74,12 @@ export function TrialRow({ trial, isEditable, isSelected, onSelect, onEdit }: Tr
 
   const wideColumns = (
     <>
-      <Cell flex={COLUMN_FLEX.time}>
-        <Text color="textSecondary">{trial.startTime ?? EMPTY_CELL_TEXT}</Text>
-      </Cell>
+      <TextCell flex={COLUMN_FLEX.time} text={trial.startTime} />
       <Cell flex={COLUMN_FLEX.trial}>
         <Text variant="bodyStrong">{name}</Text>
       </Cell>
-      <Cell flex={COLUMN_FLEX.judge}>
-        <Text color="textSecondary">{judge}</Text>
-      </Cell>
-      <Cell flex={COLUMN_FLEX.course}>
-        <Text color="textSecondary">{course || t('eventEditor.trials.noCourse')}</Text>
-      </Cell>
+      <TextCell flex={COLUMN_FLEX.judge} text={judge} />
+      <TextCell flex={COLUMN_FLEX.course} text={course || t('eventEditor.trials.noCourse')} />
       <Cell flex={COLUMN_FLEX.entries}>
         <TrialStatusBadge trial={trial} />
       </Cell>

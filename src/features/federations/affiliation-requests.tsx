@@ -7,12 +7,12 @@ import {
   useRejectAffiliationMutation,
 } from '@/api/generated';
 import { Avatar } from '@/components/avatar';
-import { Button } from '@/components/button';
 import { Card, MetadataStrip } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ReasonSheet } from '@/features/common/reason-sheet';
+import { RequestButtons } from '@/features/common/request-buttons';
 import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { showToast } from '@/lib/toast';
@@ -61,26 +61,20 @@ function RequestCard({ federationId, club }: { federationId: string; club: ClubA
           value={format.date(club.affiliationRequestedAt)}
         />
       )}
-      <Row justify="flex-end" wrap>
-        <Button
-          label={t('federations.requests.reject')}
-          aria-label={t('federations.requests.rejectClub', { name })}
-          variant="quiet"
-          size="small"
-          requiresConnection
-          onPress={() => setIsRejecting(true)}
-        />
-        <Button
-          label={t('federations.requests.approve')}
-          aria-label={t('federations.requests.approveClub', { name })}
-          variant="tonal"
-          icon="checkmark"
-          size="small"
-          requiresConnection
-          isLoading={approval.isRunning}
-          onPress={approval.run}
-        />
-      </Row>
+      <RequestButtons
+        decline={{
+          label: t('federations.requests.reject'),
+          'aria-label': t('federations.requests.rejectClub', { name }),
+          onPress: () => setIsRejecting(true),
+        }}
+        accept={{
+          label: t('federations.requests.approve'),
+          'aria-label': t('federations.requests.approveClub', { name }),
+          variant: 'tonal',
+          isLoading: approval.isRunning,
+          onPress: approval.run,
+        }}
+      />
       {isRejecting && (
         <ReasonSheet
           title={t('federations.requests.rejectClub', { name })}

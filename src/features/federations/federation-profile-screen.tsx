@@ -1,77 +1,89 @@
 import { FEDERATION_LIMITS } from '@domain/federation-limits';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type FederationSetup, useUpdateFederationMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
-import { TextField } from '@/components/text-field';
 import { PublicPageFields } from '@/features/clubs/public-page-fields';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
 import { CountryField } from '@/features/common/location-fields';
+import { NameField } from '@/features/common/name-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
-import { TimeZoneField } from '@/features/event-editor/time-zone-field';
+import { useRecordForm } from '@/features/common/use-record-form';
+import { formatTimeZone, TimeZoneField } from '@/features/event-editor/time-zone-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createFormatter } from '@/i18n/formatter';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
 import { SetupScreen } from './setup-screen';
 
-function ProfileForm({
-  federation: { id, name, shortName, country, timeZone, contact, description },
-}: {
-  federation: FederationSetup;
-}): ReactNode {
+type ProfileValues = Pick<FederationSetup, 'name' | 'shortName' | 'country' | 'timeZone' | 'contact' | 'description'>;
+
+function toProfileValues({ name, shortName, country, timeZone, contact, description }: FederationSetup): ProfileValues {
+  return { name, shortName, country, timeZone, contact, description };
+}
+
+function describeFields(t: TFunction, federation: FederationSetup): Record<keyof ProfileValues, FieldDescription> {
+  return {
+    name: { label: t('federations.profile.name'), text: federation.name },
+    shortName: { label: t('federations.profile.shortName'), text: federation.shortName },
+    country: { label: t('common.country'), text: createFormatter(t).country(federation.country) },
+    timeZone: { label: t('eventEditor.fields.timeZone'), text: formatTimeZone(t, federation.timeZone) },
+    contact: { label: t('clubs.form.contact'), text: federation.contact },
+    description: { label: t('clubs.form.description'), text: federation.description },
+  };
+}
+
+function ProfileForm({ federation }: { federation: FederationSetup }): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const [updateFederation] = useUpdateFederationMutation();
-  const form = useForm({ defaultValues: { name, shortName, country, timeZone, contact, description } });
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(federation, toProfileValues);
   const { control } = form;
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (federationChanges) => {
-    await updateFederation({ id, federationChanges }).unwrap();
+  async function saveProfile(values: ProfileValues): Promise<void> {
+    const federationChanges = { ...values, base: toProfileValues(baseRecord) };
+    await updateFederation({ id: federation.id, federationChanges }).unwrap();
     disableDiscardGuard();
     showToast({ message: t('common.saved') });
     navigateBack('/federation');
-  });
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveProfile, handleStaleError);
 
   return (
     <Screen
-      eyebrow={name}
+      eyebrow={federation.name}
       title={t('clubs.profile')}
       backIcon="close"
-      footer={<Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseRecord)[name]} />
+          <Button label={t('common.save')} requiresConnection isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
     >
-      <FormField
+      <NameField
         control={control}
         name="name"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('federations.profile.name')}
-            autoCapitalize="words"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('shortName')}
-          />
-        )}
+        label={t('federations.profile.name')}
+
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('shortName')}
       />
-      <FormField
+      <NameField
         control={control}
         name="shortName"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('federations.profile.shortName')}
-            hint={t('federations.profile.shortNameHint', { limit: FEDERATION_LIMITS.shortNameLength })}
-            maxLength={FEDERATION_LIMITS.shortNameLength}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        )}
+        label={t('federations.profile.shortName')}
+        hint={t('federations.profile.shortNameHint', { limit: FEDERATION_LIMITS.shortNameLength })}
+        maxLength={FEDERATION_LIMITS.shortNameLength}
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
       <FormField
         control={control}

@@ -2,7 +2,7 @@ import { FEDERATION_LIMITS } from '@domain/federation-limits';
 import { RANKING_RULES } from '@scoring/rank-runs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   type CompetitionModelDetails,
@@ -20,9 +20,12 @@ import { Column, Row, SplitLayout } from '@/components/layout';
 import { OptionCardField } from '@/components/option-card-field';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
+import { NameField } from '@/features/common/name-field';
 import { useAction } from '@/features/common/use-action';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -83,14 +86,15 @@ interface ModelFormProps {
 export function ModelForm({ federation, initialModel, storedModel }: ModelFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const rules = useFieldRules();
   const isWide = useIsWide();
   const [createModel] = useCreateCompetitionModelMutation();
   const [updateModel] = useUpdateCompetitionModelMutation();
   const [deleteModel] = useDeleteCompetitionModelMutation();
-  const form = useForm({ defaultValues: toModelValues(format, initialModel) });
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(initialModel, (model) =>
+    toModelValues(format, model),
+  );
   const { control } = form;
-  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty);
   const isLocked = storedModel?.isLocked ?? false;
 
   function closeForm(message: string): void {
@@ -106,13 +110,24 @@ export function ModelForm({ federation, initialModel, storedModel }: ModelFormPr
     });
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
-    const competitionModelInput = parseModelValues(values);
-    if (!competitionModelInput) return;
-    if (storedModel) await updateModel({ id: storedModel.id, competitionModelInput }).unwrap();
-    else await createModel({ id: federation.id, competitionModelInput }).unwrap();
+  async function saveModel(values: ModelValues): Promise<void> {
+    const input = parseModelValues(values);
+    if (!input) return;
+    const request = storedModel
+      ? updateModel({ id: storedModel.id, competitionModelUpdate: { ...input, base: baseRecord } })
+      : createModel({ id: federation.id, competitionModelInput: input });
+    await request.unwrap();
     closeForm(t('federations.models.saved'));
-  });
+  }
+
+  function describeField(name: keyof ModelValues): FieldDescription {
+    const values = toModelValues(format, baseRecord);
+    const text =
+      name === 'rankingRule' ? t(`federations.models.rankingRules.${values.rankingRule}.label`) : values[name];
+    return { label: t(`federations.models.fields.${name}`), text };
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveModel, handleStaleError);
   const deletion = useAction(async ({ id, name }: CompetitionModelDetails) => {
     const isConfirmed = await requestConfirmation({
       title: t('federations.models.deleteTitle', { name }),
@@ -131,6 +146,7 @@ export function ModelForm({ federation, initialModel, storedModel }: ModelFormPr
     description: t(`federations.models.rankingRules.${rule}.description`),
   }));
   const example = <LiveExample control={control} />;
+  const conflictCallout = <ConflictCallout names={conflictingNames} describeField={describeField} />;
   const saveButton = (
     <Button
       label={t('federations.models.save')}
@@ -161,9 +177,17 @@ export function ModelForm({ federation, initialModel, storedModel }: ModelFormPr
       eyebrow={federation.name}
       title={storedModel?.name ?? t('federations.models.new')}
       actions={actions}
-      footer={!isWide && saveButton}
+      footer={
+        !isWide && (
+          <>
+            {conflictCallout}
+            {saveButton}
+          </>
+        )
+      }
     >
       <SplitLayout aside={isWide && example}>
+        {isWide && conflictCallout}
         {isLocked && (
           <Callout
             icon="lock-closed"
@@ -172,18 +196,12 @@ export function ModelForm({ federation, initialModel, storedModel }: ModelFormPr
             action={{ label: t('federations.models.makeCopy'), requiresConnection: true, onPress: duplicateModel }}
           />
         )}
-        <FormField
+        <NameField
           control={control}
           name="name"
-          rules={rules.name}
-          render={(field) => (
-            <TextField
-              {...field}
-              label={t('federations.models.fields.name')}
-              hint={t('federations.models.nameHint')}
-              enterKeyHint="done"
-            />
-          )}
+          label={t('federations.models.fields.name')}
+          hint={t('federations.models.nameHint')}
+          autoCapitalize="sentences"
         />
         <Row gap="md" align="flex-start">
           <FigureField control={control} name="faultPoints" isDisabled={isLocked} />

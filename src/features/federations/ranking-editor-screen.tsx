@@ -1,6 +1,5 @@
 import { formatSeason } from '@domain/seasons';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -15,9 +14,11 @@ import { Callout } from '@/components/callout';
 import { SplitLayout } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { ConflictCallout } from '@/features/common/conflict-callout';
 import { AccessRefusal, QueryScreen } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { requestConfirmation } from '@/lib/confirmation';
@@ -25,7 +26,7 @@ import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
 import { RankingExample } from './ranking-example';
 import { CountingFields, RankPointsFields } from './ranking-fields';
-import { parseRankingValues, toRankingValues } from './ranking-values';
+import { describeRankingFields, parseRankingValues, type RankingValues, toRankingValues } from './ranking-values';
 import { SetupScreen } from './setup-screen';
 
 interface RankingFormProps {
@@ -43,9 +44,8 @@ function RankingForm({
   const isWide = useIsWide();
   const [saveDefinition] = useSaveRankingDefinitionMutation();
   const [deleteDefinition] = useDeleteRankingDefinitionMutation();
-  const form = useForm({ defaultValues: toRankingValues(definition) });
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(definition, toRankingValues);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm(): void {
@@ -54,10 +54,13 @@ function RankingForm({
     navigateBack(`/federations/${id}/ranking-rules`);
   }
 
-  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
-    await saveDefinition({ id, season, rankingDefinitionInput: parseRankingValues(values) }).unwrap();
+  async function saveRules(values: RankingValues): Promise<void> {
+    const rankingDefinitionUpdate = { ...parseRankingValues(values), base: baseRecord };
+    await saveDefinition({ id, season, rankingDefinitionUpdate }).unwrap();
     closeForm();
-  });
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveRules, handleStaleError);
   const inheritance = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('federations.ranking.inheritTitle', { season: formatSeason(season - 1, seasonStartMonth) }),
@@ -106,6 +109,10 @@ function RankingForm({
       title={t('federations.season.name', { season: formatSeason(season, seasonStartMonth) })}
       footer={
         <>
+          <ConflictCallout
+            names={conflictingNames}
+            describeField={(name) => describeRankingFields(t, baseRecord)[name]}
+          />
           {recalculationNote}
           {saveButton}
         </>

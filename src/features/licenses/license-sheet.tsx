@@ -3,14 +3,16 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAmendLicenseMutation, useRevokeLicenseMutation } from '@/api/generated';
+import { type Level, type RegisteredLicense, useAmendLicenseMutation, useRevokeLicenseMutation } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
+import { ConflictCallout, type FieldDescription } from '@/features/common/conflict-callout';
 import { ReasonSheet } from '@/features/common/reason-sheet';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
+import { useRecordForm } from '@/features/common/use-record-form';
 import { showToast } from '@/lib/toast';
 import { RejectionSheet } from './decision-sheets';
 import { LicenseDetails, type LicenseViewProps } from './license-details';
@@ -84,11 +86,7 @@ function ReviewSheet(props: LicenseSheetProps): ReactNode {
         primary: { label: t('licenses.decision.approve'), isLoading: isSubmitting, onPress: submit },
       }}
     >
-      <FormField
-        control={control}
-        name="level"
-        render={({ value, onChange }) => <LevelField value={value} onChange={onChange} />}
-      />
+      <FormField control={control} name="level" render={(field) => <LevelField {...field} />} />
       <FormField
         control={control}
         name="number"
@@ -108,6 +106,15 @@ function ReviewSheet(props: LicenseSheetProps): ReactNode {
   );
 }
 
+interface LicenseValues {
+  number: string;
+  level: Level | null;
+}
+
+function toAmendmentValues({ number, level }: RegisteredLicense): LicenseValues {
+  return { number: number ?? '', level };
+}
+
 function AmendmentSheet(props: LicenseSheetProps): ReactNode {
   const { license, onClose } = props;
   const { t } = useTranslation();
@@ -115,14 +122,24 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
   const [amendLicense] = useAmendLicenseMutation();
   const [revokeLicense] = useRevokeLicenseMutation();
   const [isRevoking, setIsRevoking] = useState(false);
-  const form = useForm({ defaultValues: { number: license.number ?? '', level: license.level } });
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(license, toAmendmentValues);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
-  const { submit, isSubmitting } = useFormSubmit(form, async (licenseAmendment) => {
-    await amendLicense({ id: license.id, licenseAmendment }).unwrap();
+
+  async function saveAmendment(values: LicenseValues): Promise<void> {
+    const base = { number: baseRecord.number, level: baseRecord.level };
+    await amendLicense({ id: license.id, licenseAmendment: { ...values, base } }).unwrap();
     showToast({ tone: 'success', message: t('common.saved') });
     onClose();
-  });
+  }
+
+  function describeField(name: keyof LicenseValues): FieldDescription {
+    return {
+      label: t(name === 'level' ? 'sport.level' : 'licenses.numberLabel'),
+      text: String(baseRecord[name] ?? ''),
+    };
+  }
+
+  const { submit, isSubmitting } = useFormSubmit(form, saveAmendment, handleStaleError);
 
   async function confirmRevocation(reason: string): Promise<void> {
     await revokeLicense({ id: license.id, licenseRevocation: { reason } }).unwrap();
@@ -138,17 +155,14 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
         primary: { label: t('common.save'), isDisabled: !isDirty, isLoading: isSubmitting, onPress: submit },
       }}
     >
-      <FormField
-        control={control}
-        name="level"
-        render={({ value, onChange }) => <LevelField value={value} onChange={onChange} />}
-      />
+      <FormField control={control} name="level" render={(field) => <LevelField {...field} />} />
       <FormField
         control={control}
         name="number"
         rules={rules.required}
         render={(field) => <LicenseNumberField {...field} />}
       />
+      <ConflictCallout names={conflictingNames} describeField={describeField} />
       {isRevoking && (
         <ReasonSheet
           title={t('licenses.register.revokeTitle', { name: license.dog.name })}

@@ -116,7 +116,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
       {openLicense && (
         <LicenseSheet
           federationId={federationId}
-          license={openLicense}
+          license={licenses.find(({ id }) => id === openLicense.id) ?? openLicense}
           seasonStartMonth={seasonStartMonth}
           onClose={() => setOpenLicense(null)}
         />

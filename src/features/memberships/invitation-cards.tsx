@@ -7,11 +7,11 @@ import {
   useListOwnInvitationsQuery,
 } from '@/api/generated';
 import { Avatar } from '@/components/avatar';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
+import { RequestButtons } from '@/features/common/request-buttons';
 import { useAction } from '@/features/common/use-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
@@ -50,25 +50,19 @@ function InvitationCard({ invitation: { id, orgId, orgName, role } }: { invitati
         </Column>
       </Row>
       <ListRow icon={roleOption.icon} title={roleOption.label} subtitle={roleOption.description} />
-      <Row justify="flex-end" wrap>
-        <Button
-          label={t('clubs.invitation.decline')}
-          aria-label={t('clubs.invitation.declineFrom', { orgName })}
-          variant="quiet"
-          size="small"
-          requiresConnection
-          onPress={refusal.run}
-        />
-        <Button
-          label={t('clubs.invitation.accept')}
-          aria-label={t('clubs.invitation.acceptFrom', { orgName })}
-          icon="checkmark"
-          size="small"
-          requiresConnection
-          isLoading={acceptance.isRunning}
-          onPress={acceptance.run}
-        />
-      </Row>
+      <RequestButtons
+        decline={{
+          label: t('clubs.invitation.decline'),
+          'aria-label': t('clubs.invitation.declineFrom', { orgName }),
+          onPress: refusal.run,
+        }}
+        accept={{
+          label: t('clubs.invitation.accept'),
+          'aria-label': t('clubs.invitation.acceptFrom', { orgName }),
+          isLoading: acceptance.isRunning,
+          onPress: acceptance.run,
+        }}
+      />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { Cell, EMPTY_CELL_TEXT, HeaderCell } from '@/features/common/table-cells';
+import { Cell, HeaderCell, TextCell } from '@/features/common/table-cells';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { StartListBadge } from './start-list-badge';
@@ -46,15 +46,11 @@ export function StartListRow({ trial }: { trial: ManagedTrial }): ReactNode {
   return (
     <Touchable onPress={openStartList}>
       <Row style={styles.row}>
-        <Cell flex={COLUMN_FLEX.time}>
-          <Text color="textSecondary">{trial.startTime ?? EMPTY_CELL_TEXT}</Text>
-        </Cell>
+        <TextCell flex={COLUMN_FLEX.time} text={trial.startTime} />
         <Cell flex={COLUMN_FLEX.trial}>
           <Text variant="bodyStrong">{name}</Text>
         </Cell>
-        <Cell flex={COLUMN_FLEX.dogs}>
-          <Text color="textSecondary">{dogCount}</Text>
-        </Cell>
+        <TextCell flex={COLUMN_FLEX.dogs} text={dogCount} />
         <Cell flex={COLUMN_FLEX.status}>
           <StartListBadge trial={trial} />
         </Cell>

@@ -1,26 +1,7 @@
 import { createFormatter } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
 import { createManagedTrial } from './managed-event.fixtures';
-import { mergeFormValues } from './merge-form-values';
 import { NO_JUDGE, toTrialChanges, toTrialFormValues } from './trial-form-values';
-
-describe('mergeFormValues', () => {
-  const base = { title: 'Open', venue: 'Porto' };
-
-  it('keeps the changes of both sides to different fields', () => {
-    expect(mergeFormValues(base, { ...base, title: 'Taça' }, { ...base, venue: 'Gaia' })).toEqual({
-      values: { title: 'Taça', venue: 'Gaia' },
-      conflictingNames: [],
-    });
-  });
-
-  it('keeps the local value of a field that both sides changed, and names it', () => {
-    expect(mergeFormValues(base, { ...base, title: 'Taça' }, { ...base, title: 'Troféu' })).toEqual({
-      values: { ...base, title: 'Taça' },
-      conflictingNames: ['title'],
-    });
-  });
-});
 
 describe('trial form values', () => {
   const trial = createManagedTrial({ sctSeconds: 40.5, entryLimit: 1000, judgeName: 'Ana Vidal' });

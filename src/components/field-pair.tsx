@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/layout';
+import { Row } from './layout';
 
 const MIN_FIELD_WIDTH = 200;
 
