@@ -11,7 +11,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { LOCALE_TAGS } from '@/i18n/languages';
 import { Button } from './button';
-import type { DateFieldProps } from './date-field-props';
+import { type DateFieldProps, getDateFieldText, MODE_ICONS } from './date-field-shared';
 import { PickerBox } from './field-frame';
 import { Sheet } from './sheet';
 
@@ -59,7 +59,6 @@ export function DateField({
     });
   }
 
-  const text = mode === 'date' && value ? format.date(value, 'long') : value || undefined;
   return (
     <>
       <PickerBox
@@ -67,9 +66,9 @@ export function DateField({
         hint={hint}
         error={error}
         isDisabled={isDisabled}
-        text={text}
+        text={getDateFieldText(format, mode, value)}
         placeholder={t('common.choose')}
-        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        icon={MODE_ICONS[mode]}
         onPress={openPicker}
       />
       {draftDate && (

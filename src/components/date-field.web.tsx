@@ -1,9 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import type { DateFieldProps } from './date-field-props';
+import { type DateFieldProps, getDateFieldText, MODE_ICONS } from './date-field-shared';
 import { FieldFrame, INPUT_TEXT_STYLE, useFieldBoxStyle } from './field-frame';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
 
+/**
+ * The browser formats its date input in its own language, in which 01/11 may be January or November. The input is
+ * therefore visible only while it has the focus; otherwise the field spells the value out in the app's language.
+ */
 export function DateField({
   mode = 'date',
   value,
@@ -15,12 +24,21 @@ export function DateField({
   error,
   isDisabled,
 }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ error, isDisabled }, isFocused);
+  const text = getDateFieldText(format, mode, value);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={boxStyle}>
+        <Row fill aria-hidden style={isFocused && styles.hidden}>
+          <Text color={text ? 'textPrimary' : 'textSecondary'} style={styles.text}>
+            {text ?? t('common.choose')}
+          </Text>
+          <Icon name={MODE_ICONS[mode]} size={18} color="textSecondary" />
+        </Row>
         <input
           type={mode}
           aria-label={label}
@@ -33,15 +51,22 @@ export function DateField({
           onBlur={() => setIsFocused(false)}
           style={{
             ...INPUT_TEXT_STYLE,
-            height: 48,
-            padding: 0,
+            position: 'absolute',
+            inset: 0,
+            boxSizing: 'border-box',
+            width: '100%',
+            height: '100%',
+            padding: '0 14px',
             border: 0,
             background: 'none',
             color: colors.textPrimary,
             colorScheme: scheme,
+            opacity: isFocused ? 1 : 0,
           }}
         />
       </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1, fontSize: INPUT_TEXT_STYLE.fontSize }, hidden: { opacity: 0 } });
