@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 
 interface DogPickerProps {
-  dogs: DogOption[];
+  dogs: Pick<DogOption, 'id' | 'name' | 'photoUrl' | 'sizeCategory' | 'heightCm'>[];
   value: string;
   onChange: (dogId: string) => void;
 }

@@ -23,14 +23,13 @@ export function formatEntryStatus(t: TFunction, { status, waitlistPosition }: En
     : t('entries.waitlistPosition', { position: waitlistPosition });
 }
 
+export function getEntryStatusTone({ status, waitlistPosition }: EntryState): Tone {
+  return waitlistPosition === null ? STATUS_TONES[status] : 'warning';
+}
+
 export function EntryStatusBadge({ entry }: { entry: EntryState }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Badge
-      label={formatEntryStatus(t, entry)}
-      tone={entry.waitlistPosition === null ? STATUS_TONES[entry.status] : 'warning'}
-    />
-  );
+  return <Badge label={formatEntryStatus(t, entry)} tone={getEntryStatusTone(entry)} />;
 }
 
 export function getWarningTone(warning: EligibilityWarning): Tone {

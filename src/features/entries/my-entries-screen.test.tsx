@@ -25,6 +25,13 @@ it.each<[string, Partial<OwnEntry>, string]>([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('links an accepted entry to the results once they are published', async () => {
+  const trial = { ...createOwnEntry().trial, resultsPublished: true };
+  await openMyEntries([createOwnEntry({ status: 'accepted', trial })]);
+
+  expect(await screen.findByRole('button', { name: 'Results' })).toBeOnTheScreen();
+});
+
 it('gives the deadline for entering again once every entry is withdrawn', async () => {
   await openMyEntries([createOwnEntry({ status: 'withdrawn' })]);
 

@@ -9,6 +9,7 @@ import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { SPACING } from '@/constants/theme';
 import { DogAvatar } from '@/features/common/dog-avatar';
 import { EntryList } from './entry-list';
 import { WarningCallouts } from './warning-callouts';
@@ -48,7 +49,7 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
         </Column>
         {isInHeat && <Badge label={t('entries.details.inHeat')} tone="primary" />}
       </Row>
-      <EntryList entries={entries} />
+      <EntryList entries={entries} hasDayHeadings={event.startDate !== event.endDate} />
       {listDistinctReasons(entries.map((entry) => entry.reason)).map((reason) => (
         <Callout
           key={reason}
@@ -69,16 +70,15 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
       ))}
       <WarningCallouts dog={dog} federation={event.federation} entries={entries} />
       {hasActiveEntry && event.areParticipantsEditable && (
-        <Row>
+        <Row justify="space-between" wrap style={styles.actions}>
           <Button
             label={t('entries.details.title')}
             aria-label={t('entries.list.editDog', { name: dog.name })}
             icon="create-outline"
-            variant="tonal"
+            variant="text"
             size="small"
             requiresConnection
             onPress={() => onAction('edit')}
-            style={styles.action}
           />
           <Button
             label={t('entries.list.withdraw')}
@@ -87,7 +87,6 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
             size="small"
             requiresConnection
             onPress={() => onAction('withdraw')}
-            style={styles.action}
           />
         </Row>
       )}
@@ -103,4 +102,5 @@ export function ParticipantEntries({ event, participant, onAction }: Participant
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+// The negative margin takes back the padding of the borderless buttons.
+const styles = StyleSheet.create({ actions: { margin: -SPACING.sm } });
