@@ -65,6 +65,7 @@ function InactiveLicense({ license }: { license: OwnLicense }): ReactNode {
 export function DogLicenses({ dog }: { dog: OwnDog }): ReactNode {
   const { t } = useTranslation();
   const query = useListDogLicensesQuery({ id: dog.id });
+  const format = useFormat();
   const requestAction = {
     label: t('licenses.request.title'),
     icon: 'add',
@@ -95,7 +96,11 @@ export function DogLicenses({ dog }: { dog: OwnDog }): ReactNode {
         ))}
         {approvedLicenses.map((license) => (
           <Column key={license.id}>
-            <LicenseCard license={license} dog={dog} />
+            <LicenseCard
+              license={license}
+              dog={dog}
+              note={t('licenses.card.validUntil', { date: format.date(license.seasonEndDate, 'long') })}
+            />
             <RenewalButton license={license} />
           </Column>
         ))}

@@ -8,12 +8,14 @@ import type { OwnDog, OwnLicense } from '@/api/generated';
 import { Badge } from '@/components/badge';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { RADII, SPACING } from '@/constants/theme';
+import { type ColorName, RADII, SPACING } from '@/constants/theme';
 import { DogAvatar } from '@/features/common/dog-avatar';
-import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 
 const RING_RADII = [70, 96, 122, 148, 174];
+
+const APPROVED_COLORS = { foreground: 'onPrimary', background: 'primary', footer: 'primaryContainer' } as const;
+const PREVIEW_COLORS = { foreground: 'primary', background: 'primaryContainer', footer: 'surface' } as const;
 
 /** A paw print inside rings, like the security print of an identity card. */
 function Watermark({ color }: { color: string }): ReactNode {
@@ -37,63 +39,78 @@ function Watermark({ color }: { color: string }): ReactNode {
   );
 }
 
-function CardValue({ label, value }: { label: string; value: string | number }): ReactNode {
+function CardValue({ label, value, color }: { label: string; value: string | number; color: ColorName }): ReactNode {
   return (
     <Column gap="none" style={styles.value}>
-      <Text variant="label" color="onPrimary">
+      <Text variant="label" color={color}>
         {label}
       </Text>
-      <Text variant="title" color="onPrimary">
+      <Text variant="title" color={color}>
         {value}
       </Text>
     </Column>
   );
 }
 
-/** An approved license, as the handler shows it at an event. */
-export function LicenseCard({ license, dog }: { license: OwnLicense; dog: OwnDog }): ReactNode {
+interface LicenseCardProps {
+  license: Pick<OwnLicense, 'season' | 'number' | 'level'> & {
+    federation: Pick<OwnLicense['federation'], 'name' | 'shortName' | 'seasonStartMonth'>;
+  };
+  dog: OwnDog;
+  /** The text at the foot of the card. */
+  note: string;
+  /** Draws the license that a request would give, in pale colours and without the approval badge. */
+  isPreview?: boolean;
+}
+
+/** A license, as the handler shows it at an event. */
+export function LicenseCard({ license, dog, note, isPreview = false }: LicenseCardProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const { colors, shadows } = useTheme();
   const { federation } = license;
+  const { foreground, background, footer } = isPreview ? PREVIEW_COLORS : APPROVED_COLORS;
   return (
-    <View style={[styles.card, { backgroundColor: colors.primary, boxShadow: shadows.card }]}>
-      <Watermark color={colors.onPrimary} />
+    <View style={[styles.card, { backgroundColor: colors[background], boxShadow: shadows.card }]}>
+      <Watermark color={colors[foreground]} />
       <Column gap="lg" style={styles.body}>
         <Column gap="xs">
           <Row justify="space-between">
-            <Text variant="eyebrow" color="onPrimary" style={styles.value}>
+            <Text variant="eyebrow" color={foreground} style={styles.value}>
               {t('licenses.card.title', { federation: federation.shortName })}
             </Text>
-            <Badge label={t('licenses.status.approved')} tone="plain" icon="checkmark-circle" />
+            {!isPreview && <Badge label={t('licenses.status.approved')} tone="plain" icon="checkmark-circle" />}
           </Row>
-          <Text variant="caption" color="onPrimary">
+          <Text variant="caption" color={foreground}>
             {federation.name}
           </Text>
         </Column>
         <Row gap="md">
-          <View style={[styles.portrait, { borderColor: colors.onPrimary }]}>
+          <View style={[styles.portrait, { borderColor: colors[foreground] }]}>
             <DogAvatar name={dog.name} photoUrl={dog.photoUrl} size={48} />
           </View>
           <Column fill gap="none">
-            <Text variant="heading" color="onPrimary">
+            <Text variant="heading" color={foreground}>
               {dog.name}
             </Text>
-            <Text variant="caption" color="onPrimary">
+            <Text variant="caption" color={foreground}>
               {formatMicrochip(dog.microchip)}
             </Text>
           </Column>
         </Row>
-        <Row wrap gap="md" justify="space-between" align="flex-end">
-          {!!license.number && <CardValue label={t('licenses.number')} value={license.number} />}
-          <CardValue label={t('sport.season')} value={formatSeason(license.season, federation.seasonStartMonth)} />
-          {license.level && <CardValue label={t('sport.level')} value={license.level} />}
-          <CardValue label={t('sport.size')} value={dog.sizeCategory} />
+        <Row wrap gap={isPreview ? 'xxl' : 'md'} justify={isPreview ? 'flex-start' : 'space-between'} align="flex-end">
+          {!!license.number && <CardValue color={foreground} label={t('licenses.number')} value={license.number} />}
+          <CardValue
+            color={foreground}
+            label={t('sport.season')}
+            value={formatSeason(license.season, federation.seasonStartMonth)}
+          />
+          {license.level && <CardValue color={foreground} label={t('sport.level')} value={license.level} />}
+          <CardValue color={foreground} label={t('sport.size')} value={dog.sizeCategory} />
         </Row>
       </Column>
-      <View style={[styles.footer, { backgroundColor: colors.primaryContainer }]}>
+      <View style={[styles.footer, { backgroundColor: colors[footer] }]}>
         <Text variant="captionStrong" color="primary">
-          {t('licenses.card.validUntil', { date: format.date(license.seasonEndDate, 'long') })}
+          {note}
         </Text>
       </View>
     </View>

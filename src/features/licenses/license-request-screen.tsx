@@ -12,18 +12,20 @@ import {
   useRequestLicenseMutation,
 } from '@/api/generated';
 import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
 import { RadioChipField } from '@/components/chip-fields';
 import { EmptyState } from '@/components/empty-state';
+import { FieldFrame } from '@/components/field-frame';
 import { OptionCardField } from '@/components/option-card-field';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { QueryScreen } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
+import { DogPicker } from '@/features/entries/dog-picker';
 import { useFormat } from '@/hooks/use-format';
 import { useProfile } from '@/hooks/use-profile';
 import { navigateBack } from '@/lib/navigate-back';
 import { showToast } from '@/lib/toast';
+import { LicenseCard } from './license-card';
 
 interface LicenseChoice {
   dogId?: string;
@@ -87,12 +89,7 @@ function LicenseRequestForm({ dogs, federations, initialChoice }: LicenseRequest
         />
       }
     >
-      <RadioChipField
-        label={t('sport.dog')}
-        options={dogs.map(({ id, name }) => ({ value: id, label: name, icon: 'paw' }))}
-        value={dog.id}
-        onChange={(dogId) => setChoice({ ...choice, dogId })}
-      />
+      <DogPicker dogs={dogs} value={dog.id} onChange={(dogId) => setChoice({ ...choice, dogId })} />
       <OptionCardField
         label={t('sport.federation')}
         options={federations.map(({ id, name, shortName, country }) => ({
@@ -110,7 +107,14 @@ function LicenseRequestForm({ dogs, federations, initialChoice }: LicenseRequest
         onChange={(value) => setChoice({ ...choice, season: value })}
         error={isSeasonHeld ? t('problems.LICENSE_ALREADY_REQUESTED') : undefined}
       />
-      <Callout title={t('licenses.request.whilePending')} message={t(`licenses.regimes.${federation.licenseRegime}`)} />
+      <FieldFrame label={t('licenses.request.whilePending')}>
+        <LicenseCard
+          isPreview
+          license={{ federation, season, number: null, level: null }}
+          dog={dog}
+          note={t(`licenses.regimes.${federation.licenseRegime}`)}
+        />
+      </FieldFrame>
       <Text variant="caption">{t('licenses.request.privacy', { federation: federation.shortName })}</Text>
     </Screen>
   );
