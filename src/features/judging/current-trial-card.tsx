@@ -40,7 +40,11 @@ export function CurrentTrialCard({ trial }: { trial: JudgingTrial }): ReactNode 
       </Row>
       <Row gap="md">
         <Column fill>
-          <ProgressBar fraction={countRuns(trial) / trial.starters.length} color="onPrimary" trackColor="backdrop" />
+          <ProgressBar
+            fraction={countRuns(trial) / trial.starters.length}
+            color="onPrimary"
+            trackColor="onPrimaryMuted"
+          />
         </Column>
         <Text variant="captionStrong" color="onPrimary">{`${countRuns(trial)}/${trial.starters.length}`}</Text>
       </Row>

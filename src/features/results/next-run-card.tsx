@@ -61,7 +61,9 @@ export function NextRunCard({ run }: { run: OwnRun }): ReactNode {
         <Headline run={run} />
         <Text color="onPrimary">{[formatTrialName(t, trial), ...timing].filter(Boolean).join(' · ')}</Text>
       </Column>
-      {isLive && <ProgressBar fraction={trial.runCount / trial.entryCount} color="onPrimary" trackColor="backdrop" />}
+      {isLive && (
+        <ProgressBar fraction={trial.runCount / trial.entryCount} color="onPrimary" trackColor="onPrimaryMuted" />
+      )}
       <Row>
         <Column fill gap="none">
           <Text variant="bodyStrong" color="onPrimary">

@@ -2,21 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TrialOverview, TrialResult } from '@/api/generated';
 import { Button } from '@/components/button';
-import { Row } from '@/components/layout';
-import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
-import { StatTile } from '@/components/stat-tile';
-import { Text } from '@/components/text';
 import { formatHandlerName } from '@/features/common/handler-name';
-import { RunResultBadge } from '@/features/common/status-badges';
 import { RunCorrectionSheet } from '@/features/judging/run-correction-sheet';
-import { PositionMarker } from './position-marker';
-import { listResultFigures, type ResultFigure } from './trial-tables';
-
-/** The two figures that decide the rank. */
-function isRankingFigure({ column }: ResultFigure): boolean {
-  return column === 'total' || column === 'time';
-}
+import { RunFigures } from './run-figures';
 
 interface ResultSheetProps {
   trial: TrialOverview;
@@ -33,9 +22,6 @@ export function ResultSheet({ trial, result, onClose }: ResultSheetProps): React
     formatHandlerName(t, result.handlerName),
     result.breed,
   ];
-  const figures = listResultFigures(t, result).filter((figure) => figure.text !== '');
-  const rankingFigures = figures.filter(isRankingFigure);
-  const otherFigures = figures.filter((figure) => !isRankingFigure(figure));
   return (
     <Sheet
       title={result.dogName}
@@ -53,27 +39,7 @@ export function ResultSheet({ trial, result, onClose }: ResultSheetProps): React
         )
       }
     >
-      <Row wrap>
-        {result.rank !== null && <PositionMarker position={result.rank} isRanked />}
-        <RunResultBadge result={result} />
-        {result.eliminationReason && (
-          <Text color="textSecondary">{t(`sport.eliminationReason.${result.eliminationReason}`)}</Text>
-        )}
-      </Row>
-      {rankingFigures.length > 0 && (
-        <Row gap="md" align="stretch">
-          {rankingFigures.map(({ column, label, text }) => (
-            <StatTile key={column} caption={label} value={text} />
-          ))}
-        </Row>
-      )}
-      {otherFigures.length > 0 && (
-        <RowGroup>
-          {otherFigures.map(({ column, label, text }) => (
-            <ListRow key={column} title={label} value={text} />
-          ))}
-        </RowGroup>
-      )}
+      <RunFigures trial={trial} result={result} />
       {isCorrecting && (
         <RunCorrectionSheet trialId={trial.id} entryId={result.entryId} onClose={() => setIsCorrecting(false)} />
       )}

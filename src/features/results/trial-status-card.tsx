@@ -67,6 +67,24 @@ function RunningDog({ item, trial }: { item: LiveStartListItem; trial: TrialOver
   );
 }
 
+function OwnTurn({ turn }: { turn: Turn }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const wait = formatWait(t, turn);
+  return (
+    <Row wrap justify="space-between" gap="xs" style={[styles.turn, { backgroundColor: colors.primary }]}>
+      <Text variant="captionStrong" color="onPrimary" style={styles.turnText}>
+        {formatTurn(t, turn)}
+      </Text>
+      {wait !== null && (
+        <Text variant="caption" color="onPrimary">
+          {wait}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 function TrialSchedule({ trial }: { trial: TrialOverview }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -110,12 +128,7 @@ export function TrialStatusCard({ trial, startList }: { trial: TrialOverview; st
         />
       )}
       {ownTurns.map((turn) => (
-        <Callout
-          key={turn.order}
-          tone="primary"
-          icon="paw"
-          message={[formatTurn(t, turn), formatWait(t, turn)].filter(Boolean).join(' · ')}
-        />
+        <OwnTurn key={turn.order} turn={turn} />
       ))}
     </Card>
   );
@@ -123,6 +136,8 @@ export function TrialStatusCard({ trial, startList }: { trial: TrialOverview; st
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
+  turn: { borderRadius: RADII.sm, paddingHorizontal: SPACING.md, paddingVertical: 9 },
+  turnText: { flexShrink: 1 },
   bib: {
     minWidth: 48,
     minHeight: 44,
