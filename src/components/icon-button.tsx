@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useTheme } from '@/hooks/use-theme';
 import type { ButtonProps } from './button';
@@ -13,6 +13,8 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'isDis
   /** `raised` is the round header button; `flat` is for use inside a card or row. */
   variant?: 'raised' | 'flat';
   color?: ColorName;
+  /** Draws the icon on a disc of this tone, in the tone's colour. */
+  tone?: Tone;
   badgeCount?: number;
 }
 
@@ -22,6 +24,7 @@ export function IconButton({
   onPress,
   variant = 'raised',
   color,
+  tone,
   badgeCount = 0,
   isDisabled = false,
   requiresConnection = false,
@@ -40,7 +43,8 @@ export function IconButton({
         isUnavailable && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {tone && <View style={[styles.disc, { backgroundColor: colors[TONES[tone].background] }]} />}
+      <Icon name={icon} size={22} color={tone ? TONES[tone].foreground : color} />
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.primary }]}>
           <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1}>
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disc: { position: 'absolute', inset: 3, borderRadius: RADII.full },
   disabled: { opacity: 0.45 },
   badge: {
     position: 'absolute',

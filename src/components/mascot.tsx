@@ -99,7 +99,7 @@ export function SittingMascot({ icon }: { icon: IconName }): ReactNode {
         </G>
         <Path
           d="M262 12h36a30 30 0 0 1 30 30v20a30 30 0 0 1-30 30h-42l-26 12 6-24a30 30 0 0 1-4-18V42a30 30 0 0 1 30-30z"
-          fill={colors.surface}
+          fill={colors.surfaceRaised}
         />
       </Scene>
       <View style={styles.bubbleIcon}>

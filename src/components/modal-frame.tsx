@@ -55,6 +55,7 @@ export function ModalFrame({
               styles.panel,
               {
                 backgroundColor: colors.background,
+                boxShadow: `0 0 0 1px ${colors.border}`,
                 paddingBottom: SPACING.lg + bottomInset,
                 transform: [{ translateY }],
               },
@@ -65,14 +66,16 @@ export function ModalFrame({
             <View {...(!isWide && dragHandlers)} style={!isWide && styles.dragArea}>
               {!isWide && <View style={[styles.grabber, { backgroundColor: colors.border }]} />}
               <Row align="flex-start" style={styles.header}>
-                <Column fill gap="xs" style={styles.titles}>
-                  <Text variant="heading" role="heading" aria-level={2}>
-                    {title}
-                  </Text>
-                  {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
-                </Column>
+                <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+                  {title}
+                </Text>
                 <IconButton icon="close" variant="flat" label={t('common.close')} onPress={onClose} />
               </Row>
+              {!!subtitle && (
+                <Text color="textSecondary" style={styles.subtitle}>
+                  {subtitle}
+                </Text>
+              )}
             </View>
             {!isScrollable && <View style={[styles.fill, styles.content]}>{children}</View>}
             {isScrollable && !!children && (
@@ -109,7 +112,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
-  titles: { paddingTop: 9, paddingBottom: SPACING.xs },
+  title: { flex: 1, paddingVertical: 9 },
+  subtitle: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 });

@@ -10,7 +10,7 @@ interface ProgressBarProps {
   trackColor?: ColorName;
 }
 
-export function ProgressBar({ fraction, color = 'primary', trackColor = 'surfaceMuted' }: ProgressBarProps): ReactNode {
+export function ProgressBar({ fraction, color = 'primary', trackColor = 'border' }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors[trackColor] }]}>

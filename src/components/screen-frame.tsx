@@ -63,7 +63,7 @@ function Titles({ title, eyebrow, subtitle, isLarge }: ScreenFrameProps & { isLa
   return (
     <>
       {!!eyebrow && (
-        <Text variant="eyebrow" numberOfLines={isLarge ? 2 : 1}>
+        <Text variant="eyebrow" numberOfLines={2}>
           {eyebrow}
         </Text>
       )}

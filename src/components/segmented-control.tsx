@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, shadows } = useTheme();
-  const thumbStyle = { backgroundColor: colors.surface, boxShadow: shadows.raised };
+  const thumbStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised };
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {options.map((option) => {

@@ -3,9 +3,9 @@ import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 
 const ACTION_STYLES = {
-  reject: { icon: 'close', color: 'textSecondary', variant: 'quiet' },
-  accept: { icon: 'checkmark-sharp', color: 'primary', variant: 'text' },
-  reinstate: { icon: 'arrow-undo', color: 'primary', variant: 'text' },
+  reject: { icon: 'close', tone: 'neutral', variant: 'quiet' },
+  accept: { icon: 'checkmark-sharp', tone: 'success', variant: 'text' },
+  reinstate: { icon: 'arrow-undo', tone: 'primary', variant: 'text' },
 } as const;
 
 interface RowActionButtonProps {
@@ -27,9 +27,9 @@ export function RowActionButton({
   isCompact,
   ...buttonProps
 }: RowActionButtonProps): ReactNode {
-  const { icon, color, variant } = ACTION_STYLES[action];
+  const { icon, tone, variant } = ACTION_STYLES[action];
   return isCompact ? (
-    <IconButton {...buttonProps} requiresConnection icon={icon} color={color} variant="flat" label={accessibleLabel} />
+    <IconButton {...buttonProps} requiresConnection icon={icon} tone={tone} variant="flat" label={accessibleLabel} />
   ) : (
     <Button
       {...buttonProps}

@@ -6,6 +6,7 @@ import type { ScreenFrameProps } from '@/components/screen-frame';
 import { SegmentedControl } from '@/components/segmented-control';
 import { getQueryData } from '@/features/common/query-view';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { navigateBack } from '@/lib/navigate-back';
 
 const WORKSPACE_TABS = ['overview', 'entries', 'start-lists', 'results'] as const;
@@ -19,12 +20,13 @@ export function openWorkspaceTab(eventId: string, tab: WorkspaceTab): void {
 export function useWorkspaceFrame(eventId: string, tab: WorkspaceTab): ScreenFrameProps {
   const { t } = useTranslation();
   const format = useFormat();
+  const isWide = useIsWide();
   const event = getQueryData(useGetManagedEventQuery({ id: eventId }));
   const options = WORKSPACE_TABS.map((value) => ({ value, label: t(`eventEditor.tabs.${value}`) }));
 
   return {
     width: 'wide',
-    eyebrow: event && `${event.title} · ${format.dateRange(event.startDate, event.endDate)}`,
+    eyebrow: event && isWide ? `${event.title} · ${format.dateRange(event.startDate, event.endDate)}` : event?.title,
     title: t(`eventEditor.titles.${tab}`),
     onBack: () => navigateBack('/club'),
     toolbar: (

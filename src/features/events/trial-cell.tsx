@@ -8,7 +8,7 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADII, type Tone, TONES } from '@/constants/theme';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -53,11 +53,13 @@ export function TrialCell({ trial, eventStatus }: { trial: CatalogueTrial; event
         <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
           {trial.sizeCategory}
         </Text>
-        <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.3}>
-          {trial.entryCount}
-        </Text>
+        <Row gap="none" style={styles.count}>
+          {link && <Icon name={LINK_ICONS[link]} size={13} color={foreground} />}
+          <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.3}>
+            {trial.entryCount}
+          </Text>
+        </Row>
       </Row>
-      {link && <Icon name={LINK_ICONS[link]} size={14} color={foreground} />}
       {!!caption && (
         <Text variant="label" color={foreground} align="center" maxFontSizeMultiplier={1.1}>
           {caption}
@@ -79,7 +81,8 @@ export function TrialCell({ trial, eventStatus }: { trial: CatalogueTrial; event
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADII.sm },
+  cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 6, borderRadius: RADII.sm },
   link: { minHeight: MIN_TOUCH_SIZE },
-  figures: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
+  figures: { alignSelf: 'stretch', paddingHorizontal: 9 },
+  count: { gap: 3 },
 });
