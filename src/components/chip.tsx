@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -54,8 +55,9 @@ export function Chip({
   );
 }
 
-/** A row of chips that scrolls horizontally to the screen's edges. */
+/** A row of chips that scrolls horizontally to the screen's edges. It wraps on a wide screen, where a mouse cannot swipe. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+  if (useIsWide()) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -71,6 +73,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', flexShrink: 0 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

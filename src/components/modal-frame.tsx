@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -44,7 +44,13 @@ export function ModalFrame({
     <ModalWindow label={title} isStacked={isStacked} onClose={onClose}>
       {/* Focus events bubble through the React tree, and would scroll the `FormScrollView` beneath the window. */}
       <View onFocus={(event) => event.stopPropagation()} style={[styles.fill, { backgroundColor: colors.backdrop }]}>
-        <Pressable accessible={false} tabIndex={-1} aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        {/* Not a Pressable, which the browser's focus trap would focus. */}
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-bottomInset}

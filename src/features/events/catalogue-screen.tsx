@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { SectionHeader } from '@/components/section';
+import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useProfile } from '@/hooks/use-profile';
 import { toCalendarDate } from '@/lib/dates';
 import {
@@ -33,6 +36,8 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
   const format = useFormat();
   const { filters, dateFilter, month, day } = parseCatalogueParams(linkParams, useProfile() !== null);
   const isUpcomingList = !month && !hasAnyValue(dateFilter);
+  const isWide = useIsWide();
+  const calendar = month && <MonthCalendar month={month} selectedDay={day} filters={filters} onChange={onChange} />;
 
   function toggleCalendar(): void {
     const initialDate = dateFilter.dateFrom ?? toCalendarDate(new Date());
@@ -81,6 +86,7 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
       }
       queryArguments={{ ...filters, ...(month ? getCalendarRange(month, day) : dateFilter) }}
       isGroupedByMonth={!month}
+      aside={isWide && calendar && <View style={styles.calendar}>{calendar}</View>}
       listHeader={
         <>
           <CatalogueSearchField
@@ -88,7 +94,7 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
             onChange={(search) => onChange({ search: search || undefined })}
           />
           <FilterBar filters={filters} dateFilter={month ? null : dateFilter} onChange={onChange} />
-          {month && <MonthCalendar month={month} selectedDay={day} filters={filters} onChange={onChange} />}
+          {!isWide && calendar}
           {month && (
             <SectionHeader title={day ? format.dateHeading(day, 'weekdayDayMonth') : t('events.calendar.wholeMonth')} />
           )}
@@ -109,3 +115,5 @@ export function CatalogueScreen({ linkParams, onChange }: CatalogueScreenProps):
     />
   );
 }
+
+const styles = StyleSheet.create({ calendar: { marginTop: SPACING.lg } });

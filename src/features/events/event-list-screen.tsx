@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListEventsApiArg } from '@/api/generated';
+import { CardGrid } from '@/components/card-grid';
 import { ListScreen } from '@/components/list-screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
 import { SectionHeader } from '@/components/section';
 import { QueryView } from '@/features/common/query-view';
 import { useEndlessList } from '@/features/common/use-endless-list';
 import { useFormat } from '@/hooks/use-format';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { EventCard } from './event-card';
-import { createEventRow, type EventRow, groupEventsByMonth } from './event-rows';
+import { createEventRows, type EventRow, groupEventsByMonth } from './event-rows';
 
 interface EventListScreenProps extends ScreenFrameProps {
   queryArguments: ListEventsApiArg;
@@ -17,6 +19,8 @@ interface EventListScreenProps extends ScreenFrameProps {
   emptyState: ReactNode;
   /** Shown below the list once every page has loaded. */
   listEnd?: ReactNode;
+  /** Takes the position of the second column of events. Pass it only on a wide screen. */
+  aside?: ReactNode;
 }
 
 /** An endless list of the events that match `queryArguments`. */
@@ -31,9 +35,14 @@ export function EventListScreen({
   const format = useFormat();
   const list = useEndlessList('listEvents', queryArguments);
   const monthCounts = list.pages.flatMap((page) => page.monthCounts);
+  const isWide = useIsWide();
+  const columnCount = isWide && !screenProps.aside ? 2 : 1;
 
   function renderRow(row: EventRow): ReactNode {
-    if (row.type === 'event') return <EventCard event={row.event} />;
+    if (row.type === 'events') {
+      const cards = row.events.map((event, index) => <EventCard key={index} event={event} />);
+      return columnCount === 1 ? cards : <CardGrid>{cards}</CardGrid>;
+    }
     const detail = row.eventCount === undefined ? undefined : t('events.eventCount', { count: row.eventCount });
     return <SectionHeader title={format.dateHeading(row.month, 'monthYear')} detail={detail} />;
   }
@@ -41,7 +50,13 @@ export function EventListScreen({
   return (
     <ListScreen
       {...screenProps}
-      items={isGroupedByMonth ? groupEventsByMonth(list.items, monthCounts) : list.items.map(createEventRow)}
+      width="wide"
+      itemGap={isWide ? 'lg' : 'md'}
+      items={
+        isGroupedByMonth
+          ? groupEventsByMonth(list.items, monthCounts, columnCount)
+          : createEventRows(list.items, columnCount)
+      }
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}

@@ -5,7 +5,6 @@ import { Chip, ChipScroller } from '@/components/chip';
 import { OptionSheet } from '@/components/option-sheet';
 import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import {
@@ -52,7 +51,6 @@ function useDateFilterLabel(dateFilter: DateFilter): string {
 
 export function FilterBar({ filters, dateFilter, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const switchNames = useProfile() ? SIGNED_IN_SWITCH_NAMES : PUBLIC_SWITCH_NAMES;
   const choiceFilters = useFilterOptions();
   const dateLabel = useDateFilterLabel(dateFilter ?? {});
@@ -119,7 +117,7 @@ export function FilterBar({ filters, dateFilter, onChange }: FilterBarProps): Re
 
   return (
     <View>
-      {isWide ? <View style={styles.chips}>{inactiveChips}</View> : <ChipScroller>{inactiveChips}</ChipScroller>}
+      <ChipScroller>{inactiveChips}</ChipScroller>
       <View style={styles.chips}>{activeChips}</View>
       {sheetName === 'dates' && dateFilter && (
         <DateFilterSheet value={dateFilter} onChange={onChange} onClose={() => setSheetName(null)} />

@@ -99,7 +99,8 @@ export function MonthCalendar({ month, selectedDay, filters, onChange }: MonthCa
 const styles = StyleSheet.create({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   day: {
-    width: 40,
+    width: '94%',
+    maxWidth: 40,
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',

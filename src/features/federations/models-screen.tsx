@@ -6,6 +6,7 @@ import { type CompetitionModelDetails, type FederationSetup, useListCompetitionM
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card, MetadataStrip } from '@/components/card';
+import { CardGrid } from '@/components/card-grid';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
@@ -13,7 +14,6 @@ import { Text } from '@/components/text';
 import { QueryView } from '@/features/common/query-view';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { CardGrid } from './card-grid';
 import { MODEL_FIGURES } from './model-values';
 import { SetupScreen } from './setup-screen';
 

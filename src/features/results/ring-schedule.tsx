@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EventDayTrial } from '@/api/generated';
+import { CardGrid } from '@/components/card-grid';
 import { Column, Row } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { ProgressBar } from '@/components/progress-bar';
@@ -64,11 +65,13 @@ export function LiveTrials({ trials }: { trials: EventDayTrial[] }): ReactNode {
   return (
     trials.length > 0 && (
       <Section title={t('results.day.liveTrials')}>
-        <RowGroup>
+        <CardGrid>
           {trials.map((trial) => (
-            <TrialRow key={trial.id} trial={trial} showsRing />
+            <RowGroup key={trial.id}>
+              <TrialRow trial={trial} showsRing />
+            </RowGroup>
           ))}
-        </RowGroup>
+        </CardGrid>
       </Section>
     )
   );

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '@/components/layout';
+import { Column } from './layout';
 import { SPACING } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 
