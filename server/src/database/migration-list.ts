@@ -5,6 +5,7 @@ import { CatalogueIndexes1799600002100 } from './migrations/1799600002100-catalo
 import { LicenseSearchIndexes1799600002300 } from './migrations/1799600002300-license-search-indexes.js';
 import { LicenseSequenceIndex1799600002400 } from './migrations/1799600002400-license-sequence-index.js';
 import { RulesRevision1799700010000 } from './migrations/1799700010000-rules-revision.js';
+import { DeletedDogCleanup1799700010100 } from './migrations/1799700010100-deleted-dog-cleanup.js';
 
 /** Every migration, oldest first. Add each new one here. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   LicenseSearchIndexes1799600002300,
   LicenseSequenceIndex1799600002400,
   RulesRevision1799700010000,
+  DeletedDogCleanup1799700010100,
 ];
