@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 /** A local SMTP server that keeps what it receives. */
 export class TestMailbox {
@@ -9,18 +9,26 @@ export class TestMailbox {
 
   private readonly deliveries: { address: string; mail: ParsedMail }[] = [];
 
-  private readonly server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onConnect: (_session, callback) => callback(this.isAvailable ? null : new Error('Unavailable')),
-    onData: (stream, session, callback) => {
-      simpleParser(stream).then((mail) => {
-        this.deliveries.push(...session.envelope.rcptTo.map(({ address }) => ({ address, mail })));
-        callback();
-      }, callback);
-    },
-  });
+  private readonly server: SMTPServer;
+
+  /** By default, the server offers neither TLS nor authentication. */
+  constructor(options: SMTPServerOptions = {}) {
+    this.server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 100,
+      onConnect: (_session, callback) => callback(this.isAvailable ? null : new Error('Unavailable')),
+      onData: (stream, session, callback) => {
+        simpleParser(stream).then((mail) => {
+          this.deliveries.push(...session.envelope.rcptTo.map(({ address }) => ({ address, mail })));
+          callback();
+        }, callback);
+      },
+      ...options,
+    });
+    // A failed TLS handshake is an `error` event, and the client reports it too.
+    this.server.on('error', () => {});
+  }
 
   /** Returns the server's SMTP URL. */
   async start(): Promise<string> {
