@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { eraseUser } from '../src/account/erase-user.js';
 import { Membership } from '../src/memberships/membership.entity.js';
 import type { NewNotice } from '../src/notices/notice-types.js';
 import { Notice } from '../src/notices/notice.entity.js';
 import { NoticesService } from '../src/notices/notices.service.js';
+import { interleaveWithTransaction } from './support/concurrent-transaction.js';
 import { createEmailAddress, createFactories } from './support/factories.js';
 import { retryFailedJobs, waitForJobs } from './support/jobs.js';
 import { useTestServer } from './support/test-server.js';
@@ -33,6 +35,17 @@ async function listNotices(user: { token: string }, query: object = {}) {
 async function getUnreadCount(user: { token: string }) {
   return (await server.createClient(user).get('/notices/unread-count')).body.count;
 }
+
+it('stores no notice for an account that is being deleted', async () => {
+  const user = await createUser();
+
+  await interleaveWithTransaction(server, {
+    firstWrite: (manager) => eraseUser(manager, user.id, user.email!, server.clock.now()),
+    sendRequest: () => sendNotices(createCancellation(user)),
+  });
+
+  expect(await server.manager.countBy(Notice, { userId: user.id })).toBe(0);
+});
 
 describe('notice list', () => {
   it('renders a notice in the requested language, although its event does not exist', async () => {

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import type { Trial } from '../src/events/trial.entity.js';
+import { Trial } from '../src/events/trial.entity.js';
 import { CompetitionModel } from '../src/federations/competition-model.entity.js';
 import { Federation } from '../src/federations/federation.entity.js';
 import { RankingDefinition } from '../src/federations/ranking-definition.entity.js';
@@ -110,4 +110,16 @@ it("keeps the ETag through a change of the federation's profile", async () => {
   await server.manager.update(Federation, fixture.federation.id, { contact: 'office@salto.example' });
 
   expect((await fixture.visitorClient.get(path).set('If-None-Match', headers.etag!)).status).toBe(304);
+});
+
+it('keeps a run without a time eliminated when its trial takes a model that allows more refusals', async () => {
+  const { factories, federation, createScoredTrial, staffClient } = fixture;
+  const { id } = await createScoredTrial({ A: { refusals: 3, timeSeconds: null } }, { discipline: 'jumping' });
+  const model = { federationId: federation.id, name: 'Beginners', maxRefusals: 4, createdAt: server.clock.now() };
+
+  await server.manager.update(Trial, id, { modelId: (await factories.insertRecord(CompetitionModel, model)).id });
+
+  expect((await staffClient.get(`/trials/${id}/results`)).body.items).toMatchObject([
+    { outcome: 'eliminated', eliminationReason: 'refusals', totalFaults: null, qualification: null },
+  ]);
 });

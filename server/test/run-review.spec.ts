@@ -144,3 +144,14 @@ it('requires an admin once the results are published', async () => {
   expect((await decideHeldRun(ring.staff, ring.upload.id, 'apply')).status).toBe(403);
   expect((await decideHeldRun(ring.admin, ring.upload.id, 'apply')).status).toBe(204);
 });
+
+it('applies a held run whose confirmation time has microseconds', async () => {
+  const ring = await createRing(server);
+  const upload = createRunUpload(ring.entry, { confirmedAt: '2027-03-01T11:00:00.123456Z' });
+  await server.manager.update(Entry, ring.entry.id, { status: 'withdrawn' });
+  await ring.syncRuns([upload]);
+
+  await decideHeldRun(ring.admin, upload.id, 'apply').expect(204);
+
+  expect(await ring.listRuns()).toHaveLength(1);
+});

@@ -14,7 +14,10 @@ export class NoticesService {
     private readonly jobsService: JobsService,
   ) {}
 
-  /** Stores `notices` and their mail jobs. Deleted accounts and repeated deduplication keys are skipped. */
+  /**
+   * Stores `notices` and their mail jobs. Deleted accounts and repeated deduplication keys are skipped.
+   * The row lock waits for a deletion in progress, and then checks `deleted_at` again.
+   */
   async sendNotices(manager: EntityManager, notices: NewNotice[]): Promise<void> {
     if (notices.length === 0) return;
     const jobs: NoticeMailJob[] = await manager.sql`
@@ -23,6 +26,7 @@ export class NoticesService {
       FROM jsonb_to_recordset(${JSON.stringify(notices)}::jsonb)
         AS notice("userId" uuid, type text, params jsonb, "deduplicationKey" text)
       JOIN users recipient ON recipient.id = notice."userId" AND recipient.deleted_at IS NULL
+      FOR KEY SHARE OF recipient
       ON CONFLICT (user_id, deduplication_key) DO NOTHING
       RETURNING id AS "noticeId"`;
     await this.jobsService.enqueueJobs(manager, MAIL_QUEUE, jobs);

@@ -6,7 +6,7 @@ import { createPage, parseCursor } from '../common/pagination.js';
 import { getOwnDog } from '../dogs/own-dog.js';
 import { OwnRunsService } from '../results/own-runs.service.js';
 import { Run } from '../runs/run.entity.js';
-import { scoreRun } from '../scoring/score-run.js';
+import { scoreRecordedRun } from '../scoring/score-run.js';
 import type { DogHistoryPage, DogHistoryQuery, DogStatistics } from './rankings.schemas.js';
 import { RankingsService } from './rankings.service.js';
 
@@ -34,7 +34,7 @@ export class DogHistoryService {
       where: { entry: { dogId }, trial: { resultsPublished: true } },
       relations: { trial: { model: true } },
     });
-    const outcomes = runs.map((run) => scoreRun(run, run.trial, run.trial.model).outcome);
+    const outcomes = runs.map((run) => scoreRecordedRun(run, run.trial, run.trial.model).outcome);
     return {
       runCount: outcomes.filter((outcome) => outcome !== 'dns').length,
       cleanRunCount: outcomes.filter((outcome) => outcome === 'clean').length,

@@ -6,7 +6,7 @@ import { isTrialCancelled } from '../events/trial-status.js';
 import { Trial } from '../events/trial.entity.js';
 import { RankingDefinition } from '../federations/ranking-definition.entity.js';
 import { rankRuns } from '../scoring/rank-runs.js';
-import { scoreRun } from '../scoring/score-run.js';
+import { scoreRecordedRun } from '../scoring/score-run.js';
 import { getSeasonPoints, type PointsRules } from '../scoring/season-points.js';
 import type { TrialResult } from './results.schemas.js';
 import type { SheetEntry, TrialSheet } from './trial-sheet.js';
@@ -47,7 +47,7 @@ function getSpeed(courseLengthM: number | null, timeSeconds: number | null): num
 function rankEntries(trial: Trial, entries: SheetEntry[], pointsRules: PointsRules | undefined): TrialResult[] {
   const scores = entries
     .filter((entry) => entry.hasRun || trial.resultsPublished)
-    .map((entry) => ({ ...entry, ...scoreRun(entry, trial, trial.model) }));
+    .map((entry) => ({ ...entry, ...scoreRecordedRun(entry, trial, trial.model) }));
   return rankRuns(scores, trial.model.rankingRule).map((score) => ({
     ...score,
     speedMetresPerSecond: getSpeed(trial.courseLengthM, score.timeSeconds),

@@ -18,13 +18,14 @@ function createAcknowledgement({ id, status }: KnownConfirmation): SyncAnswer {
   return { id, status: status === 'counted' ? 'stored' : 'held', code: null };
 }
 
+/** Rounds `confirmedAt` to the milliseconds of a `Date`, so that a value read back equals the stored one. */
 async function insertConfirmations(manager: EntityManager, confirmations: NewConfirmation[]): Promise<void> {
   await manager.sql`
     INSERT INTO run_confirmations (id, trial_id, entry_id, is_void, faults, refusals, time_seconds, manual_outcome,
       confirmed_by, confirmed_at, status, hold_reason)
     SELECT * FROM json_to_recordset(${JSON.stringify(confirmations)}::json) AS confirmation(
       id uuid, "trialId" uuid, "entryId" uuid, "isVoid" boolean, faults smallint, refusals smallint,
-      "timeSeconds" numeric, "manualOutcome" text, "confirmedBy" uuid, "confirmedAt" timestamptz, status text,
+      "timeSeconds" numeric, "manualOutcome" text, "confirmedBy" uuid, "confirmedAt" timestamptz(3), status text,
       "holdReason" text)`;
 }
 

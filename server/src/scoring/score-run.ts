@@ -95,3 +95,12 @@ export function scoreRun(run: RawRun, course: CourseTimes, competitionModel: Fau
 export function isRunComplete(score: RunScore): boolean {
   return score.totalFaults === null || score.timeSeconds !== null;
 }
+
+/**
+ * Scores a run that is already recorded. An elimination by refusals needs no time; without one, it stands when
+ * the trial later takes a model that allows more refusals.
+ */
+export function scoreRecordedRun(run: RawRun, course: CourseTimes, competitionModel: FaultRules): RunScore {
+  const score = scoreRun(run, course, competitionModel);
+  return isRunComplete(score) ? score : { ...EMPTY_FIGURES, outcome: 'eliminated', eliminationReason: 'refusals' };
+}

@@ -1,4 +1,4 @@
-import { scoreRun } from '@scoring/score-run';
+import { scoreRecordedRun } from '@scoring/score-run';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -43,7 +43,7 @@ function VersionRow({ version, log }: { version: RunVersion; log: RunLog }): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const { run, state } = version;
-  const result = run && !run.manualOutcome && formatRunResult(t, scoreRun(run, log.course, log.model));
+  const result = run && !run.manualOutcome && formatRunResult(t, scoreRecordedRun(run, log.course, log.model));
   const details = [
     result,
     version.confirmedByName ?? t('judging.review.deletedAccount'),

@@ -1,4 +1,4 @@
-import { scoreRun } from '@scoring/score-run';
+import { scoreRecordedRun } from '@scoring/score-run';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -36,7 +36,7 @@ function StarterRow({ trial, ring, starter, onDone }: StarterListProps & { start
     if (run) {
       return (
         <>
-          <RunResultBadge result={scoreRun(run, trial, trial.model)} />
+          <RunResultBadge result={scoreRecordedRun(run, trial, trial.model)} />
           {run.timeSeconds !== null && <Text variant="caption">{formatSeconds(t, run.timeSeconds)}</Text>}
         </>
       );
