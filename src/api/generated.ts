@@ -14,15 +14,15 @@ export const addTagTypes = [
   'Dogs',
   'HealthRecords',
   'Photos',
-  'Licenses',
-  'LicenseDecisions',
-  'LicenseRegister',
+  'StartLists',
   'ManagedEvents',
   'EventEditor',
   'Catalogue',
   'TrialEditor',
+  'Licenses',
+  'LicenseDecisions',
+  'LicenseRegister',
   'Entries',
-  'StartLists',
   'Runs',
   'Judging',
   'Polled',
@@ -416,84 +416,41 @@ const injectedRtkApi = api
         }),
         providesTags: ['Photos'],
       }),
-      listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
+      listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
         query: (queryArg) => ({
-          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
         }),
-        providesTags: ['Licenses'],
+        providesTags: ['StartLists'],
       }),
-      requestLicense: build.mutation<RequestLicenseApiResponse, RequestLicenseApiArg>({
+      generateStartLists: build.mutation<GenerateStartListsApiResponse, GenerateStartListsApiArg>({
         query: (queryArg) => ({
-          url: `/licenses`,
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
           method: 'POST',
-          body: queryArg.licenseRequest,
+          body: queryArg.startListGeneration,
         }),
-        invalidatesTags: ['Licenses'],
+        invalidatesTags: ['StartLists'],
       }),
-      withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
+      publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
         query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
           method: 'POST',
+          body: queryArg.startListPublication,
         }),
-        invalidatesTags: ['Licenses'],
+        invalidatesTags: ['StartLists'],
       }),
-      approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
+      getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
         query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
-          method: 'POST',
-          body: queryArg.licenseApproval,
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
         }),
-        invalidatesTags: ['LicenseDecisions'],
+        providesTags: ['StartLists'],
       }),
-      rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
+      saveStartList: build.mutation<SaveStartListApiResponse, SaveStartListApiArg>({
         query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
-          method: 'POST',
-          body: queryArg.licenseRejection,
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
+          method: 'PUT',
+          body: queryArg.startListOrder,
         }),
-        invalidatesTags: ['LicenseDecisions'],
-      }),
-      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
-          body: queryArg.licenseAmendment,
-        }),
-        invalidatesTags: ['LicenseDecisions'],
-      }),
-      revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
-          method: 'POST',
-          body: queryArg.licenseRevocation,
-        }),
-        invalidatesTags: ['LicenseDecisions'],
-      }),
-      listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
-          params: {
-            search: queryArg.search,
-            status: queryArg.status,
-            season: queryArg.season,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            order: queryArg.order,
-          },
-        }),
-        providesTags: ['LicenseRegister'],
-      }),
-      exportFederationLicenses: build.query<ExportFederationLicensesApiResponse, ExportFederationLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
-          params: {
-            search: queryArg.search,
-            status: queryArg.status,
-            season: queryArg.season,
-            language: queryArg.language,
-          },
-        }),
-        providesTags: ['LicenseRegister'],
+        invalidatesTags: ['StartLists'],
       }),
       listClubEvents: build.query<ListClubEventsApiResponse, ListClubEventsApiArg>({
         query: (queryArg) => ({
@@ -584,6 +541,85 @@ const injectedRtkApi = api
           body: queryArg.ringOrder,
         }),
         invalidatesTags: ['TrialEditor'],
+      }),
+      listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
+        }),
+        providesTags: ['Licenses'],
+      }),
+      requestLicense: build.mutation<RequestLicenseApiResponse, RequestLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses`,
+          method: 'POST',
+          body: queryArg.licenseRequest,
+        }),
+        invalidatesTags: ['Licenses'],
+      }),
+      withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Licenses'],
+      }),
+      approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
+          method: 'POST',
+          body: queryArg.licenseApproval,
+        }),
+        invalidatesTags: ['LicenseDecisions'],
+      }),
+      rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
+          method: 'POST',
+          body: queryArg.licenseRejection,
+        }),
+        invalidatesTags: ['LicenseDecisions'],
+      }),
+      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.licenseAmendment,
+        }),
+        invalidatesTags: ['LicenseDecisions'],
+      }),
+      revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
+          method: 'POST',
+          body: queryArg.licenseRevocation,
+        }),
+        invalidatesTags: ['LicenseDecisions'],
+      }),
+      listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
+          params: {
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            order: queryArg.order,
+          },
+        }),
+        providesTags: ['LicenseRegister'],
+      }),
+      exportFederationLicenses: build.query<ExportFederationLicensesApiResponse, ExportFederationLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
+          params: {
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ['LicenseRegister'],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -682,42 +718,6 @@ const injectedRtkApi = api
           body: queryArg.participantChanges,
         }),
         invalidatesTags: ['Entries'],
-      }),
-      listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
-        }),
-        providesTags: ['StartLists'],
-      }),
-      generateStartLists: build.mutation<GenerateStartListsApiResponse, GenerateStartListsApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
-          method: 'POST',
-          body: queryArg.startListGeneration,
-        }),
-        invalidatesTags: ['StartLists'],
-      }),
-      publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
-          method: 'POST',
-          body: queryArg.startListPublication,
-        }),
-        invalidatesTags: ['StartLists'],
-      }),
-      getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
-        query: (queryArg) => ({
-          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
-        }),
-        providesTags: ['StartLists'],
-      }),
-      saveStartList: build.mutation<SaveStartListApiResponse, SaveStartListApiArg>({
-        query: (queryArg) => ({
-          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
-          method: 'PUT',
-          body: queryArg.startListOrder,
-        }),
-        invalidatesTags: ['StartLists'],
       }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
@@ -1281,58 +1281,28 @@ export type GetPhotoApiResponse = /** status 200  */ Blob;
 export type GetPhotoApiArg = {
   id: string;
 };
-export type ListDogLicensesApiResponse = /** status 200  */ OwnLicenseList;
-export type ListDogLicensesApiArg = {
+export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
+export type ListManagedStartListsApiArg = {
   id: string;
 };
-export type RequestLicenseApiResponse = /** status 201  */ OwnLicense;
-export type RequestLicenseApiArg = {
-  licenseRequest: LicenseRequest;
+export type GenerateStartListsApiResponse = unknown;
+export type GenerateStartListsApiArg = {
+  id: string;
+  startListGeneration: StartListGeneration;
 };
-export type WithdrawLicenseApiResponse = unknown;
-export type WithdrawLicenseApiArg = {
+export type PublishStartListsApiResponse = unknown;
+export type PublishStartListsApiArg = {
+  id: string;
+  startListPublication: StartListPublication;
+};
+export type GetManagedStartListApiResponse = /** status 200  */ ManagedStartList;
+export type GetManagedStartListApiArg = {
   id: string;
 };
-export type ApproveLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
-export type ApproveLicensesApiArg = {
+export type SaveStartListApiResponse = /** status 200  */ ManagedStartList;
+export type SaveStartListApiArg = {
   id: string;
-  licenseApproval: LicenseApproval;
-};
-export type RejectLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
-export type RejectLicensesApiArg = {
-  id: string;
-  licenseRejection: LicenseRejection;
-};
-export type AmendLicenseApiResponse = unknown;
-export type AmendLicenseApiArg = {
-  id: string;
-  licenseAmendment: LicenseAmendment;
-};
-export type RevokeLicenseApiResponse = unknown;
-export type RevokeLicenseApiArg = {
-  id: string;
-  licenseRevocation: LicenseRevocation;
-};
-export type ListFederationLicensesApiResponse = /** status 200  */ RegisteredLicensePage;
-export type ListFederationLicensesApiArg = {
-  id: string;
-  /** Matches the dog, the handler, the microchip and the license number. */
-  search?: string;
-  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  season?: number;
-  cursor?: string;
-  limit?: number;
-  /** By request time. */
-  order?: 'oldest' | 'newest';
-};
-export type ExportFederationLicensesApiResponse = /** status 200  */ ExportedFile;
-export type ExportFederationLicensesApiArg = {
-  id: string;
-  /** Matches the dog, the handler, the microchip and the license number. */
-  search?: string;
-  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  season?: number;
-  language: Language;
+  startListOrder: StartListOrder;
 };
 export type ListClubEventsApiResponse = /** status 200  */ ClubEventPage;
 export type ListClubEventsApiArg = {
@@ -1389,6 +1359,59 @@ export type SaveRingOrderApiResponse = /** status 200  */ ManagedEvent;
 export type SaveRingOrderApiArg = {
   id: string;
   ringOrder: RingOrder;
+};
+export type ListDogLicensesApiResponse = /** status 200  */ OwnLicenseList;
+export type ListDogLicensesApiArg = {
+  id: string;
+};
+export type RequestLicenseApiResponse = /** status 201  */ OwnLicense;
+export type RequestLicenseApiArg = {
+  licenseRequest: LicenseRequest;
+};
+export type WithdrawLicenseApiResponse = unknown;
+export type WithdrawLicenseApiArg = {
+  id: string;
+};
+export type ApproveLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
+export type ApproveLicensesApiArg = {
+  id: string;
+  licenseApproval: LicenseApproval;
+};
+export type RejectLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
+export type RejectLicensesApiArg = {
+  id: string;
+  licenseRejection: LicenseRejection;
+};
+export type AmendLicenseApiResponse = unknown;
+export type AmendLicenseApiArg = {
+  id: string;
+  licenseAmendment: LicenseAmendment;
+};
+export type RevokeLicenseApiResponse = unknown;
+export type RevokeLicenseApiArg = {
+  id: string;
+  licenseRevocation: LicenseRevocation;
+};
+export type ListFederationLicensesApiResponse = /** status 200  */ RegisteredLicensePage;
+export type ListFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  season?: number;
+  cursor?: string;
+  limit?: number;
+  /** By request time. */
+  order?: 'oldest' | 'newest';
+};
+export type ExportFederationLicensesApiResponse = /** status 200  */ ExportedFile;
+export type ExportFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  season?: number;
+  language: Language;
 };
 export type ListEventsApiResponse = /** status 200  */ CatalogueEventPage;
 export type ListEventsApiArg = {
@@ -1459,29 +1482,6 @@ export type UpdateParticipantApiResponse = unknown;
 export type UpdateParticipantApiArg = {
   id: string;
   participantChanges: ParticipantChanges;
-};
-export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
-export type ListManagedStartListsApiArg = {
-  id: string;
-};
-export type GenerateStartListsApiResponse = unknown;
-export type GenerateStartListsApiArg = {
-  id: string;
-  startListGeneration: StartListGeneration;
-};
-export type PublishStartListsApiResponse = unknown;
-export type PublishStartListsApiArg = {
-  id: string;
-  startListPublication: StartListPublication;
-};
-export type GetManagedStartListApiResponse = /** status 200  */ ManagedStartList;
-export type GetManagedStartListApiArg = {
-  id: string;
-};
-export type SaveStartListApiResponse = /** status 200  */ ManagedStartList;
-export type SaveStartListApiArg = {
-  id: string;
-  startListOrder: StartListOrder;
 };
 export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
 export type SyncRunsApiArg = {
@@ -2214,115 +2214,37 @@ export type HealthRecordUpdate = {
     notes: string;
   };
 };
-export type Level = 1 | 2 | 3;
-export type OwnLicense = {
-  id: string;
-  season: number;
-  number: string | null;
-  level: Level | null;
-  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  /** Why the license was rejected or revoked. */
-  reason: string | null;
-  /** True for a rejected license that had been approved. */
-  isRevoked: boolean;
-  createdAt: string;
-  decidedAt: string | null;
-  dogId: string;
-  federation: {
-    id: string;
-    name: string;
-    shortName: string;
-    seasonStartMonth: number;
-  };
-  regime: LicenseRegime;
-  seasonEndDate: string;
-  /** The season for which a request renews this license, if any. */
-  renewalSeason: number | null;
+export type ManagedStarter = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  breed: string | null;
+  handlerId: string;
+  handlerName: string | null;
+  isInHeat: boolean;
+  hasRun: boolean;
 };
-export type OwnLicenseList = {
-  items: OwnLicense[];
+export type ManagedStartList = {
+  trialId: string;
+  eventId: string;
+  version: number;
+  starters: ManagedStarter[];
 };
-export type LicenseRequest = {
-  dogId: string;
-  federationId: string;
-  season: number;
+export type ManagedStartLists = {
+  items: ManagedStartList[];
 };
-export type LicenseDecisionOutcome = {
-  decidedCount: number;
-  /** Licenses that were no longer pending. */
-  skippedCount: number;
+export type StartListGeneration = {
+  startLists: {
+    trialId: string;
+    version: number;
+  }[];
 };
-export type LicenseApproval = {
-  licenseIds: string[];
-  /** Only with one license. When omitted: the dog's previous number, or the next in sequence. */
-  number?: string;
-  /** When omitted: the level of the dog's previous license. */
-  level?: Level | null;
+export type StartListPublication = {
+  trialIds: string[];
 };
-export type LicenseRejection = {
-  licenseIds: string[];
-  reason: string;
-};
-export type LicenseAmendment = {
-  number: string;
-  level: Level | null;
-  /** The values that the client last read. An update that would overwrite a later value is refused. */
-  base?: {
-    number: string | null;
-    level: Level | null;
-  };
-};
-export type LicenseRevocation = {
-  reason: string;
-};
-export type RegisteredLicense = {
-  id: string;
-  season: number;
-  number: string | null;
-  level: Level | null;
-  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  /** Why the license was rejected or revoked. */
-  reason: string | null;
-  /** True for a rejected license that had been approved. */
-  isRevoked: boolean;
-  createdAt: string;
-  decidedAt: string | null;
-  dog: {
-    id: string;
-    name: string;
-    breed: string;
-    sex: DogSex;
-    birthDate: string;
-    microchip: string;
-    heightCm: number;
-    sizeCategory: SizeCategory;
-    /** Relative to the API's base URL. */
-    photoUrl: string | null;
-    /** The latest end date of a vaccination; it may have passed. */
-    vaccinationEndDate: string | null;
-  };
-  handler: {
-    name: string;
-    email: string;
-  };
-  /** The dog's latest approved license of an earlier season in this federation. */
-  previousLicense: {
-    season: number;
-    number: string | null;
-    level: Level | null;
-  } | null;
-};
-export type RegisteredLicensePage = {
-  items: RegisteredLicense[];
-  nextCursor: string | null;
-  totalCount: number;
-  currentSeason: number;
-  seasonStartMonth: number;
-};
-export type ExportedFile = {
-  fileName: string;
-  mimeType: string;
-  content: string;
+export type StartListOrder = {
+  version: number;
+  entryIds: string[];
 };
 export type EventStatus = 'draft' | 'published' | 'entries_closed' | 'running' | 'finished' | 'cancelled';
 export type ClubEvent = {
@@ -2355,6 +2277,7 @@ export type EventAction =
 export type PublicationBlocker =
   'EVENT_CLUB_NOT_AFFILIATED' | 'EVENT_HAS_NO_TRIALS' | 'ENTRY_CLOSE_IN_PAST' | 'ENTRY_CLOSE_AFTER_START';
 export type Discipline = 'agility' | 'jumping';
+export type Level = 1 | 2 | 3;
 export type ManagedTrial = {
   id: string;
   date: string;
@@ -2535,6 +2458,115 @@ export type RingOrder = {
     startTime: string | null;
   }[];
 };
+export type OwnLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dogId: string;
+  federation: {
+    id: string;
+    name: string;
+    shortName: string;
+    seasonStartMonth: number;
+  };
+  regime: LicenseRegime;
+  seasonEndDate: string;
+  /** The season for which a request renews this license, if any. */
+  renewalSeason: number | null;
+};
+export type OwnLicenseList = {
+  items: OwnLicense[];
+};
+export type LicenseRequest = {
+  dogId: string;
+  federationId: string;
+  season: number;
+};
+export type LicenseDecisionOutcome = {
+  decidedCount: number;
+  /** Licenses that were no longer pending. */
+  skippedCount: number;
+};
+export type LicenseApproval = {
+  licenseIds: string[];
+  /** Only with one license. When omitted: the dog's previous number, or the next in sequence. */
+  number?: string;
+  /** When omitted: the level of the dog's previous license. */
+  level?: Level | null;
+};
+export type LicenseRejection = {
+  licenseIds: string[];
+  reason: string;
+};
+export type LicenseAmendment = {
+  number: string;
+  level: Level | null;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    number: string | null;
+    level: Level | null;
+  };
+};
+export type LicenseRevocation = {
+  reason: string;
+};
+export type RegisteredLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dog: {
+    id: string;
+    name: string;
+    breed: string;
+    sex: DogSex;
+    birthDate: string;
+    microchip: string;
+    heightCm: number;
+    sizeCategory: SizeCategory;
+    /** Relative to the API's base URL. */
+    photoUrl: string | null;
+    /** The latest end date of a vaccination; it may have passed. */
+    vaccinationEndDate: string | null;
+  };
+  handler: {
+    name: string;
+    email: string;
+  };
+  /** The dog's latest approved license of an earlier season in this federation. */
+  previousLicense: {
+    season: number;
+    number: string | null;
+    level: Level | null;
+  } | null;
+};
+export type RegisteredLicensePage = {
+  items: RegisteredLicense[];
+  nextCursor: string | null;
+  totalCount: number;
+  currentSeason: number;
+  seasonStartMonth: number;
+};
+export type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
+};
 export type CatalogueEvent = {
   id: string;
   title: string;
@@ -2695,38 +2727,6 @@ export type ParticipantChanges = {
   handlerName?: string | null;
   note?: string;
   isInHeat?: boolean;
-};
-export type ManagedStarter = {
-  entryId: string;
-  bib: number | null;
-  dogName: string;
-  breed: string | null;
-  handlerId: string;
-  handlerName: string | null;
-  isInHeat: boolean;
-  hasRun: boolean;
-};
-export type ManagedStartList = {
-  trialId: string;
-  eventId: string;
-  version: number;
-  starters: ManagedStarter[];
-};
-export type ManagedStartLists = {
-  items: ManagedStartList[];
-};
-export type StartListGeneration = {
-  startLists: {
-    trialId: string;
-    version: number;
-  }[];
-};
-export type StartListPublication = {
-  trialIds: string[];
-};
-export type StartListOrder = {
-  version: number;
-  entryIds: string[];
 };
 export type SyncAnswer = {
   id: string;
@@ -3357,18 +3357,13 @@ export const {
   useDeleteHealthRecordMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
-  useListDogLicensesQuery,
-  useLazyListDogLicensesQuery,
-  useRequestLicenseMutation,
-  useWithdrawLicenseMutation,
-  useApproveLicensesMutation,
-  useRejectLicensesMutation,
-  useAmendLicenseMutation,
-  useRevokeLicenseMutation,
-  useListFederationLicensesQuery,
-  useLazyListFederationLicensesQuery,
-  useExportFederationLicensesQuery,
-  useLazyExportFederationLicensesQuery,
+  useListManagedStartListsQuery,
+  useLazyListManagedStartListsQuery,
+  useGenerateStartListsMutation,
+  usePublishStartListsMutation,
+  useGetManagedStartListQuery,
+  useLazyGetManagedStartListQuery,
+  useSaveStartListMutation,
   useListClubEventsQuery,
   useLazyListClubEventsQuery,
   useCreateEventMutation,
@@ -3385,6 +3380,18 @@ export const {
   useUpdateTrialsMutation,
   useDeleteTrialsMutation,
   useSaveRingOrderMutation,
+  useListDogLicensesQuery,
+  useLazyListDogLicensesQuery,
+  useRequestLicenseMutation,
+  useWithdrawLicenseMutation,
+  useApproveLicensesMutation,
+  useRejectLicensesMutation,
+  useAmendLicenseMutation,
+  useRevokeLicenseMutation,
+  useListFederationLicensesQuery,
+  useLazyListFederationLicensesQuery,
+  useExportFederationLicensesQuery,
+  useLazyExportFederationLicensesQuery,
   useListEventsQuery,
   useLazyListEventsQuery,
   useListEventDaysQuery,
@@ -3401,13 +3408,6 @@ export const {
   useListOwnEntriesQuery,
   useLazyListOwnEntriesQuery,
   useUpdateParticipantMutation,
-  useListManagedStartListsQuery,
-  useLazyListManagedStartListsQuery,
-  useGenerateStartListsMutation,
-  usePublishStartListsMutation,
-  useGetManagedStartListQuery,
-  useLazyGetManagedStartListQuery,
-  useSaveStartListMutation,
   useSyncRunsMutation,
   useGetRunLogQuery,
   useLazyGetRunLogQuery,

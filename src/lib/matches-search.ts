@@ -1,5 +1,7 @@
+import { normalizeLine } from '@domain/user-text';
+
 function normalizeText(text: string): string {
-  return text
+  return normalizeLine(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
@@ -9,6 +11,6 @@ function normalizeText(text: string): string {
 export function matchesSearch(text: string, search: string): boolean {
   const normalizedText = normalizeText(text);
   return normalizeText(search)
-    .split(/\s+/)
+    .split(' ')
     .every((word) => normalizedText.includes(word));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, languageSchema } from '../common/common.schemas.js';
+import { removeDigitSeparators } from '../domain/user-text.js';
 
 export const codeRequestSchema = z
   .object({ email: emailSchema, language: languageSchema.default('en') })
@@ -10,7 +11,7 @@ export const codeVerificationSchema = codeRequestSchema
   .extend({
     code: z
       .string()
-      .overwrite((code) => code.replace(/[\s-]/g, ''))
+      .overwrite(removeDigitSeparators)
       .regex(/^\d{6}$/, { error: 'SIGN_IN_CODE_INVALID' }),
   })
   .meta({ id: 'CodeVerification' });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../domain/limits.js';
+import { normalizeEmail, normalizeLine, normalizeLongText } from '../domain/user-text.js';
 
 export const LANGUAGES = ['pt', 'en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -25,20 +26,16 @@ export const instantSchema = z
   .transform((date) => date.toISOString())
   .pipe(z.iso.datetime());
 
-/** One line of user text, with whitespace collapsed and accents composed. May be empty. */
-export const lineSchema = z
-  .string()
-  .overwrite((text) => text.normalize().replace(/\s+/g, ' ').trim())
-  .max(LIMITS.nameLength);
+/** One line of user text. May be empty. */
+export const lineSchema = z.string().overwrite(normalizeLine).max(LIMITS.nameLength);
 
 export const nameSchema = lineSchema.min(1);
 
-export const longTextSchema = z.string().trim().max(LIMITS.longTextLength);
+export const longTextSchema = z.string().overwrite(normalizeLongText).max(LIMITS.longTextLength);
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeEmail)
   .max(254)
   .check(z.email({ error: 'EMAIL_INVALID' }));
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, nameSchema, sizeCategorySchema } from '../common/common.schemas.js';
 import { createBaseSchema } from '../common/lost-update.js';
-import { HEIGHT_RANGE_CM, MICROCHIP_PATTERN, normalizeMicrochip } from '../domain/dogs.js';
+import { HEIGHT_RANGE_CM, MICROCHIP_PATTERN } from '../domain/dogs.js';
+import { removeDigitSeparators } from '../domain/user-text.js';
 import { SEXES } from './dog.entity.js';
 
 const sexSchema = z.enum(SEXES).meta({ id: 'DogSex' });
@@ -39,7 +40,7 @@ const dogFields = {
   breed: nameSchema,
   sex: sexSchema,
   birthDate: dateSchema,
-  microchip: z.string().overwrite(normalizeMicrochip).regex(MICROCHIP_PATTERN, { error: 'MICROCHIP_INVALID' }),
+  microchip: z.string().overwrite(removeDigitSeparators).regex(MICROCHIP_PATTERN, { error: 'MICROCHIP_INVALID' }),
   heightCm: z.number().min(HEIGHT_RANGE_CM.min).max(HEIGHT_RANGE_CM.max),
   sizeCategory: sizeCategorySchema,
 };

@@ -3,14 +3,13 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { assertNoLostUpdate } from '../common/lost-update.js';
 import { isConstraintViolation } from '../database/database-errors.js';
+import { lockEnteredEvents } from '../events/lock-entered-events.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { describeDog, describeDogs } from './describe-dogs.js';
 import { DogPhoto } from './dog-photo.entity.js';
 import { Dog } from './dog.entity.js';
 import type { DogChanges, NewDog, OwnDog, OwnDogList } from './dogs.schemas.js';
 import { encodePhoto } from './encode-photo.js';
-import { eraseDogs } from './erase-dogs.js';
-import { listFutureEntries } from './future-entries.js';
 import { getOwnDog, listOwnDogs, lockOwnDog } from './own-dog.js';
 import { assertDateNotInFuture } from './past-date.js';
 
@@ -82,6 +81,7 @@ export class DogsService {
     const jpegData = photo && (await encodePhoto(photo));
 
     await this.dataSource.transaction(async (manager) => {
+      await lockEnteredEvents(manager, ownerId);
       const dog = await describeDog(manager, await lockOwnDog(manager, ownerId, dogId), now);
       assertNoLostUpdate(dog, base, fields);
       assertLockedFieldsUnchanged(dog, fields);
@@ -89,20 +89,5 @@ export class DogsService {
       if (jpegData || shouldRemovePhoto) await replacePhoto(manager, dogId, jpegData);
     });
     return this.getDog(ownerId, dogId);
-  }
-
-  async deleteDog(ownerId: string, dogId: string): Promise<void> {
-    const now = this.clock.now();
-    await this.dataSource.transaction(async (manager) => {
-      await lockOwnDog(manager, ownerId, dogId);
-      const futureEntries = await listFutureEntries(manager, [dogId], now);
-      if (futureEntries.length > 0) {
-        throw new ProblemException(
-          'DOG_HAS_FUTURE_ENTRIES',
-          `Dog ${dogId} has ${futureEntries.length} future entries.`,
-        );
-      }
-      await eraseDogs(manager, [dogId], now);
-    });
   }
 }

@@ -46,7 +46,7 @@ export class CompetitionModelsService {
     return this.dataSource.transaction(async (manager) => {
       const model = await this.lockManagedModel(manager, userId, modelId);
       assertNoLostUpdate(model, base, input);
-      // The update precedes the check because its revision trigger locks the model's trials against a publication.
+      // The update precedes the check because it waits for a concurrent publication, which locks the model FOR SHARE.
       await manager.update(CompetitionModel, modelId, input);
       const changesScoring = SCORING_FIELDS.some((field) => input[field] !== model[field]);
       if (changesScoring && (await manager.existsBy(Trial, { modelId, startListPublished: true }))) {

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { idSchema, levelSchema, longTextSchema } from '../common/common.schemas.js';
 import { createBaseSchema } from '../common/lost-update.js';
 import { LICENSE_NUMBER_MAX_LENGTH, LICENSES_PER_DECISION } from '../domain/licenses.js';
+import { normalizeLine } from '../domain/user-text.js';
 
 const licenseIdsSchema = z.array(idSchema).min(1).max(LICENSES_PER_DECISION);
-const licenseNumberSchema = z.string().trim().toUpperCase().min(1).max(LICENSE_NUMBER_MAX_LENGTH);
+const licenseNumberSchema = z.string().overwrite(normalizeLine).toUpperCase().min(1).max(LICENSE_NUMBER_MAX_LENGTH);
 const reasonSchema = longTextSchema.min(1);
 
 export const licenseApprovalSchema = z

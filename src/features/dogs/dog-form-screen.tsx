@@ -1,4 +1,5 @@
-import { MICROCHIP_PATTERN, normalizeMicrochip } from '@domain/dogs';
+import { MICROCHIP_PATTERN } from '@domain/dogs';
+import { removeDigitSeparators } from '@domain/user-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DogSex, type OwnDog, useGetDogQuery } from '@/api/generated';
@@ -115,7 +116,7 @@ export function DogFormScreen({ dog }: { dog?: OwnDog }): ReactNode {
         name="microchip"
         rules={{
           validate: (microchip) =>
-            MICROCHIP_PATTERN.test(normalizeMicrochip(microchip)) || t('problems.MICROCHIP_INVALID'),
+            MICROCHIP_PATTERN.test(removeDigitSeparators(microchip)) || t('problems.MICROCHIP_INVALID'),
         }}
         render={(field) => (
           <TextField

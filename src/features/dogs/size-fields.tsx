@@ -42,7 +42,7 @@ export function SizeFields({ form, isLocked }: { form: UseFormReturn<DogFormValu
       <FormField
         control={control}
         name="heightCm"
-        rules={rules.number(HEIGHT_RANGE_CM)}
+        rules={rules.number({ ...HEIGHT_RANGE_CM, unit: 'cm' })}
         render={(field) => (
           <TextField
             {...field}

@@ -117,7 +117,7 @@ export function CourseFigureFields({ control, fields, mixedNames = [] }: TrialFi
             <FormField
               control={control}
               name={name}
-              rules={rules.number({ min: 1, max, isOptional: true })}
+              rules={rules.number({ min: 1, max, unit, isOptional: true })}
               render={(field) => (
                 <TextField
                   {...field}

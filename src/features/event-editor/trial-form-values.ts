@@ -33,7 +33,7 @@ function getFieldText(trial: ManagedTrial, name: TrialFieldName, format: Formatt
   if (name === 'judge') return trial.judgeUserId ?? (trial.judgeName === null ? NO_JUDGE : GUEST_JUDGE);
   if (name === 'judgeName' && trial.judgeUserId !== null) return '';
   const value = trial[name] ?? '';
-  // The limit is not formatted, because `parseDecimal` would read "1,000" as 1.
+  // The limit is not formatted, because the `number` rule refuses "1,000".
   return typeof value === 'number' && name !== 'entryLimit' ? format.number(value) : String(value);
 }
 

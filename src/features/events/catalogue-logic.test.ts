@@ -91,6 +91,12 @@ it.each([
   ['info@douro.example', 'mailto:info@douro.example'],
   ['+351 912 345 678', 'tel:+351912345678'],
   ['https://douro.example/provas', 'https://douro.example/provas'],
+  ['Marta <Info@Douro.example>', 'mailto:info@douro.example'],
+  ['(+351) 912.345.678', 'tel:+351912345678'],
+  ['+44 (0)20 7946 0000', 'tel:+442079460000'],
+  ['912 345 678 - 220 000 000', null],
+  ['www.douro.example/provas', 'https://www.douro.example/provas'],
+  ['Https://douro.example', 'https://douro.example'],
   ['Ask for Marta at the bar', null],
   ['file:///rules.pdf', null],
 ])('converts the contact "%s" to %s', (contact, url) => {

@@ -31,12 +31,11 @@ export function RankPointsFields({ control }: { control: Control<RankingValues> 
             <FormField
               control={control}
               name={`ranks.${index}.points`}
-
               render={(field) => (
                 <TextField
                   {...field}
                   label={format.ordinal(index + 1)}
-                  onChange={(text) => field.onChange(text.replace(/\D/g, ''))}
+                  onChange={(text) => field.onChange(/\d+/.exec(text)?.[0] ?? '')}
                   maxLength={String(FEDERATION_LIMITS.rankingPoints).length}
                   placeholder="0"
                   inputMode="numeric"

@@ -1,4 +1,5 @@
 import { formatSeason } from '@domain/seasons';
+import { normalizeLine } from '@domain/user-text';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +72,7 @@ function ReviewSheet(props: LicenseSheetProps): ReactNode {
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const { submit, isSubmitting } = useFormSubmit(form, async ({ number, level }) => {
-    await approveLicenses({ licenseIds: [license.id], number: number.trim() || undefined, level });
+    await approveLicenses({ licenseIds: [license.id], number: normalizeLine(number) || undefined, level });
     onClose();
   });
   const numberHint = t(

@@ -26,7 +26,8 @@ export function MoveSheet({ name, index, itemCount, onMove, onClose, children }:
   const rules = useFieldRules();
   const form = useForm({ defaultValues: { position: '' } });
   const { submit } = useFormSubmit(form, async ({ position }) => {
-    if (position.trim() !== '') onMove(Number(parseDecimal(position)) - 1);
+    const newPosition = parseDecimal(position);
+    if (newPosition !== null) onMove(newPosition - 1);
     onClose();
   });
 

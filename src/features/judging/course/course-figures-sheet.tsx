@@ -94,7 +94,7 @@ export function CourseFiguresSheet({ trial, trials, onClose }: CourseFiguresShee
       <FormField
         control={control}
         name="length"
-        rules={rules.number({ min: 1, max: RUN_LIMITS.courseLengthM, isOptional: true })}
+        rules={rules.number({ min: 1, max: RUN_LIMITS.courseLengthM, unit: 'm', isOptional: true })}
         render={(field) => <TextField {...field} label={t('judging.course.length')} inputMode="decimal" />}
       />
       <CourseTimeField form={form} name="sct" seconds={figures.sctSeconds} bestSeconds={bestSeconds} />

@@ -1,4 +1,5 @@
 import { RUN_LIMITS } from '@domain/run-limits';
+import { normalizeLine } from '@domain/user-text';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,8 @@ import { useFieldRules } from '@/features/common/use-field-rules';
 import { formatSeconds } from '../run-text';
 import { calculateFigures, type CourseFormValues, TIME_METHODS, type TimeMethod } from './course-times';
 
+const METHOD_UNITS = { seconds: 's', speed: 'm/s', factor: undefined } as const;
+
 interface CourseTimeFieldProps {
   form: UseFormReturn<CourseFormValues>;
   name: 'sct' | 'mct';
@@ -23,12 +26,17 @@ interface CourseTimeFieldProps {
 /** The SCT or the MCT: typed, or calculated from a speed or a factor. */
 export function CourseTimeField({ form, name, seconds, bestSeconds }: CourseTimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const numberRule = useFieldRules().number({ min: 0.01, max: RUN_LIMITS.timeSeconds, isOptional: true });
   const method = useWatch({ control: form.control, name: `${name}Method` });
+  const numberRule = useFieldRules().number({
+    min: 0.01,
+    max: RUN_LIMITS.timeSeconds,
+    unit: METHOD_UNITS[method],
+    isOptional: true,
+  });
 
   function validateInput(text: string, values: CourseFormValues): string | true {
     const numberVerdict = numberRule.validate(text);
-    if (numberVerdict !== true || text.trim() === '') return numberVerdict;
+    if (numberVerdict !== true || normalizeLine(text) === '') return numberVerdict;
     const figures = calculateFigures(values, bestSeconds);
     const time = figures[`${name}Seconds`];
     if (time === null)
