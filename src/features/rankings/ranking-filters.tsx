@@ -23,7 +23,8 @@ export function RankingFilters({ federations, federation, seasons, rankingClass 
   const [openSheet, setOpenSheet] = useState<'federation' | 'season' | null>(null);
   const getSeasonLabel = (season: number): string =>
     t('rankings.seasonName', { season: formatSeason(season, federation.seasonStartMonth) });
-  const changeClass = (changes: Partial<RankingClass>): void => router.setParams({ ...rankingClass, ...changes });
+  const changeClass = (changes: Partial<RankingClass>): void =>
+    router.setParams({ federationId: federation.id, ...rankingClass, ...changes });
   return (
     <Row wrap>
       <Chip
@@ -60,7 +61,9 @@ export function RankingFilters({ federations, federation, seasons, rankingClass 
           title={t('sport.federation')}
           options={federations.map(({ id, name, shortName }) => ({ value: id, label: shortName, description: name }))}
           value={federation.id}
-          onChange={(federationId) => router.setParams({ federationId, season: undefined })}
+          onChange={(federationId) =>
+            router.setParams({ federationId, season: undefined, level: undefined, sizeCategory: undefined })
+          }
           onClose={() => setOpenSheet(null)}
         />
       )}

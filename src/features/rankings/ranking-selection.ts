@@ -34,3 +34,28 @@ export function selectRankingClass(
     'S';
   return { season, level, sizeCategory };
 }
+
+/** Returns the federation that `params` names, else all of them with those of `country` first. */
+export function listCandidateFederations(
+  params: RankingParams,
+  federations: FederationProfile[],
+  country: string | null,
+): FederationProfile[] {
+  const linkedFederation = federations.find(({ id }) => id === params.federationId);
+  if (linkedFederation) return [linkedFederation];
+  return [
+    ...federations.filter((federation) => federation.country === country),
+    ...federations.filter((federation) => federation.country !== country),
+  ];
+}
+
+/** Returns another class of the same season that has results, preferring the same level. */
+export function findAlternativeClass(
+  { season, level, sizeCategory }: RankingClass,
+  classes: RankingClass[],
+): RankingClass | undefined {
+  const otherClasses = classes.filter(
+    (item) => item.season === season && (item.level !== level || item.sizeCategory !== sizeCategory),
+  );
+  return otherClasses.find((item) => item.level === level) ?? otherClasses[0];
+}

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
@@ -24,7 +25,13 @@ import { Podium } from '@/features/results/podium';
 import { useProfile } from '@/hooks/use-profile';
 import { CountedResultsSheet } from './counted-results-sheet';
 import { RankingFilters } from './ranking-filters';
-import { listSeasons, type RankingParams, selectRankingClass } from './ranking-selection';
+import {
+  findAlternativeClass,
+  listCandidateFederations,
+  listSeasons,
+  type RankingParams,
+  selectRankingClass,
+} from './ranking-selection';
 import { useRankingsFrame } from './use-rankings-frame';
 
 function createRankingTable(t: TFunction, items: RankingItem[]): CompetitorTable {
@@ -41,30 +48,36 @@ function createRankingTable(t: TFunction, items: RankingItem[]): CompetitorTable
   };
 }
 
-function EmptyRanking(): ReactNode {
+function formatClassName(t: TFunction, { level, sizeCategory }: RankingClass): string {
+  return `${t('sport.levelNumber', { level })} · ${t(`sport.sizeCategory.${sizeCategory}`)}`;
+}
+
+function EmptyRanking({ alternative }: { alternative?: RankingClass }): ReactNode {
   const { t } = useTranslation();
+  const action = alternative
+    ? {
+        label: t('rankings.seeClass', { className: formatClassName(t, alternative) }),
+        onPress: () => router.setParams(alternative),
+      }
+    : { label: t('results.findEvent'), onPress: () => router.navigate('/events') };
   return (
     <EmptyState
       icon="trophy"
       title={t('rankings.emptyTitle')}
       message={t('rankings.emptyMessage')}
-      action={{ label: t('results.findEvent'), variant: 'secondary', onPress: () => router.navigate('/events') }}
+      action={{ ...action, variant: 'secondary' }}
     />
   );
 }
 
-interface FederationRankingProps {
+interface RankingListProps {
   params: RankingParams;
   federations: FederationProfile[];
   federation: FederationProfile;
+  classes: RankingClass[];
 }
 
-function RankingList({
-  params,
-  federations,
-  federation,
-  classes,
-}: FederationRankingProps & { classes: RankingClass[] }): ReactNode {
+function RankingList({ params, federations, federation, classes }: RankingListProps): ReactNode {
   const { t } = useTranslation();
   const frameProps = useRankingsFrame();
   const shareLink = useShareLink();
@@ -76,7 +89,7 @@ function RankingList({
   const firstPage = ranking.isStale ? undefined : ranking.data;
   const table = createRankingTable(t, firstPage ? ranking.items : []);
   const selectedStanding = ranking.items.find((item) => item.dogId === selectedDogId);
-  const className = `${t('sport.levelNumber', { level })} · ${t(`sport.sizeCategory.${sizeCategory}`)}`;
+  const className = formatClassName(t, rankingClass);
   const path = `/rankings?federationId=${federation.id}&season=${season}&level=${level}&sizeCategory=${sizeCategory}`;
   return (
     <>
@@ -121,7 +134,7 @@ function RankingList({
         onEndReached={ranking.loadMore}
         placeholder={
           <QueryView query={{ ...ranking, data: firstPage }} skeleton="rows">
-            {() => <EmptyRanking />}
+            {() => <EmptyRanking alternative={findAlternativeClass(rankingClass, classes)} />}
           </QueryView>
         }
       />
@@ -137,27 +150,36 @@ function RankingList({
   );
 }
 
-function FederationRanking(props: FederationRankingProps): ReactNode {
+interface FederationRankingProps {
+  params: RankingParams;
+  federations: FederationProfile[];
+  federation: FederationProfile;
+  /** Tried in order when `federation` has no results. */
+  fallbacks: FederationProfile[];
+}
+
+function FederationRanking({ fallbacks, ...listProps }: FederationRankingProps): ReactNode {
   const frameProps = useRankingsFrame();
-  const query = useListRankingClassesQuery({ id: props.federation.id });
+  const query = useListRankingClassesQuery({ id: listProps.federation.id });
+  const [nextFederation, ...laterFallbacks] = fallbacks;
+  if (nextFederation && query.data?.items.length === 0) {
+    return <FederationRanking {...listProps} federation={nextFederation} fallbacks={laterFallbacks} />;
+  }
   return (
     <QueryScreen {...frameProps} query={query} skeleton="rows">
-      {({ items }) => <RankingList {...props} classes={items} />}
+      {({ items }) => <RankingList {...listProps} classes={items} />}
     </QueryScreen>
   );
 }
 
 export function RankingsScreen({ params }: { params: RankingParams }): ReactNode {
   const frameProps = useRankingsFrame();
-  const country = useProfile()?.country;
+  const country = useProfile()?.country ?? getLocales()[0].regionCode;
   const query = useListFederationsQuery();
   return (
     <QueryScreen {...frameProps} query={query} skeleton="rows">
       {({ items: federations }) => {
-        const federation =
-          federations.find(({ id }) => id === params.federationId) ??
-          federations.find((option) => option.country === country) ??
-          federations[0];
+        const [federation, ...fallbacks] = listCandidateFederations(params, federations, country);
         if (!federation)
           return (
             <Screen {...frameProps}>
@@ -165,7 +187,13 @@ export function RankingsScreen({ params }: { params: RankingParams }): ReactNode
             </Screen>
           );
         return (
-          <FederationRanking key={federation.id} params={params} federations={federations} federation={federation} />
+          <FederationRanking
+            key={federation.id}
+            params={params}
+            federations={federations}
+            federation={federation}
+            fallbacks={fallbacks}
+          />
         );
       }}
     </QueryScreen>

@@ -1,27 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FederationList, RankingClassList, RankingPage, RankingResultList } from '@/api/generated';
+import { FEDERATION as LICENSING_FEDERATION } from '@/features/licenses/licenses.fixtures';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 
 const RANKING_ROUTE = 'GET /federations/:id/ranking';
+const FEDERATION = { ...LICENSING_FEDERATION, seasonStartMonth: 9, currentSeason: 2026 };
 
 beforeEach(() => {
-  standIn.setRoute<FederationList>('GET /federations', {
-    items: [
-      {
-        id: 'federation-1',
-        name: 'Federação de Agility',
-        shortName: 'FA',
-        country: 'PT',
-        timeZone: 'Europe/Lisbon',
-        licenseRegime: 'official',
-        seasonStartMonth: 9,
-        currentSeason: 2026,
-        description: '',
-        contact: '',
-      },
-    ],
-  });
+  standIn.setRoute<FederationList>('GET /federations', { items: [FEDERATION] });
   standIn.setRoute<RankingClassList>('GET /federations/:id/ranking-classes', {
     items: [{ season: 2025, level: 2, sizeCategory: 'L' }],
   });
@@ -45,6 +32,36 @@ it('opens on a season, level and size that have results', async () => {
 
   expect(await screen.findByText('Level 2 · Large')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Season 2025/26' })).toBeOnTheScreen();
+});
+
+describe('when the first federation has no results', () => {
+  beforeEach(() => {
+    standIn.setRoute<FederationList>('GET /federations', {
+      items: [{ ...FEDERATION, id: 'empty', shortName: 'NEW' }, FEDERATION],
+    });
+    standIn.setRoute<RankingClassList>('GET /federations/:id/ranking-classes', ({ params }) => ({
+      items: params.id === 'empty' ? [] : [{ season: 2025, level: 2, sizeCategory: 'L' }],
+    }));
+  });
+
+  it('opens on the next one', async () => {
+    await renderApp('/rankings');
+
+    expect(await screen.findByText('Level 2 · Large')).toBeOnTheScreen();
+  });
+
+  it('stays on it when a link names it', async () => {
+    await renderApp('/rankings?federationId=empty');
+
+    expect(await screen.findByRole('button', { name: 'Federation: NEW' })).toBeOnTheScreen();
+  });
+});
+
+it('leads from a class without points to one with results', async () => {
+  await renderApp('/rankings?level=1&sizeCategory=S');
+  await pressButton('See Level 2 · Large');
+
+  expect(await screen.findByText('Tiago Nunes')).toBeOnTheScreen();
 });
 
 it('opens the ranking that a link names', async () => {
