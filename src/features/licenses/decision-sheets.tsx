@@ -4,6 +4,7 @@ import type { Level, RegisteredLicense } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Sheet } from '@/components/sheet';
+import { CheckboxRow } from '@/components/toggles';
 import { ReasonSheet } from '@/features/common/reason-sheet';
 import { useAction } from '@/features/common/use-action';
 import { getVaccinationStatus } from '@/features/dogs/vaccination-status';
@@ -44,14 +45,17 @@ export function BulkApprovalSheet({ federationId, licenses, onClose }: DecisionS
   const { t } = useTranslation();
   const { approveLicenses } = useLicenseDecisions(federationId);
   const [level, setLevel] = useState<Level | null>(null);
-  const unvaccinatedCount = licenses.filter(({ dog }) =>
-    ['missing', 'expired'].includes(getVaccinationStatus(dog.vaccinationEndDate)),
-  ).length;
+  const [omitsUnvaccinated, setOmitsUnvaccinated] = useState(false);
+  const vaccinatedLicenses = licenses.filter(({ dog }) =>
+    ['valid', 'expiring'].includes(getVaccinationStatus(dog.vaccinationEndDate)),
+  );
+  const unvaccinatedCount = licenses.length - vaccinatedLicenses.length;
+  const licenseIds = (omitsUnvaccinated ? vaccinatedLicenses : licenses).map(({ id }) => id);
   const approval = useAction(async () => {
-    await approveLicenses({ licenseIds: licenses.map(({ id }) => id), level: level ?? undefined });
+    await approveLicenses({ licenseIds, level: level ?? undefined });
     onClose();
   });
-  const title = t('licenses.decision.approveCount', { count: licenses.length });
+  const title = t('licenses.decision.approveCount', { count: licenseIds.length });
   return (
     <Sheet
       title={title}
@@ -67,6 +71,13 @@ export function BulkApprovalSheet({ federationId, licenses, onClose }: DecisionS
       />
       {unvaccinatedCount > 0 && (
         <Callout tone="warning" message={t('licenses.decision.unvaccinated', { count: unvaccinatedCount })} />
+      )}
+      {unvaccinatedCount > 0 && vaccinatedLicenses.length > 0 && (
+        <CheckboxRow
+          title={t('licenses.decision.leavePending', { count: unvaccinatedCount })}
+          value={omitsUnvaccinated}
+          onChange={setOmitsUnvaccinated}
+        />
       )}
     </Sheet>
   );

@@ -85,11 +85,11 @@ describe('officer', () => {
   };
   const approvedLicense = createRegisteredLicense({ status: 'approved', number: '0042', level: 1 });
 
-  function setLicenses(items: RegisteredLicense[]) {
+  function setLicenses(items: RegisteredLicense[], totalCount = items.length) {
     standIn.setRoute<RegisteredLicensePage>('GET /federations/:id/licenses', {
       items,
       nextCursor: null,
-      totalCount: items.length,
+      totalCount,
       currentSeason: 2027,
       seasonStartMonth: 1,
     });
@@ -132,6 +132,48 @@ describe('officer', () => {
     ]);
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Select Kira' }));
     await pressButton('Approve');
+    await pressButton('Approve 1 license');
+
+    expect((await waitForRequest(APPROVAL_ROUTE)).body).toEqual({ licenseIds: ['license-2'] });
+  });
+
+  it('names the dog of a one-tap approval', async () => {
+    await renderAsOfficer('/queue');
+    await pressButton('Approve Faísca');
+
+    expect(await screen.findByText('License approved for Faísca.')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap, which lands on the next request', async () => {
+    const nextLicense = createRegisteredLicense({ id: 'license-2', dog: createOwnDog({ name: 'Kira' }) });
+    await renderAsOfficer('/queue', [createRegisteredLicense(), nextLicense]);
+    const firstButton = await screen.findByRole('button', { name: 'Approve Faísca' });
+    const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    fireEvent.press(firstButton);
+    await screen.findByText('License approved for Faísca.');
+    await pressButton('Approve Kira');
+    frozenClock.mockRestore();
+
+    expect(screen.getByRole('button', { name: 'Approve Kira' })).toBeEnabled();
+    expect(standIn.listRequests(APPROVAL_ROUTE)).toHaveLength(1);
+  });
+
+  it('counts the selection against the whole queue, not the loaded page', async () => {
+    setLicenses([createRegisteredLicense()], 110);
+    await renderApp('/queue', { user: { memberships: [membership] } });
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all' }));
+
+    expect(screen.getByText('1 / 110')).toBeOnTheScreen();
+  });
+
+  it('leaves unvaccinated dogs out of a bulk approval on request', async () => {
+    await renderAsOfficer('/queue', [
+      createRegisteredLicense({ dog: createOwnDog({ vaccinationEndDate: null }) }),
+      createRegisteredLicense({ id: 'license-2', dog: createOwnDog({ vaccinationEndDate: '2199-01-01' }) }),
+    ]);
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all' }));
+    await pressButton('Approve');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Leave that request pending' }));
     await pressButton('Approve 1 license');
 
     expect((await waitForRequest(APPROVAL_ROUTE)).body).toEqual({ licenseIds: ['license-2'] });

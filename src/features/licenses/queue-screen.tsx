@@ -21,6 +21,7 @@ import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { AffiliationRequests } from '@/features/federations/affiliation-requests';
 import { OfficerTab } from '@/features/federations/officer-tab';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { BulkApprovalSheet, RejectionSheet } from './decision-sheets';
 import { LicenseSheet } from './license-sheet';
@@ -53,7 +54,8 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
   const refetchRequests = (): unknown => Promise.all([list.refetch(), affiliationsQuery.refetch()]);
   useRefetchOnReturn(refetchRequests);
   const { approveLicenses } = useLicenseDecisions(federationId);
-  const quickApproval = useAction((licenseId: string) => approveLicenses({ licenseIds: [licenseId] }));
+  const quickApproval = useAction(({ id, dog }: RegisteredLicense) => approveLicenses({ licenseIds: [id] }, dog.name));
+  const approveRow = useDoubleTapGuard(quickApproval.run);
 
   const affiliationCount = affiliationsQuery.data?.items.length ?? 0;
   const hasAside = affiliationCount > 0 && windowWidth >= ASIDE_MIN_WINDOW_WIDTH;
@@ -115,7 +117,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
             setSelectedIds(isSelected ? [...selectedIds, license.id] : selectedIds.filter((id) => id !== license.id))
           }
           onOpen={() => setOpenSheet({ kind: 'review', license })}
-          onApprove={() => quickApproval.run(license.id)}
+          onApprove={() => approveRow(license)}
           onReject={() => setOpenSheet({ kind: 'rejection', licenses: [license] })}
         />
       </>
@@ -169,7 +171,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
               label={
                 isWide
                   ? t('licenses.queue.selected', { count: selection.length })
-                  : `${selection.length} / ${licenses.length}`
+                  : `${selection.length} / ${page?.totalCount}`
               }
             >
               <Button

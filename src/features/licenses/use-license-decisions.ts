@@ -12,7 +12,8 @@ import { showToast } from '@/lib/toast';
 import { useAppDispatch } from '@/store/hooks';
 
 interface LicenseDecisions {
-  approveLicenses: (approval: LicenseApproval) => Promise<void>;
+  /** With `dogName`, the toast names the dog instead of giving a count. */
+  approveLicenses: (approval: LicenseApproval, dogName?: string) => Promise<void>;
   rejectLicenses: (rejection: LicenseRejection) => Promise<void>;
 }
 
@@ -32,6 +33,10 @@ export function useLicenseDecisions(federationId: string): LicenseDecisions {
     showToast({ tone: 'success', message: messages.join(' ') });
   }
 
+  function reportApproval(name: string): void {
+    showToast({ tone: 'success', message: t('licenses.decision.approvedDog', { name }) });
+  }
+
   function handleStaleRequests(error: unknown): void {
     if (toApiError(error).code !== 'LICENSE_ALREADY_DECIDED') throw error;
     dispatch(refetchAllQueries());
@@ -39,10 +44,13 @@ export function useLicenseDecisions(federationId: string): LicenseDecisions {
   }
 
   return {
-    approveLicenses: (licenseApproval) =>
+    approveLicenses: (licenseApproval, dogName) =>
       sendApproval({ id: federationId, licenseApproval })
         .unwrap()
-        .then((outcome) => reportOutcome('approved', outcome), handleStaleRequests),
+        .then(
+          (outcome) => (dogName ? reportApproval(dogName) : reportOutcome('approved', outcome)),
+          handleStaleRequests,
+        ),
     rejectLicenses: (licenseRejection) =>
       sendRejection({ id: federationId, licenseRejection })
         .unwrap()
