@@ -108,7 +108,7 @@ test('a club’s only admin is led to its staff list instead of deletion', async
 for (const [locale, expectedName] of [
   ['en-GB', 'Withdrawn handler'],
   ['pt-PT', 'Condutor retirado'],
-  ['es-ES', 'Guía retirado'],
+  ['es-ES', 'Guía dado de baja'],
 ]) {
   test.describe(`in ${locale}`, () => {
     test.use({ locale });

@@ -93,6 +93,14 @@ it('leaves time faults pending without an SCT', async () => {
   expect(await listResults(trial)).toMatchObject([{ timeFaults: null, totalFaults: 5 }]);
 });
 
+it('exports no qualification without an SCT', async () => {
+  const trial = await fixture.createScoredTrial({ A: {} }, { sctSeconds: null, mctSeconds: null });
+
+  const [, line] = await getCsvLines(`/trials/${trial.id}/results/export`, 'en');
+
+  expect(line).not.toContain('Excellent');
+});
+
 it('combines the dogs ranked in both disciplines by summed faults, then summed time', async () => {
   const agility = await fixture.createScoredTrial({
     A: { faults: 1, timeSeconds: 30 },

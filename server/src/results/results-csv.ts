@@ -19,6 +19,7 @@ function getCompetitorCells(
 
 function getScoreCells(t: TFunction, result: TrialResult): CsvCell[] {
   const hasStarted = result.outcome !== 'dns';
+  const isSctPending = result.qualification !== null && result.timeFaults === null;
   return [
     hasStarted ? result.faults : null,
     hasStarted ? result.refusals : null,
@@ -26,7 +27,7 @@ function getScoreCells(t: TFunction, result: TrialResult): CsvCell[] {
     result.speedMetresPerSecond,
     result.timeFaults,
     result.totalFaults,
-    t(`results.result.${result.qualification ?? (hasStarted ? 'eliminated' : 'dns')}`),
+    isSctPending ? null : t(`results.result.${result.qualification ?? (hasStarted ? 'eliminated' : 'dns')}`),
     result.points,
   ];
 }

@@ -34,15 +34,18 @@ const RUN_RESULT_TONES = {
   not_classified: 'neutral',
   eliminated: 'danger',
   dns: 'neutral',
+  sctPending: 'neutral',
 } satisfies Record<string, Tone>;
 
-type RunResult = Pick<RunScore, 'outcome' | 'qualification'>;
+type RunResult = Pick<RunScore, 'outcome' | 'qualification'> & Partial<Pick<RunScore, 'timeFaults'>>;
 
-function getRunResultKey({ outcome, qualification }: RunResult): keyof typeof RUN_RESULT_TONES {
+function getRunResultKey({ outcome, qualification, timeFaults }: RunResult): keyof typeof RUN_RESULT_TONES {
+  // Until the SCT is set, the total lacks the time faults, so the qualification may still fall.
+  if (qualification !== null && timeFaults === null) return 'sctPending';
   return outcome === 'faulted' ? (qualification ?? 'not_classified') : outcome;
 }
 
-/** Returns "Clean", the qualification, "Eliminated" or "Did not start". */
+/** Returns "Clean", the qualification, "Eliminated", "Did not start" or "No SCT yet". */
 export function formatRunResult(t: TFunction, result: RunResult): string {
   return t(`sport.runResult.${getRunResultKey(result)}`);
 }

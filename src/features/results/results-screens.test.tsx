@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { DogHistoryPage, DogStatistics, EventDay, ResultsOverview, ResultsOverviewTrial } from '@/api/generated';
 import { createOwnDog } from '@/features/dogs/dogs.fixtures';
+import { createManagedEvent, createManagedTrial } from '@/features/event-editor/managed-event.fixtures';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createCompetitor, createOwnRun, createResult, createScheduledTrial } from './results.fixtures';
@@ -35,6 +36,12 @@ describe('event day', () => {
     await openEventDay({ ownRuns: [createOwnRun({ result: createResult('Faísca', { rank: 3 }) })] });
 
     expect(await screen.findByText('3rd, provisional')).toBeOnTheScreen();
+  });
+
+  it('gives no qualification to a run until the SCT is set', async () => {
+    await openEventDay({ ownRuns: [createOwnRun({ result: createResult('Faísca', { timeFaults: null }) })] });
+
+    expect(await screen.findByText('No SCT yet')).toBeOnTheScreen();
   });
 
   it('opens on the current day at the venue', async () => {
@@ -113,6 +120,20 @@ describe('the organiser’s Results tab', () => {
     fireEvent.press(await screen.findByText('Agility · Level 2 · M'));
 
     expect(screen.getByRole('button', { name: 'Publish results' })).toBeDisabled();
+  });
+
+  it('sets the course times without leaving the tab', async () => {
+    const event = createManagedEvent({ trials: [createManagedTrial({ sctSeconds: null, mctSeconds: null })] });
+    standIn.setRoute('GET /events/:id/management', event);
+    standIn.setRoute('PATCH /events/:id/trials', event);
+    const app = await openResultsTab({ hasCourseTimes: false });
+    fireEvent.press(await screen.findByText('Agility · Level 2 · M'));
+    await pressButton('Set the times');
+    fireEvent.changeText(await screen.findByLabelText('SCT'), '42');
+    await pressButton('Save');
+
+    expect((await waitForRequest('PATCH /events/:id/trials')).body).toMatchObject({ sctSeconds: 42 });
+    expect(app.getPathname()).toBe('/events/event-1/manage/results');
   });
 });
 

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResultsOverviewTrial } from '@/api/generated';
+import { type ResultsOverviewTrial, useGetManagedEventQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
@@ -13,6 +13,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { formatTrialName } from '@/features/common/trial-names';
+import { EditTrialsSheet } from '@/features/event-editor/edit-trials-sheet';
 import { RunCorrectionSheet } from '@/features/judging/run-correction-sheet';
 import { RunReview } from '@/features/judging/run-review';
 import { useFormat } from '@/hooks/use-format';
@@ -32,6 +33,8 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
   const { t } = useTranslation();
   const format = useFormat();
   const [correctedEntryId, setCorrectedEntryId] = useState<string | null>(null);
+  const [isEditing, setIsEditing] = useState(false);
+  const { data: event } = useGetManagedEventQuery({ id: eventId });
   const { publishTrials, isPublishing } = usePublishResults(eventId, onClose);
   const { state, runCount, entryCount, competitorsWithoutRun } = trial;
   const isScorable = state !== 'scheduled' && state !== 'cancelled' && entryCount > 0;
@@ -96,7 +99,7 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
           message={t('problems.RESULTS_COURSE_TIMES_MISSING')}
           action={{
             label: t('results.review.setCourseTimes'),
-            onPress: () => openRoute(`/events/${eventId}/manage/trials?trialId=${trial.id}`),
+            onPress: () => setIsEditing(true),
           }}
         />
       )}
@@ -118,6 +121,9 @@ export function TrialReviewSheet({ eventId, trial, canCorrectRuns, onClose }: Tr
             ))}
           </RowGroup>
         </Section>
+      )}
+      {isEditing && event && (
+        <EditTrialsSheet event={event} trialIds={[trial.id]} onClose={() => setIsEditing(false)} />
       )}
       {correctedEntryId && (
         <RunCorrectionSheet trialId={trial.id} entryId={correctedEntryId} onClose={() => setCorrectedEntryId(null)} />
