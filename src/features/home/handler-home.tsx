@@ -54,24 +54,18 @@ export function HandlerHome(): ReactNode {
         <HomeColumns
           urgent={nextRuns[0] && <NextRunCard run={nextRuns[0]} />}
           aside={
-            <>
-              <EventSection
-                title={t('home.handler.closingSoon')}
-                events={dashboard.closingEvents}
-                seeAllHref="/events"
-              />
-              <EventSection
-                title={t('home.handler.enteredEvents')}
-                events={dashboard.enteredEvents}
-                seeAllHref="/entries"
-              />
-            </>
+            <EventSection title={t('home.handler.closingSoon')} events={dashboard.closingEvents} seeAllHref="/events" />
           }
         >
           <NextEntryPrompt dashboard={dashboard} />
           <HandlerTiles dashboard={dashboard} />
           <PendingLicenses dashboard={dashboard} />
           <RunSection title={t('home.handler.laterRuns')} runs={nextRuns.slice(1)} />
+          <EventSection
+            title={t('home.handler.enteredEvents')}
+            events={dashboard.enteredEvents}
+            seeAllHref="/entries"
+          />
           <RunSection title={t('home.handler.latestResults')} runs={dashboard.latestResults} />
         </HomeColumns>
       )}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ClubDashboard, FederationDashboard, OwnMembership } from '@/api/generated';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createCatalogueEvent } from '../events/events.fixtures';
 import { createOwnRun, createScheduledTrial } from '../results/results.fixtures';
 import { EMPTY_DASHBOARD } from './home.fixtures';
 
@@ -36,6 +37,19 @@ it('refetches the dashboard on return from another screen', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Find your next event')).toBeOnTheScreen();
+});
+
+it('lists the handler’s own events before those that close soon', async () => {
+  standIn.setRoute('GET /me/dashboard', {
+    ...EMPTY_DASHBOARD,
+    hasEntries: true,
+    enteredEvents: [createCatalogueEvent()],
+    closingEvents: [createCatalogueEvent({ id: 'event-2' })],
+  });
+  await renderApp('/', { user: {} });
+
+  const [firstHeading] = await screen.findAllByRole('heading', { name: /Your events|Closing soon/ });
+  expect(firstHeading).toHaveTextContent('Your events');
 });
 
 it('shows the polled next runs during a live trial', async () => {
