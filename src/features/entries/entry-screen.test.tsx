@@ -70,6 +70,12 @@ it('disables submission while a ticked trial is blocked', async () => {
   expect(screen.getByRole('button', { name: 'Enter Faísca in 1 trial' })).toBeDisabled();
 });
 
+it('names the blocker beside the button before any trial is ticked', async () => {
+  await openForm([createDogOption({ trials: [createTrialOption({ blockers: ['license_pending'] })] })]);
+
+  expect(await screen.findByText('Needs its license approved')).toBeOnTheScreen();
+});
+
 it('keeps the ticks after a license is requested in place', async () => {
   await openForm([createDogOption({ trials: [createTrialOption({ blockers: ['license_missing'] })] })]);
   await pressButton('Select all');
