@@ -32,6 +32,17 @@ test('a revoked session returns to sign-in', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
 });
 
+test('a form keeps its text when the session is revoked and the user signs in again', async ({ page }) => {
+  const user = await createUser();
+  await openAs(page, user, '/settings/profile');
+  await page.getByLabel('Your name').fill('Inês Matos');
+  await callApi(user, 'DELETE /auth/session');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await signInWithCode(page, user.email);
+
+  await expect(page.getByLabel('Your name')).toHaveValue('Inês Matos');
+});
+
 test.describe('in dark mode', { tag: '@acceptance-12' }, () => {
   test.use({ colorScheme: 'dark' });
 

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import type { JudgingDownload } from '../src/api/generated';
 import { callApi, createUser, openAs } from './support/accounts';
@@ -129,4 +130,24 @@ test('the assistant fits 360 by 640 with 56-point keys', async ({ page, club }) 
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeInViewport({ ratio: 1 });
   const keyBox = await page.getByRole('button', { name: '5', exact: true }).boundingBox();
   expect(keyBox?.height).toBeGreaterThanOrEqual(56);
+});
+
+test('a judge recovers a truncated queue and downloads the remainder', async ({ page, club }) => {
+  const { agility, judge, listResults } = await openAssistant(page, club);
+  await page.route('**/api/runs/sync', (route) => route.abort());
+  for (const dogName of agility.dogNames.slice(1)) {
+    await tapButtons(page, /Eliminated/, 'Confirm');
+    await expect(page.getByTestId('open-dog')).toHaveText(dogName);
+  }
+  await page.evaluate((key) => {
+    const text = localStorage.getItem(key) ?? '';
+    localStorage.setItem(key, text.slice(0, text.lastIndexOf('"confirmedAt"')));
+  }, `salto:run-queue:${judge.id}`);
+  await page.unroute('**/api/runs/sync');
+  await page.reload();
+  const download = page.waitForEvent('download');
+  await tapButtons(page, 'Can’t save', 'Recover the runs', 'Export for the organiser');
+
+  await expect.poll(() => listResults(agility.id)).toMatchObject([{ outcome: 'eliminated' }]);
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(`"dogName":"${agility.dogNames[1]}"`);
 });

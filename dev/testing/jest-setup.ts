@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { i18n } from '@/i18n/i18n';
 import { pendingConfirmation } from '@/lib/confirmation';
+import { inputRetention } from '@/lib/input-retention';
 import { currentToast } from '@/lib/toast';
 
 const mockSecrets = new Map<string, string>();
@@ -25,6 +26,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // Otherwise the first icon loads its font and updates its state outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: async () => {},
+}));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'PT' }]) }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
@@ -42,6 +47,7 @@ beforeEach(async () => {
   mockSecrets.clear();
   currentToast.set(null);
   pendingConfirmation.set(null);
+  inputRetention.clear();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en-GB');
 });

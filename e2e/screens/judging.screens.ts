@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { JudgingDownload, JudgingTrial } from '../../src/api/generated';
+import { TRUNCATED_QUEUE_TEXT } from '../../src/features/judging/offline/queue-v1.fixtures';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
 
@@ -17,6 +18,18 @@ const getLivePath = createAssistantPath(
 async function typeKeys(page: Page, keys: string) {
   await page.getByTestId('open-dog').waitFor();
   await page.keyboard.type(keys);
+}
+
+/** Stores a truncated queue and opens the sync sheet. Uploads are blocked, so no data changes. */
+async function openUnreadableQueue(page: Page, { user, t }: ScreenContext) {
+  await page.getByTestId('open-dog').waitFor();
+  await page.route('**/api/runs/sync', (route) => route.abort());
+  await page.evaluate(
+    ([key, text]) => localStorage.setItem(key, text),
+    [`salto:run-queue:${user?.id}`, TRUNCATED_QUEUE_TEXT],
+  );
+  await page.reload();
+  await page.getByRole('button', { name: t('judging.sync.unreadable') }).click();
 }
 
 export default [
@@ -82,6 +95,17 @@ export default [
       await page.route('**/api/**', (route) => route.abort());
       await typeKeys(page, 'e\n');
       await page.getByRole('button', { name: t('judging.sync.pending', { count: 1 }) }).waitFor();
+    },
+  },
+  { name: 'judge-assistant-unreadable-queue', account: 'judge', path: getLivePath, prepare: openUnreadableQueue },
+  {
+    name: 'judge-assistant-recovered-queue',
+    account: 'judge',
+    path: getLivePath,
+    async prepare(page, context) {
+      await openUnreadableQueue(page, context);
+      await page.getByRole('button', { name: context.t('judging.recovery.recover') }).click();
+      await page.getByRole('button', { name: context.t('judging.recovery.share') }).waitFor();
     },
   },
 ] satisfies ScreenDefinition[];

@@ -7,6 +7,7 @@ import {
   useController,
   type UseControllerProps,
 } from 'react-hook-form';
+import { useRetainedInput } from '@/hooks/use-retained-input';
 
 interface BoundField<Value> {
   value: Value;
@@ -34,5 +35,6 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
     field: { value, onChange, ref },
     fieldState,
   } = useController({ control, name, rules });
+  useRetainedInput({ name, value, isDirty: fieldState.isDirty, restoreValue: onChange });
   return render({ value, onChange, ref, error: fieldState.error?.message });
 }

@@ -1,10 +1,9 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { createContext, type ReactNode, use, useEffect } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { useDiscardConfirmation } from '@/hooks/use-discard-guard';
 import { ModalFrame, type ModalFrameProps } from './modal-frame';
 import { OverlayHost } from './overlay-host';
-
-const IsInsideSheetContext = createContext(false);
+import { SheetContext } from './sheet-context';
 
 interface SheetProps extends ModalFrameProps {
   /** Asks before closing, so that typed text is not lost. */
@@ -14,7 +13,7 @@ interface SheetProps extends ModalFrameProps {
 /** Open while mounted: render it conditionally, so that its state resets each time. */
 export function Sheet({ hasChanges = false, onClose, ...frameProps }: SheetProps): ReactNode {
   const confirmDiscard = useDiscardConfirmation();
-  const isInsideSheet = use(IsInsideSheetContext);
+  const isInsideSheet = use(SheetContext) !== null;
   // Undefined outside a screen, as in the sidebar.
   const navigation = use(NavigationContext);
 
@@ -28,8 +27,8 @@ export function Sheet({ hasChanges = false, onClose, ...frameProps }: SheetProps
     if (!hasChanges || (await confirmDiscard())) onClose();
   }
   return (
-    <IsInsideSheetContext value>
+    <SheetContext value={{ title: frameProps.title, subtitle: frameProps.subtitle }}>
       <ModalFrame {...frameProps} isStacked={isInsideSheet} onClose={closeSheet} overlay={<OverlayHost />} />
-    </IsInsideSheetContext>
+    </SheetContext>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { leaveGuards } from '@/lib/leave-guards';
 
 /** Asks before a reload, or the browser's Back or Forward button, while `isActive()`. These bypass the navigator. */
 export function useBrowserLeaveGuard(isActive: () => boolean, confirmLeaving: () => Promise<boolean>): void {
@@ -10,6 +11,11 @@ export function useBrowserLeaveGuard(isActive: () => boolean, confirmLeaving: ()
     event.preventDefault();
     if (await confirmLeaving()) window.navigation.traverseTo(event.destination.key);
   });
+
+  useEffect(() => {
+    leaveGuards.add(isActive);
+    return () => void leaveGuards.delete(isActive);
+  }, [isActive]);
 
   useEffect(() => {
     const controller = new AbortController();

@@ -4,12 +4,15 @@ import { TabBarHeightContext } from '@/components/screen-frame';
 import { TabBar, useTabBarHeight } from '@/features/navigation/tab-bar';
 import { useIsWide } from '@/hooks/use-is-wide';
 
+/** A browser's Back button revisits every page. Android's visits each tab once. */
+const BACK_BEHAVIOR = process.env.EXPO_OS === 'web' ? 'fullHistory' : 'history';
+
 export default function TabsLayout(): ReactNode {
   const isWide = useIsWide();
   const tabBarHeight = useTabBarHeight();
   return (
     <TabBarHeightContext value={isWide ? 0 : tabBarHeight}>
-      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => !isWide && <TabBar />} />
+      <Tabs backBehavior={BACK_BEHAVIOR} screenOptions={{ headerShown: false }} tabBar={() => !isWide && <TabBar />} />
     </TabBarHeightContext>
   );
 }

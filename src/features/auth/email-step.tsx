@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useRequestCodeMutation } from '@/api/generated';
 import { Button } from '@/components/button';
+import { EmailField } from '@/components/email-field';
 import { FormField } from '@/components/form-field';
 import { IconButton } from '@/components/icon-button';
 import { Column } from '@/components/layout';
 import { Mascot } from '@/components/mascot';
 import { Text } from '@/components/text';
-import { TextField } from '@/components/text-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { PasskeySignInButton } from '@/features/passkeys/passkey-sign-in-button';
 import { useLanguage } from '@/hooks/use-language';
 import { useDependencies } from '@/lib/dependencies';
+import { openTab } from '@/lib/open-tab';
 import { AuthFrame } from './auth-frame';
 import { LanguageChip } from './language-chip';
 
@@ -56,25 +57,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         control={form.control}
         name="email"
         rules={rules.required}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('common.email')}
-            placeholder={t('auth.emailPlaceholder')}
-            icon="mail-outline"
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
-            onSubmitEditing={submit}
-          />
-        )}
+        render={(field) => <EmailField {...field} autoComplete="email" onSubmitEditing={submit} />}
       />
       <Column>
         <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />
         <PasskeySignInButton />
-        <Button label={t('auth.browse')} variant="quiet" size="small" onPress={() => router.dismissTo('/events')} />
+        <Button label={t('auth.browse')} variant="quiet" size="small" onPress={() => openTab('/events')} />
       </Column>
       {SignInAccessory && <SignInAccessory />}
     </AuthFrame>

@@ -6,13 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateProfileMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { RadioChipField } from '@/components/chip-fields';
-import { FormField } from '@/components/form-field';
 import { Column } from '@/components/layout';
 import { SittingMascot } from '@/components/mascot';
 import { Text } from '@/components/text';
-import { TextField } from '@/components/text-field';
-import { CountryField } from '@/features/common/location-fields';
-import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useProfile } from '@/hooks/use-profile';
@@ -20,13 +16,13 @@ import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/session-thunks';
 import { AuthFrame } from './auth-frame';
+import { ProfileFields } from './profile-fields';
 import { useReturnNavigation } from './return-path';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useProfile();
-  const rules = useFieldRules();
   const { language, changePreferences } = usePreferences();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useForm({
@@ -51,33 +47,12 @@ export function ProfileSetupScreen(): ReactNode {
           {t('auth.setup.title')}
         </Text>
       </Column>
-      <FormField
-        control={form.control}
-        name="name"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('auth.setup.name')}
-            hint={t('auth.setup.nameHint')}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={submit}
-          />
-        )}
-      />
+      <ProfileFields control={form.control} onSubmit={submit} />
       <RadioChipField
         label={t('common.language')}
         options={LANGUAGE_OPTIONS}
         value={language}
         onChange={(value) => changePreferences({ language: value })}
-      />
-      <FormField
-        control={form.control}
-        name="country"
-        rules={rules.required}
-        render={(field) => <CountryField {...field} />}
       />
       <Button label={t('common.continue')} requiresConnection isLoading={isSubmitting} onPress={submit} />
     </AuthFrame>

@@ -1,5 +1,15 @@
-import { type Href, router, useGlobalSearchParams, useLocalSearchParams, useSegments, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import {
+  type Href,
+  router,
+  useFocusEffect,
+  useGlobalSearchParams,
+  useLocalSearchParams,
+  useSegments,
+  usePathname,
+} from 'expo-router';
+import { useCallback } from 'react';
+import { isTabPath } from '@/features/navigation/destinations';
+import { replaceWithTab } from '@/lib/open-tab';
 
 /** Returns the current path with its query, for use as a `returnTo` parameter. */
 export function useCurrentPath(): string {
@@ -16,8 +26,12 @@ export function useCurrentPath(): string {
 export function useReturnNavigation(isComplete: boolean): void {
   const { returnTo } = useLocalSearchParams<{ returnTo?: string }>();
   // Only a path inside the app is followed, so that a crafted link cannot redirect to another site.
-  const href = (returnTo && /^\/(?![/\\])[^\s]*$/.test(returnTo) ? returnTo : '/') as Href;
-  useEffect(() => {
-    if (isComplete) router.dismissTo(href);
-  }, [href, isComplete]);
+  const path = returnTo && /^\/(?![/\\])[^\s]*$/.test(returnTo) ? returnTo : '/';
+  useFocusEffect(
+    useCallback(() => {
+      if (!isComplete) return;
+      if (isTabPath(path)) replaceWithTab(path as Href);
+      else router.dismissTo(path as Href);
+    }, [isComplete, path]),
+  );
 }

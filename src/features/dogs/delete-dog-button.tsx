@@ -5,6 +5,7 @@ import { type OwnDog, useDeleteDogMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { useAction } from '@/features/common/use-action';
 import { requestConfirmation } from '@/lib/confirmation';
+import { openTab } from '@/lib/open-tab';
 import { showToast } from '@/lib/toast';
 
 /** `onDeleted` is called before the button navigates to My Dogs. */
@@ -18,7 +19,7 @@ export function DeleteDogButton({ dog, onDeleted }: { dog: OwnDog; onDeleted: ()
       message: t('problems.DOG_HAS_FUTURE_ENTRIES'),
       confirmLabel: t('dogs.deletion.openEntries'),
     });
-    if (shouldOpenEntries) router.dismissTo('/entries');
+    if (shouldOpenEntries) openTab('/entries');
   }
 
   const deletion = useAction(async () => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EnteredEvent, OwnParticipant } from '@/api/generated';
@@ -12,6 +11,7 @@ import type { ScreenFrameProps } from '@/components/screen-frame';
 import { Text } from '@/components/text';
 import { DogAvatar } from '@/features/common/dog-avatar';
 import { useFormat } from '@/hooks/use-format';
+import { openTab } from '@/lib/open-tab';
 import { EntryList } from './entry-list';
 import { WarningCallouts } from './warning-callouts';
 
@@ -32,7 +32,7 @@ export function EntryConfirmation({
   const waitlistedCount = entries.filter((entry) => entry.waitlistPosition !== null).length;
   const footer = (
     <>
-      <Button label={t('entries.confirmation.seeEntries')} onPress={() => router.dismissTo('/entries')} />
+      <Button label={t('entries.confirmation.seeEntries')} onPress={() => openTab('/entries')} />
       <Button
         label={t('entries.confirmation.enterAnotherDog')}
         variant="text"

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
 import { QueryScreen } from '@/features/common/query-view';
+import { useRetainedState } from '@/hooks/use-retained-input';
 import { navigateBack } from '@/lib/navigate-back';
 import { rankDogs } from './dog-options';
 import { EntryConfirmation } from './entry-confirmation';
@@ -28,7 +29,7 @@ function EntrySteps({ options, initialDogId, ...frameProps }: EntryStepsProps): 
   const { event, dogs } = options;
   const rankedDogs = rankDogs(dogs).map((summary) => summary.dog);
   // The choice is stored, so that a refetch which changes the ranking does not switch dogs under the handler.
-  const [dogId, setDogId] = useState(initialDogId ?? rankedDogs.at(0)?.id);
+  const [dogId, setDogId] = useRetainedState('dogId', initialDogId ?? rankedDogs.at(0)?.id);
   const [receipt, setReceipt] = useState<OwnParticipant | null>(null);
   const dog = dogs.find(({ id }) => id === dogId) ?? dogs.at(-1);
 

@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useProfile } from '@/hooks/use-profile';
+import { openTab } from '@/lib/open-tab';
 import { type DogSummary, rankDogs } from './dog-options';
 import { describeReadiness } from './readiness-text';
 
@@ -51,7 +52,7 @@ export function EventEntryFooter({ event }: { event: Pick<EventDetail, 'id'> }):
         <Button
           label={t('entries.list.title')}
           variant="tonal"
-          onPress={() => router.dismissTo('/entries')}
+          onPress={() => openTab('/entries')}
           style={styles.button}
         />
       ) : (

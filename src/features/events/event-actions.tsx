@@ -7,6 +7,7 @@ import { useAction } from '@/features/common/use-action';
 import { useShareLink } from '@/features/common/use-share-link';
 import { useLanguage } from '@/hooks/use-language';
 import { useOrganisationRole } from '@/hooks/use-roles';
+import { openTab } from '@/lib/open-tab';
 import { shareFile } from '@/lib/share-file';
 
 /** The header buttons of the event detail. */
@@ -30,11 +31,7 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
         />
       )}
       {clubRole === 'judge' && isPublic && event.isUpcoming && (
-        <IconButton
-          icon="stopwatch-outline"
-          label={t('events.detail.judge')}
-          onPress={() => router.dismissTo('/judging')}
-        />
+        <IconButton icon="stopwatch-outline" label={t('events.detail.judge')} onPress={() => openTab('/judging')} />
       )}
       {isPublic && event.isUpcoming && event.status !== 'cancelled' && (
         <IconButton

@@ -11,6 +11,7 @@ import { EventStatusBadge } from '@/features/common/status-badges';
 import { EventDogEligibility } from '@/features/entries/event-dog-eligibility';
 import { EventEntryFooter } from '@/features/entries/event-entry-footer';
 import { useNow } from '@/hooks/use-now';
+import { openTab } from '@/lib/open-tab';
 import { getDisplayStatus } from './display-status';
 import { EntryRequirements, EventAbout } from './event-about';
 import { EventActions } from './event-actions';
@@ -51,7 +52,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
           label={t('events.detail.myEntries')}
           icon="ticket"
           variant="tonal"
-          onPress={() => router.dismissTo('/entries')}
+          onPress={() => openTab('/entries')}
         />
       )
     );

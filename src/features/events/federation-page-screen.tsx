@@ -8,6 +8,7 @@ import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { QueryScreen } from '@/features/common/query-view';
 import { useFormat } from '@/hooks/use-format';
+import { openTab } from '@/lib/open-tab';
 import { OrganisationPage } from './organisation-page';
 
 export function FederationPageScreen({ federationId }: { federationId: string }): ReactNode {
@@ -39,7 +40,7 @@ export function FederationPageScreen({ federationId }: { federationId: string })
               icon="trophy"
               title={t('events.rankings')}
               subtitle={t('events.federation.rankingsHint')}
-              onPress={() => router.navigate({ pathname: '/rankings', params: { federationId } })}
+              onPress={() => openTab({ pathname: '/rankings', params: { federationId } })}
             />,
             <ListRow
               key="license"

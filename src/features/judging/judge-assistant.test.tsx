@@ -14,11 +14,6 @@ import {
 import { standIn } from '../../../dev/testing/render-app';
 import { ARIA, BORIS, createTrial, CUCA, withRun } from './judging.fixtures';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: async () => {},
-}));
-
 beforeEach(serveDefaultRing);
 
 describe('scoring', () => {

@@ -4,11 +4,6 @@ import { serveDefaultRing, serveTrials, waitForOpenDog } from '../../../dev/test
 import { renderApp } from '../../../dev/testing/render-app';
 import { ARIA, BORIS, createTrial, JUDGE, withRun } from './judging.fixtures';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: async () => {},
-}));
-
 beforeEach(serveDefaultRing);
 
 describe('the Judging tab', () => {

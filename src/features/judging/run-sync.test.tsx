@@ -16,11 +16,6 @@ import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createReceipt } from '../../../dev/testing/stand-in-routes';
 import { ARIA, BORIS, JUDGE } from './judging.fixtures';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: async () => {},
-}));
-
 beforeEach(serveDefaultRing);
 
 describe('without a connection', () => {

@@ -1,7 +1,7 @@
 import type { RawRun } from '@scoring/score-run';
 import type { TFunction } from 'i18next';
 import { createFormatter } from '@/i18n/formatter';
-import type { Competitor, CourseFigures } from './offline/queued-upload';
+import type { Competitor, CourseFigures, QueuedUpload } from './offline/queued-upload';
 
 export function formatSeconds(t: TFunction, seconds: number): string {
   return t('judging.seconds', { seconds: createFormatter(t).number(seconds, 2) });
@@ -29,4 +29,10 @@ export function formatRawRun(t: TFunction, run: RawRun | null): string {
 export function formatCourseTimes(t: TFunction, { sctSeconds, mctSeconds }: CourseFigures): string {
   const formatTime = (seconds: number | null): string => (seconds === null ? '–' : createFormatter(t).number(seconds));
   return `${t('sport.sct')} ${formatTime(sctSeconds)} · ${t('sport.mct')} ${formatTime(mctSeconds)}`;
+}
+
+export function describeUpload(t: TFunction, upload: QueuedUpload): { title: string; values: string } {
+  return upload.type === 'run'
+    ? { title: formatCompetitor(upload.competitor), values: formatRawRun(t, upload.run) }
+    : { title: t('judging.course.title'), values: formatCourseTimes(t, upload.figures) };
 }

@@ -4,7 +4,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { translateProblem } from '@/api/problem-message';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/layout';
@@ -16,16 +15,16 @@ import { useFormat } from '@/hooks/use-format';
 import { requestConfirmation } from '@/lib/confirmation';
 import { useObservableValue } from '@/lib/observable-value';
 import type { QueuedUpload } from './offline/queued-upload';
+import { RecoveryOutcome, UnreadableQueue } from './queue-recovery';
 import { useJudgingSession } from './run-sync-provider';
-import { formatCompetitor, formatCourseTimes, formatRawRun } from './run-text';
+import { describeUpload } from './run-text';
 import { useStorageAction } from './use-storage-action';
 
 function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const session = useJudgingSession();
-  const title = upload.type === 'run' ? formatCompetitor(upload.competitor) : t('judging.course.title');
-  const values = upload.type === 'run' ? formatRawRun(t, upload.run) : formatCourseTimes(t, upload.figures);
+  const { title, values } = describeUpload(t, upload);
 
   const retry = useStorageAction(() => session.retry([upload.id]));
   const discard = useStorageAction(async () => {
@@ -70,42 +69,23 @@ function UploadCard({ upload }: { upload: QueuedUpload }): ReactNode {
   );
 }
 
-function UnreadableQueue(): ReactNode {
-  const { t } = useTranslation();
-  const session = useJudgingSession();
-  const archive = useStorageAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('judging.sync.archiveTitle'),
-      message: t('judging.sync.archiveMessage'),
-      confirmLabel: t('judging.sync.archive'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await session.queue.archive();
-  });
-  return (
-    <>
-      <Callout tone="danger" title={t('judging.sync.unreadableTitle')} message={t('judging.sync.unreadableMessage')} />
-      <Button label={t('common.retry')} icon="refresh" onPress={() => session.sync()} />
-      <Button label={t('judging.sync.archive')} variant="quiet" onPress={archive.run} />
-    </>
-  );
-}
-
 /** Lists the confirmations that exist only on this device, refused ones first. */
 export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const session = useJudgingSession();
   const { status, uploads } = useObservableValue(session.queue.state);
   const { isSyncing } = useObservableValue(session.state);
+  const damagedQueues = useObservableValue(session.queue.damagedQueues.salvagedQueues);
   const refusedUploads = uploads.filter((upload) => upload.syncState === 'refused');
   const retryAll = useStorageAction(() => session.retry(refusedUploads.map((upload) => upload.id)));
+  const recoveryOutcomes = damagedQueues.map((queue) => <RecoveryOutcome key={queue.key} damagedQueue={queue} />);
 
   if (status === 'unreadable' || uploads.length === 0) {
     return (
       <Sheet title={t('judging.sync.title')} onClose={onClose}>
-        {status === 'unreadable' ? (
-          <UnreadableQueue />
-        ) : (
+        {status === 'unreadable' && <UnreadableQueue />}
+        {recoveryOutcomes}
+        {status !== 'unreadable' && damagedQueues.length === 0 && (
           <EmptyState icon="cloud-done" title={t('judging.sync.emptyTitle')} message={t('judging.sync.emptyMessage')} />
         )}
       </Sheet>
@@ -125,6 +105,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
         data={[...refusedUploads, ...uploads.filter((upload) => upload.syncState === 'local')]}
         keyExtractor={(upload) => upload.id}
         renderItem={({ item }) => <UploadCard upload={item} />}
+        ListHeaderComponent={damagedQueues.length > 0 ? <Column>{recoveryOutcomes}</Column> : null}
         tabIndex={0}
         contentContainerStyle={styles.list}
       />

@@ -11,7 +11,9 @@ import { useJudgingSession } from './run-sync-provider';
 function useSyncBadge(): BadgeProps {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { status, uploads } = useObservableValue(useJudgingSession().queue.state);
+  const { queue } = useJudgingSession();
+  const { status, uploads } = useObservableValue(queue.state);
+  const damagedQueues = useObservableValue(queue.damagedQueues.salvagedQueues);
   const count = uploads.length;
   if (status === 'unreadable') return { tone: 'danger', icon: 'warning', label: t('judging.sync.unreadable') };
   if (uploads.some((upload) => upload.syncState === 'refused')) {
@@ -24,6 +26,7 @@ function useSyncBadge(): BadgeProps {
       label: t('judging.sync.pending', { count }),
     };
   }
+  if (damagedQueues.length > 0) return { tone: 'warning', icon: 'warning', label: t('judging.recovery.badge') };
   if (isOffline) return { tone: 'neutral', icon: 'cloud-offline', label: t('judging.sync.offline') };
   return { tone: 'success', icon: 'cloud-done', label: t('judging.sync.synced') };
 }

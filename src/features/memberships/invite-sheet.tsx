@@ -8,10 +8,10 @@ import {
   useInviteOfficerMutation,
 } from '@/api/generated';
 import { Button } from '@/components/button';
+import { EmailField } from '@/components/email-field';
 import { FormField } from '@/components/form-field';
 import { OptionCardField } from '@/components/option-card-field';
 import { Sheet } from '@/components/sheet';
-import { TextField } from '@/components/text-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { showToast } from '@/lib/toast';
@@ -58,15 +58,11 @@ export function InviteSheet({ ownMembership: { orgId, orgType }, onClose }: Invi
         name="email"
         rules={rules.required}
         render={(field) => (
-          <TextField
+          <EmailField
             {...field}
-            label={t('common.email')}
-            icon="mail-outline"
-            inputMode="email"
-            autoCapitalize="none"
             autoComplete="off"
-            autoCorrect={false}
             enterKeyHint="done"
+            onSubmitEditing={orgType === 'club' ? undefined : submit}
           />
         )}
       />

@@ -11,8 +11,8 @@ import { Callout } from '@/components/callout';
 import { OptionCardField } from '@/components/option-card-field';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/features/common/use-action';
-import { useOpenDestination } from '@/features/navigation/destinations';
 import { requestConfirmation } from '@/lib/confirmation';
+import { replaceWithTab } from '@/lib/open-tab';
 import { showToast } from '@/lib/toast';
 import { CLUB_ROLES, type ClubRole, getRoleOption } from './role-options';
 
@@ -32,7 +32,6 @@ function getRemovalKind(member: Member, ownMembership: OwnMembership): 'leave' |
 /** Changes a member's role, and removes them, cancels their invitation or, for the user's own row, leaves. */
 export function MemberSheet({ member, ownMembership, isLastManager, onClose }: MemberSheetProps): ReactNode {
   const { t } = useTranslation();
-  const openDestination = useOpenDestination();
   const [changeMemberRole] = useChangeMemberRoleMutation();
   const [removeMembership] = useRemoveMembershipMutation();
   const [selectedRole, setSelectedRole] = useState<ClubRole | null>(member.role === 'officer' ? null : member.role);
@@ -57,7 +56,7 @@ export function MemberSheet({ member, ownMembership, isLastManager, onClose }: M
     await removeMembership({ id: member.id }).unwrap();
     onClose();
     showToast({ message: t(`clubs.members.${removalKind}.done`, names) });
-    if (removalKind === 'leave') openDestination('home');
+    if (removalKind === 'leave') replaceWithTab('/');
   });
 
   const footer = (

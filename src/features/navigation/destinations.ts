@@ -1,9 +1,8 @@
-import { type Href, router, usePathname, useSegments } from 'expo-router';
+import { type Href, usePathname } from 'expo-router';
 import type { IconName } from '@/components/icon';
-import type { ColorName } from '@/constants/theme';
 import { type Role, useActiveRole } from '@/hooks/use-roles';
 
-const DESTINATIONS = {
+export const DESTINATIONS = {
   home: { href: '/', icon: 'home' },
   events: { href: '/events', icon: 'calendar' },
   entries: { href: '/entries', icon: 'ticket' },
@@ -33,13 +32,12 @@ export function useRoleTabs(): DestinationName[] {
   return ROLE_TABS[useActiveRole().kind];
 }
 
-export function getDestinationColor(isActive: boolean): ColorName {
-  return isActive ? 'primary' : 'textSecondary';
-}
-
-export function getDestinationIcon(name: DestinationName, isActive: boolean): IconName {
-  const { icon } = DESTINATIONS[name];
-  return isActive ? icon : `${icon}-outline`;
+/** Returns whether `path`, which may have a query, is a route of the tab navigator. */
+export function isTabPath(path: string): boolean {
+  const [pathname] = path.split('?');
+  return Object.values(ROLE_TABS).some((names) =>
+    names.some((name) => name !== 'signIn' && DESTINATIONS[name].href === pathname),
+  );
 }
 
 /** Returns the destination that the current route belongs to. */
@@ -51,14 +49,4 @@ export function useActiveDestination(): DestinationName | undefined {
   if (pathname.endsWith('/judge')) return 'judging';
   const rootPath = `/${pathname.split('/')[1]}`;
   return (Object.keys(DESTINATIONS) as DestinationName[]).find((name) => DESTINATIONS[name].href === rootPath);
-}
-
-/** Returns a function that opens a destination, closing the screens stacked above the tabs. */
-export function useOpenDestination(): (name: DestinationName) => void {
-  const isTabFocused = useSegments()[0] === '(tabs)';
-  return (name) => {
-    const { href } = DESTINATIONS[name];
-    if (isTabFocused || name === 'notices' || name === 'signIn') router.navigate(href);
-    else router.dismissTo(href);
-  };
 }

@@ -14,7 +14,7 @@ import { type Role, useActiveRole, useRoles } from '@/hooks/use-roles';
 import { useTheme } from '@/hooks/use-theme';
 import { roleSelected } from '@/store/account-slice';
 import { useAppDispatch } from '@/store/hooks';
-import { useOpenDestination } from './destinations';
+import { useOpenPath } from './use-open-path';
 
 const ROLE_ICONS: Record<Role['kind'], IconName> = {
   visitor: 'person',
@@ -39,12 +39,12 @@ function RoleSwitcher({
   const dispatch = useAppDispatch();
   const roles = useRoles();
   const activeRole = useActiveRole();
-  const openDestination = useOpenDestination();
+  const openPath = useOpenPath();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectRole(roleKey: string): void {
     dispatch(roleSelected(roleKey));
-    openDestination('home');
+    openPath('/');
   }
 
   return (

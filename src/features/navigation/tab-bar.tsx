@@ -1,21 +1,12 @@
 import { BlurView } from 'expo-blur';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { animateValue } from '@/lib/animation';
-import {
-  getDestinationColor,
-  getDestinationIcon,
-  useActiveDestination,
-  useOpenDestination,
-  useRoleTabs,
-} from './destinations';
+import { DestinationTab } from './destination-tab';
+import { useActiveDestination, useRoleTabs } from './destinations';
 
 const BAR_HEIGHT = 64;
 
@@ -46,11 +37,9 @@ function TabHighlight({ index, tabCount }: { index: number; tabCount: number }):
 }
 
 export function TabBar(): ReactNode {
-  const { t } = useTranslation();
   const { colors, scheme, shadows } = useTheme();
   const tabs = useRoleTabs();
   const activeDestination = useActiveDestination();
-  const openDestination = useOpenDestination();
   const bottom = useTabBarHeight() - BAR_HEIGHT;
 
   const activeIndex = tabs.findIndex((name) => name === activeDestination);
@@ -68,24 +57,9 @@ export function TabBar(): ReactNode {
         />
         <View role="tablist" style={styles.tabs}>
           {activeIndex >= 0 && <TabHighlight index={activeIndex} tabCount={tabs.length} />}
-          {tabs.map((name) => {
-            const isActive = name === activeDestination;
-            const color = getDestinationColor(isActive);
-            return (
-              <Touchable
-                key={name}
-                role="tab"
-                aria-selected={isActive}
-                onPress={() => openDestination(name)}
-                style={styles.tab}
-              >
-                <Icon name={getDestinationIcon(name, isActive)} size={22} color={color} />
-                <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.label}>
-                  {t(`navigation.destinations.${name}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {tabs.map((name) => (
+            <DestinationTab key={name} name={name} isActive={name === activeDestination} container="tabBar" />
+          ))}
         </View>
       </View>
     </View>
@@ -105,6 +79,4 @@ const styles = StyleSheet.create({
   border: { borderWidth: 1 },
   tabs: { flex: 1, flexDirection: 'row' },
   highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.full },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  label: { letterSpacing: -0.3 },
 });

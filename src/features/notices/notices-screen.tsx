@@ -14,13 +14,13 @@ import { SPACING } from '@/constants/theme';
 import { QueryView } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { useOpenPath } from '@/features/navigation/use-open-path';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/lib/toast';
 import { NoticeRow } from './notice-row';
-import { openSubject } from './open-subject';
 import { useUnreadNoticeCount } from './use-unread-notice-count';
 
 function isOnSameDay(notice: Notice, otherNotice: Notice | undefined): boolean {
@@ -41,6 +41,7 @@ function DayHeading({ instant }: { instant: string }): ReactNode {
 
 export function NoticesScreen(): ReactNode {
   const { t } = useTranslation();
+  const openPath = useOpenPath();
   const language = useLanguage();
   const isOffline = useIsOffline();
   const unreadCount = useUnreadNoticeCount();
@@ -55,7 +56,7 @@ export function NoticesScreen(): ReactNode {
   function openNotice({ id, isRead, path }: Notice): void {
     // Not awaited: after a failure the notice only stays unread.
     if (!isRead && !isOffline) void markNoticeRead({ id });
-    openSubject(path);
+    openPath(path);
   }
 
   function renderNotice(notice: Notice, index: number): ReactNode {
@@ -105,7 +106,7 @@ export function NoticesScreen(): ReactNode {
               icon="notifications"
               title={t('notices.empty.title')}
               message={t('notices.empty.message')}
-              action={{ label: t('notices.empty.action'), onPress: () => openSubject('/events') }}
+              action={{ label: t('notices.empty.action'), onPress: () => openPath('/events') }}
             />
           )}
         </QueryView>

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchingAction } from '@/features/common/use-refetching-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRetainedState } from '@/hooks/use-retained-input';
 import { showToast } from '@/lib/toast';
 
 interface Draft<Item> {
@@ -51,7 +51,7 @@ export function useOrderDraft<Item>({
   refetch,
 }: OrderDraftOptions<Item>): OrderDraft<Item> {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<Draft<Item> | null>(null);
+  const [draft, setDraft] = useRetainedState<Draft<Item> | null>('orderDraft', null);
   const items = draft ? reconcileItems(draft.items, savedItems, getItemKey) : savedItems;
   useDiscardGuard(draft !== null);
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '@/api/generated';
-import { openSubject } from '@/features/notices/open-subject';
+import { useOpenPath } from '@/features/navigation/use-open-path';
 import { useDependencies } from '@/lib/dependencies';
 import type { PushMessage } from '@/lib/push-gateway';
 import { showToast } from '@/lib/toast';
@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 export function PushListener(): null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const openPath = useOpenPath();
   const { pushGateway } = useDependencies();
   const token = useAppSelector((state) => state.session.token);
 
@@ -19,7 +20,7 @@ export function PushListener(): null {
     showToast({
       tone: 'info',
       message: `${title}\n${body}`,
-      action: { label: t('notices.open'), onPress: () => openSubject(path) },
+      action: { label: t('notices.open'), onPress: () => openPath(path) },
     });
   });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DogStatistics, type OwnRun, type RankingPosition, useGetDogStatisticsQuery } from '@/api/generated';
@@ -9,6 +8,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { StatTile } from '@/components/stat-tile';
 import { QueryView } from '@/features/common/query-view';
 import { useEndlessList } from '@/features/common/use-endless-list';
+import { openTab } from '@/lib/open-tab';
 import { OwnRunRow } from './own-run-row';
 import { PositionMarker } from './position-marker';
 import { SpeedChart } from './speed-chart';
@@ -52,7 +52,7 @@ function RankingPositionRow({ position }: { position: RankingPosition }): ReactN
         sizeCategory,
         t('results.pointCount', { count: position.points }),
       ].join(' · ')}
-      onPress={() => router.navigate({ pathname: '/rankings', params: { federationId, season, level, sizeCategory } })}
+      onPress={() => openTab({ pathname: '/rankings', params: { federationId, season, level, sizeCategory } })}
     />
   );
 }
@@ -71,7 +71,7 @@ export function DogHistory({ dogId }: { dogId: string }): ReactNode {
             icon="trophy"
             title={t('results.history.emptyTitle')}
             message={t('results.history.emptyMessage')}
-            action={{ label: t('results.findEvent'), onPress: () => router.dismissTo('/events') }}
+            action={{ label: t('results.findEvent'), onPress: () => openTab('/events') }}
           />
         ) : (
           <Column>

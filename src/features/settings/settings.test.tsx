@@ -89,6 +89,15 @@ describe('account', () => {
     expect(await screen.findByRole('button', { name: /Inês Matos/ })).toBeOnTheScreen();
   });
 
+  it('keeps a country that another device changed while the name was edited', async () => {
+    await renderApp('/settings/profile', { user: { country: 'PT' } });
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Inês Matos');
+    standInData.profile.country = 'ES';
+    await pressButton('Save');
+
+    await waitFor(() => expect(standInData.profile).toMatchObject({ name: 'Inês Matos', country: 'ES' }));
+  });
+
   it('shares the exported data', async () => {
     const file: ExportedFile = { fileName: 'salto-my-data.json', mimeType: 'application/json', content: '{}' };
     standIn.setRoute('GET /me/export', file);

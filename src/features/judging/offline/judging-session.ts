@@ -33,6 +33,8 @@ export class JudgingSession {
 
   start(): Promise<unknown> {
     this.isActive = true;
+    // Completes an interrupted recovery before the first sync. After a failure, the next launch repeats it.
+    this.lastSync = this.lastSync.then(() => this.queue.salvage()).catch(() => undefined);
     return Promise.all([this.trials.load(), this.drafts.load(), this.sync()]);
   }
 
@@ -51,6 +53,12 @@ export class JudgingSession {
   async retry(uploadIds: string[]): Promise<void> {
     await this.queue.retry(uploadIds);
     await this.sync();
+  }
+
+  /** Replaces an unreadable queue with its readable uploads; their upload continues in the background. */
+  async recoverQueue(): Promise<void> {
+    await this.queue.recover();
+    void this.sync();
   }
 
   /** Uploads the queue after any sync in progress. Never rejects: a failure schedules a retry with backoff. */

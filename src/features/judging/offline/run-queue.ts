@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { SyncAnswer } from '@/api/generated';
 import { advanceClock, calibrateClock, type ConfirmationClock, INITIAL_CLOCK } from './confirmation-clock';
+import { DamagedQueueStore } from './damaged-queue-store';
+import { isQueuedUpload } from './is-queued-upload';
 import { ObservableState } from './observable-state';
 import type { Confirmation, QueuedUpload, UploadContent } from './queued-upload';
 import { VersionedItem } from './versioned-item';
@@ -22,6 +24,12 @@ function stampUpload(content: UploadContent, id: string, clock: ConfirmationCloc
   return { ...content, id, confirmedAt: new Date(clock.floorMs).toISOString(), syncState: 'local', refusalCode: null };
 }
 
+function mergeUploads({ uploads, clock }: StoredQueue, salvagedUploads: QueuedUpload[]): StoredQueue {
+  const missingUploads = salvagedUploads.filter(({ id }) => !uploads.some((upload) => upload.id === id));
+  const floorMs = Math.max(clock.floorMs, ...missingUploads.map((upload) => Date.parse(upload.confirmedAt)));
+  return { uploads: [...missingUploads, ...uploads], clock: { ...clock, floorMs } };
+}
+
 /**
  * One user's confirmations that the server has not stored yet.
  *
@@ -31,11 +39,14 @@ function stampUpload(content: UploadContent, id: string, clock: ConfirmationCloc
  */
 export class RunQueue {
   readonly state = new ObservableState<RunQueueState>({ status: 'loading', uploads: [] });
+  readonly damagedQueues: DamagedQueueStore;
   private readonly item: VersionedItem<StoredQueue>;
   private lastChange: Promise<unknown> = Promise.resolve();
 
   constructor(userId: string) {
-    this.item = new VersionedItem(`salto:run-queue:${userId}`, 1);
+    const key = `salto:run-queue:${userId}`;
+    this.item = new VersionedItem(key, 1);
+    this.damagedQueues = new DamagedQueueStore(key);
   }
 
   async load(): Promise<QueuedUpload[]> {
@@ -93,14 +104,21 @@ export class RunQueue {
     }).catch(() => undefined);
   }
 
-  /** Keeps an unreadable item under another key and starts an empty queue. */
-  async archive(): Promise<void> {
-    await this.runExclusively(() => this.item.archive());
+  /** Archives the item if it is unreadable, then queues the readable uploads of every archived item. */
+  async recover(): Promise<void> {
+    await this.runExclusively(() => this.read().catch(() => this.damagedQueues.archiveQueue()));
+    await this.salvage();
     await this.load();
+  }
+
+  /** Queues the readable uploads of every archived item, under their original ids and times. */
+  async salvage(): Promise<void> {
+    await this.damagedQueues.salvage((uploads) => this.change((queue) => mergeUploads(queue, uploads)));
   }
 
   async clear(): Promise<void> {
     await this.runExclusively(() => this.item.remove());
+    await this.damagedQueues.clear();
     await this.load();
   }
 
@@ -119,6 +137,7 @@ export class RunQueue {
     try {
       const queue = (await this.item.read()) ?? EMPTY_QUEUE;
       if (!Array.isArray(queue.uploads) || !queue.clock) throw new Error('The run queue lacks uploads or clock.');
+      if (!queue.uploads.every(isQueuedUpload)) throw new Error('The run queue has a malformed upload.');
       return queue;
     } catch (error) {
       this.state.update({ status: 'unreadable' });

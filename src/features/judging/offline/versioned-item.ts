@@ -29,20 +29,7 @@ export class VersionedItem<Value> {
     await AsyncStorage.setItem(this.key, text);
   }
 
-  /** Moves the item's text, unparsed, to a key of its own. */
-  async archive(): Promise<void> {
-    const text = await AsyncStorage.getItem(this.key);
-    if (text !== null) await AsyncStorage.setItem(`${this.archiveKeyPrefix}${Date.now()}`, text);
-    await AsyncStorage.removeItem(this.key);
-  }
-
-  /** Removes the item and its archived copies. */
   async remove(): Promise<void> {
-    const archiveKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(this.archiveKeyPrefix));
-    await AsyncStorage.multiRemove([this.key, ...archiveKeys]);
-  }
-
-  private get archiveKeyPrefix(): string {
-    return `${this.key}:archived:`;
+    await AsyncStorage.removeItem(this.key);
   }
 }

@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { ADMIN_MEMBERSHIP, createClubWorkspace, createMember } from '@/features/clubs/clubs.fixtures';
+import { signOut } from '@/store/session-thunks';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
+import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
+
+async function submitWithExpiredSession(buttonName: string, route: string) {
+  standIn.setProblem(route, 401, 'UNAUTHENTICATED');
+  await pressButton(buttonName);
+  await screen.findByText('Send me a code');
+}
+
+async function signIn() {
+  await requestCode();
+  await pasteCode(STAND_IN_CODE);
+}
+
+describe('a form on a screen', () => {
+  async function editProfile() {
+    const { store } = await renderApp('/settings/profile', { user: { name: 'Inês Carvalho' } });
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'Inês Matos');
+    return store;
+  }
+
+  async function interruptProfileEdit() {
+    await editProfile();
+    await submitWithExpiredSession('Save', 'PATCH /me');
+    standIn.setRoute('PATCH /me', ({ body }) => Object.assign(standInData.profile, body));
+  }
+
+  it('saves the typed text after the same user signs in again', async () => {
+    await interruptProfileEdit();
+    await signIn();
+    await screen.findByDisplayValue('Inês Matos');
+    await pressButton('Save');
+
+    await waitFor(() => expect(standInData.profile.name).toBe('Inês Matos'));
+  });
+
+  it('says that the text is retained', async () => {
+    await interruptProfileEdit();
+
+    expect(screen.getByText(/carry on with what you typed/)).toBeOnTheScreen();
+  });
+
+  it('does not show the text to another user', async () => {
+    await interruptProfileEdit();
+    Object.assign(standInData.profile, { id: 'another-user', name: 'Rui Costa' });
+    await signIn();
+
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Rui Costa');
+  });
+
+  it('does not retain the text after a sign-out', async () => {
+    const store = await editProfile();
+    await act(async () => store.dispatch(signOut()));
+    await signIn();
+
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Inês Carvalho');
+  });
+
+  it('does not restore discarded text', async () => {
+    await interruptProfileEdit();
+    await signIn();
+    await screen.findByDisplayValue('Inês Matos');
+    await pressButton('Close');
+    await pressButton('Discard');
+    await screen.findByRole('heading', { name: 'Settings' });
+    act(() => router.push('/settings/profile'));
+
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Inês Carvalho');
+  });
+});
+
+describe('a form in a sheet', () => {
+  async function interruptInvitation() {
+    standIn.setRoute('GET /clubs/:id/workspace', createClubWorkspace());
+    standIn.setRoute('GET /clubs/:id/members', { items: [createMember()] });
+    await renderApp('/clubs/club-1/staff', { user: { memberships: [ADMIN_MEMBERSHIP] } });
+    await pressButton('Invite someone');
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@salto.example');
+    await submitWithExpiredSession('Send invitation', 'POST /clubs/:id/invitations');
+  }
+
+  it('does not fill the visitor’s field of the same name', async () => {
+    await interruptInvitation();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+  });
+
+  it('names the sheet to reopen', async () => {
+    await interruptInvitation();
+    await signIn();
+
+    expect(await screen.findByText(/^Open “Invite someone” again/)).toBeOnTheScreen();
+  });
+
+  it('restores the text when the sheet is reopened', async () => {
+    await interruptInvitation();
+    await signIn();
+    await pressButton('Invite someone');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ana@salto.example');
+  });
+});
