@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { ConsoleLogger } from '@nestjs/common';
@@ -10,6 +11,12 @@ import type { Configuration } from './configuration/configuration.js';
 import { LIMITS } from './domain/limits.js';
 import { SECURITY_HEADERS } from './web/security-headers.js';
 import { serveWebExport } from './web/serve-web-export.js';
+
+/** The default levels take 3 to 10 times as long for an event's entries, and save at most a tenth of the size. */
+const COMPRESSION_OPTIONS = {
+  zlibOptions: { level: 1 },
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export async function createApplication(
   configuration: Configuration,
@@ -44,7 +51,7 @@ export async function createApplication(
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  await application.register(compress);
+  await application.register(compress, COMPRESSION_OPTIONS);
   await application.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1 } });
   adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
     reply.header('Cache-Control', 'no-store');

@@ -52,6 +52,13 @@ describe('clashes', () => {
     ]);
   });
 
+  it("marks a clash on an event's day in the next month", async () => {
+    const { club, listEvents } = await createCalendar({ startDate: '2027-03-31', endDate: '2027-04-01' });
+    await createEvent(club, { title: 'Taça do Porto', startDate: '2027-04-01', endDate: '2027-04-02' });
+
+    expect(await listEvents('2027-03')).toMatchObject([{ clashes: [{ title: 'Taça do Porto' }] }]);
+  });
+
   it('compares free-text regions without case and accents', async () => {
     const { club, listEvents } = await createCalendar({ country: 'FR', region: 'Île-de-France' });
     await createEvent(club, { country: 'FR', region: 'ile-de-france' });

@@ -38,6 +38,15 @@ it('includes the confirmation time of a void', async () => {
   ]);
 });
 
+it('includes a run confirmed after an earlier download', async () => {
+  const ring = await createRing(server, 1);
+  await downloadTrials(ring.judge);
+
+  await ring.syncRuns([createRunUpload(ring.entry, { faults: 2 })]);
+
+  expect(await downloadTrials(ring.judge)).toMatchObject([{ starters: [{ run: { faults: 2 } }] }]);
+});
+
 it('downloads from yesterday to a week ahead', async () => {
   const ring = await createRing(server, 0);
   for (const date of ['2027-02-27', '2027-02-28', '2027-03-08', '2027-03-09']) await createTrial(ring.event, { date });

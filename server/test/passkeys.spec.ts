@@ -1,9 +1,9 @@
 import { addMinutes } from 'date-fns';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
+import { TestAuthenticator } from '../dev/harness/test-authenticator.js';
 import { createFactories } from './support/factories.js';
 import { waitForJobs } from './support/jobs.js';
-import { TestAuthenticator } from './support/test-authenticator.js';
 import { useTestServer } from './support/test-server.js';
 
 const APP_URL = 'https://salto.example';

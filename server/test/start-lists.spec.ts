@@ -5,9 +5,9 @@ import type { EventStatus } from '../src/events/event.entity.js';
 import type { Trial } from '../src/events/trial.entity.js';
 import type { ManagedStartList } from '../src/start-lists/start-lists.schemas.js';
 import { StartListsService } from '../src/start-lists/start-lists.service.js';
-import { StartPosition } from '../src/start-lists/start-position.entity.js';
 import { createFactories } from './support/factories.js';
 import { createOrganiserFixture, listNoticeTypes } from './support/organiser-fixture.js';
+import { findStartOrder } from './support/start-order.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -35,11 +35,6 @@ async function createFixture(status: EventStatus = 'entries_closed') {
     saveOrder: (entries: Entry[], version = 1) =>
       client.put(`/trials/${trial.id}/start-order`).send({ version, entryIds: entries.map(({ id }) => id) }),
   };
-}
-
-async function getStoredEntryIds(trialId: string) {
-  const positions = await server.manager.find(StartPosition, { where: { trialId }, order: { order: 'ASC' } });
-  return positions.map((position) => position.entryId);
 }
 
 function syncWithEntries(trials: Trial[]) {
@@ -239,7 +234,7 @@ describe('publishing', () => {
 
     await publishLists().expect(204);
 
-    expect(await getStoredEntryIds(trial.id)).toEqual([remaining.id]);
+    expect(await findStartOrder(server, trial.id)).toEqual([remaining.id]);
   });
 });
 
@@ -264,8 +259,8 @@ describe('syncWithEntries', () => {
 
     await syncWithEntries([trial, target]);
 
-    expect(await getStoredEntryIds(trial.id)).toEqual([remaining.id]);
-    expect(await getStoredEntryIds(target.id)).toEqual([moved.id]);
+    expect(await findStartOrder(server, trial.id)).toEqual([remaining.id]);
+    expect(await findStartOrder(server, target.id)).toEqual([moved.id]);
   });
 
   it('keeps the version of an unchanged list', async () => {
@@ -283,6 +278,6 @@ describe('syncWithEntries', () => {
 
     await syncWithEntries([trial]);
 
-    expect(await getStoredEntryIds(trial.id)).toEqual([]);
+    expect(await findStartOrder(server, trial.id)).toEqual([]);
   });
 });

@@ -23,11 +23,11 @@ export const addTagTypes = [
   'LicenseDecisions',
   'LicenseRegister',
   'Entries',
-  'Runs',
-  'Judging',
   'Polled',
   'TrialResults',
   'EventResults',
+  'Runs',
+  'Judging',
   'Rankings',
   'EventLifecycle',
   'EntryReview',
@@ -419,6 +419,9 @@ const injectedRtkApi = api
       listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
+          params: {
+            trialId: queryArg.trialId,
+          },
         }),
         providesTags: ['StartLists'],
       }),
@@ -719,46 +722,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Entries'],
       }),
-      syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
-        query: (queryArg) => ({
-          url: `/runs/sync`,
-          method: 'POST',
-          body: queryArg.syncBatch,
-        }),
-        invalidatesTags: ['Runs'],
-      }),
-      getRunLog: build.query<GetRunLogApiResponse, GetRunLogApiArg>({
-        query: (queryArg) => ({
-          url: `/trials/${encodeURIComponent(String(queryArg.id))}/run-log`,
-        }),
-        providesTags: ['Runs'],
-      }),
-      decideHeldRun: build.mutation<DecideHeldRunApiResponse, DecideHeldRunApiArg>({
-        query: (queryArg) => ({
-          url: `/held-runs/${encodeURIComponent(String(queryArg.id))}/decision`,
-          method: 'POST',
-          body: queryArg.heldRunDecision,
-        }),
-        invalidatesTags: ['Runs'],
-      }),
-      listJudgingTrials: build.query<ListJudgingTrialsApiResponse, ListJudgingTrialsApiArg>({
-        query: () => ({ url: `/judging/trials` }),
-        providesTags: ['Judging'],
-      }),
-      getJudgingTrial: build.query<GetJudgingTrialApiResponse, GetJudgingTrialApiArg>({
-        query: (queryArg) => ({
-          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}`,
-        }),
-        providesTags: ['Judging'],
-      }),
-      setOpenEntry: build.mutation<SetOpenEntryApiResponse, SetOpenEntryApiArg>({
-        query: (queryArg) => ({
-          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}/open-entry`,
-          method: 'PUT',
-          body: queryArg.openEntry,
-        }),
-        invalidatesTags: ['Judging'],
-      }),
       getLiveStartList: build.query<GetLiveStartListApiResponse, GetLiveStartListApiArg>({
         query: (queryArg) => ({
           url: `/trials/${encodeURIComponent(String(queryArg.id))}/startlist`,
@@ -829,6 +792,46 @@ const injectedRtkApi = api
           body: queryArg.resultsPublication,
         }),
         invalidatesTags: ['EventResults'],
+      }),
+      syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
+        query: (queryArg) => ({
+          url: `/runs/sync`,
+          method: 'POST',
+          body: queryArg.syncBatch,
+        }),
+        invalidatesTags: ['Runs'],
+      }),
+      getRunLog: build.query<GetRunLogApiResponse, GetRunLogApiArg>({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/run-log`,
+        }),
+        providesTags: ['Runs'],
+      }),
+      decideHeldRun: build.mutation<DecideHeldRunApiResponse, DecideHeldRunApiArg>({
+        query: (queryArg) => ({
+          url: `/held-runs/${encodeURIComponent(String(queryArg.id))}/decision`,
+          method: 'POST',
+          body: queryArg.heldRunDecision,
+        }),
+        invalidatesTags: ['Runs'],
+      }),
+      listJudgingTrials: build.query<ListJudgingTrialsApiResponse, ListJudgingTrialsApiArg>({
+        query: () => ({ url: `/judging/trials` }),
+        providesTags: ['Judging'],
+      }),
+      getJudgingTrial: build.query<GetJudgingTrialApiResponse, GetJudgingTrialApiArg>({
+        query: (queryArg) => ({
+          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Judging'],
+      }),
+      setOpenEntry: build.mutation<SetOpenEntryApiResponse, SetOpenEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/judging/trials/${encodeURIComponent(String(queryArg.id))}/open-entry`,
+          method: 'PUT',
+          body: queryArg.openEntry,
+        }),
+        invalidatesTags: ['Judging'],
       }),
       listRankingClasses: build.query<ListRankingClassesApiResponse, ListRankingClassesApiArg>({
         query: (queryArg) => ({
@@ -1284,6 +1287,8 @@ export type GetPhotoApiArg = {
 export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
 export type ListManagedStartListsApiArg = {
   id: string;
+  /** Limits the response to one trial's list. */
+  trialId?: string;
 };
 export type GenerateStartListsApiResponse = unknown;
 export type GenerateStartListsApiArg = {
@@ -1483,30 +1488,6 @@ export type UpdateParticipantApiArg = {
   id: string;
   participantChanges: ParticipantChanges;
 };
-export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
-export type SyncRunsApiArg = {
-  syncBatch: SyncBatch;
-};
-export type GetRunLogApiResponse = /** status 200  */ RunLog;
-export type GetRunLogApiArg = {
-  id: string;
-};
-export type DecideHeldRunApiResponse = unknown;
-export type DecideHeldRunApiArg = {
-  id: string;
-  heldRunDecision: HeldRunDecision;
-};
-export type ListJudgingTrialsApiResponse = /** status 200  */ JudgingDownload;
-export type ListJudgingTrialsApiArg = void;
-export type GetJudgingTrialApiResponse = /** status 200  */ JudgingDownload;
-export type GetJudgingTrialApiArg = {
-  id: string;
-};
-export type SetOpenEntryApiResponse = unknown;
-export type SetOpenEntryApiArg = {
-  id: string;
-  openEntry: OpenEntry;
-};
 export type GetLiveStartListApiResponse = /** status 200  */ LiveStartList;
 export type GetLiveStartListApiArg = {
   id: string;
@@ -1550,6 +1531,30 @@ export type PublishResultsApiResponse = unknown;
 export type PublishResultsApiArg = {
   id: string;
   resultsPublication: ResultsPublication;
+};
+export type SyncRunsApiResponse = /** status 200  */ SyncReceipt;
+export type SyncRunsApiArg = {
+  syncBatch: SyncBatch;
+};
+export type GetRunLogApiResponse = /** status 200  */ RunLog;
+export type GetRunLogApiArg = {
+  id: string;
+};
+export type DecideHeldRunApiResponse = unknown;
+export type DecideHeldRunApiArg = {
+  id: string;
+  heldRunDecision: HeldRunDecision;
+};
+export type ListJudgingTrialsApiResponse = /** status 200  */ JudgingDownload;
+export type ListJudgingTrialsApiArg = void;
+export type GetJudgingTrialApiResponse = /** status 200  */ JudgingDownload;
+export type GetJudgingTrialApiArg = {
+  id: string;
+};
+export type SetOpenEntryApiResponse = unknown;
+export type SetOpenEntryApiArg = {
+  id: string;
+  openEntry: OpenEntry;
 };
 export type ListRankingClassesApiResponse = /** status 200  */ RankingClassList;
 export type ListRankingClassesApiArg = {
@@ -2214,6 +2219,28 @@ export type HealthRecordUpdate = {
     notes: string;
   };
 };
+export type PrintedStarter = {
+  bib: number | null;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  isInHeat: boolean;
+};
+export type ManagedStartLists = {
+  items: {
+    trialId: string;
+    starters: PrintedStarter[];
+  }[];
+};
+export type StartListGeneration = {
+  startLists: {
+    trialId: string;
+    version: number;
+  }[];
+};
+export type StartListPublication = {
+  trialIds: string[];
+};
 export type ManagedStarter = {
   entryId: string;
   bib: number | null;
@@ -2229,18 +2256,6 @@ export type ManagedStartList = {
   eventId: string;
   version: number;
   starters: ManagedStarter[];
-};
-export type ManagedStartLists = {
-  items: ManagedStartList[];
-};
-export type StartListGeneration = {
-  startLists: {
-    trialId: string;
-    version: number;
-  }[];
-};
-export type StartListPublication = {
-  trialIds: string[];
 };
 export type StartListOrder = {
   version: number;
@@ -2728,123 +2743,6 @@ export type ParticipantChanges = {
   note?: string;
   isInHeat?: boolean;
 };
-export type SyncAnswer = {
-  id: string;
-  status: 'stored' | 'held' | 'refused';
-  code: ProblemCode | null;
-};
-export type SyncReceipt = {
-  serverTime: string;
-  runs: SyncAnswer[];
-  courseFigures: SyncAnswer[];
-};
-export type RunUpload = {
-  id: string;
-  trialId: string;
-  confirmedAt: string;
-  entryId: string;
-  isVoid?: boolean;
-  faults: number;
-  refusals: number;
-  timeSeconds: number | null;
-  manualOutcome: ('eliminated' | 'dns' | null) | null;
-};
-export type CourseFiguresUpload = {
-  id: string;
-  trialId: string;
-  confirmedAt: string;
-  courseLengthM: number | null;
-  sctSeconds: number | null;
-  mctSeconds: number | null;
-};
-export type SyncBatch = {
-  runs: RunUpload[];
-  courseFigures?: CourseFiguresUpload[];
-};
-export type RunVersion = {
-  id: string;
-  state: 'current' | 'overwritten' | 'held' | 'dismissed';
-  holdReason: ('entry_moved' | 'entry_not_accepted' | 'trial_cancelled' | 'results_published' | null) | null;
-  run: {
-    faults: number;
-    refusals: number;
-    timeSeconds: number | null;
-    manualOutcome: ('eliminated' | 'dns' | null) | null;
-  } | null;
-  confirmedByName: string | null;
-  confirmedAt: string;
-  confirmedAtLocal: string;
-};
-export type RunHistory = {
-  entryId: string;
-  bib: number | null;
-  dogName: string;
-  handlerName: string | null;
-  versions: RunVersion[];
-};
-export type RunLog = {
-  course: {
-    courseLengthM: number | null;
-    sctSeconds: number | null;
-    mctSeconds: number | null;
-  };
-  model: {
-    faultPoints: number;
-    refusalPoints: number;
-    timeFaultPerSecond: number;
-    maxRefusals: number;
-  };
-  histories: RunHistory[];
-};
-export type HeldRunDecision = {
-  decision: 'apply' | 'dismiss';
-};
-export type JudgingStarter = {
-  entryId: string;
-  bib: number | null;
-  dogName: string;
-  handlerName: string | null;
-  run: {
-    faults: number;
-    refusals: number;
-    timeSeconds: number | null;
-    manualOutcome: ('eliminated' | 'dns' | null) | null;
-  } | null;
-  confirmedAt: string | null;
-};
-export type JudgingTrial = {
-  id: string;
-  date: string;
-  discipline: Discipline;
-  level: Level;
-  sizeCategory: SizeCategory;
-  eventId: string;
-  eventTitle: string;
-  ring: number;
-  sequenceIndex: number;
-  startTime: string | null;
-  courseLengthM: number | null;
-  sctSeconds: number | null;
-  mctSeconds: number | null;
-  courseFiguresSetAt: string | null;
-  model: {
-    faultPoints: number;
-    refusalPoints: number;
-    timeFaultPerSecond: number;
-    maxRefusals: number;
-  };
-  startListPublished: boolean;
-  resultsPublished: boolean;
-  isCancelled: boolean;
-  starters: JudgingStarter[];
-};
-export type JudgingDownload = {
-  serverTime: string;
-  trials: JudgingTrial[];
-};
-export type OpenEntry = {
-  entryId: string | null;
-};
 export type TrialState = 'scheduled' | 'ready' | 'live' | 'complete' | 'published' | 'cancelled';
 export type LiveStartListItem = {
   entryId: string;
@@ -3031,6 +2929,123 @@ export type ResultsPublication = {
   trialIds: string[];
   allowsMissingRuns?: boolean;
 };
+export type SyncAnswer = {
+  id: string;
+  status: 'stored' | 'held' | 'refused';
+  code: ProblemCode | null;
+};
+export type SyncReceipt = {
+  serverTime: string;
+  runs: SyncAnswer[];
+  courseFigures: SyncAnswer[];
+};
+export type RunUpload = {
+  id: string;
+  trialId: string;
+  confirmedAt: string;
+  entryId: string;
+  isVoid?: boolean;
+  faults: number;
+  refusals: number;
+  timeSeconds: number | null;
+  manualOutcome: ('eliminated' | 'dns' | null) | null;
+};
+export type CourseFiguresUpload = {
+  id: string;
+  trialId: string;
+  confirmedAt: string;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+};
+export type SyncBatch = {
+  runs: RunUpload[];
+  courseFigures?: CourseFiguresUpload[];
+};
+export type RunVersion = {
+  id: string;
+  state: 'current' | 'overwritten' | 'held' | 'dismissed';
+  holdReason: ('entry_moved' | 'entry_not_accepted' | 'trial_cancelled' | 'results_published' | null) | null;
+  run: {
+    faults: number;
+    refusals: number;
+    timeSeconds: number | null;
+    manualOutcome: ('eliminated' | 'dns' | null) | null;
+  } | null;
+  confirmedByName: string | null;
+  confirmedAt: string;
+  confirmedAtLocal: string;
+};
+export type RunHistory = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  handlerName: string | null;
+  versions: RunVersion[];
+};
+export type RunLog = {
+  course: {
+    courseLengthM: number | null;
+    sctSeconds: number | null;
+    mctSeconds: number | null;
+  };
+  model: {
+    faultPoints: number;
+    refusalPoints: number;
+    timeFaultPerSecond: number;
+    maxRefusals: number;
+  };
+  histories: RunHistory[];
+};
+export type HeldRunDecision = {
+  decision: 'apply' | 'dismiss';
+};
+export type JudgingStarter = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  handlerName: string | null;
+  run: {
+    faults: number;
+    refusals: number;
+    timeSeconds: number | null;
+    manualOutcome: ('eliminated' | 'dns' | null) | null;
+  } | null;
+  confirmedAt: string | null;
+};
+export type JudgingTrial = {
+  id: string;
+  date: string;
+  discipline: Discipline;
+  level: Level;
+  sizeCategory: SizeCategory;
+  eventId: string;
+  eventTitle: string;
+  ring: number;
+  sequenceIndex: number;
+  startTime: string | null;
+  courseLengthM: number | null;
+  sctSeconds: number | null;
+  mctSeconds: number | null;
+  courseFiguresSetAt: string | null;
+  model: {
+    faultPoints: number;
+    refusalPoints: number;
+    timeFaultPerSecond: number;
+    maxRefusals: number;
+  };
+  startListPublished: boolean;
+  resultsPublished: boolean;
+  isCancelled: boolean;
+  starters: JudgingStarter[];
+};
+export type JudgingDownload = {
+  serverTime: string;
+  trials: JudgingTrial[];
+};
+export type OpenEntry = {
+  entryId: string | null;
+};
 export type RankingClass = {
   season: number;
   level: Level;
@@ -3121,11 +3136,8 @@ export type ReviewParticipant = {
   note: string;
   isInHeat: boolean;
   dog: {
-    id: string;
     name: string;
-    sex: ('M' | 'F' | null) | null;
     sizeCategory: SizeCategory;
-    photoUrl: string | null;
     breed: string | null;
     heightCm: number | null;
     microchip: string | null;
@@ -3408,15 +3420,6 @@ export const {
   useListOwnEntriesQuery,
   useLazyListOwnEntriesQuery,
   useUpdateParticipantMutation,
-  useSyncRunsMutation,
-  useGetRunLogQuery,
-  useLazyGetRunLogQuery,
-  useDecideHeldRunMutation,
-  useListJudgingTrialsQuery,
-  useLazyListJudgingTrialsQuery,
-  useGetJudgingTrialQuery,
-  useLazyGetJudgingTrialQuery,
-  useSetOpenEntryMutation,
   useGetLiveStartListQuery,
   useLazyGetLiveStartListQuery,
   useGetTrialResultsQuery,
@@ -3436,6 +3439,15 @@ export const {
   useExportEventResultsQuery,
   useLazyExportEventResultsQuery,
   usePublishResultsMutation,
+  useSyncRunsMutation,
+  useGetRunLogQuery,
+  useLazyGetRunLogQuery,
+  useDecideHeldRunMutation,
+  useListJudgingTrialsQuery,
+  useLazyListJudgingTrialsQuery,
+  useGetJudgingTrialQuery,
+  useLazyGetJudgingTrialQuery,
+  useSetOpenEntryMutation,
   useListRankingClassesQuery,
   useLazyListRankingClassesQuery,
   useGetRankingQuery,

@@ -1,13 +1,13 @@
 import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { idSchema } from './common.schemas.js';
 
 /** Declares a route's response once, for serialization and for OpenAPI. Fields outside `schema` are dropped. */
 export function RespondsWith(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status, standardSchema: schema }),
   );
 }

@@ -1,11 +1,11 @@
-import { addYears, format, parseISO, subDays } from 'date-fns';
+import { addYears, formatISO, parseISO, subDays } from 'date-fns';
 import type { HealthRecord } from './health-record.entity.js';
 
 export type Vaccination = Pick<HealthRecord, 'date' | 'validUntil'>;
 
 /** Returns the last valid day: `validUntil`, or the end of one year from `date` when it is null. */
 export function getVaccinationEndDate({ date, validUntil }: Vaccination): string {
-  return validUntil ?? format(subDays(addYears(parseISO(date), 1), 1), 'yyyy-MM-dd');
+  return validUntil ?? formatISO(subDays(addYears(parseISO(date), 1), 1), { representation: 'date' });
 }
 
 /** Returns the latest end date among the `vaccinations` valid on `date`, or null when none is valid. */

@@ -40,10 +40,13 @@ export interface DogRecords {
   licenses: DogLicense[];
 }
 
-export interface EligibilityInput extends DogRecords {
+interface RecheckInput extends DogRecords {
   dog: Pick<Dog, 'sizeCategory' | 'birthDate'>;
   trial: Pick<Trial, 'date' | 'level' | 'sizeCategory' | 'cancellationReason'>;
   federation: Pick<Federation, 'id' | 'licenseRegime' | 'seasonStartMonth'>;
+}
+
+export interface EligibilityInput extends RecheckInput {
   areEntriesOpen: boolean;
   /** The status of the dog's existing entry in `trial`, or null when it has none. */
   entryStatus: EntryStatus | null;
@@ -90,12 +93,23 @@ export function checkEligibility(input: EligibilityInput): Eligibility {
  * Rechecks an existing entry against the dog's current records.
  * A blocker that arose after submission, such as a revoked license, is returned as a warning.
  */
-export function recheckEntry(
-  input: Omit<EligibilityInput, 'areEntriesOpen' | 'entryStatus'>,
-): Omit<Eligibility, 'blockers'> {
-  const { blockers, warnings, ...details } = checkEligibility({ ...input, areEntriesOpen: true, entryStatus: null });
-  const issues = new Set<string>([...blockers, ...warnings]);
-  return { ...details, warnings: ELIGIBILITY_WARNINGS.filter((warning) => issues.has(warning)) };
+export function recheckEntry({
+  dog,
+  trial,
+  federation,
+  vaccinations,
+  licenses,
+}: RecheckInput): Omit<Eligibility, 'blockers'> {
+  // Fields are listed because object spread took most of this function's time, and it runs for thousands of entries.
+  const input = { dog, trial, federation, vaccinations, licenses, areEntriesOpen: true, entryStatus: null };
+  const { blockers, warnings, season, license, vaccinationEndDate } = checkEligibility(input);
+  const issues: string[] = [...blockers, ...warnings];
+  return {
+    warnings: ELIGIBILITY_WARNINGS.filter((warning) => issues.includes(warning)),
+    season,
+    license,
+    vaccinationEndDate,
+  };
 }
 
 /** Reads the stored status: a license that reads as expired belongs to an earlier season than any open trial. */

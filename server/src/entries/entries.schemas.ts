@@ -46,7 +46,7 @@ export const participantDetailsShape = {
   isInHeat: z.boolean(),
 };
 
-export const enteredDogShape = {
+const enteredDogShape = {
   id: idSchema,
   name: z.string(),
   sex: z.enum(SEXES).nullable(),

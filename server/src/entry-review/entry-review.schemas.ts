@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, levelSchema, longTextSchema } from '../common/common.schemas.js';
+import { dateSchema, idSchema, levelSchema, longTextSchema, sizeCategorySchema } from '../common/common.schemas.js';
 import { LIMITS } from '../domain/limits.js';
-import { enteredDogShape, entryStateShape, participantDetailsShape } from '../entries/entries.schemas.js';
+import { entryStateShape, participantDetailsShape } from '../entries/entries.schemas.js';
 import { trialSummarySchema } from '../events/trial.schemas.js';
 
 /** 20,000 ids fit within `LIMITS.jsonBodyBytes`. */
@@ -61,7 +61,8 @@ const reviewParticipantSchema = z
     bib: z.number().nullable(),
     ...participantDetailsShape,
     dog: z.object({
-      ...enteredDogShape,
+      name: z.string(),
+      sizeCategory: sizeCategorySchema,
       breed: z.string().nullable(),
       heightCm: z.number().nullable(),
       microchip: z.string().nullable(),

@@ -26,9 +26,9 @@ import { License, type LicenseStatus } from './license.entity.js';
 const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 
 /** Each searched expression must equal that of its table's `*_search_index`. */
-function createSearchCondition(parameterName: string): string {
+function createMatchingIdsSql(parameterName: string): string {
   const pattern = `normalize_search_text(:${parameterName})`;
-  return `license.id IN (
+  return `(
     SELECT id FROM licenses WHERE normalize_search_text(number) LIKE ${pattern}
     UNION ALL
     SELECT licenses.id FROM dogs JOIN licenses ON licenses.dog_id = dogs.id
@@ -117,10 +117,13 @@ export class LicenseRegisterService {
     if (season) matches.andWhere({ season });
     const microchip = normalizeMicrochip(search);
     if (MICROCHIP_PATTERN.test(microchip)) return matches.andWhere('dog.microchip = :microchip', { microchip });
-    for (const [index, pattern] of createSearchPatterns(search).entries()) {
-      matches.andWhere(createSearchCondition(`pattern${index}`), { [`pattern${index}`]: pattern });
-    }
-    return matches;
+    const patterns = Object.fromEntries(
+      createSearchPatterns(search).map((pattern, index) => [`pattern${index}`, pattern]),
+    );
+    const idQueries = Object.keys(patterns).map(createMatchingIdsSql);
+    return idQueries.length > 0
+      ? matches.andWhere(`license.id IN (${idQueries.join(' INTERSECT ')})`, patterns)
+      : matches;
   }
 
   private readPageRows(

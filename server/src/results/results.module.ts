@@ -24,6 +24,6 @@ import { TrialVisibilityService } from './trial-visibility.service.js';
     TrialSheetsService,
     TrialVisibilityService,
   ],
-  exports: [OwnRunsService],
+  exports: [OwnRunsService, TrialSheetsService],
 })
 export class ResultsModule {}

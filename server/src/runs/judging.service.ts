@@ -2,14 +2,16 @@ import { Injectable } from '@nestjs/common';
 import { Any, Between, DataSource, In, IsNull, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { addCalendarDays, toLocalDate } from '../common/time-zones.js';
-import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { lockEvent } from '../events/lock-event.js';
 import { isTrialCancelled } from '../events/trial-status.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
+import { toSheetKey } from '../results/trial-sheet.js';
+import { TrialSheetsService } from '../results/trial-sheets.service.js';
 import { StartPosition } from '../start-lists/start-position.entity.js';
-import type { JudgingDownload, JudgingStarter } from './judging.schemas.js';
+import { loadVoidTimes, toJudgingStarter } from './judging-starters.js';
+import type { JudgingDownload } from './judging.schemas.js';
 
 /** A device downloads this many days ahead, so that it can arrive at a venue that has no signal. */
 const DOWNLOAD_DAY_COUNT = 7;
@@ -26,6 +28,7 @@ export class JudgingService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly accessService: AccessService,
+    private readonly sheetsService: TrialSheetsService,
     private readonly clock: Clock,
   ) {}
 
@@ -40,7 +43,7 @@ export class JudgingService {
         cancellationReason: IsNull(),
         event: { clubId: Any(clubIds), status: Not(In(['draft', 'cancelled'])) },
       },
-      relations: { event: true, model: true },
+      relations: { event: { federation: true }, model: true },
       order: { date: 'ASC', eventId: 'ASC', ring: 'ASC', sequenceIndex: 'ASC' },
     });
     return this.createDownload(trials.filter((trial) => isInDownloadWindow(trial, now)));
@@ -66,48 +69,27 @@ export class JudgingService {
   private async findScorableTrial(userId: string, trialId: string): Promise<Trial> {
     const trial = await this.dataSource.manager.findOneOrFail(Trial, {
       where: { id: trialId },
-      relations: { event: true, model: true },
+      relations: { event: { federation: true }, model: true },
     });
     await this.accessService.assertPermission(userId, trial.event.clubId, 'runs:score');
     return trial;
   }
 
   private async createDownload(trials: Trial[]): Promise<JudgingDownload> {
-    const startersByTrialId = await this.listStarters(
-      trials.filter((trial) => trial.startListPublished).map((trial) => trial.id),
+    const voidTimes = await loadVoidTimes(
+      this.dataSource.manager,
+      trials.map((trial) => trial.eventId),
     );
-    return {
-      serverTime: this.clock.now(),
-      trials: trials.map((trial) =>
-        Object.assign(trial, {
+    const judgingTrials = await Promise.all(
+      trials.map(async (trial) => {
+        const entries = trial.startListPublished ? (await this.sheetsService.getSheet(toSheetKey(trial))).entries : [];
+        return Object.assign(trial, {
           eventTitle: trial.event.title,
           isCancelled: isTrialCancelled(trial, trial.event),
-          starters: startersByTrialId.get(trial.id) ?? [],
-        }),
-      ),
-    };
-  }
-
-  private async listStarters(trialIds: string[]): Promise<Map<string, JudgingStarter[]>> {
-    const rows = await this.dataSource.manager.sql<(JudgingStarter & { trialId: string })[]>`
-      SELECT entries.trial_id AS "trialId", entries.id AS "entryId", participants.bib, dogs.name AS "dogName",
-        ${() => HANDLER_NAME_SQL} AS "handlerName",
-        CASE WHEN runs.id IS NOT NULL THEN json_build_object('faults', runs.faults, 'refusals', runs.refusals,
-          'timeSeconds', runs.time_seconds, 'manualOutcome', runs.manual_outcome) END AS run,
-        coalesce(runs.recorded_at, (
-          SELECT max(confirmed_at) FROM run_confirmations WHERE entry_id = entries.id AND status = 'counted'
-        )) AS "confirmedAt"
-      FROM start_positions
-      JOIN entries ON entries.id = start_positions.entry_id AND entries.status = 'accepted'
-      JOIN participants ON participants.id = entries.participant_id
-      JOIN dogs ON dogs.id = entries.dog_id
-      JOIN users ON users.id = entries.handler_id
-      LEFT JOIN runs ON runs.entry_id = entries.id
-      WHERE start_positions.trial_id = ANY(${trialIds}::uuid[])
-      ORDER BY start_positions."order"`;
-
-    const startersByTrialId = new Map<string, JudgingStarter[]>(trialIds.map((trialId) => [trialId, []]));
-    for (const row of rows) startersByTrialId.get(row.trialId)?.push(row);
-    return startersByTrialId;
+          starters: entries.map((entry) => toJudgingStarter(entry, voidTimes)),
+        });
+      }),
+    );
+    return { serverTime: this.clock.now(), trials: judgingTrials };
   }
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccessModule } from '../memberships/access.module.js';
 import { NoticesModule } from '../notices/notices.module.js';
+import { ResultsModule } from '../results/results.module.js';
 import { StartListsModule } from '../start-lists/start-lists.module.js';
 import { HeldRunsService } from './held-runs.service.js';
 import { JudgingController } from './judging.controller.js';
@@ -14,7 +15,13 @@ import { Run } from './run.entity.js';
 import { RunsController } from './runs.controller.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Run, RunConfirmation]), AccessModule, NoticesModule, StartListsModule],
+  imports: [
+    TypeOrmModule.forFeature([Run, RunConfirmation]),
+    AccessModule,
+    NoticesModule,
+    StartListsModule,
+    ResultsModule,
+  ],
   controllers: [RunsController, JudgingController],
   providers: [RunSyncService, RunLogService, HeldRunsService, JudgingService, ResultChangesService],
   exports: [RunSyncService, ResultChangesService],

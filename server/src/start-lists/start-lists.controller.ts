@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
 import { ManagedStartListsService } from './managed-start-lists.service.js';
@@ -14,6 +14,8 @@ import {
   startListOrderSchema,
   type StartListPublication,
   startListPublicationSchema,
+  type StartListsQuery,
+  startListsQuerySchema,
 } from './start-lists.schemas.js';
 
 @Controller()
@@ -25,8 +27,12 @@ export class StartListsController {
 
   @Get('events/:id/start-lists')
   @RespondsWith(managedStartListsSchema)
-  listManagedStartLists(@CurrentUserId() userId: string, @IdParam() eventId: string): Promise<ManagedStartLists> {
-    return this.managedStartListsService.listManagedStartLists(userId, eventId);
+  listManagedStartLists(
+    @CurrentUserId() userId: string,
+    @IdParam() eventId: string,
+    @Query({ schema: startListsQuerySchema }) { trialId }: StartListsQuery,
+  ): Promise<ManagedStartLists> {
+    return this.managedStartListsService.listManagedStartLists(userId, eventId, trialId);
   }
 
   @Post('events/:id/start-lists/generate')

@@ -29,8 +29,17 @@ export const managedStartListSchema = z
   .meta({ id: 'ManagedStartList' });
 export type ManagedStartList = z.input<typeof managedStartListSchema>;
 
+export const startListsQuerySchema = z.object({
+  trialId: idSchema.optional().describe("Limits the response to one trial's list."),
+});
+export type StartListsQuery = z.output<typeof startListsQuerySchema>;
+
+const printedStarterSchema = managedStarterSchema
+  .pick({ bib: true, dogName: true, breed: true, handlerName: true, isInHeat: true })
+  .meta({ id: 'PrintedStarter' });
+
 export const managedStartListsSchema = z
-  .object({ items: z.array(managedStartListSchema) })
+  .object({ items: z.array(z.object({ trialId: idSchema, starters: z.array(printedStarterSchema) })) })
   .meta({ id: 'ManagedStartLists' });
 export type ManagedStartLists = z.input<typeof managedStartListsSchema>;
 

@@ -1,20 +1,13 @@
 import { type EntityManager, In } from 'typeorm';
-import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
+import { type Competitor, loadCompetitors } from '../entries/competitors.js';
+import { findTrialEntries } from '../entries/trial-entries.js';
 import { Trial } from '../events/trial.entity.js';
 import { StartPosition } from './start-position.entity.js';
 
 /** An accepted entry, with the fields that ordering, the editor and print need. */
-export interface Starter {
+export interface Starter extends Competitor {
   entryId: string;
   trialId: string;
-  participantId: string;
-  handlerId: string;
-  /** Who runs the dog. Null when the owner's account is deleted. */
-  handlerName: string | null;
-  dogName: string;
-  breed: string | null;
-  bib: number | null;
-  isInHeat: boolean;
   hasRun: boolean;
   /** The stored position, or null when the entry is not on its trial's list yet. */
   order: number | null;
@@ -28,22 +21,29 @@ export type StartOrders = Map<string, Starter[]>;
  * submission. The map keeps the order of `trialIds`.
  */
 export async function findStartOrders(manager: EntityManager, trialIds: string[]): Promise<StartOrders> {
-  const starters = await manager.sql<Starter[]>`
-    SELECT entries.id AS "entryId", entries.trial_id AS "trialId", entries.participant_id AS "participantId",
-      entries.handler_id AS "handlerId", ${() => HANDLER_NAME_SQL} AS "handlerName",
-      dogs.name AS "dogName", dogs.breed, participants.bib, participants.is_in_heat AS "isInHeat",
-      EXISTS (SELECT FROM runs WHERE runs.entry_id = entries.id) AS "hasRun", start_positions."order"
-    FROM entries
-    JOIN participants ON participants.id = entries.participant_id
-    JOIN dogs ON dogs.id = entries.dog_id
-    JOIN users ON users.id = entries.handler_id
-    LEFT JOIN start_positions ON start_positions.entry_id = entries.id AND start_positions.trial_id = entries.trial_id
-    WHERE entries.trial_id = ANY(${trialIds}) AND entries.status = 'accepted'
-    ORDER BY start_positions."order" NULLS LAST, entries.submission_index`;
+  const entries = (await findTrialEntries(manager, trialIds)).filter((entry) => entry.status === 'accepted');
+  const positions = await manager.sql<Pick<StartPosition, 'entryId' | 'order'>[]>`
+    SELECT entry_id AS "entryId", "order" FROM start_positions WHERE trial_id = ANY(${trialIds}::uuid[])`;
+  const competitors = await loadCompetitors(
+    manager,
+    entries.map((entry) => entry.participantId),
+  );
+  const ordersByEntryId = new Map(positions.map(({ entryId, order }) => [entryId, order]));
 
   const startOrders: StartOrders = new Map(trialIds.map((trialId) => [trialId, []]));
-  for (const starter of starters) startOrders.get(starter.trialId)?.push(starter);
+  for (const { id: entryId, trialId, participantId, hasRun } of entries) {
+    const { bib, dogName, breed, handlerId, handlerName, isInHeat } = competitors.get(participantId)!;
+    const order = ordersByEntryId.get(entryId) ?? null;
+    startOrders
+      .get(trialId)!
+      .push({ entryId, trialId, participantId, bib, dogName, breed, handlerId, handlerName, isInHeat, hasRun, order });
+  }
+  for (const starters of startOrders.values()) starters.sort((left, right) => getSortKey(left) - getSortKey(right));
   return startOrders;
+}
+
+function getSortKey({ order }: Starter): number {
+  return order ?? Number.MAX_SAFE_INTEGER;
 }
 
 /** Returns the starters whose index in `starters` differs from their stored position. */

@@ -42,11 +42,8 @@ export function createReviewParticipant(
     note: '',
     isInHeat: false,
     dog: {
-      id: dogName,
       name: dogName,
-      sex: 'F',
       sizeCategory: 'M',
-      photoUrl: null,
       breed: 'Mudi',
       heightCm: 41,
       microchip: '941000012345678',

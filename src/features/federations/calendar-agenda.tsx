@@ -1,78 +1,53 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SanctionedEvent } from '@/api/generated';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { FederationCalendar } from '@/api/generated';
 import { Chip } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
-import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { SectionHeader } from '@/components/section';
-import { Text } from '@/components/text';
-import { EventStatusBadge } from '@/features/common/status-badges';
-import { DateTile } from '@/features/events/date-tile';
+import { VirtualList } from '@/components/virtual-list';
+import type { VirtualListProps } from '@/components/virtual-list-props';
+import { SPACING } from '@/constants/theme';
+import { getQueryData, type QueryResult, QueryView } from '@/features/common/query-view';
 import { useFormat } from '@/hooks/use-format';
-import { includesDate, isSanctioned } from './calendar-events';
+import { AgendaCard } from './agenda-card';
+import { includesDate } from './calendar-events';
 import { SanctionSheet } from './sanction-sheet';
 
-function AgendaCard({ event, onPress }: { event: SanctionedEvent; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Card onPress={onPress}>
-      <Row gap="md">
-        <DateTile date={event.startDate} tone={isSanctioned(event) ? 'primary' : 'neutral'} />
-        <Column fill gap="none">
-          <Text variant="eyebrow">{`${format.dateRange(event.startDate, event.endDate)} · ${format.region(event.region)}`}</Text>
-          <Text variant="headline">{event.title}</Text>
-          <Text variant="caption">{event.clubName}</Text>
-        </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </Row>
-      {(event.clashes.length > 0 || !isSanctioned(event)) && (
-        <Row wrap gap="xs">
-          {event.clashes.map(({ title }, index) => (
-            <Badge key={index} tone="warning" icon="warning" label={t('federations.calendar.clashesWith', { title })} />
-          ))}
-          {event.isCancelled && <EventStatusBadge status="cancelled" />}
-          {event.sanctionRevocationReason !== null && (
-            <Badge tone="danger" icon="ban" label={t('federations.calendar.revoked')} />
-          )}
-        </Row>
-      )}
-    </Card>
-  );
-}
-
-interface CalendarAgendaProps {
-  events: SanctionedEvent[];
+interface CalendarAgendaProps extends Pick<VirtualListProps<unknown>, 'refreshControl'> {
+  query: QueryResult<FederationCalendar>;
   selectedDate: string | null;
   onClearDate: () => void;
+  /** Scrolls above the agenda. */
+  header?: ReactNode;
+  columnStyle: StyleProp<ViewStyle>;
+  bottomPadding: number;
 }
 
-/** A month's events, narrowed to the selected day or to those that clash. */
-export function CalendarAgenda({ events, selectedDate, onClearDate }: CalendarAgendaProps): ReactNode {
+/** A virtualized list of a month's events, narrowed to the selected day or to those that clash. */
+export function CalendarAgenda({
+  query,
+  selectedDate,
+  onClearDate,
+  header,
+  columnStyle,
+  bottomPadding,
+  refreshControl,
+}: CalendarAgendaProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [isClashFilterOn, setIsClashFilterOn] = useState(false);
   const [openEventId, setOpenEventId] = useState<string | null>(null);
 
-  if (events.length === 0) {
-    return (
-      <EmptyState
-        icon="calendar"
-        title={t('federations.calendar.emptyTitle')}
-        message={t('federations.calendar.emptyMessage')}
-      />
-    );
-  }
-
+  const events = getQueryData(query)?.items ?? [];
   const eventsInRange = events.filter((event) => selectedDate === null || includesDate(event, selectedDate));
   const clashingEvents = eventsInRange.filter((event) => event.clashes.length > 0);
   const showsOnlyClashes = isClashFilterOn && clashingEvents.length > 0;
   const openEvent = events.find(({ id }) => id === openEventId);
-  return (
-    <Column>
+
+  const heading = (
+    <>
       <SectionHeader
         title={
           selectedDate === null
@@ -92,10 +67,43 @@ export function CalendarAgenda({ events, selectedDate, onClearDate }: CalendarAg
           />
         </Row>
       )}
-      {(showsOnlyClashes ? clashingEvents : eventsInRange).map((event) => (
-        <AgendaCard key={event.id} event={event} onPress={() => setOpenEventId(event.id)} />
-      ))}
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="calendar"
+      title={t('federations.calendar.emptyTitle')}
+      message={t('federations.calendar.emptyMessage')}
+    />
+  );
+
+  return (
+    <>
+      <VirtualList
+        data={showsOnlyClashes ? clashingEvents : eventsInRange}
+        keyExtractor={(event) => event.id}
+        renderItem={({ item }) => (
+          <View style={[columnStyle, styles.row]}>
+            <AgendaCard event={item} onPress={() => setOpenEventId(item.id)} />
+          </View>
+        )}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <>
+            {header}
+            <Column style={[columnStyle, styles.heading]}>
+              <QueryView query={query}>{({ items }) => (items.length > 0 ? heading : emptyState)}</QueryView>
+            </Column>
+          </>
+        }
+        ListFooterComponent={<View style={{ height: bottomPadding }} />}
+      />
       {openEvent && <SanctionSheet event={openEvent} onClose={() => setOpenEventId(null)} />}
-    </Column>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  row: { paddingBottom: SPACING.md },
+});

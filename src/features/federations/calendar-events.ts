@@ -10,7 +10,3 @@ export function includesDate(
 export function hasClashOn(event: SanctionedEvent, date: string): boolean {
   return includesDate(event, date) && event.clashes.some((clash) => includesDate(clash, date));
 }
-
-export function isSanctioned(event: SanctionedEvent): boolean {
-  return !event.isCancelled && event.sanctionRevocationReason === null;
-}

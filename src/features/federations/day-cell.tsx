@@ -1,3 +1,4 @@
+import { isSanctioned } from '@domain/sanction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, TONES } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
-import { hasClashOn, isSanctioned } from './calendar-events';
+import { hasClashOn } from './calendar-events';
 
 const MAX_DOT_COUNT = 3;
 const MAX_TITLE_COUNT = 2;

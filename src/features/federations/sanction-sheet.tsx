@@ -1,3 +1,4 @@
+import { isSanctioned } from '@domain/sanction';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { ReasonSheet } from '@/features/common/reason-sheet';
 import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { showToast } from '@/lib/toast';
-import { isSanctioned } from './calendar-events';
 
 export function SanctionSheet({ event, onClose }: { event: SanctionedEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

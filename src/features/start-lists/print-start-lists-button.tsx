@@ -29,7 +29,8 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
   const [fetchStartLists] = useLazyListManagedStartListsQuery();
 
   const { run: printLayout, isRunning } = useAction(async (layout: PrintLayout) => {
-    const { items } = await fetchStartLists({ id: event.id }).unwrap();
+    const trialId = trials.length === 1 ? trials[0]?.id : undefined;
+    const { items } = await fetchStartLists({ id: event.id, trialId }).unwrap();
     const startersByTrialId = new Map(items.map((startList) => [startList.trialId, startList.starters]));
     // The sheet stays open meanwhile: iOS cannot present the print dialog while a modal is closing.
     await printTables(

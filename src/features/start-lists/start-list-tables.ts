@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ManagedStarter, ManagedTrial } from '@/api/generated';
+import type { ManagedTrial, PrintedStarter } from '@/api/generated';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { formatTrialName } from '@/features/common/trial-names';
 import { createFormatter } from '@/i18n/formatter';
@@ -25,7 +25,7 @@ export function createStartListTable(
   layout: PrintLayout,
   eventTitle: string,
   trial: ManagedTrial,
-  starters: ManagedStarter[],
+  starters: PrintedStarter[],
 ): PrintedTable {
   const isWorksheet = layout === 'scribeSheet';
   const subtitleParts = [

@@ -4,7 +4,14 @@ import { isoCBOR } from '@simplewebauthn/server/helpers';
 const USER_PRESENT_AND_VERIFIED = 0x05;
 const HAS_CREDENTIAL_DATA = 0x40;
 
-function computeSha256(data: string | Buffer) {
+interface CredentialJson {
+  id: string;
+  rawId: string;
+  type: string;
+  response: Record<string, string>;
+}
+
+function computeSha256(data: string | Buffer): Buffer {
   return createHash('sha256').update(data).digest();
 }
 
@@ -15,7 +22,7 @@ export class TestAuthenticator {
 
   constructor(public origin: string) {}
 
-  createCredential(options: { challenge: string; rp: { id: string } }) {
+  createCredential(options: { challenge: string; rp: { id: string } }): CredentialJson {
     const authData = Buffer.concat([
       this.createAuthenticatorData(options.rp.id, USER_PRESENT_AND_VERIFIED | HAS_CREDENTIAL_DATA),
       Buffer.alloc(16), // AAGUID
@@ -34,7 +41,7 @@ export class TestAuthenticator {
     });
   }
 
-  createAssertion(options: { challenge: string; rpId: string }) {
+  createAssertion(options: { challenge: string; rpId: string }): CredentialJson {
     const clientData = this.createClientData('webauthn.get', options.challenge);
     const authenticatorData = this.createAuthenticatorData(options.rpId, USER_PRESENT_AND_VERIFIED);
     const signature = sign(
@@ -49,21 +56,21 @@ export class TestAuthenticator {
     });
   }
 
-  private createResponse(response: Record<string, string>) {
+  private createResponse(response: Record<string, string>): CredentialJson {
     const id = this.credentialId.toString('base64url');
     return { id, rawId: id, type: 'public-key', response };
   }
 
-  private createClientData(type: string, challenge: string) {
+  private createClientData(type: string, challenge: string): Buffer {
     return Buffer.from(JSON.stringify({ type, challenge, origin: this.origin }));
   }
 
-  private createAuthenticatorData(relyingPartyId: string, flags: number) {
+  private createAuthenticatorData(relyingPartyId: string, flags: number): Buffer {
     return Buffer.concat([computeSha256(relyingPartyId), Buffer.from([flags]), Buffer.alloc(4)]);
   }
 
   /** Encodes a COSE_Key (RFC 9053): key type EC2, algorithm ES256, curve P-256 and the point's coordinates. */
-  private encodePublicKey() {
+  private encodePublicKey(): Uint8Array {
     const { x, y } = this.keyPair.publicKey.export({ format: 'jwk' });
     return isoCBOR.encode(
       new Map<number, number | Uint8Array>([
