@@ -36,6 +36,7 @@ async function createFixture() {
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 const HANDLER_WRITES: [string, (fixture: Fixture) => Test][] = [
+  ['a dog rename', ({ handlerClient, dog }) => handlerClient.patch(`/dogs/${dog.id}`).send({ name: 'Chispa' })],
   ['a user rename', ({ handlerClient }) => handlerClient.patch('/me').send({ name: 'Inês Pires' })],
   ['a dog deletion', ({ handlerClient, dog }) => handlerClient.delete(`/dogs/${dog.id}`)],
   ['an account deletion', ({ handlerClient }) => handlerClient.delete('/me')],
