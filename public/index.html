@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+        max-height: 50vh;
+      }
       /* The splash screen: visible until the app renders. */
       #root:empty {
         background: url('/splash-light.svg') center / 220px no-repeat;

@@ -21,15 +21,18 @@ import type { RootState } from './root-reducer';
 import { sessionEnded, sessionStarted } from './session-slice';
 import { deleteStoredSession, restoreSession } from './session-thunks';
 
+/** Forbidden, Not Found and Conflict: the screen offered an action that the server's state no longer allows. */
+const STALE_SCREEN_STATUSES = [403, 404, 409];
+
 /**
- * Matches a mutation that succeeded, or that conflicted and so proved the screen stale.
+ * Matches a mutation that succeeded, or whose refusal proved the screen stale.
  * A mutation dispatched with `track: false` opts out.
  */
 function isRefetchTrigger(action: UnknownAction): boolean {
   if (!isAsyncThunkAction(action)) return false;
   const thunkArgument = action.meta.arg as { type?: string; track?: boolean } | undefined;
   if (thunkArgument?.type !== 'mutation' || thunkArgument.track === false) return false;
-  return isFulfilled(action) || toApiError(action.payload).status === 409;
+  return isFulfilled(action) || STALE_SCREEN_STATUSES.includes(toApiError(action.payload).status);
 }
 
 export function createListeners(): Middleware {
@@ -48,7 +51,7 @@ export function createListeners(): Middleware {
   });
 
   // A write can change what any screen shows (a vaccination changes eligibility, a license changes Home), so every
-  // mounted query is refetched after each one, and after the connection returns.
+  // mounted query is refetched after each one, and after the connection returns. `waitUntilVisible` defers hidden ones.
   startListening({
     predicate: (action, state, previousState) =>
       isRefetchTrigger(action) || (previousState.connection.isOffline && !state.connection.isOffline),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { DateTile } from './date-tile';
 import { getDisplayStatus } from './display-status';
+import { useOpenEvent } from './event-preview';
 
 function formatLevels(t: TFunction, levels: Level[]): string | undefined {
   const [first] = levels;
@@ -46,6 +46,7 @@ export function EventCard({ event }: { event: CatalogueEvent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const openEvent = useOpenEvent();
   const status = getDisplayStatus(event, now);
 
   function getStripNote(): { icon: IconName; label: string } {
@@ -61,7 +62,7 @@ export function EventCard({ event }: { event: CatalogueEvent }): ReactNode {
   }
 
   return (
-    <Card onPress={() => router.push(`/events/${event.id}`)}>
+    <Card onPress={() => openEvent(event)}>
       <Row gap="md" align="flex-start">
         <DateTile
           date={event.startDate}

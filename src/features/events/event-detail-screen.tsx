@@ -18,6 +18,7 @@ import { EventActions } from './event-actions';
 import { EventCallouts } from './event-callouts';
 import { EnteredBadge } from './event-card';
 import { EventFacts } from './event-facts';
+import { useEventPreview } from './event-preview';
 import { TrialSchedule } from './trial-schedule';
 
 const EVENT_DAY_ICONS = { live: 'radio', results: 'trophy', startLists: 'list' } as const;
@@ -93,8 +94,9 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
   const query = useGetEventQuery({ id: eventId });
+  const preview = useEventPreview(eventId);
   return (
-    <QueryScreen query={query} skeleton="rows">
+    <QueryScreen {...preview} query={query} skeleton="rows">
       {(event) => <EventDetailView event={event} onRefresh={query.refetch} />}
     </QueryScreen>
   );

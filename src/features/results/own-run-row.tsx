@@ -33,7 +33,7 @@ interface OwnRunRowProps {
 }
 
 /** One of the handler's runs, for a `RowGroup`. It opens the trial. */
-export function OwnRunRow({ run, title = run.dogName }: OwnRunRowProps): ReactNode {
+export function OwnRunRow({ run, title }: OwnRunRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { trial, result } = run;
@@ -41,7 +41,7 @@ export function OwnRunRow({ run, title = run.dogName }: OwnRunRowProps): ReactNo
   const trialName = formatTrialName(t, { discipline: trial.discipline, level: trial.level });
   return (
     <ListRow
-      title={title}
+      title={title ?? run.dogName}
       subtitle={`${format.date(trial.date, 'dayMonth')} · ${trialName}`}
       onPress={() => router.push(`/trials/${trial.id}?tab=${result ? 'results' : 'startList'}`)}
       trailing={

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { api } from '@/api/generated';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMutedConnectionToast } from '@/hooks/use-muted-connection-toast';
+import { runAfterFrame } from '@/lib/run-after-frame';
 import { useAppDispatch } from '@/store/hooks';
 
 /** Keeps the screen on, and tells the server which dog is open so that followers see it running. */
@@ -20,8 +21,7 @@ export function useRingPresence(trialId: string, runningEntryId: string | null):
 
   useEffect(() => {
     if (isOffline || runningEntryId === null) return;
-    void dispatch(
-      api.endpoints.setOpenEntry.initiate({ id: trialId, openEntry: { entryId: runningEntryId } }, { track: false }),
-    );
+    const request = { id: trialId, openEntry: { entryId: runningEntryId } };
+    return runAfterFrame(() => void dispatch(api.endpoints.setOpenEntry.initiate(request, { track: false })));
   }, [dispatch, isOffline, runningEntryId, trialId]);
 }
