@@ -50,11 +50,11 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.profileChanges,
         }),
-        invalidatesTags: ['Users'],
+        invalidatesTags: [],
       }),
       deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
         query: () => ({ url: `/me`, method: 'DELETE' }),
-        invalidatesTags: ['Account'],
+        invalidatesTags: [],
       }),
       listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
         query: (queryArg) => ({
@@ -73,14 +73,14 @@ const injectedRtkApi = api
       }),
       markAllNoticesRead: build.mutation<MarkAllNoticesReadApiResponse, MarkAllNoticesReadApiArg>({
         query: () => ({ url: `/notices/read`, method: 'POST' }),
-        invalidatesTags: ['Notices'],
+        invalidatesTags: [],
       }),
       markNoticeRead: build.mutation<MarkNoticeReadApiResponse, MarkNoticeReadApiArg>({
         query: (queryArg) => ({
           url: `/notices/${encodeURIComponent(String(queryArg.id))}/read`,
           method: 'POST',
         }),
-        invalidatesTags: ['Notices'],
+        invalidatesTags: [],
       }),
       listClubMembers: build.query<ListClubMembersApiResponse, ListClubMembersApiArg>({
         query: (queryArg) => ({
@@ -94,7 +94,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.clubInvitationInput,
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       listFederationOfficers: build.query<ListFederationOfficersApiResponse, ListFederationOfficersApiArg>({
         query: (queryArg) => ({
@@ -108,7 +108,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.officerInvitationInput,
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       changeMemberRole: build.mutation<ChangeMemberRoleApiResponse, ChangeMemberRoleApiArg>({
         query: (queryArg) => ({
@@ -116,14 +116,14 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.roleChange,
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       removeMembership: build.mutation<RemoveMembershipApiResponse, RemoveMembershipApiArg>({
         query: (queryArg) => ({
           url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       listOwnInvitations: build.query<ListOwnInvitationsApiResponse, ListOwnInvitationsApiArg>({
         query: () => ({ url: `/me/invitations` }),
@@ -134,14 +134,14 @@ const injectedRtkApi = api
           url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/accept`,
           method: 'POST',
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       declineInvitation: build.mutation<DeclineInvitationApiResponse, DeclineInvitationApiArg>({
         query: (queryArg) => ({
           url: `/me/invitations/${encodeURIComponent(String(queryArg.id))}/decline`,
           method: 'POST',
         }),
-        invalidatesTags: ['Memberships'],
+        invalidatesTags: [],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
@@ -149,7 +149,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: [],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
@@ -157,7 +157,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.codeVerification,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: [],
       }),
       reauthenticateSession: build.mutation<ReauthenticateSessionApiResponse, ReauthenticateSessionApiArg>({
         query: (queryArg) => ({
@@ -165,15 +165,15 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.reauthentication,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: [],
       }),
       revokeOtherSessions: build.mutation<RevokeOtherSessionsApiResponse, RevokeOtherSessionsApiArg>({
         query: () => ({ url: `/auth/other-sessions`, method: 'DELETE' }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: [],
       }),
       revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
         query: () => ({ url: `/auth/session`, method: 'DELETE' }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: [],
       }),
       listFederations: build.query<ListFederationsApiResponse, ListFederationsApiArg>({
         query: () => ({ url: `/federations` }),
@@ -191,7 +191,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.federationChanges,
         }),
-        invalidatesTags: ['Federations'],
+        invalidatesTags: [],
       }),
       getFederationSetup: build.query<GetFederationSetupApiResponse, GetFederationSetupApiArg>({
         query: (queryArg) => ({
@@ -214,14 +214,14 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ['FederationCalendar'],
+        invalidatesTags: [],
       }),
       restoreSanction: build.mutation<RestoreSanctionApiResponse, RestoreSanctionApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/sanction/restore`,
           method: 'POST',
         }),
-        invalidatesTags: ['FederationCalendar'],
+        invalidatesTags: [],
       }),
       listCompetitionModels: build.query<ListCompetitionModelsApiResponse, ListCompetitionModelsApiArg>({
         query: (queryArg) => ({
@@ -235,7 +235,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.competitionModelInput,
         }),
-        invalidatesTags: ['CompetitionModels'],
+        invalidatesTags: [],
       }),
       updateCompetitionModel: build.mutation<UpdateCompetitionModelApiResponse, UpdateCompetitionModelApiArg>({
         query: (queryArg) => ({
@@ -243,14 +243,14 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.competitionModelUpdate,
         }),
-        invalidatesTags: ['CompetitionModels'],
+        invalidatesTags: [],
       }),
       deleteCompetitionModel: build.mutation<DeleteCompetitionModelApiResponse, DeleteCompetitionModelApiArg>({
         query: (queryArg) => ({
           url: `/competition-models/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['CompetitionModels'],
+        invalidatesTags: [],
       }),
       listRankingDefinitions: build.query<ListRankingDefinitionsApiResponse, ListRankingDefinitionsApiArg>({
         query: (queryArg) => ({
@@ -264,14 +264,14 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.rankingDefinitionUpdate,
         }),
-        invalidatesTags: ['RankingDefinitions'],
+        invalidatesTags: [],
       }),
       deleteRankingDefinition: build.mutation<DeleteRankingDefinitionApiResponse, DeleteRankingDefinitionApiArg>({
         query: (queryArg) => ({
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/ranking-definitions/${encodeURIComponent(String(queryArg.season))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['RankingDefinitions'],
+        invalidatesTags: [],
       }),
       createClub: build.mutation<CreateClubApiResponse, CreateClubApiArg>({
         query: (queryArg) => ({
@@ -279,7 +279,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.clubInput,
         }),
-        invalidatesTags: ['Clubs'],
+        invalidatesTags: [],
       }),
       getClub: build.query<GetClubApiResponse, GetClubApiArg>({
         query: (queryArg) => ({
@@ -293,7 +293,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.clubUpdate,
         }),
-        invalidatesTags: ['Clubs'],
+        invalidatesTags: [],
       }),
       getClubWorkspace: build.query<GetClubWorkspaceApiResponse, GetClubWorkspaceApiArg>({
         query: (queryArg) => ({
@@ -307,14 +307,14 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.affiliationInput,
         }),
-        invalidatesTags: ['Affiliations'],
+        invalidatesTags: [],
       }),
       withdrawAffiliation: build.mutation<WithdrawAffiliationApiResponse, WithdrawAffiliationApiArg>({
         query: (queryArg) => ({
           url: `/clubs/${encodeURIComponent(String(queryArg.id))}/affiliation`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Affiliations'],
+        invalidatesTags: [],
       }),
       listAffiliations: build.query<ListAffiliationsApiResponse, ListAffiliationsApiArg>({
         query: (queryArg) => ({
@@ -330,7 +330,7 @@ const injectedRtkApi = api
           url: `/federations/${encodeURIComponent(String(queryArg.id))}/affiliations/${encodeURIComponent(String(queryArg.clubId))}/approve`,
           method: 'POST',
         }),
-        invalidatesTags: ['Affiliations'],
+        invalidatesTags: [],
       }),
       rejectAffiliation: build.mutation<RejectAffiliationApiResponse, RejectAffiliationApiArg>({
         query: (queryArg) => ({
@@ -338,7 +338,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ['Affiliations'],
+        invalidatesTags: [],
       }),
       revokeAffiliation: build.mutation<RevokeAffiliationApiResponse, RevokeAffiliationApiArg>({
         query: (queryArg) => ({
@@ -346,7 +346,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.officerReason,
         }),
-        invalidatesTags: ['Affiliations'],
+        invalidatesTags: [],
       }),
       listDogs: build.query<ListDogsApiResponse, ListDogsApiArg>({
         query: () => ({ url: `/dogs` }),
@@ -358,7 +358,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.newDog,
         }),
-        invalidatesTags: ['Dogs'],
+        invalidatesTags: [],
       }),
       getDog: build.query<GetDogApiResponse, GetDogApiArg>({
         query: (queryArg) => ({
@@ -372,14 +372,14 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.dogChanges,
         }),
-        invalidatesTags: ['Dogs'],
+        invalidatesTags: [],
       }),
       deleteDog: build.mutation<DeleteDogApiResponse, DeleteDogApiArg>({
         query: (queryArg) => ({
           url: `/dogs/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Dogs'],
+        invalidatesTags: [],
       }),
       listHealthRecords: build.query<ListHealthRecordsApiResponse, ListHealthRecordsApiArg>({
         query: (queryArg) => ({
@@ -393,7 +393,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.healthRecordFields,
         }),
-        invalidatesTags: ['HealthRecords'],
+        invalidatesTags: [],
       }),
       updateHealthRecord: build.mutation<UpdateHealthRecordApiResponse, UpdateHealthRecordApiArg>({
         query: (queryArg) => ({
@@ -401,14 +401,14 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.healthRecordUpdate,
         }),
-        invalidatesTags: ['HealthRecords'],
+        invalidatesTags: [],
       }),
       deleteHealthRecord: build.mutation<DeleteHealthRecordApiResponse, DeleteHealthRecordApiArg>({
         query: (queryArg) => ({
           url: `/health-records/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['HealthRecords'],
+        invalidatesTags: [],
       }),
       getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
         query: (queryArg) => ({
@@ -431,7 +431,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.startListGeneration,
         }),
-        invalidatesTags: ['StartLists'],
+        invalidatesTags: [],
       }),
       publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
         query: (queryArg) => ({
@@ -439,7 +439,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.startListPublication,
         }),
-        invalidatesTags: ['StartLists'],
+        invalidatesTags: [],
       }),
       getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
         query: (queryArg) => ({
@@ -453,7 +453,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.startListOrder,
         }),
-        invalidatesTags: ['StartLists'],
+        invalidatesTags: [],
       }),
       listClubEvents: build.query<ListClubEventsApiResponse, ListClubEventsApiArg>({
         query: (queryArg) => ({
@@ -472,7 +472,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.eventFields,
         }),
-        invalidatesTags: ['EventEditor'],
+        invalidatesTags: [],
       }),
       getManagedEvent: build.query<GetManagedEventApiResponse, GetManagedEventApiArg>({
         query: (queryArg) => ({
@@ -490,14 +490,14 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.eventUpdate,
         }),
-        invalidatesTags: ['EventEditor'],
+        invalidatesTags: [],
       }),
       deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['EventEditor'],
+        invalidatesTags: [],
       }),
       getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
         query: (queryArg) => ({
@@ -511,7 +511,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.eventDuplication,
         }),
-        invalidatesTags: ['EventEditor'],
+        invalidatesTags: [],
       }),
       createTrials: build.mutation<CreateTrialsApiResponse, CreateTrialsApiArg>({
         query: (queryArg) => ({
@@ -519,7 +519,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.trialBatch,
         }),
-        invalidatesTags: ['TrialEditor'],
+        invalidatesTags: [],
       }),
       updateTrials: build.mutation<UpdateTrialsApiResponse, UpdateTrialsApiArg>({
         query: (queryArg) => ({
@@ -527,7 +527,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.trialsUpdate,
         }),
-        invalidatesTags: ['TrialEditor'],
+        invalidatesTags: [],
       }),
       deleteTrials: build.mutation<DeleteTrialsApiResponse, DeleteTrialsApiArg>({
         query: (queryArg) => ({
@@ -535,7 +535,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.trialsDeletion,
         }),
-        invalidatesTags: ['TrialEditor'],
+        invalidatesTags: [],
       }),
       saveRingOrder: build.mutation<SaveRingOrderApiResponse, SaveRingOrderApiArg>({
         query: (queryArg) => ({
@@ -543,7 +543,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.ringOrder,
         }),
-        invalidatesTags: ['TrialEditor'],
+        invalidatesTags: [],
       }),
       listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
         query: (queryArg) => ({
@@ -557,14 +557,14 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.licenseRequest,
         }),
-        invalidatesTags: ['Licenses'],
+        invalidatesTags: [],
       }),
       withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
         query: (queryArg) => ({
           url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
           method: 'POST',
         }),
-        invalidatesTags: ['Licenses'],
+        invalidatesTags: [],
       }),
       approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
         query: (queryArg) => ({
@@ -572,7 +572,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.licenseApproval,
         }),
-        invalidatesTags: ['LicenseDecisions'],
+        invalidatesTags: [],
       }),
       rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
         query: (queryArg) => ({
@@ -580,7 +580,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.licenseRejection,
         }),
-        invalidatesTags: ['LicenseDecisions'],
+        invalidatesTags: [],
       }),
       amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
         query: (queryArg) => ({
@@ -588,7 +588,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.licenseAmendment,
         }),
-        invalidatesTags: ['LicenseDecisions'],
+        invalidatesTags: [],
       }),
       revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
         query: (queryArg) => ({
@@ -596,7 +596,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.licenseRevocation,
         }),
-        invalidatesTags: ['LicenseDecisions'],
+        invalidatesTags: [],
       }),
       listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
         query: (queryArg) => ({
@@ -680,14 +680,14 @@ const injectedRtkApi = api
           url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
           method: 'PUT',
         }),
-        invalidatesTags: ['Catalogue'],
+        invalidatesTags: [],
       }),
       unfollowEvent: build.mutation<UnfollowEventApiResponse, UnfollowEventApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/follow`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Catalogue'],
+        invalidatesTags: [],
       }),
       getEntryOptions: build.query<GetEntryOptionsApiResponse, GetEntryOptionsApiArg>({
         query: (queryArg) => ({
@@ -701,7 +701,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entrySubmission,
         }),
-        invalidatesTags: ['Entries'],
+        invalidatesTags: [],
       }),
       listOwnEntries: build.query<ListOwnEntriesApiResponse, ListOwnEntriesApiArg>({
         query: (queryArg) => ({
@@ -720,7 +720,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.participantChanges,
         }),
-        invalidatesTags: ['Entries'],
+        invalidatesTags: [],
       }),
       getLiveStartList: build.query<GetLiveStartListApiResponse, GetLiveStartListApiArg>({
         query: (queryArg) => ({
@@ -791,7 +791,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.resultsPublication,
         }),
-        invalidatesTags: ['EventResults'],
+        invalidatesTags: [],
       }),
       syncRuns: build.mutation<SyncRunsApiResponse, SyncRunsApiArg>({
         query: (queryArg) => ({
@@ -813,7 +813,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.heldRunDecision,
         }),
-        invalidatesTags: ['Runs'],
+        invalidatesTags: [],
       }),
       listJudgingTrials: build.query<ListJudgingTrialsApiResponse, ListJudgingTrialsApiArg>({
         query: () => ({ url: `/judging/trials` }),
@@ -831,7 +831,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.openEntry,
         }),
-        invalidatesTags: ['Judging'],
+        invalidatesTags: [],
       }),
       listRankingClasses: build.query<ListRankingClassesApiResponse, ListRankingClassesApiArg>({
         query: (queryArg) => ({
@@ -884,14 +884,14 @@ const injectedRtkApi = api
           url: `/events/${encodeURIComponent(String(queryArg.id))}/publish`,
           method: 'POST',
         }),
-        invalidatesTags: ['EventLifecycle'],
+        invalidatesTags: [],
       }),
       closeEntries: build.mutation<CloseEntriesApiResponse, CloseEntriesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}/close-entries`,
           method: 'POST',
         }),
-        invalidatesTags: ['EventLifecycle'],
+        invalidatesTags: [],
       }),
       reopenEntries: build.mutation<ReopenEntriesApiResponse, ReopenEntriesApiArg>({
         query: (queryArg) => ({
@@ -899,7 +899,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entriesReopening,
         }),
-        invalidatesTags: ['EventLifecycle'],
+        invalidatesTags: [],
       }),
       cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
         query: (queryArg) => ({
@@ -907,7 +907,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.cancellation,
         }),
-        invalidatesTags: ['EventLifecycle'],
+        invalidatesTags: [],
       }),
       cancelTrial: build.mutation<CancelTrialApiResponse, CancelTrialApiArg>({
         query: (queryArg) => ({
@@ -915,7 +915,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.cancellation,
         }),
-        invalidatesTags: ['EventLifecycle'],
+        invalidatesTags: [],
       }),
       getEntryReview: build.query<GetEntryReviewApiResponse, GetEntryReviewApiArg>({
         query: (queryArg) => ({
@@ -938,7 +938,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       rejectEntries: build.mutation<RejectEntriesApiResponse, RejectEntriesApiArg>({
         query: (queryArg) => ({
@@ -946,7 +946,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entryRejection,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       reinstateEntries: build.mutation<ReinstateEntriesApiResponse, ReinstateEntriesApiArg>({
         query: (queryArg) => ({
@@ -954,7 +954,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       moveEntries: build.mutation<MoveEntriesApiResponse, MoveEntriesApiArg>({
         query: (queryArg) => ({
@@ -962,7 +962,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entryMoves,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       withdrawEntries: build.mutation<WithdrawEntriesApiResponse, WithdrawEntriesApiArg>({
         query: (queryArg) => ({
@@ -970,7 +970,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.entrySelection,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       sendOrganiserMessage: build.mutation<SendOrganiserMessageApiResponse, SendOrganiserMessageApiArg>({
         query: (queryArg) => ({
@@ -978,14 +978,14 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.organiserMessage,
         }),
-        invalidatesTags: ['EntryReview'],
+        invalidatesTags: [],
       }),
       createPasskeySignInOptions: build.mutation<
         CreatePasskeySignInOptionsApiResponse,
         CreatePasskeySignInOptionsApiArg
       >({
         query: () => ({ url: `/auth/passkey/options`, method: 'POST' }),
-        invalidatesTags: ['Passkeys'],
+        invalidatesTags: [],
       }),
       verifyPasskey: build.mutation<VerifyPasskeyApiResponse, VerifyPasskeyApiArg>({
         query: (queryArg) => ({
@@ -993,7 +993,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.passkeyAssertion,
         }),
-        invalidatesTags: ['Passkeys'],
+        invalidatesTags: [],
       }),
       listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
         query: () => ({ url: `/me/passkeys` }),
@@ -1005,21 +1005,21 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg.passkeyRegistration,
         }),
-        invalidatesTags: ['Passkeys'],
+        invalidatesTags: [],
       }),
       createPasskeyRegistrationOptions: build.mutation<
         CreatePasskeyRegistrationOptionsApiResponse,
         CreatePasskeyRegistrationOptionsApiArg
       >({
         query: () => ({ url: `/me/passkeys/options`, method: 'POST' }),
-        invalidatesTags: ['Passkeys'],
+        invalidatesTags: [],
       }),
       deletePasskey: build.mutation<DeletePasskeyApiResponse, DeletePasskeyApiArg>({
         query: (queryArg) => ({
           url: `/me/passkeys/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Passkeys'],
+        invalidatesTags: [],
       }),
       exportAccountData: build.query<ExportAccountDataApiResponse, ExportAccountDataApiArg>({
         query: (queryArg) => ({
