@@ -6,6 +6,7 @@ import { type DogSex, type OwnDog, useGetDogQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { RadioChipField } from '@/components/chip-fields';
 import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { FormField } from '@/components/form-field';
 import type { Option } from '@/components/option';
 import { Screen } from '@/components/screen';
@@ -85,54 +86,58 @@ export function DogFormScreen({ dog }: { dog?: OwnDog }): ReactNode {
         name="photo"
         render={({ value, onChange, error }) => <PhotoField value={value} onChange={onChange} error={error} />}
       />
-      <NameField
-        control={control}
-        name="name"
-        label={t('dogs.fields.name')}
+      <FieldPair>
+        <NameField
+          control={control}
+          name="name"
+          label={t('dogs.fields.name')}
 
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('breed')}
-      />
-      <FormField control={control} name="breed" rules={rules.name} render={(field) => <BreedField {...field} />} />
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('breed')}
+        />
+        <FormField control={control} name="breed" rules={rules.name} render={(field) => <BreedField {...field} />} />
+      </FieldPair>
       <FormField
         control={control}
         name="sex"
         rules={rules.required}
         render={(field) => <RadioChipField {...field} label={t('dogs.fields.sex')} options={sexOptions} />}
       />
-      <FormField
-        control={control}
-        name="birthDate"
-        rules={pastDateRule}
-        render={(field) => (
-          <DateField {...field} label={t('dogs.fields.birthDate')} maximumDate={toCalendarDate(new Date())} />
-        )}
-      />
-      <FormField
-        control={control}
-        name="microchip"
-        rules={{
-          validate: (microchip) =>
-            MICROCHIP_PATTERN.test(removeDigitSeparators(microchip)) || t('problems.MICROCHIP_INVALID'),
-        }}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('dogs.fields.microchip')}
-            hint={t(dog?.isMicrochipLocked ? 'problems.MICROCHIP_LOCKED' : 'dogs.form.microchipHint')}
-            icon={dog?.isMicrochipLocked ? 'lock-closed-outline' : 'barcode-outline'}
-            isDisabled={dog?.isMicrochipLocked}
-            inputMode="numeric"
-            autoComplete="off"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('heightCm')}
-          />
-        )}
-      />
+      <FieldPair>
+        <FormField
+          control={control}
+          name="birthDate"
+          rules={pastDateRule}
+          render={(field) => (
+            <DateField {...field} label={t('dogs.fields.birthDate')} maximumDate={toCalendarDate(new Date())} />
+          )}
+        />
+        <FormField
+          control={control}
+          name="microchip"
+          rules={{
+            validate: (microchip) =>
+              MICROCHIP_PATTERN.test(removeDigitSeparators(microchip)) || t('problems.MICROCHIP_INVALID'),
+          }}
+          render={(field) => (
+            <TextField
+              {...field}
+              label={t('dogs.fields.microchip')}
+              hint={t(dog?.isMicrochipLocked ? 'problems.MICROCHIP_LOCKED' : 'dogs.form.microchipHint')}
+              icon={dog?.isMicrochipLocked ? 'lock-closed-outline' : 'barcode-outline'}
+              isDisabled={dog?.isMicrochipLocked}
+              inputMode="numeric"
+              autoComplete="off"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('heightCm')}
+            />
+          )}
+        />
+      </FieldPair>
       <SizeFields form={form} isLocked={dog?.hasFutureEntries ?? false} />
       {dog && <DeleteDogButton dog={dog} onDeleted={disableDiscardGuard} />}
     </Screen>

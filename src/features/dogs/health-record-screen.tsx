@@ -14,6 +14,7 @@ import {
 import { Button } from '@/components/button';
 import { RadioChipField } from '@/components/chip-fields';
 import { DateField } from '@/components/date-field';
+import { FieldPair } from '@/components/field-pair';
 import { FormField } from '@/components/form-field';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
@@ -121,29 +122,31 @@ function HealthRecordForm({ dog, record }: { dog: OwnDog; record?: DogHealthReco
         name="type"
         render={(field) => <RadioChipField {...field} label={t('dogs.health.type')} options={typeOptions} />}
       />
-      <FormField
-        control={control}
-        name="date"
-        rules={pastDateRule}
-        render={(field) => <DateField {...field} label={t('dogs.health.date')} maximumDate={today} />}
-      />
-      <FormField
-        control={control}
-        name="validUntil"
-        rules={{
-          validate: (validUntil, values) =>
-            validUntil === '' || validUntil >= values.date || t('problems.VALID_UNTIL_BEFORE_DATE'),
-        }}
-        render={(field) => (
-          <DateField
-            {...field}
-            label={t('dogs.health.validUntil')}
-            hint={type === 'vaccination' ? t('dogs.health.validUntilHint') : undefined}
-            minimumDate={date || undefined}
-            isClearable
-          />
-        )}
-      />
+      <FieldPair>
+        <FormField
+          control={control}
+          name="date"
+          rules={pastDateRule}
+          render={(field) => <DateField {...field} label={t('dogs.health.date')} maximumDate={today} />}
+        />
+        <FormField
+          control={control}
+          name="validUntil"
+          rules={{
+            validate: (validUntil, values) =>
+              validUntil === '' || validUntil >= values.date || t('problems.VALID_UNTIL_BEFORE_DATE'),
+          }}
+          render={(field) => (
+            <DateField
+              {...field}
+              label={t('dogs.health.validUntil')}
+              hint={type === 'vaccination' ? t('dogs.health.validUntilHint') : undefined}
+              minimumDate={date || undefined}
+              isClearable
+            />
+          )}
+        />
+      </FieldPair>
       <FormField
         control={control}
         name="notes"

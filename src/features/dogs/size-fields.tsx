@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SizeCategory } from '@/api/generated';
+import { FieldPair } from '@/components/field-pair';
 import { FormField } from '@/components/form-field';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
@@ -38,7 +39,7 @@ export function SizeFields({ form, isLocked }: { form: UseFormReturn<DogFormValu
     form.setValue('sizeCategory', newSuggestion, { shouldDirty: true, shouldValidate: newSuggestion !== null });
   }
   return (
-    <>
+    <FieldPair>
       <FormField
         control={control}
         name="heightCm"
@@ -72,6 +73,6 @@ export function SizeFields({ form, isLocked }: { form: UseFormReturn<DogFormValu
           />
         )}
       />
-    </>
+    </FieldPair>
   );
 }

@@ -92,7 +92,12 @@ function ReviewSheet(props: LicenseSheetProps): ReactNode {
         control={control}
         name="number"
         render={(field) => (
-          <LicenseNumberField {...field} placeholder={t('licenses.decision.automatic')} hint={numberHint} />
+          <LicenseNumberField
+            {...field}
+            placeholder={t('licenses.decision.automatic')}
+            hint={numberHint}
+            onSubmitEditing={submit}
+          />
         )}
       />
       {isRejecting && (
@@ -161,7 +166,7 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
         control={control}
         name="number"
         rules={rules.required}
-        render={(field) => <LicenseNumberField {...field} />}
+        render={(field) => <LicenseNumberField {...field} onSubmitEditing={submit} />}
       />
       <ConflictCallout names={conflictingNames} describeField={describeField} />
       {isRevoking && (
