@@ -49,8 +49,11 @@ export class EntryReviewService {
     const { federation } = event;
     const trialsById = new Map(trials.map((trial) => [trial.id, trial]));
     const trialIds = [...trialsById.keys()];
-    const entriesByParticipantId = groupBy(await findTrialEntries(manager, trialIds), (entry) => entry.participantId);
     const rowsById = await loadParticipantRows(manager, event.id);
+    const listedEntries = (await findTrialEntries(manager, trialIds)).filter((entry) =>
+      rowsById.has(entry.participantId),
+    );
+    const entriesByParticipantId = groupBy(listedEntries, (entry) => entry.participantId);
     const recordsByDogId = await loadDogRecords(
       manager,
       Array.from(rowsById.values(), (row) => row.dogId),

@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import type { Dog } from '../dogs/dog.entity.js';
+import { IS_PARTICIPANT_LISTED_SQL } from '../entries/listed-participant.js';
 import type { Participant } from '../entries/participant.entity.js';
 
 /** A participant with its dog and its owner. The columns are flat, because JSON columns are slow to build and to parse. */
@@ -13,7 +14,7 @@ interface ParticipantRow
   ownerEmail: string | null;
 }
 
-/** Returns the participants of an event by id. */
+/** Returns the listed participants of an event by id. */
 export async function loadParticipantRows(
   manager: EntityManager,
   eventId: string,
@@ -26,6 +27,6 @@ export async function loadParticipantRows(
     FROM participants
     JOIN dogs ON dogs.id = participants.dog_id
     JOIN users ON users.id = dogs.owner_id
-    WHERE participants.event_id = ${eventId}`;
+    WHERE participants.event_id = ${eventId} AND ${() => IS_PARTICIPANT_LISTED_SQL}`;
   return new Map(rows.map((row) => [row.id, row]));
 }

@@ -8,7 +8,8 @@ import { createSearchPatterns } from '../common/search.js';
 import { toDogProfile } from '../dogs/dog-profile.js';
 import type { ActiveDog } from '../dogs/own-dog.js';
 import { loadVaccinationEndDates } from '../dogs/vaccination-end-dates.js';
-import { MICROCHIP_PATTERN, normalizeMicrochip } from '../domain/dogs.js';
+import { MICROCHIP_PATTERN } from '../domain/dogs.js';
+import { removeDigitSeparators } from '../domain/user-text.js';
 import { getCurrentSeason } from '../federations/current-season.js';
 import { Federation } from '../federations/federation.entity.js';
 import { AccessService } from '../memberships/access.service.js';
@@ -115,7 +116,7 @@ export class LicenseRegisterService {
       .where({ federationId });
     if (status) matches.andWhere(createStatusCondition(status, currentSeason));
     if (season) matches.andWhere({ season });
-    const microchip = normalizeMicrochip(search);
+    const microchip = removeDigitSeparators(search);
     if (MICROCHIP_PATTERN.test(microchip)) return matches.andWhere('dog.microchip = :microchip', { microchip });
     const patterns = Object.fromEntries(
       createSearchPatterns(search).map((pattern, index) => [`pattern${index}`, pattern]),

@@ -51,7 +51,7 @@ export function getMovedStarters(starters: Starter[]): Starter[] {
   return starters.filter((starter, index) => starter.order !== index + 1);
 }
 
-/** Replaces the stored lists of one event, assigns the missing bibs and increments each list's version. */
+/** Replaces the stored lists, assigns the missing bibs and increments each list's version. */
 export async function saveStartOrders(manager: EntityManager, startOrders: StartOrders): Promise<void> {
   const trialIds = [...startOrders.keys()];
   if (trialIds.length === 0) return;
@@ -74,9 +74,12 @@ export async function saveStartOrders(manager: EntityManager, startOrders: Start
 async function assignBibs(manager: EntityManager, starters: Starter[]): Promise<void> {
   const participantIds = new Set(starters.filter(({ bib }) => bib === null).map((starter) => starter.participantId));
   await manager.sql`
-    UPDATE participants
-    SET bib = unnumbered.ordinal
-      + (SELECT coalesce(max(bib), 0) FROM participants numbered WHERE numbered.event_id = participants.event_id)
-    FROM unnest(${[...participantIds]}::uuid[]) WITH ORDINALITY AS unnumbered(id, ordinal)
-    WHERE participants.id = unnumbered.id`;
+    UPDATE participants SET bib = numbered.bib
+    FROM (
+      SELECT id, row_number() OVER (PARTITION BY event_id ORDER BY ordinal)
+        + (SELECT coalesce(max(bib), 0) FROM participants other WHERE other.event_id = participants.event_id) AS bib
+      FROM unnest(${[...participantIds]}::uuid[]) WITH ORDINALITY AS unnumbered(id, ordinal)
+      JOIN participants USING (id)
+    ) AS numbered
+    WHERE participants.id = numbered.id`;
 }

@@ -13,6 +13,12 @@ interface DecisionButtonsProps {
   /** Shows icons instead of labels. */
   isCompact?: boolean;
   onReject: (rejection: Rejection) => void;
+  /** Runs an acceptance or a reinstatement. A list passes its double-tap guard. */
+  runDecision?: (decide: () => unknown) => void;
+}
+
+export function runImmediately(decide: () => unknown): void {
+  decide();
 }
 
 /** The decisions that apply to `entries`, all of one dog. */
@@ -22,14 +28,15 @@ export function DecisionButtons({
   dogName,
   isCompact = false,
   onReject,
+  runDecision = runImmediately,
 }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { accept, reinstate, isRunning } = useEntryDecisions(eventId);
   const { acceptable, rejectable, reinstatable } = getDecidableEntries(entries);
   const decisions = [
     { name: 'reject', targets: rejectable, onPress: () => onReject({ entries: rejectable, dogName }) },
-    { name: 'accept', targets: acceptable, onPress: () => accept(acceptable) },
-    { name: 'reinstate', targets: reinstatable, onPress: () => reinstate(reinstatable) },
+    { name: 'accept', targets: acceptable, onPress: () => runDecision(() => accept(acceptable)) },
+    { name: 'reinstate', targets: reinstatable, onPress: () => runDecision(() => reinstate(reinstatable)) },
   ] as const;
 
   return decisions

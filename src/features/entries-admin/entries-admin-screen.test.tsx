@@ -45,6 +45,17 @@ it('accepts every entry of one dog', async () => {
   await expectAction('accept', { entryIds: ['kira-agility', 'kira-jumping'] });
 });
 
+it('ignores the second tap of a double tap, which lands on the next dog', async () => {
+  await openEntries([KIRA, BORIS]);
+  const firstButton = await screen.findByRole('button', { name: 'Accept Kira' });
+  const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  fireEvent.press(firstButton);
+  fireEvent.press(screen.getByRole('button', { name: 'Accept Bóris' }));
+  frozenClock.mockRestore();
+
+  await expectAction('accept', { entryIds: ['kira-agility', 'kira-jumping'] });
+});
+
 it('accepts a selection of dogs', async () => {
   await openEntries([KIRA, BORIS]);
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Select Bóris' }));

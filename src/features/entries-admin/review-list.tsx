@@ -5,7 +5,9 @@ import type { EntryReview } from '@/api/generated';
 import { EmptyState } from '@/components/empty-state';
 import { ListScreen } from '@/components/list-screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { AcceptAllButton } from './accept-all-button';
+import { runImmediately } from './decision-buttons';
 import { ParticipantReviewSheet } from './participant-review-sheet';
 import { type Rejection, RejectionSheet } from './rejection-sheet';
 import { ReviewActions } from './review-actions';
@@ -39,6 +41,7 @@ export function ReviewList({
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [openParticipantId, setOpenParticipantId] = useState<string | null>(null);
   const [rejection, setRejection] = useState<Rejection | null>(null);
+  const runDecision = useDoubleTapGuard(runImmediately);
 
   const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS;
   const hasAside = width >= MIN_WIDTH_FOR_ASIDE;
@@ -93,6 +96,7 @@ export function ReviewList({
         isSelected={selectedIds.has(item.participant.id)}
         onSelect={selectDog}
         onOpen={setOpenParticipantId}
+        runDecision={runDecision}
         onReject={setRejection}
       />
     );

@@ -15,9 +15,9 @@ import { collectWarnings, EntryStatusBadge, WarningBadge } from '@/features/entr
 import { DecisionButtons } from './decision-buttons';
 import type { Rejection } from './rejection-sheet';
 import { getWaitlistPosition, isRowDecidable, type ReviewRow } from './review-rows';
-import { describeEntries, formatParticipantHandler } from './review-text';
+import { formatParticipantHandler } from './review-text';
 
-const COLUMN_FLEX = { dog: 5, size: 3, entries: 5, checks: 5 };
+const COLUMN_FLEX = { dog: 5, size: 4, entries: 4, checks: 5 };
 
 interface TableHeaderProps {
   hasColumns: boolean;
@@ -103,6 +103,7 @@ interface TableRowProps {
   onSelect: (participantId: string, isSelected: boolean) => void;
   onOpen: (participantId: string) => void;
   onReject: (rejection: Rejection) => void;
+  runDecision: (decide: () => unknown) => void;
 }
 
 export function ReviewTableRow({
@@ -115,6 +116,7 @@ export function ReviewTableRow({
   onSelect,
   onOpen,
   onReject,
+  runDecision,
 }: TableRowProps): ReactNode {
   const { t } = useTranslation();
   const { participant, entries } = row;
@@ -143,7 +145,12 @@ export function ReviewTableRow({
               <Badge label={dog.sizeCategory} />
             </Cell>
             <Cell flex={COLUMN_FLEX.entries}>
-              <Text>{describeEntries(t, entries)}</Text>
+              <View style={styles.cellContent}>
+                <Text>{t('sport.trialCount', { count: entries.length })}</Text>
+                {waitlistPosition !== null && (
+                  <Text variant="caption">{t('entries.waitlistPosition', { position: waitlistPosition })}</Text>
+                )}
+              </View>
             </Cell>
             <Cell flex={COLUMN_FLEX.checks}>
               <Row wrap gap="xs" style={styles.cellContent}>
@@ -170,6 +177,7 @@ export function ReviewTableRow({
           dogName={dog.name}
           isCompact={!hasColumns}
           onReject={onReject}
+          runDecision={runDecision}
         />
       </Row>
     </CardSegment>

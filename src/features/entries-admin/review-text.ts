@@ -1,17 +1,9 @@
 import type { TFunction } from 'i18next';
-import type { ReviewEntry, ReviewParticipant, ReviewTrial } from '@/api/generated';
+import type { ReviewParticipant, ReviewTrial } from '@/api/generated';
 import { formatHandlerName } from '@/features/common/handler-name';
-import { getWaitlistPosition } from './review-rows';
 
 export function formatParticipantHandler(t: TFunction, { handlerName, owner }: ReviewParticipant): string {
   return formatHandlerName(t, handlerName ?? owner.name);
-}
-
-/** Returns "4 trials", or "1 trial · Waitlist 2". */
-export function describeEntries(t: TFunction, entries: ReviewEntry[]): string {
-  const position = getWaitlistPosition(entries);
-  const trialCount = t('sport.trialCount', { count: entries.length });
-  return position === null ? trialCount : `${trialCount} · ${t('entries.waitlistPosition', { position })}`;
 }
 
 /** Returns "Agility 2 · M". */
