@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrialOption } from '@/api/generated';
 import { Badge } from '@/components/badge';
+import { Column } from '@/components/layout';
 import { RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
 import { CheckboxRow } from '@/components/toggles';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useFormat } from '@/hooks/use-format';
@@ -49,12 +51,11 @@ export function TrialPicker({ trials, value, onChange }: TrialPickerProps): Reac
     onPress: () => changeSelection(areAllSelected ? [] : selectableIds),
   };
 
-  return dates.map((date, index) => (
-    <Section
-      key={date}
-      title={format.dateHeading(date, 'weekdayDayMonth')}
-      action={index === 0 && selectableIds.length > 0 ? selectAllAction : undefined}
-    >
+  const days = dates.map((date) => (
+    <Column key={date} gap="sm">
+      <Text variant="captionStrong" color="textSecondary" role="heading" aria-level={3}>
+        {format.dateHeading(date, 'weekdayDayMonth')}
+      </Text>
       <RowGroup>
         {trials
           .filter((trial) => trial.date === date)
@@ -79,6 +80,13 @@ export function TrialPicker({ trials, value, onChange }: TrialPickerProps): Reac
             />
           ))}
       </RowGroup>
-    </Section>
+    </Column>
   ));
+  return (
+    trials.length > 0 && (
+      <Section title={t('events.trials.title')} action={selectableIds.length > 0 ? selectAllAction : undefined}>
+        {days}
+      </Section>
+    )
+  );
 }

@@ -23,19 +23,15 @@ import { useDeleteTrials } from './use-delete-trials';
 
 interface TrialListProps {
   event: ManagedEvent;
-  /** The trial whose sheet is open at first. */
-  initialTrialId?: string;
   onRefresh: () => unknown;
 }
 
-function TrialList({ event, initialTrialId, onRefresh }: TrialListProps): ReactNode {
+function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [filter, setFilter] = useState<TrialFilter>({});
   const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [editedIds, setEditedIds] = useState(
-    initialTrialId && event.trials.some(({ id }) => id === initialTrialId) ? [initialTrialId] : null,
-  );
+  const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const deleteTrials = useDeleteTrials(event, () => setTickedIds([]));
 
@@ -158,13 +154,13 @@ function TrialList({ event, initialTrialId, onRefresh }: TrialListProps): ReactN
   );
 }
 
-export function TrialsScreen({ eventId, initialTrialId }: { eventId: string; initialTrialId?: string }): ReactNode {
+export function TrialsScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useGetManagedEventQuery({ id: eventId });
 
   return (
     <QueryScreen query={query} width="wide" title={t('eventEditor.trials.title')} skeleton="rows">
-      {(event) => <TrialList event={event} initialTrialId={initialTrialId} onRefresh={query.refetch} />}
+      {(event) => <TrialList event={event} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

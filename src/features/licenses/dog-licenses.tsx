@@ -15,6 +15,7 @@ import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
 import { QueryView } from '@/features/common/query-view';
 import { useFormat } from '@/hooks/use-format';
+import { openTab } from '@/lib/open-tab';
 import { RenewalButton, WithdrawalButton } from './license-actions';
 import { LicenseCard } from './license-card';
 import { LicenseStatusBadge } from './license-status-badge';
@@ -104,6 +105,13 @@ export function DogLicenses({ dog }: { dog: OwnDog }): ReactNode {
             <RenewalButton license={license} />
           </Column>
         ))}
+        {approvedLicenses.length > 0 && (
+          <Button
+            label={t('results.findEvent')}
+            icon="search"
+            onPress={() => openTab('/events?forMyDogs=true&entriesOpen=true')}
+          />
+        )}
         <Button {...requestAction} variant="tonal" />
         {inactiveLicenses.length > 0 && (
           <Section title={t('licenses.own.earlier')}>

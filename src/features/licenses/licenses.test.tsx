@@ -52,6 +52,13 @@ describe('handler', () => {
     expect(await screen.findByText('0042')).toBeOnTheScreen();
   });
 
+  it('leads from an approved license to the open events for the handler’s dogs', async () => {
+    const app = await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense({ status: 'approved' })]);
+    await pressButton('Find an event');
+
+    await waitFor(() => expect(app.getSearchParams()).toMatchObject({ forMyDogs: 'true', entriesOpen: 'true' }));
+  });
+
   it('renews in one step', async () => {
     await renderAsHandler('/dogs/dog-1?tab=licenses', [createOwnLicense({ status: 'approved', renewalSeason: 2028 })]);
     await pressButton('Renew for 2028');

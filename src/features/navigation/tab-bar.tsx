@@ -1,12 +1,12 @@
 import { BlurView } from 'expo-blur';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { animateValue } from '@/lib/animation';
 import { DestinationTab } from './destination-tab';
-import { useActiveDestination, useRoleTabs } from './destinations';
+import { type DestinationName, useActiveDestination, useRoleTabs } from './destinations';
 
 const BAR_HEIGHT = 64;
 
@@ -15,23 +15,13 @@ export function useTabBarHeight(): number {
   return BAR_HEIGHT + Math.max(useSafeAreaInsets().bottom, SPACING.md);
 }
 
-function TabHighlight({ index, tabCount }: { index: number; tabCount: number }): ReactNode {
+function TabHighlight({ x, width }: LayoutRectangle): ReactNode {
   const { colors } = useTheme();
-  const [animatedIndex] = useState(() => new Animated.Value(index));
-  const [width, setWidth] = useState(0);
-  useEffect(() => animateValue(animatedIndex, index), [animatedIndex, index]);
+  const [translateX] = useState(() => new Animated.Value(x));
+  useEffect(() => animateValue(translateX, x), [translateX, x]);
   return (
     <Animated.View
-      // A hidden tab bar measures 0 in the browser.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-      style={[
-        styles.highlight,
-        {
-          width: `${100 / tabCount}%`,
-          backgroundColor: width > 0 ? colors.primaryContainer : 'transparent',
-          transform: [{ translateX: Animated.multiply(animatedIndex, width) }],
-        },
-      ]}
+      style={[styles.highlight, { width, backgroundColor: colors.primaryContainer, transform: [{ translateX }] }]}
     />
   );
 }
@@ -41,8 +31,14 @@ export function TabBar(): ReactNode {
   const tabs = useRoleTabs();
   const activeDestination = useActiveDestination();
   const bottom = useTabBarHeight() - BAR_HEIGHT;
+  const [tabLayouts, setTabLayouts] = useState<Partial<Record<DestinationName, LayoutRectangle>>>({});
+  const activeTab = tabs.find((name) => name === activeDestination);
+  const activeLayout = activeTab && tabLayouts[activeTab];
 
-  const activeIndex = tabs.findIndex((name) => name === activeDestination);
+  function storeTabLayout(name: DestinationName, layout: LayoutRectangle): void {
+    // A hidden tab bar measures 0 in the browser.
+    if (layout.width > 0) setTabLayouts((layouts) => ({ ...layouts, [name]: layout }));
+  }
 
   return (
     <View style={[styles.container, { bottom }]}>
@@ -56,9 +52,15 @@ export function TabBar(): ReactNode {
           ]}
         />
         <View role="tablist" style={styles.tabs}>
-          {activeIndex >= 0 && <TabHighlight index={activeIndex} tabCount={tabs.length} />}
+          {activeLayout && <TabHighlight {...activeLayout} />}
           {tabs.map((name) => (
-            <DestinationTab key={name} name={name} isActive={name === activeDestination} container="tabBar" />
+            <View
+              key={name}
+              onLayout={({ nativeEvent }) => storeTabLayout(name, nativeEvent.layout)}
+              style={styles.tab}
+            >
+              <DestinationTab name={name} isActive={name === activeDestination} container="tabBar" />
+            </View>
           ))}
         </View>
       </View>
@@ -78,5 +80,7 @@ const styles = StyleSheet.create({
   background: { position: 'absolute', inset: 0, borderRadius: RADII.full, overflow: 'hidden' },
   border: { borderWidth: 1 },
   tabs: { flex: 1, flexDirection: 'row' },
+  // Tabs share the width left over by their labels: "Inscripciones" exceeds a fifth of a small phone's bar.
+  tab: { flexGrow: 1 },
   highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.full },
 });

@@ -39,6 +39,7 @@ function createRankingTable(t: TFunction, items: RankingItem[]): CompetitorTable
     isRanked: true,
     figuresLabel: t('results.column.points'),
     columns: [t('rankings.resultsColumn'), t('results.column.points')],
+    decidingColumns: [t('results.column.points')],
     rows: items.map((item) => ({
       ...item,
       position: item.rank,

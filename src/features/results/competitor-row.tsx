@@ -13,7 +13,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { CompetitorTable, CompetitorTableRow } from './competitor-table';
 import { POSITION_MARKER_SIZE, PositionMarker } from './position-marker';
 
-const CELL_WIDTH = 66;
+const CELL_WIDTH = 74;
 /** The columns that fit beside the names in the narrowest wide layout. */
 const BASE_COLUMN_COUNT = 4;
 
@@ -39,18 +39,12 @@ function TableHeader({ table }: { table: CompetitorTable }): ReactNode {
   );
 }
 
-function RowContent({
-  row,
-  isOwn,
-  showsColumns,
-}: {
-  row: CompetitorTableRow;
-  isOwn: boolean;
-  showsColumns: boolean;
-}): ReactNode {
+function RowContent({ table, row, isOwn }: Omit<CompetitorRowProps, 'onPress'>): ReactNode {
   const { t } = useTranslation();
+  const showsColumns = useHasRoomForColumns(table);
   const handlerName = formatHandlerName(t, row.handlerName);
   const [mainFigure, secondFigure] = row.figures;
+  const badge = row.result ? <RunResultBadge result={row.result} /> : row.badge && <Badge {...row.badge} />;
   return (
     <>
       <Column fill gap="none">
@@ -58,17 +52,22 @@ function RowContent({
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {row.dogName}
           </Text>
-          {row.result && <RunResultBadge result={row.result} />}
-          {row.badge && <Badge {...row.badge} />}
+          {!showsColumns && badge}
         </Row>
         <Text variant="caption" numberOfLines={1}>
           {isOwn ? t('results.ownDog', { handlerName }) : handlerName}
         </Text>
       </Column>
+      {showsColumns && badge}
       {showsColumns ? (
-        row.cells.map((cell, index) => (
-          <Text key={index} align="right" style={styles.cell}>
-            {cell}
+        table.columns.map((column, index) => (
+          <Text
+            key={index}
+            variant={table.decidingColumns.includes(column) ? 'bodyStrong' : 'body'}
+            align="right"
+            style={styles.cell}
+          >
+            {row.cells[index]}
           </Text>
         ))
       ) : (
@@ -98,7 +97,7 @@ export function CompetitorRow({ table, row, isOwn, onPress }: CompetitorRowProps
   const content = (
     <>
       <PositionMarker position={row.position} isRanked={table.isRanked} />
-      <RowContent row={row} isOwn={isOwn} showsColumns={showsColumns} />
+      <RowContent table={table} row={row} isOwn={isOwn} />
     </>
   );
   return (

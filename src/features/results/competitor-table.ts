@@ -28,6 +28,8 @@ export interface CompetitorTable {
   isRanked: boolean;
   figuresLabel: string;
   columns: string[];
+  /** The elements of `columns` that decide the order, which a wide table emphasizes. */
+  decidingColumns: string[];
   rows: CompetitorTableRow[];
 }
 

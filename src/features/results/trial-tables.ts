@@ -36,6 +36,7 @@ export function createResultsTable(t: TFunction, { items }: TrialResults): Compe
     isRanked: true,
     figuresLabel: t('results.faultsAndTime'),
     columns: [t('sport.bib'), ...RESULT_COLUMNS.map((column) => t(`results.column.${column}`))],
+    decidingColumns: [t('results.column.total'), t('results.column.time')],
     rows: items.map((result) => ({
       ...result,
       position: result.rank,
@@ -60,6 +61,7 @@ export function createStartListTable(t: TFunction, { items, runningEntryId }: Li
     isRanked: false,
     figuresLabel: t('sport.bib'),
     columns: [t('sport.bib')],
+    decidingColumns: [],
     rows: items.map((item) => ({
       ...item,
       position: item.order,
@@ -75,6 +77,7 @@ export function createCombinedTable(t: TFunction, { trials, items }: CombinedRes
     const discipline = t(`sport.discipline.${trial.discipline}`);
     return [t('results.column.disciplineFaults', { discipline }), t('results.column.disciplineTime', { discipline })];
   });
+  const decidingColumns = [t('results.column.total'), t('results.column.time')];
   const formatFigures = ({ totalFaults, timeSeconds }: Pick<TrialResult, 'totalFaults' | 'timeSeconds'>): string[] => [
     formatFigure(t, totalFaults),
     formatFigure(t, timeSeconds),
@@ -82,7 +85,8 @@ export function createCombinedTable(t: TFunction, { trials, items }: CombinedRes
   return {
     isRanked: true,
     figuresLabel: t('results.faultsAndTime'),
-    columns: [t('sport.bib'), ...trialColumns, t('results.column.total'), t('results.column.time')],
+    columns: [t('sport.bib'), ...trialColumns, ...decidingColumns],
+    decidingColumns,
     rows: items.map((item) => ({
       ...item,
       position: item.rank,

@@ -4,10 +4,10 @@ import { RequireSession } from '@/features/auth/require-session';
 import { TrialsScreen } from '@/features/event-editor/trials-screen';
 
 export default function TrialsRoute(): ReactNode {
-  const { id, trialId } = useLocalSearchParams<{ id: string; trialId?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequireSession>
-      <TrialsScreen eventId={id} initialTrialId={trialId} />
+      <TrialsScreen eventId={id} />
     </RequireSession>
   );
 }
