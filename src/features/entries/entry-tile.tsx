@@ -23,6 +23,8 @@ const STATUS_ICONS: Record<EntryStatus, IconName> = {
 function getTileState(t: TFunction, entry: OwnEntry): { label: string; icon: IconName; tone: Tone } {
   if (entry.status === 'accepted' && entry.trial.resultsPublished)
     return { label: t('results.tab.results'), icon: 'trophy', tone: 'primary' };
+  if (entry.status === 'submitted' && entry.trial.resultsPublished)
+    return { label: t('entries.list.noPlace'), icon: 'remove-circle-outline', tone: 'neutral' };
   if (entry.trial.cancellationReason !== null)
     return { label: t('sport.eventStatus.cancelled'), icon: 'close-circle', tone: 'danger' };
   return { label: formatEntryStatus(t, entry), icon: STATUS_ICONS[entry.status], tone: getEntryStatusTone(entry) };

@@ -32,6 +32,13 @@ it('links an accepted entry to the results once they are published', async () =>
   expect(await screen.findByRole('button', { name: 'Results' })).toBeOnTheScreen();
 });
 
+it('ends the waitlist once the results are published', async () => {
+  const trial = { ...createOwnEntry().trial, resultsPublished: true };
+  await openMyEntries([createOwnEntry({ waitlistPosition: 1, trial })]);
+
+  expect(await screen.findByText('Got no place')).toBeOnTheScreen();
+});
+
 it('gives the deadline for entering again once every entry is withdrawn', async () => {
   await openMyEntries([createOwnEntry({ status: 'withdrawn' })]);
 

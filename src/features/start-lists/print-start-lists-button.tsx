@@ -2,11 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, type ManagedTrial, useLazyListManagedStartListsQuery } from '@/api/generated';
 import { Button } from '@/components/button';
+import { RadioChipField } from '@/components/chip-fields';
 import { IconTile } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/features/common/use-action';
+import { formatRingName } from '@/features/event-editor/ring-rows';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { printTables } from '@/lib/print-tables';
 import { createStartListTable, type PrintLayout } from './start-list-tables';
@@ -21,20 +23,27 @@ interface PrintStartListsButtonProps {
 const LAYOUTS: PrintLayout[] = ['startList', 'scribeSheet'];
 const LAYOUT_ICONS = { startList: 'list', scribeSheet: 'clipboard' } as const;
 
-/** Prints the saved order of `trials` as start lists or as scribe sheets. */
+/** Prints the saved order of `trials`, or of one day's ring among them, as start lists or as scribe sheets. */
 export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartListsButtonProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
   const [fetchStartLists] = useLazyListManagedStartListsQuery();
+  const [selectedRingName, setSelectedRingName] = useState<string | null>(null);
+  const ringNames = [...new Set(trials.map((trial) => formatRingName(t, trial)))];
+  const printedTrials = trials.filter(
+    (trial) => selectedRingName === null || formatRingName(t, trial) === selectedRingName,
+  );
 
   const { run: printLayout, isRunning } = useAction(async (layout: PrintLayout) => {
-    const trialId = trials.length === 1 ? trials[0]?.id : undefined;
+    const trialId = printedTrials.length === 1 ? printedTrials[0]?.id : undefined;
     const { items } = await fetchStartLists({ id: event.id, trialId }).unwrap();
     const startersByTrialId = new Map(items.map((startList) => [startList.trialId, startList.starters]));
     // The sheet stays open meanwhile: iOS cannot present the print dialog while a modal is closing.
     await printTables(
-      trials.map((trial) => createStartListTable(t, layout, event.title, trial, startersByTrialId.get(trial.id) ?? [])),
+      printedTrials.map((trial) =>
+        createStartListTable(t, layout, event.title, trial, startersByTrialId.get(trial.id) ?? []),
+      ),
     );
     setIsOpen(false);
   });
@@ -52,9 +61,20 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
       {isOpen && (
         <Sheet
           title={t('common.print')}
-          subtitle={t('startLists.print.message', { count: trials.length })}
+          subtitle={t('startLists.print.message', { count: printedTrials.length })}
           onClose={() => setIsOpen(false)}
         >
+          {ringNames.length > 1 && (
+            <RadioChipField
+              label={t('startLists.print.ring')}
+              options={[
+                { value: null, label: t('startLists.print.allRings') },
+                ...ringNames.map((name) => ({ value: name, label: name })),
+              ]}
+              value={selectedRingName}
+              onChange={setSelectedRingName}
+            />
+          )}
           <RowGroup>
             {LAYOUTS.map((layout) => (
               <ListRow

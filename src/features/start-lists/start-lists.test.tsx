@@ -86,6 +86,23 @@ describe("an event's start lists", () => {
     expect(await printLayout(/To post at the ring/)).toMatch(/<td>D<.*<td>A<.*<td>C<.*<td>B</);
   });
 
+  it('prints only the chosen ring', async () => {
+    const trials = [
+      createManagedTrial({ acceptedCount: 4, startListVersion: 1 }),
+      createManagedTrial({ id: 'trial-2', discipline: 'jumping', ring: 2, acceptedCount: 4, startListVersion: 1 }),
+    ];
+    serveEvent({}, { trials });
+    await openStartLists();
+    await pressButton('Print');
+    fireEvent.press(screen.getByRole('radio', { name: /Ring 2/ }));
+    await pressButton(/To post at the ring/);
+    await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
+
+    const html = jest.mocked(Print.printAsync).mock.calls[0]?.[0].html;
+    expect(html).toContain('Jumping');
+    expect(html).not.toContain('Agility');
+  });
+
   it('prints scribe sheets with empty score cells', async () => {
     expect(await printLayout(/Scribe sheet/)).toContain('<td>Owner A</td><td></td><td></td><td></td><td></td>');
   });
