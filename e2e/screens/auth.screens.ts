@@ -15,4 +15,15 @@ export default [
   },
   { name: 'not-found', path: '/missing' },
   { name: 'profile-setup', account: 'newcomer', path: '/profile-setup', responseOverrides: { '/me': { name: null } } },
+  {
+    name: 'sign-in-session-expired',
+    account: 'handler',
+    path: '/settings/profile',
+    async prepare(page, { t }) {
+      await page.getByLabel(t('auth.setup.name')).fill('Inês Matos');
+      await page.route('**/api/me', (route) => route.fulfill({ status: 401, json: { code: 'UNAUTHENTICATED' } }));
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByText(t('auth.expiry.inputRetained')).waitFor();
+    },
+  },
 ] satisfies ScreenDefinition[];

@@ -55,8 +55,9 @@ export function Button({
   const { foreground, background, border }: VariantColors = VARIANTS[variant];
   return (
     <Touchable
-      onPress={() => onPress()}
-      disabled={isUnavailable || isLoading}
+      // A loading button stays enabled, because a disabled one would lose the keyboard focus.
+      onPress={() => !isLoading && onPress()}
+      disabled={isUnavailable}
       aria-label={accessibleLabel ?? label}
       aria-busy={isLoading}
       style={[

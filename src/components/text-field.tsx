@@ -16,6 +16,9 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
+/** Renders as `data-autofocus` in a browser, where `ModalWindow` looks for it. */
+const AUTOFOCUS_MARKER = { dataSet: { autofocus: true } };
+
 export function TextField({
   label,
   hint,
@@ -40,6 +43,8 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          // On a phone, blurring hides the keyboard. In a browser it would only lose the focus.
+          blurOnSubmit={process.env.EXPO_OS === 'web' ? false : undefined}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.6}
@@ -49,6 +54,7 @@ export function TextField({
             inputProps.multiline && styles.multiline,
             { color: colors.textPrimary },
           ]}
+          {...(inputProps.autoFocus && AUTOFOCUS_MARKER)}
           {...inputProps}
         />
         {!!suffix && <Text color="textSecondary">{suffix}</Text>}

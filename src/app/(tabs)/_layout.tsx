@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { TabBarHeightContext } from '@/components/screen-frame';
 import { TabBar, useTabBarHeight } from '@/features/navigation/tab-bar';
+import { TabScene } from '@/features/navigation/tab-scene';
 import { useIsWide } from '@/hooks/use-is-wide';
 
 /** A browser's Back button revisits every page. Android's visits each tab once. */
@@ -12,7 +13,12 @@ export default function TabsLayout(): ReactNode {
   const tabBarHeight = useTabBarHeight();
   return (
     <TabBarHeightContext value={isWide ? 0 : tabBarHeight}>
-      <Tabs backBehavior={BACK_BEHAVIOR} screenOptions={{ headerShown: false }} tabBar={() => !isWide && <TabBar />} />
+      <Tabs
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        backBehavior={BACK_BEHAVIOR}
+        screenOptions={{ headerShown: false }}
+        tabBar={() => !isWide && <TabBar />}
+      />
     </TabBarHeightContext>
   );
 }

@@ -1,11 +1,14 @@
+import { removeDigitSeparators } from '@domain/user-text';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputChangeEvent } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
+import { setTabStop } from '@/components/set-tab-stop';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const CODE_LENGTH = 6;
+const MAX_PASTE_LENGTH = 500;
 
 interface CodeInputProps {
   hasError: boolean;
@@ -20,7 +23,11 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
 
   // The library throws on Backspace after a cell that was never filled, so focus stays on the first empty cell.
   function focusNextCell(): void {
-    inputRef.current?.inputs[Math.min(code.length, CODE_LENGTH - 1)]?.focus();
+    const cells = inputRef.current?.inputs ?? [];
+    const index = Math.min(code.length, CODE_LENGTH - 1);
+    // Otherwise Tab would reach another cell, which returns the focus, and could never leave the code.
+    setTabStop(cells, index);
+    cells[index]?.focus();
   }
   useEffect(focusNextCell, [code]);
 
@@ -35,12 +42,18 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
       inputRef.current?.setValue(cellText.length >= CODE_LENGTH ? cellText.slice(-CODE_LENGTH) : code + cellText);
   }
 
+  // The library ignores a paste that has spaces or punctuation, such as "123 456".
+  function extractPastedCode({ nativeEvent: { text } }: TextInputChangeEvent): void {
+    const pastedCode = /\d{6}/.exec(removeDigitSeparators(text))?.[0];
+    if (pastedCode && /\W/.test(text)) inputRef.current?.setValue(pastedCode);
+  }
+
   const cellStyle = { ...styles.cell, color: colors.textPrimary, backgroundColor: colors.surface };
   return (
     <OtpTextInput
       ref={inputRef}
       inputCount={CODE_LENGTH}
-      maxLength={CODE_LENGTH + 1}
+      maxLength={MAX_PASTE_LENGTH}
       autoFocus
       autoComplete="one-time-code"
       keyboardType="number-pad"
@@ -51,6 +64,7 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
       textInputStyle={cellStyle}
       handleTextChange={changeCode}
       handleCellTextChange={spreadPastedText}
+      onChange={extractPastedCode}
       onFocus={focusNextCell}
     />
   );

@@ -1,3 +1,4 @@
+import { normalizeEmail } from '@domain/user-text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,7 +36,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   const form = useForm({ defaultValues: { email: initialEmail } });
   const { submit, isSubmitting } = useFormSubmit(form, async ({ email }) => {
     await requestCode({ codeRequest: { email, language } }).unwrap();
-    onCodeSent(email.trim());
+    onCodeSent(normalizeEmail(email));
   });
 
   return (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
-import { TextField } from '@/components/text-field';
 import { CountryField } from '@/features/common/location-fields';
+import { NameField } from '@/features/common/name-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 
 interface ProfileFieldsProps {
@@ -16,21 +16,13 @@ export function ProfileFields({ control, onSubmit }: ProfileFieldsProps): ReactN
   const rules = useFieldRules();
   return (
     <>
-      <FormField
+      <NameField
         control={control}
         name="name"
-        rules={rules.name}
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('auth.setup.name')}
-            hint={t('auth.setup.nameHint')}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={onSubmit}
-          />
-        )}
+        label={t('auth.setup.name')}
+        hint={t('auth.setup.nameHint')}
+        autoComplete="name"
+        onSubmitEditing={onSubmit}
       />
       <FormField
         control={control}

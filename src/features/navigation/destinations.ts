@@ -47,6 +47,8 @@ export function useActiveDestination(): DestinationName | undefined {
   if (/^\/clubs\/[^/]+\/./.test(pathname)) return 'club';
   if (/^\/federations\/[^/]+\/./.test(pathname)) return 'federation';
   if (pathname.endsWith('/judge')) return 'judging';
+  if (pathname.startsWith('/trials/')) return 'events';
+  if (pathname.startsWith('/licenses/')) return 'dogs';
   const rootPath = `/${pathname.split('/')[1]}`;
   return (Object.keys(DESTINATIONS) as DestinationName[]).find((name) => DESTINATIONS[name].href === rootPath);
 }
