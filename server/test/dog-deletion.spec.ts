@@ -101,4 +101,20 @@ describe('a deleted dog with a result in one event and none in another', () => {
 
     expect(body.items).toMatchObject([{ event: { id: event.id }, participants: [{ dog: { name: 'Nina' } }] }]);
   });
+
+  it('stays in the entry review of the event with the result', async () => {
+    const { staffClient, event } = await createFixture();
+
+    const { body } = await staffClient.get(`/events/${event.id}/entries`);
+
+    expect(body.participants).toMatchObject([{ dog: { name: 'Nina' } }]);
+  });
+
+  it.each(['entries', 'entries/export?language=en'])("is not named in the other event's %s", async (route) => {
+    const { staffClient, otherEvent } = await createFixture();
+
+    const { text } = await staffClient.get(`/events/${otherEvent.id}/${route}`).expect(200);
+
+    expect(text).not.toContain('Nina');
+  });
 });
