@@ -9,6 +9,7 @@ import { QueryView } from '@/features/common/query-view';
 import { useEndlessList } from '@/features/common/use-endless-list';
 import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { EventEntriesCard } from './event-entries-card';
+import { OWN_ENTRIES_PAGE_SIZE } from './own-entries-page-size';
 import type { ParticipantAction } from './participant-entries';
 import { ParticipantSheet } from './participant-sheet';
 import { WithdrawalSheet } from './withdrawal-sheet';
@@ -25,7 +26,7 @@ export function MyEntriesScreen(): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
-  const list = useEndlessList('listOwnEntries', { period, limit: 10 });
+  const list = useEndlessList('listOwnEntries', { period, limit: OWN_ENTRIES_PAGE_SIZE });
   useRefetchOnReturn(list.refetch);
 
   return (

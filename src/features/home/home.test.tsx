@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ClubDashboard, FederationDashboard, OwnMembership } from '@/api/generated';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { createOwnDog } from '../dogs/dogs.fixtures';
+import { createEnteredEvent, createOwnParticipant } from '../entries/entries.fixtures';
 import { createCatalogueEvent } from '../events/events.fixtures';
 import { createOwnRun, createScheduledTrial } from '../results/results.fixtures';
 import { EMPTY_DASHBOARD } from './home.fixtures';
@@ -50,6 +52,29 @@ it('lists the handler’s own events before those that close soon', async () => 
 
   const [firstHeading] = await screen.findAllByRole('heading', { name: /Your events|Closing soon/ });
   expect(firstHeading).toHaveTextContent('Your events');
+});
+
+it.each([
+  ['Dogs', 'Kira'],
+  ['Entries', 'Open do Vouga'],
+])('opens the %s tab offline after only Home has loaded', async (tabName, expectedText) => {
+  standIn.setRoute('GET /me/dashboard', {
+    ...EMPTY_DASHBOARD,
+    hasEntries: true,
+    enteredEvents: [createCatalogueEvent()],
+  });
+  standIn.setRoute('GET /dogs', { items: [createOwnDog({ name: 'Kira' })] });
+  standIn.setRoute('GET /entries', {
+    items: [{ event: createEnteredEvent({ title: 'Open do Vouga' }), participants: [createOwnParticipant()] }],
+    nextCursor: null,
+  });
+  await renderApp('/', { user: {} });
+  await Promise.all([waitForRequest('GET /dogs'), waitForRequest('GET /entries')]);
+  standIn.isReachable = false;
+
+  fireEvent.press(screen.getByRole('tab', { name: tabName }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('shows the polled next runs during a live trial', async () => {
