@@ -33,6 +33,24 @@ export default [
   { name: 'club-without-membership', account: 'newcomer', path: '/club' },
   { name: 'club-new', account: 'newcomer', path: '/clubs/new' },
   { name: 'club-profile', account: 'admin', path: createClubPath('profile') },
+  {
+    name: 'club-profile-conflict',
+    account: 'admin',
+    path: createClubPath('profile'),
+    // The other admin's change is simulated in the browser, so that the demo data stays untouched.
+    async prepare(page, { t }) {
+      await page.getByLabel(t('clubs.form.contact')).fill('220 000 000');
+      await page.route('**/api/clubs/*/workspace', async (route) => {
+        const club = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...club, contact: 'info@douro.example' } });
+      });
+      await page.route('**/api/clubs/*', (route) =>
+        route.fulfill({ status: 409, json: { status: 409, code: 'BASE_VALUES_STALE', params: {}, errors: [] } }),
+      );
+      await page.getByRole('button', { name: t('common.save') }).click();
+      await page.getByText(t('common.conflict.title')).waitFor();
+    },
+  },
   { name: 'club-affiliation', account: 'admin', path: createClubPath('affiliation') },
   { name: 'club-staff', account: 'admin', path: createClubPath('staff') },
   {

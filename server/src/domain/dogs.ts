@@ -5,11 +5,6 @@ export const HEIGHT_RANGE_CM = { min: 10, max: 120 } as const;
 /** The height at the withers at which each size category after S starts. */
 export const SIZE_THRESHOLDS_CM = { M: 35, I: 43, L: 48 } as const;
 
-/** Removes the separators with which microchip numbers are printed. */
-export function normalizeMicrochip(microchip: string): string {
-  return microchip.replace(/[\s.-]/g, '');
-}
-
 export function suggestSizeCategory(heightCm: number): 'S' | 'M' | 'I' | 'L' {
   if (heightCm < SIZE_THRESHOLDS_CM.M) return 'S';
   if (heightCm < SIZE_THRESHOLDS_CM.I) return 'M';

@@ -119,6 +119,15 @@ describe('event form', () => {
     expect(await screen.findByText('Choose the closing date and time.')).toBeOnTheScreen();
   });
 
+  it('explains that a new event needs a federation when the server has none', async () => {
+    standIn.setRoute('GET /clubs/:id/workspace', CLUB);
+    standIn.setRoute('GET /federations', { items: [] });
+
+    await renderApp('/events/new?clubId=club-1', { user: ORGANISER });
+
+    expect(await screen.findByRole('heading', { name: 'No federations yet' })).toBeOnTheScreen();
+  });
+
   async function saveTitleOverChange(remoteChanges: Partial<ManagedEvent>) {
     await openEvent('edit');
     fireEvent.changeText(await screen.findByLabelText('Event name'), 'Taça do Douro');

@@ -9,9 +9,11 @@ import {
   type EventFields,
   useCreateEventMutation,
   useGetClubWorkspaceQuery,
+  useListFederationsQuery,
 } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
+import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { QueryScreen } from '@/features/common/query-view';
 import { useFormSubmit } from '@/features/common/use-form-submit';
@@ -69,7 +71,21 @@ function NewEventForm({ club }: { club: ClubWorkspace }): ReactNode {
 export function NewEventScreen({ clubId }: { clubId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useGetClubWorkspaceQuery({ id: clubId });
+  const federations = useListFederationsQuery().data?.items;
 
+  // An event belongs to a federation, and a new deployment has none.
+  if (federations?.length === 0) {
+    return (
+      <Screen title={t('eventEditor.newEvent')} backIcon="close">
+        <EmptyState
+          icon="ribbon"
+          title={t('licenses.request.noFederationsTitle')}
+          message={t('clubs.affiliation.noFederations')}
+          action={{ label: t('common.goBack'), onPress: () => navigateBack('/club') }}
+        />
+      </Screen>
+    );
+  }
   return (
     <QueryScreen query={query} title={t('eventEditor.newEvent')} backIcon="close" skeleton="rows">
       {(club) => <NewEventForm club={club} />}

@@ -1,3 +1,4 @@
+import { normalizeEmail } from '@domain/user-text';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function InviteSheet({ ownMembership: { orgId, orgType }, onClose }: Invi
     if (orgType === 'club') await inviteClubMember({ id: orgId, clubInvitationInput: { email, role } }).unwrap();
     else await inviteOfficer({ id: orgId, officerInvitationInput: { email } }).unwrap();
     onClose();
-    showToast({ message: t('clubs.members.invitationSent', { email: email.trim() }) });
+    showToast({ message: t('clubs.members.invitationSent', { email: normalizeEmail(email) }) });
   });
 
   return (
