@@ -144,3 +144,16 @@ test.describe('after closing', { tag: '@acceptance-06' }, () => {
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Entries closed');
   });
 });
+
+test('the Spanish Entries tab holds its label on a 360 px phone', async ({ page }) => {
+  const handler = await createUser();
+  await callApi(handler, 'PATCH /me', { language: 'es' });
+  await page.setViewportSize({ width: 360, height: 780 });
+  await openAs(page, handler, '/entries');
+
+  const tab = page.getByRole('tab', { name: 'Inscripciones' });
+  const tabWidth = await tab.evaluate((element) => element.clientWidth);
+  const labelWidth = await tab.getByText('Inscripciones').evaluate((element) => element.scrollWidth);
+
+  expect(labelWidth).toBeLessThan(tabWidth);
+});

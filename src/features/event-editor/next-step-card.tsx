@@ -86,6 +86,7 @@ function useNextStepAction(event: ManagedEvent, step: NextStep, onAddTrials: () 
     case 'publishStartLists':
       return { label: t('eventEditor.overview.openStartLists'), onPress: () => openWorkspaceTab(id, 'start-lists') };
     case 'followDay':
+    case 'scoreTrials':
       return { label: t('eventEditor.overview.followDay'), onPress: () => router.push(`/events/${id}/day`) };
     case 'publishResults':
     case 'finished':

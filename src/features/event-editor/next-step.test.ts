@@ -11,7 +11,8 @@ it.each<[string, EventStatus, Partial<ManagedTrial>, NextStep['kind']]>([
   ['no entries after closing', 'entries_closed', {}, 'noAcceptedEntries'],
   ['a missing start list', 'entries_closed', { acceptedCount: 5 }, 'generateStartLists'],
   ['an unpublished start list', 'entries_closed', { acceptedCount: 5, startListVersion: 1 }, 'publishStartLists'],
-  ['a partly scored trial', 'running', { ...PUBLISHED_LIST, runCount: 4 }, 'followDay'],
+  ['a published start list', 'entries_closed', PUBLISHED_LIST, 'followDay'],
+  ['a partly scored trial', 'running', { ...PUBLISHED_LIST, runCount: 4 }, 'scoreTrials'],
   ['a fully scored trial', 'running', { ...PUBLISHED_LIST, runCount: 5 }, 'publishResults'],
 ])('returns the next step for %s', (_description, status, trial, expectedKind) => {
   expect(getNextStep(createManagedEvent({ status, trials: [createManagedTrial(trial)] })).kind).toBe(expectedKind);

@@ -11,7 +11,10 @@ export type NextStep =
         | 'finished'
         | 'cancelled';
     }
-  | { kind: 'reviewEntries' | 'generateStartLists' | 'publishStartLists' | 'publishResults'; count: number };
+  | {
+      kind: 'reviewEntries' | 'generateStartLists' | 'publishStartLists' | 'scoreTrials' | 'publishResults';
+      count: number;
+    };
 
 /** Returns the trials that will be run: those that are not cancelled and have an accepted entry. */
 export function getRunnableTrials({ trials }: ManagedEvent): ManagedTrial[] {
@@ -42,6 +45,7 @@ function getCompetitionStep(event: ManagedEvent): NextStep {
     { kind: 'publishResults', count: trials.filter((trial) => trial.runCount >= trial.acceptedCount).length },
     { kind: 'generateStartLists', count: trials.filter((trial) => trial.startListVersion === 0).length },
     { kind: 'publishStartLists', count: trials.filter((trial) => !trial.startListPublished).length },
+    { kind: 'scoreTrials', count: event.status === 'running' ? trials.length : 0 },
   ] as const;
   return candidates.find(({ count }) => count > 0) ?? { kind: trials.length > 0 ? 'followDay' : 'noAcceptedEntries' };
 }
