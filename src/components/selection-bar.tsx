@@ -11,8 +11,8 @@ export function SelectionBar({ label, children }: { label: string; children: Rea
   const { colors } = useTheme();
   useAnnouncement(label);
   return (
-    <Row wrap justify="flex-end" style={[styles.bar, { backgroundColor: colors.textPrimary }]}>
-      <Text variant="bodyStrong" color="background" aria-live="polite" style={styles.label}>
+    <Row wrap justify="flex-end" style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+      <Text variant="bodyStrong" color="onInverseSurface" aria-live="polite" style={styles.label}>
         {label}
       </Text>
       {children}

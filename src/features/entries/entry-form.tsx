@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,6 +18,7 @@ import { Text } from '@/components/text';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRetainedState } from '@/hooks/use-retained-input';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { findRemediableBlocker, getDefaultLevel, isTrialSelectable, listOfferedLevels } from './dog-options';
 import { DogPicker } from './dog-picker';
@@ -38,8 +39,8 @@ interface EntryFormProps extends ScreenFrameProps {
 export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProps }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const [submitEntries] = useSubmitEntriesMutation();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
-  const [chosenLevel, setChosenLevel] = useState<Level | null>(null);
+  const [tickedIds, setTickedIds] = useRetainedState<string[]>('tickedIds', []);
+  const [chosenLevel, setChosenLevel] = useRetainedState<Level | null>('chosenLevel', null);
   const form = useForm({ defaultValues: toParticipantValues(dog) });
   const { isDirty } = useFormState({ control: form.control });
   const confirmDiscard = useDiscardConfirmation();

@@ -1,25 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type EventDetail, useLazyExportEventCalendarQuery } from '@/api/generated';
+import type { EventDetail } from '@/api/generated';
 import { IconButton } from '@/components/icon-button';
-import { useAction } from '@/features/common/use-action';
 import { useShareLink } from '@/features/common/use-share-link';
-import { useLanguage } from '@/hooks/use-language';
 import { useOrganisationRole } from '@/hooks/use-roles';
 import { openTab } from '@/lib/open-tab';
-import { shareFile } from '@/lib/share-file';
+import { useAddToCalendar } from './use-add-to-calendar';
 
 /** The header buttons of the event detail. */
 export function EventActions({ event }: { event: EventDetail }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const shareLink = useShareLink();
   const clubRole = useOrganisationRole(event.clubId);
-  const [exportEventCalendar] = useLazyExportEventCalendarQuery();
-  const addToCalendar = useAction(async () =>
-    shareFile(await exportEventCalendar({ id: event.id, language }).unwrap()),
-  );
+  const addToCalendar = useAddToCalendar(event);
   const isPublic = event.status !== 'draft';
   return (
     <>
@@ -38,7 +32,7 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
           icon="calendar-outline"
           label={t('events.detail.addToCalendar')}
           requiresConnection
-          onPress={addToCalendar.run}
+          onPress={addToCalendar}
         />
       )}
       {isPublic && (

@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import type { CatalogueTrial, EventDetail, ExportedFile, Profile } from '@/api/generated';
+import { openCalendarDialog } from '@/lib/calendar-dialog';
 import { shareFile } from '@/lib/share-file';
 import { waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import { createCatalogueTrial, createEventDetail } from './events.fixtures';
 
+jest.mock('@/lib/calendar-dialog');
 jest.mock('@/lib/share-file');
 
 afterEach(() => jest.restoreAllMocks());
@@ -119,7 +121,24 @@ it('shares the event’s public link', async () => {
   await waitFor(() => expect(JSON.stringify(share.mock.calls)).toContain('https://salto.example/events/event-1'));
 });
 
-it('hands the iCalendar file to the share sheet', async () => {
+it('opens the calendar dialog with the venue, the closing date and the link', async () => {
+  jest.mocked(openCalendarDialog).mockResolvedValue(true);
+  const { event } = await openEvent({ entryCloseLocal: '2099-03-10T23:59' });
+  fireEvent.press(screen.getByRole('button', { name: 'Add to calendar' }));
+
+  await waitFor(() =>
+    expect(openCalendarDialog).toHaveBeenCalledWith({
+      title: event.title,
+      startDate: event.startDate,
+      endDate: event.endDate,
+      location: event.venue,
+      notes: expect.stringMatching(/Closing date: .*10 March.*23:59.*\nhttps:\/\/salto.example\/events\/event-1/),
+    }),
+  );
+});
+
+it('shares the iCalendar file when the calendar dialog is unavailable', async () => {
+  jest.mocked(openCalendarDialog).mockResolvedValue(false);
   const file: ExportedFile = { fileName: 'open.ics', mimeType: 'text/calendar', content: 'BEGIN:VCALENDAR' };
   standIn.setRoute('GET /events/:id/icalendar', file);
   await openEvent();
