@@ -80,6 +80,7 @@ export function JudgeAssistant({ trial, trials }: { trial: JudgingTrial; trials:
               trial={trial}
               nextTrial={getNextTrial(trial, trials)}
               onOpenList={() => setOpenSheet('starters')}
+              onOpenCourse={() => setOpenSheet('course')}
             />
           )}
         </ScrollView>

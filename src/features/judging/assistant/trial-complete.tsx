@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JudgingTrial } from '@/api/generated';
 import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 import { formatTrialName } from '@/features/common/trial-names';
+import { openTab } from '@/lib/open-tab';
 
 const COUNTED_OUTCOMES = [
   { outcome: 'clean', tone: 'success' },
@@ -39,9 +41,10 @@ interface TrialCompleteProps {
   trial: JudgingTrial;
   nextTrial: JudgingTrial | undefined;
   onOpenList: () => void;
+  onOpenCourse: () => void;
 }
 
-export function TrialComplete({ trial, nextTrial, onOpenList }: TrialCompleteProps): ReactNode {
+export function TrialComplete({ trial, nextTrial, onOpenList, onOpenCourse }: TrialCompleteProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column fill justify="center">
@@ -50,14 +53,22 @@ export function TrialComplete({ trial, nextTrial, onOpenList }: TrialCompletePro
         title={t('judging.complete.title')}
         message={t('judging.complete.message', { count: trial.starters.length })}
       />
-      <OutcomeCounts trial={trial} />
+      {trial.sctSeconds === null || trial.mctSeconds === null ? (
+        <Callout
+          tone="warning"
+          message={t('problems.RESULTS_COURSE_TIMES_MISSING')}
+          action={{ label: t('judging.course.prompt'), onPress: onOpenCourse }}
+        />
+      ) : (
+        <OutcomeCounts trial={trial} />
+      )}
       {nextTrial ? (
         <Button
           label={t('judging.complete.nextTrial', { trial: formatTrialName(t, nextTrial) })}
           onPress={() => router.replace(`/trials/${nextTrial.id}/judge`)}
         />
       ) : (
-        <Button label={t('judging.complete.allTrials')} onPress={() => router.dismissTo('/judging')} />
+        <Button label={t('judging.complete.allTrials')} onPress={() => openTab('/judging')} />
       )}
       <Button label={t('judging.complete.review')} icon="list" variant="text" onPress={onOpenList} />
     </Column>
