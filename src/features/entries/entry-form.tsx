@@ -20,7 +20,14 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDiscardConfirmation, useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRetainedState } from '@/hooks/use-retained-input';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { findRemediableBlocker, getDefaultLevel, isTrialSelectable, listOfferedLevels } from './dog-options';
+import { openTab } from '@/lib/open-tab';
+import {
+  findRemediableBlocker,
+  getDefaultLevel,
+  isTrialSelectable,
+  listOfferedLevels,
+  summarizeDog,
+} from './dog-options';
 import { DogPicker } from './dog-picker';
 import { EligibilityCard } from './eligibility-card';
 import { ParticipantFields, toParticipantValues } from './participant-fields';
@@ -92,7 +99,8 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
     />
   );
   const missingInputLabel = t(level === null ? 'entries.form.chooseLevel' : 'entries.form.tickTrials');
-  const footer = dog.trials.length > 0 && (
+  const isFullyEntered = candidateTrials.length === 0 && summarizeDog(dog).readiness === 'entered';
+  const submissionFooter = dog.trials.length > 0 && (
     <>
       {!!blockerText && (
         <Text variant="captionStrong" color="danger" align="center" aria-live="polite">
@@ -111,6 +119,12 @@ export function EntryForm({ options, dog, onChangeDog, onSubmitted, ...frameProp
         onPress={submit}
       />
     </>
+  );
+
+  const footer = isFullyEntered ? (
+    <Button label={t('entries.confirmation.seeEntries')} onPress={() => openTab('/entries')} />
+  ) : (
+    submissionFooter
   );
 
   return (

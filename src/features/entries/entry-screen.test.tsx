@@ -103,6 +103,16 @@ it('keeps the note after a failed submission', async () => {
   expect(screen.getByLabelText('Note to the organiser')).toHaveDisplayValue('Late arrival');
 });
 
+it('leads to My entries when a submission was stored but its response was lost', async () => {
+  await openForm([createDogOption()]);
+  await pressButton('Select all');
+  standIn.setProblem('POST /entries', 503, 'SERVICE_UNAVAILABLE');
+  setOptions([createDogOption({ trials: [createTrialOption({ blockers: ['already_entered'] })] })]);
+  await pressButton(/^Enter Faísca in/);
+
+  expect(await screen.findByRole('button', { name: 'See my entries' })).toBeOnTheScreen();
+});
+
 it('selects the next dog after "Enter another dog"', async () => {
   await openForm([createDogOption(), createDogOption({ id: 'dog-2', name: 'Kira' })]);
   await submitAllTrials();

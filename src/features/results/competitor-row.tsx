@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: 'auto' },
   cell: { width: CELL_WIDTH },
   figures: { minWidth: 44 },
 });
