@@ -55,6 +55,7 @@ export function CodeInput({ hasError, onComplete }: CodeInputProps): ReactNode {
       inputCount={CODE_LENGTH}
       maxLength={MAX_PASTE_LENGTH}
       autoFocus
+      maxFontSizeMultiplier={1.4}
       autoComplete="one-time-code"
       keyboardType="number-pad"
       aria-label={t('auth.codeDigit')}

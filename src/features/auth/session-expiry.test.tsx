@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ADMIN_MEMBERSHIP, createClubWorkspace, createMember } from '@/features/clubs/clubs.fixtures';
+import { createDogOption, createEnteredEvent } from '@/features/entries/entries.fixtures';
+import {
+  createFederationSetup,
+  OFFICER_MEMBERSHIP,
+  RANKING_DEFINITION,
+} from '@/features/federations/federations.fixtures';
 import { signOut } from '@/store/session-thunks';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
@@ -104,5 +110,31 @@ describe('a form in a sheet', () => {
     await pressButton('Invite someone');
 
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ana@salto.example');
+  });
+});
+
+describe('input that is not a single field', () => {
+  it('restores the ticked trials of an entry', async () => {
+    standIn.setRoute('GET /events/:id/entry-options', { event: createEnteredEvent(), dogs: [createDogOption()] });
+    await renderApp('/events/event-1/enter', { user: {} });
+    fireEvent.press((await screen.findAllByRole('checkbox', { name: /Agility/ }))[0]);
+    await submitWithExpiredSession('Enter Faísca in 1 trial', 'POST /entries');
+    await signIn();
+
+    expect(await screen.findByRole('button', { name: 'Enter Faísca in 1 trial' })).toBeOnTheScreen();
+  });
+
+  it('restores a rank added to the ranking rules', async () => {
+    standIn.setRoute('GET /federations/:id/setup', createFederationSetup());
+    standIn.setRoute('GET /federations/:id/ranking-definitions', {
+      items: [{ season: 2027, inheritedFromSeason: null, definition: RANKING_DEFINITION }],
+    });
+    await renderApp('/federations/federation-1/ranking-rules/2027', { user: { memberships: [OFFICER_MEMBERSHIP] } });
+    await pressButton('Add 4th');
+    fireEvent.changeText(await screen.findByLabelText('4th'), '2');
+    await submitWithExpiredSession('Save rules', 'PUT /federations/:id/ranking-definitions/:season');
+    await signIn();
+
+    expect(await screen.findByLabelText('4th')).toHaveDisplayValue('2');
   });
 });

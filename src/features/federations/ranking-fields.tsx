@@ -1,6 +1,6 @@
 import { FEDERATION_LIMITS } from '@domain/federation-limits';
 import type { ReactNode } from 'react';
-import { type Control, useFieldArray } from 'react-hook-form';
+import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -12,6 +12,7 @@ import { TextField } from '@/components/text-field';
 import { SPACING } from '@/constants/theme';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormat } from '@/hooks/use-format';
+import { useRetainedInput } from '@/hooks/use-retained-input';
 import type { RankingValues } from './ranking-values';
 
 const QUALIFICATIONS = ['excellent', 'very_good', 'good', 'not_classified'] as const;
@@ -22,7 +23,11 @@ const POINTS_RANGE = { min: 0, max: FEDERATION_LIMITS.rankingPoints, isInteger: 
 export function RankPointsFields({ control }: { control: Control<RankingValues> }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fields, append, remove } = useFieldArray({ control, name: 'ranks' });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: 'ranks' });
+  const ranks = useWatch({ control, name: 'ranks' });
+  const { defaultValues } = useFormState({ control });
+  const isDirty = ranks.length !== defaultValues?.ranks?.length;
+  useRetainedInput({ name: 'ranks', value: ranks, isDirty, restoreValue: replace });
   return (
     <Section title={t('federations.ranking.pointsByRank')}>
       <View style={styles.grid}>

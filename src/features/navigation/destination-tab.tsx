@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -13,9 +14,10 @@ interface DestinationTabProps {
   name: DestinationName;
   isActive: boolean;
   container: 'sidebar' | 'tabBar';
+  badgeCount?: number;
 }
 
-export function DestinationTab({ name, isActive, container }: DestinationTabProps): ReactNode {
+export function DestinationTab({ name, isActive, container, badgeCount = 0 }: DestinationTabProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openPath = useOpenPath();
@@ -34,6 +36,7 @@ export function DestinationTab({ name, isActive, container }: DestinationTabProp
       <Text color={color} {...LABEL_PROPS[container]}>
         {t(`navigation.destinations.${name}`)}
       </Text>
+      {badgeCount > 0 && <Badge tone="primary" label={String(badgeCount)} />}
     </Touchable>
   );
 }

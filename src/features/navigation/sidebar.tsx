@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
+import { useUnreadNoticeCount } from '@/features/notices/use-unread-notice-count';
 import { useProfile } from '@/hooks/use-profile';
 import { useTheme } from '@/hooks/use-theme';
 import { DestinationTab } from './destination-tab';
@@ -15,6 +16,7 @@ export function Sidebar(): ReactNode {
   const insets = useSafeAreaInsets();
   const tabs = useRoleTabs();
   const activeDestination = useActiveDestination();
+  const unreadNoticeCount = useUnreadNoticeCount();
   const destinations: DestinationName[] = useProfile()
     ? [...tabs.filter((name) => name !== 'settings'), 'rankings', 'notices', 'settings']
     : tabs;
@@ -33,7 +35,13 @@ export function Sidebar(): ReactNode {
       <SidebarRoleSwitcher />
       <Column gap="xs" role="tablist">
         {destinations.map((name) => (
-          <DestinationTab key={name} name={name} isActive={name === activeDestination} container="sidebar" />
+          <DestinationTab
+            key={name}
+            name={name}
+            isActive={name === activeDestination}
+            container="sidebar"
+            badgeCount={name === 'notices' ? unreadNoticeCount : 0}
+          />
         ))}
       </Column>
     </Column>
