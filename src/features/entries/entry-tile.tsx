@@ -44,7 +44,7 @@ export function EntryTile({ entry }: { entry: OwnEntry }): ReactNode {
       <Text variant="captionStrong">{formatTrialName(t, { discipline, level })}</Text>
       <Row gap="xs">
         <Icon name={icon} size={14} color={foreground} />
-        <Text variant="label" color={foreground} style={styles.status}>
+        <Text variant="label" color={foreground} maxFontSizeMultiplier={1.2} style={styles.status}>
           {label}
         </Text>
         {canOpenTrial && <Icon name="chevron-forward" size={14} color={foreground} />}
