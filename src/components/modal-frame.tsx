@@ -40,6 +40,15 @@ export function ModalFrame({
   const isWide = useIsWide();
   const { translateY, dragHandlers } = useDragToClose(onClose);
   const bottomInset = isWide ? 0 : insets.bottom;
+
+  // The subtitle scrolls: fixed under the title, it would leave no room for an input above a short phone's keyboard.
+  const content = (
+    <>
+      {!!subtitle && <Text color="textSecondary">{subtitle}</Text>}
+      {children}
+    </>
+  );
+  const contentStyle = [styles.content, !!subtitle && styles.subtitledContent];
   return (
     <ModalWindow label={title} isStacked={isStacked} onClose={onClose}>
       {/* Focus events bubble through the React tree, and would scroll the `FormScrollView` beneath the window. */}
@@ -77,15 +86,10 @@ export function ModalFrame({
                 </Text>
                 <IconButton icon="close" variant="flat" label={t('common.close')} onPress={onClose} />
               </Row>
-              {!!subtitle && (
-                <Text color="textSecondary" style={styles.subtitle}>
-                  {subtitle}
-                </Text>
-              )}
             </View>
-            {!isScrollable && <View style={[styles.fill, styles.content]}>{children}</View>}
-            {isScrollable && !!children && (
-              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+            {!isScrollable && <View style={[styles.fill, contentStyle]}>{content}</View>}
+            {isScrollable && !!(subtitle || children) && (
+              <FormScrollView contentContainerStyle={contentStyle}>{content}</FormScrollView>
             )}
             {!!footer && (
               <Column gap="sm" style={styles.footer}>
@@ -119,7 +123,7 @@ const styles = StyleSheet.create({
   },
   header: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
   title: { flex: 1, paddingVertical: 9 },
-  subtitle: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  subtitledContent: { paddingTop: 0 },
   footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 });

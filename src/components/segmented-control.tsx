@@ -18,7 +18,6 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, shadows } = useTheme();
   const thumbStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.raised };
-  const isDense = options.length >= 4;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {options.map((option) => {
@@ -31,13 +30,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >
-            <View style={[styles.thumb, isDense && styles.denseThumb, isSelected && thumbStyle]}>
+            <View style={[styles.thumb, isSelected && thumbStyle]}>
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={isDense ? 1.1 : 1.3}
-                style={!isDense && styles.largeLabel}
+                maxFontSizeMultiplier={options.length > 2 ? 1.1 : 1.3}
+                style={options.length < 4 && styles.largeLabel}
               >
                 {option.label}
               </Text>
@@ -53,7 +52,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.full, paddingHorizontal: SPACING.xs },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
   pressed: { opacity: 0.6 },
-  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.full, paddingHorizontal: SPACING.sm },
-  denseThumb: { paddingHorizontal: SPACING.xs },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.full, paddingHorizontal: SPACING.xs },
   largeLabel: { fontSize: 14 },
 });

@@ -1,6 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { Modal, Platform, TextInput } from 'react-native';
+import { Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { AppProviders } from '@/app-providers';
 import { launchStore, standIn } from '../../dev/testing/render-app';
 import { Sheet } from './sheet';
@@ -16,7 +16,7 @@ async function renderSheet({ hasChanges, children }: { hasChanges?: boolean; chi
   const store = await launchStore();
   render(
     <AppProviders dependencies={{ appUrl: 'https://salto.example', apiUrl: standIn.url }} store={store}>
-      <Sheet title="Reason" hasChanges={hasChanges} onClose={closeSheet}>
+      <Sheet title="Reason" subtitle="The handler sees it." hasChanges={hasChanges} onClose={closeSheet}>
         {children}
       </Sheet>
     </AppProviders>,
@@ -89,3 +89,9 @@ if (Platform.OS === 'ios') {
     expect(coveredInput.blur).toHaveBeenCalled();
   });
 }
+
+it('scrolls the subtitle with the content', async () => {
+  await renderSheet();
+
+  expect(within(screen.UNSAFE_getByType(ScrollView)).getByText('The handler sees it.')).toBeOnTheScreen();
+});

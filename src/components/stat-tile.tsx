@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Tone, TONES } from '@/constants/theme';
+import { SPACING, type Tone, TONES } from '@/constants/theme';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -12,15 +12,17 @@ interface StatTileProps {
   label?: string;
   icon?: IconName;
   tone?: Tone;
+  /** The tile's share of the row's width. */
+  flex?: number;
   onPress?: () => void;
 }
 
 /** A card with one large figure. Put tiles in a `Row` with `align="stretch"`. */
-export function StatTile({ value, caption, label, icon, tone = 'plain', onPress }: StatTileProps): ReactNode {
+export function StatTile({ value, caption, label, icon, tone = 'plain', flex = 1, onPress }: StatTileProps): ReactNode {
   const { foreground } = TONES[tone];
   const secondaryColor = tone === 'plain' ? 'textSecondary' : foreground;
   return (
-    <Card tone={tone} onPress={onPress} style={styles.tile}>
+    <Card tone={tone} onPress={onPress} style={[styles.tile, { flex }]}>
       {!!label && (
         <Row gap="xs">
           {icon && <Icon name={icon} size={16} color={tone === 'plain' ? 'primary' : foreground} />}
@@ -32,11 +34,11 @@ export function StatTile({ value, caption, label, icon, tone = 'plain', onPress 
       <Text variant={label ? 'largeTitle' : 'title'} color={foreground}>
         {value}
       </Text>
-      <Text variant="caption" color={secondaryColor}>
+      <Text variant="caption" color={secondaryColor} maxFontSizeMultiplier={1.15}>
         {caption}
       </Text>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2 }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({ tile: { gap: 2, paddingHorizontal: SPACING.md }, label: { flexShrink: 1 } });

@@ -1,7 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { type ManagedEvent, useGetManagedEventQuery } from '@/api/generated';
 import { Callout } from '@/components/callout';
 import { Row, SplitLayout } from '@/components/layout';
@@ -42,13 +41,12 @@ function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
         caption={t('eventEditor.overview.dogs', { count: event.dogCount })}
         onPress={() => openWorkspaceTab(event.id, 'entries')}
       />
-      <Row align="stretch" style={styles.entriesTile}>
-        <StatTile
-          value={format.number(entryCount)}
-          caption={t('eventEditor.overview.entries', { count: entryCount })}
-          onPress={() => openWorkspaceTab(event.id, 'entries')}
-        />
-      </Row>
+      <StatTile
+        flex={1.5}
+        value={format.number(entryCount)}
+        caption={t('eventEditor.overview.entries', { count: entryCount })}
+        onPress={() => openWorkspaceTab(event.id, 'entries')}
+      />
     </Row>
   );
 }
@@ -120,4 +118,3 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
 }
 
 // Its caption is the longest of the three, and must not break inside the word on a narrow phone.
-const styles = StyleSheet.create({ entriesTile: { flex: 1, minWidth: 124 } });

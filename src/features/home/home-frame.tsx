@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { type QueryResult, QueryView } from '@/features/common/query-view';
 import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
@@ -43,10 +42,10 @@ export function HomeFrame<Data>({ query, subtitle, children }: HomeFrameProps<Da
       subtitle={subtitle}
       topBar={
         hasRoleSwitcher && (
-          <Row justify="space-between">
-            <View>
+          <Row>
+            <Column fill align="flex-start">
               <RoleSwitcherChip />
-            </View>
+            </Column>
             <NoticesButton />
           </Row>
         )

@@ -21,7 +21,7 @@ function PodiumStep({ row }: { row: CompetitorTableRow }): ReactNode {
       <Text variant="bodyStrong" align="center" numberOfLines={1} style={styles.name}>
         {row.dogName}
       </Text>
-      <Text variant="caption" align="center" numberOfLines={1}>
+      <Text variant="caption" align="center" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {row.figures.join(' · ')}
       </Text>
       <View

@@ -95,6 +95,6 @@ export function RunFigures({ trial, result }: { trial: TrialOverview; result: Tr
 }
 
 const styles = StyleSheet.create({
-  outcome: { flexGrow: 1, flexShrink: 1 },
+  outcome: { flexShrink: 1, marginRight: 'auto' },
   tile: { flex: 1, padding: SPACING.md, borderRadius: RADII.md },
 });
