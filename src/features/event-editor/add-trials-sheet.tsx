@@ -26,27 +26,21 @@ export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClos
   const fields = useTrialFields(event);
   const [createTrials] = useCreateTrialsMutation();
   const initialValues = { ...toTrialFormValues([], format), ring: '1', judge: NO_JUDGE };
-  const {
-    form,
-    isDirty,
-    baseRecord: baseEvent,
-    conflictingNames,
-    handleStaleError,
-  } = useRecordForm(event, () => initialValues);
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(event, () => initialValues);
 
-  const dayOptions = getEventDayOptions(baseEvent, format);
+  const dayOptions = getEventDayOptions(baseRecord, format);
   const [selection, setSelection] = useState<TrialSelection>({
     dates: dayOptions.map((option) => option.value),
     disciplines: [...DISCIPLINES],
     levels: [...LEVELS],
     sizeCategories: [...SIZE_CATEGORIES],
   });
-  const activeTrials = baseEvent.trials.filter((trial) => trial.cancellationReason === null);
+  const activeTrials = baseRecord.trials.filter((trial) => trial.cancellationReason === null);
   const newCount = getNewSlots(selection, activeTrials).length;
   const existingCount = getNewSlots(selection, []).length - newCount;
 
   async function addTrials(values: TrialFormValues): Promise<void> {
-    const trialBatch = { ...toTrialChanges(initialValues, values), ...selection, version: baseEvent.version };
+    const trialBatch = { ...toTrialChanges(initialValues, values), ...selection, version: baseRecord.version };
     await createTrials({ id: event.id, trialBatch }).unwrap();
     onClose();
     showToast({ message: t('eventEditor.trials.added', { count: newCount }) });

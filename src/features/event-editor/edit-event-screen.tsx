@@ -56,13 +56,7 @@ function describeFields(t: TFunction, event: ManagedEvent): Record<keyof EventFi
 function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
   const [updateEvent] = useUpdateEventMutation();
-  const {
-    form,
-    isDirty,
-    baseRecord: baseEvent,
-    conflictingNames,
-    handleStaleError,
-  } = useRecordForm(event, toEventFields);
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(event, toEventFields);
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeScreen(): void {
@@ -72,7 +66,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
   async function confirmHandlerNotice(fields: EventFields): Promise<boolean> {
     const isNoticeSent =
       event.handlerCount > 0 &&
-      (['startDate', 'endDate', 'venue'] as const).some((name) => fields[name] !== baseEvent[name]);
+      (['startDate', 'endDate', 'venue'] as const).some((name) => fields[name] !== baseRecord[name]);
     if (!isNoticeSent) return true;
     return requestConfirmation({
       title: t('eventEditor.form.noticeTitle'),
@@ -83,7 +77,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
 
   async function saveEvent(fields: EventFields): Promise<void> {
     if (!(await confirmHandlerNotice(fields))) return;
-    await updateEvent({ id: event.id, eventUpdate: { ...fields, version: baseEvent.version } }).unwrap();
+    await updateEvent({ id: event.id, eventUpdate: { ...fields, version: baseRecord.version } }).unwrap();
     disableDiscardGuard();
     showToast({ message: t('common.saved') });
     closeScreen();
@@ -100,7 +94,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
       onBack={closeScreen}
       footer={
         <>
-          <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseEvent)[name]} />
+          <ConflictCallout names={conflictingNames} describeField={(name) => describeFields(t, baseRecord)[name]} />
           <Button
             label={t('common.save')}
             requiresConnection
@@ -112,7 +106,7 @@ function EditEventForm({ event }: { event: ManagedEvent }): ReactNode {
       }
     >
       {!isEditable && <Callout tone="warning" message={t('eventEditor.form.notEditable')} />}
-      <EventFormFields form={form} status={baseEvent.status} />
+      <EventFormFields form={form} status={baseRecord.status} />
     </Screen>
   );
 }

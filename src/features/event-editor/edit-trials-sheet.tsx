@@ -41,15 +41,11 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
   const [updateTrials] = useUpdateTrialsMutation();
   const selectTrials = ({ trials }: ManagedEvent): ManagedTrial[] =>
     trials.filter((trial) => trialIds.includes(trial.id));
-  const {
-    form,
-    isDirty,
-    baseRecord: baseEvent,
-    conflictingNames,
-    handleStaleError,
-  } = useRecordForm(event, (version) => toTrialFormValues(selectTrials(version), format));
+  const { form, isDirty, baseRecord, conflictingNames, handleStaleError } = useRecordForm(event, (version) =>
+    toTrialFormValues(selectTrials(version), format),
+  );
 
-  const trials = selectTrials(baseEvent);
+  const trials = selectTrials(baseRecord);
   const baseValues = toTrialFormValues(trials, format);
   const mixedNames = getMixedFieldNames(trials, format);
   const clearableNames = CLEARABLE_FIELD_NAMES.filter((name) => mixedNames.includes(name));
@@ -64,7 +60,7 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
       ...clearedValues,
       ...toTrialChanges(baseValues, values),
       trialIds,
-      version: baseEvent.version,
+      version: baseRecord.version,
     };
     await updateTrials({ id: event.id, trialsUpdate }).unwrap();
     onClose();

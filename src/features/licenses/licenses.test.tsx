@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OwnLicense, OwnMembership, RegisteredLicense, RegisteredLicensePage } from '@/api/generated';
 import { createOwnDog } from '@/features/dogs/dogs.fixtures';
+import { createClubAffiliation } from '@/features/federations/federations.fixtures';
 import { shareFile } from '@/lib/share-file';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
@@ -184,6 +185,14 @@ describe('officer', () => {
     await pressButton('Approve 1 license');
 
     expect((await waitForRequest(APPROVAL_ROUTE)).body).toEqual({ licenseIds: ['license-2'] });
+  });
+
+  it('opens on the affiliation requests when no license is pending', async () => {
+    standIn.setRoute('GET /federations/:id/affiliations', { items: [createClubAffiliation()] });
+
+    await renderAsOfficer('/queue', []);
+
+    expect(await screen.findByRole('button', { name: 'Approve Clube do Douro' })).toBeOnTheScreen();
   });
 
   it('reloads the queue when another officer decided first', async () => {

@@ -39,7 +39,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
   const isWide = useIsWide();
   const { width: windowWidth } = useWindowDimensions();
   const affiliationsQuery = useListAffiliationsQuery({ id: federationId, status: 'pending' });
-  const [section, setSection] = useState<'licenses' | 'affiliations'>('licenses');
+  const [chosenSection, setChosenSection] = useState<'licenses' | 'affiliations' | null>(null);
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
@@ -62,6 +62,8 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
   const hasSections = affiliationCount > 0 && !hasAside;
   const page = getQueryData(list);
   const licenses: RegisteredLicense[] = page ? list.items : [];
+  const hasNoLicenses = page?.totalCount === 0 && !search && !list.isStale;
+  const section = chosenSection ?? (hasNoLicenses ? 'affiliations' : 'licenses');
   const seasonStartMonth = page?.seasonStartMonth ?? 1;
   // Decided and filtered-out requests leave the selection with the list.
   const selection = licenses.filter(({ id }) => selectedIds.includes(id));
@@ -87,7 +89,9 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
       <IconButton {...registerAction} />
     ),
     onRefresh: refetchRequests,
-    toolbar: hasSections && <SegmentedControl options={[...sectionOptions]} value={section} onChange={setSection} />,
+    toolbar: hasSections && (
+      <SegmentedControl options={[...sectionOptions]} value={section} onChange={setChosenSection} />
+    ),
   };
 
   if (hasSections && section === 'affiliations') {
