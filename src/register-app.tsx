@@ -5,11 +5,13 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { AppProviders } from '@/app-providers';
 import type { AppDependencies } from '@/lib/dependencies';
+import { preloadFonts } from '@/lib/preload-fonts';
 import { createAppStore } from '@/store/create-store';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function registerApp(dependencies: AppDependencies): void {
+  preloadFonts();
   const store = createAppStore(dependencies.apiUrl);
 
   function AppRoot(): ReactNode {

@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { DateTile } from './date-tile';
 import { getDisplayStatus } from './display-status';
-import { useOpenEvent } from './event-preview';
+import { openEvent } from './event-preview';
 
 function formatLevels(t: TFunction, levels: Level[]): string | undefined {
   const [first] = levels;
@@ -46,7 +46,6 @@ export function EventCard({ event }: { event: CatalogueEvent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const openEvent = useOpenEvent();
   const status = getDisplayStatus(event, now);
 
   function getStripNote(): { icon: IconName; label: string } {

@@ -1,7 +1,3 @@
-import { Fredoka_600SemiBold } from '@expo-google-fonts/fredoka/600SemiBold';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -11,6 +7,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetProfileQuery } from '@/api/generated';
 import { OverlayHost } from '@/components/overlay-host';
+import { FONT_SOURCES } from '@/constants/font-sources';
 import { THEMES } from '@/constants/theme';
 import { useSessionExpiry } from '@/features/auth/use-session-expiry';
 import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
@@ -20,9 +17,6 @@ import { ThemeContext, useSystemTheme } from '@/hooks/use-theme';
 import { watchReducedMotion } from '@/lib/animation';
 import { useAppSelector } from '@/store/hooks';
 import { Sidebar } from './sidebar';
-
-// The icon font is listed too: on the web, adding a font later reloads the others and renders every icon twice.
-const FONT_SOURCES = { Fredoka_600SemiBold, Nunito_600SemiBold, Nunito_800ExtraBold, ...Ionicons.font };
 
 /** Runs the app-wide effects, and surrounds the navigator with the theme, the sidebar and the overlays. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {

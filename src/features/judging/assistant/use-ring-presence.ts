@@ -3,8 +3,10 @@ import { useEffect } from 'react';
 import { api } from '@/api/generated';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMutedConnectionToast } from '@/hooks/use-muted-connection-toast';
-import { runAfterFrame } from '@/lib/run-after-frame';
 import { useAppDispatch } from '@/store/hooks';
+
+/** The request waits, so that it does not delay the frame that shows the dog. */
+const REQUEST_DELAY_MS = 100;
 
 /** Keeps the screen on, and tells the server which dog is open so that followers see it running. */
 export function useRingPresence(trialId: string, runningEntryId: string | null): void {
@@ -22,6 +24,10 @@ export function useRingPresence(trialId: string, runningEntryId: string | null):
   useEffect(() => {
     if (isOffline || runningEntryId === null) return;
     const request = { id: trialId, openEntry: { entryId: runningEntryId } };
-    return runAfterFrame(() => void dispatch(api.endpoints.setOpenEntry.initiate(request, { track: false })));
+    const timeoutId = setTimeout(
+      () => void dispatch(api.endpoints.setOpenEntry.initiate(request, { track: false })),
+      REQUEST_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
   }, [dispatch, isOffline, runningEntryId, trialId]);
 }

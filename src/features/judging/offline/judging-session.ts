@@ -47,7 +47,8 @@ export class JudgingSession {
   /** Resolves once `confirmations` are stored on the device; the upload continues in the background. */
   async confirm(confirmations: Confirmation[]): Promise<void> {
     await this.queue.add(confirmations);
-    void this.sync();
+    // In a task of its own, the upload does not delay rendering the next dog.
+    setTimeout(() => void this.sync());
   }
 
   async retry(uploadIds: string[]): Promise<void> {
