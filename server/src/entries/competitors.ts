@@ -21,9 +21,9 @@ export async function loadCompetitors(
   const competitors = await manager.sql<Competitor[]>`
     SELECT participants.id AS "participantId", participants.bib, dogs.name AS "dogName", dogs.breed,
       users.id AS "handlerId", ${() => HANDLER_NAME_SQL} AS "handlerName", participants.is_in_heat AS "isInHeat"
-    FROM participants
+    FROM unnest(${[...new Set(participantIds)]}::uuid[]) AS selected(id)
+    JOIN participants USING (id)
     JOIN dogs ON dogs.id = participants.dog_id
-    JOIN users ON users.id = dogs.owner_id
-    WHERE participants.id = ANY(${[...new Set(participantIds)]}::uuid[])`;
+    JOIN users ON users.id = dogs.owner_id`;
   return new Map(competitors.map((competitor) => [competitor.participantId, competitor]));
 }

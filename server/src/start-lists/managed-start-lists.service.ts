@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, MoreThan } from 'typeorm';
+import { DataSource } from 'typeorm';
+import { loadCompetitors } from '../entries/competitors.js';
 import { Event } from '../events/event.entity.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
@@ -29,14 +30,26 @@ export class ManagedStartListsService {
     const event = await manager.findOneByOrFail(Event, { id: eventId });
     await this.accessService.assertPermission(userId, event.clubId, 'events:manage');
 
-    const trials = await manager.find(Trial, {
-      select: { id: true },
-      where: { eventId, startListVersion: MoreThan(0), ...(trialId && { id: trialId }) },
-    });
-    const startOrders = await findStartOrders(
+    // A join with start_positions would look up each entry by its id, which doubles the time for a large event.
+    const lists = await manager.sql<{ trialId: string; participantIds: string[] }[]>`
+      SELECT id AS "trialId", to_json(ARRAY(
+        SELECT participant_id FROM entries
+        WHERE trial_id = trials.id AND status = 'accepted'
+        ORDER BY array_position(ARRAY(
+          SELECT entry_id FROM start_positions WHERE trial_id = trials.id ORDER BY "order"
+        ), entries.id)
+      )) AS "participantIds"
+      FROM trials
+      WHERE event_id = ${eventId} AND start_list_version > 0 AND id = coalesce(${trialId ?? null}, id)`;
+    const competitors = await loadCompetitors(
       manager,
-      trials.map((trial) => trial.id),
+      lists.flatMap((list) => list.participantIds),
     );
-    return { items: Array.from(startOrders, ([id, starters]) => ({ trialId: id, starters })) };
+    return {
+      items: lists.map((list) => ({
+        trialId: list.trialId,
+        starters: list.participantIds.map((id) => competitors.get(id)!),
+      })),
+    };
   }
 }
