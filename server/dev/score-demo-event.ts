@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { toLocalDate } from '../src/common/time-zones.js';
 import { parseConfiguration } from '../src/configuration/configuration.js';
 import { createApplication } from '../src/create-application.js';
+import { isEventUpcoming } from '../src/events/event-status.js';
 import { Event } from '../src/events/event.entity.js';
 import { AccessService } from '../src/memberships/access.service.js';
 import { getTrialProgress, type SheetEntry, type TrialSheet } from '../src/results/trial-sheet.js';
@@ -26,7 +27,7 @@ interface NextRun {
 
 async function getDemoEvent(manager: EntityManager): Promise<Event> {
   const events = await manager.findBy(Event, { status: 'running' });
-  const event = events.find(({ endDate, timeZone }) => endDate >= toLocalDate(new Date(), timeZone));
+  const event = events.find((candidate) => isEventUpcoming(candidate, new Date()));
   if (!event) throw new Error('No event is running today. Run `npm run dev:reset` to recreate the demo data.');
   return event;
 }

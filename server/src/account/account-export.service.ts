@@ -3,7 +3,7 @@ import { DataSource } from 'typeorm';
 import { Session } from '../auth/session.entity.js';
 import { Clock } from '../common/clock.js';
 import type { ExportedFile, Language } from '../common/common.schemas.js';
-import { createFileName } from '../common/csv.js';
+import { createFileName } from '../common/file-name.js';
 import { DogPhoto } from '../dogs/dog-photo.entity.js';
 import { HealthRecord } from '../dogs/health-record.entity.js';
 import { listOwnDogs } from '../dogs/own-dog.js';

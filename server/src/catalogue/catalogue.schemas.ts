@@ -5,7 +5,7 @@ import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.j
 import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 
 /** A query parameter whose only effect is to narrow the list when it is `true`. */
-const switchSchema = z.enum(['true', 'false']).optional();
+const flagSchema = z.enum(['true', 'false']).optional();
 
 const eventFiltersSchema = z.object({
   search: lineSchema.optional().describe('Every word must occur in the title, the venue or the club name.'),
@@ -13,9 +13,9 @@ const eventFiltersSchema = z.object({
   clubId: idSchema.optional(),
   region: lineSchema.optional(),
   level: z.coerce.number().int().min(1).max(3).optional(),
-  entriesOpen: switchSchema,
-  forMyDogs: switchSchema.describe("Events with a trial that matches the size and license of one of the user's dogs."),
-  following: switchSchema,
+  entriesOpen: flagSchema,
+  forMyDogs: flagSchema.describe("Events with a trial that matches the size and license of one of the user's dogs."),
+  following: flagSchema,
 });
 export type EventFilters = z.output<typeof eventFiltersSchema>;
 
@@ -40,7 +40,7 @@ export const eventDaysQuerySchema = eventFiltersSchema.extend({
 });
 export type EventDaysQuery = z.output<typeof eventDaysQuerySchema>;
 
-const catalogueEventSchema = z
+export const catalogueEventSchema = z
   .object({
     id: idSchema,
     title: z.string(),

@@ -82,7 +82,7 @@ export class EventDetailService {
     return trials.map((trial) =>
       Object.assign(trial, {
         judgeName: getJudgeName(trial),
-        entryCount: entryCounts.get(trial.id)?.activeCount ?? 0,
+        entryCount: entryCounts.get(trial.id)!.activeCount,
       }),
     );
   }

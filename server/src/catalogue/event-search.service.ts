@@ -1,10 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { eachDayOfInterval, endOfMonth, format, parseISO } from 'date-fns';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
 import { Clock } from '../common/clock.js';
-import { dateSchema, idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import { readPage } from '../common/pagination.js';
 import type { Event } from '../events/event.entity.js';
 import { loadCatalogueEvents } from './catalogue-events.js';
 import type {
@@ -15,8 +13,6 @@ import type {
   EventRegionList,
 } from './catalogue.schemas.js';
 import { createEventQuery, type EventQueryBuilder, filterByDates, filterByPeriod } from './event-filters.js';
-
-const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
 function listMonthDates(month: string): string[] {
   const start = parseISO(month);
@@ -47,7 +43,7 @@ export class EventSearchService {
   ) {}
 
   async listEvents(userId: string | null, listQuery: EventListQuery): Promise<CatalogueEventPage> {
-    const { dateFrom, dateTo, cursor, limit } = listQuery;
+    const { dateFrom, dateTo } = listQuery;
     const { manager } = this.dataSource;
     const now = this.clock.now();
     const period = listQuery.period ?? (dateFrom || dateTo ? null : 'upcoming');
@@ -56,16 +52,7 @@ export class EventSearchService {
     filterByDates(matchQuery, dateFrom, dateTo);
     if (period) filterByPeriod(matchQuery, period, now);
 
-    const [direction, comparison] = period === 'past' ? (['DESC', '<'] as const) : (['ASC', '>'] as const);
-    const pageQuery = matchQuery.clone().orderBy('event.startDate', direction).addOrderBy('event.id', direction);
-    if (cursor) {
-      const [cursorDate, cursorId] = parseCursor(cursor, sortKeySchema);
-      pageQuery.andWhere(`(event.start_date, event.id) ${comparison} (:cursorDate, :cursorId)`, {
-        cursorDate,
-        cursorId,
-      });
-    }
-    const page = createPage(await pageQuery.limit(limit + 1).getMany(), limit, (event) => [event.startDate, event.id]);
+    const page = await readPage(matchQuery.clone(), 'startDate', period === 'past' ? 'DESC' : 'ASC', listQuery);
 
     const [items, monthCounts] = await Promise.all([
       loadCatalogueEvents(manager, page.items, userId, now),

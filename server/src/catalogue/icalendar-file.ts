@@ -1,6 +1,6 @@
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import type { ExportedFile, Language } from '../common/common.schemas.js';
-import { createFileName } from '../common/csv.js';
+import { createFileName } from '../common/file-name.js';
 import { addCalendarDays } from '../common/time-zones.js';
 import { getTranslator, LOCALE_TAGS } from '../i18n/translator.js';
 import type { EventDetail } from './catalogue.schemas.js';

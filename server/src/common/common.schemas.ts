@@ -20,6 +20,11 @@ export const idSchema = z.uuid().toLowerCase();
 /** A calendar date, `yyyy-MM-dd`, in a range that excludes mistyped years. */
 export const dateSchema = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
 
+export const seasonSchema = z.int().min(1900).max(2200);
+
+/** A season in a path or a query string. */
+export const seasonParamSchema = z.coerce.number().int().min(1900).max(2200);
+
 /** A response field that a service supplies as a `Date` and the client receives as an ISO 8601 string. */
 export const instantSchema = z
   .date()

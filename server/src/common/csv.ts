@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import type { ExportedFile, Language } from './common.schemas.js';
+import { createFileName } from './file-name.js';
 
 export type CsvCell = string | number | null;
 
@@ -15,10 +16,4 @@ export function createCsvFile(title: string, language: Language, rows: CsvCell[]
     cast: { number: (value) => (usesDecimalComma ? String(value).replace('.', ',') : String(value)) },
   });
   return { fileName: createFileName(title, 'csv'), mimeType: 'text/csv', content };
-}
-
-/** Reduces `title` to letters, digits and hyphens, which every file system accepts. */
-export function createFileName(title: string, extension: string): string {
-  const words = title.match(/[\p{L}\p{N}]+/gu) ?? ['salto'];
-  return `${Array.from(words.join('-').toLowerCase()).slice(0, 60).join('')}.${extension}`;
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { catalogueEventPageSchema } from '../catalogue/catalogue.schemas.js';
+import { catalogueEventSchema } from '../catalogue/catalogue.schemas.js';
 import { AFFILIATION_STATUSES } from '../clubs/club.entity.js';
 import { idSchema, instantSchema } from '../common/common.schemas.js';
 import { ownDogSchema } from '../dogs/dogs.schemas.js';
 import { rankingPositionSchema } from '../rankings/rankings.schemas.js';
 import { ownRunSchema } from '../results/results.schemas.js';
 
-const eventListSchema = catalogueEventPageSchema.shape.items;
+const eventListSchema = z.array(catalogueEventSchema);
 
 export const nextRunListSchema = z.object({ items: z.array(ownRunSchema) }).meta({ id: 'NextRunList' });
 export type NextRunList = z.input<typeof nextRunListSchema>;

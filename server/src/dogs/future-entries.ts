@@ -1,16 +1,14 @@
 import type { EntityManager } from 'typeorm';
 
 export interface FutureEntry {
-  id: string;
   dogId: string;
   trialId: string;
-  eventId: string;
 }
 
 /** Lists the submitted or accepted entries of `dogIds` that have no run and whose trial day has not ended at the venue. */
 export function listFutureEntries(manager: EntityManager, dogIds: string[], now: Date): Promise<FutureEntry[]> {
   return manager.sql`
-    SELECT entry.id, entry.dog_id AS "dogId", entry.trial_id AS "trialId", trial.event_id AS "eventId"
+    SELECT entry.dog_id AS "dogId", entry.trial_id AS "trialId"
     FROM entries entry
     JOIN trials trial ON trial.id = entry.trial_id
     JOIN events event ON event.id = trial.event_id

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
-import { z } from 'zod';
+import { filterByPeriod } from '../catalogue/event-filters.js';
 import { Clock } from '../common/clock.js';
-import { dateSchema, idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import { readPage } from '../common/pagination.js';
 import { getPhotoUrl } from '../dogs/photo-url.js';
 import { isEntryActive } from '../domain/entry-status.js';
 import { Event } from '../events/event.entity.js';
@@ -18,7 +17,9 @@ import { IS_PARTICIPANT_LISTED_SQL } from './listed-participant.js';
 import { Participant } from './participant.entity.js';
 import { TRIAL_ORDER } from './trial-order.js';
 
-const sortKeySchema = z.tuple([dateSchema, idSchema]);
+const HAS_LISTED_OWN_DOG = `event.id IN (
+  SELECT participants.event_id FROM participants JOIN dogs ON dogs.id = participants.dog_id
+  WHERE dogs.owner_id = :userId AND ${IS_PARTICIPANT_LISTED_SQL})`;
 
 /** Reads a handler's entries, grouped by event and dog. */
 @Injectable()
@@ -28,9 +29,15 @@ export class OwnEntriesService {
     private readonly clock: Clock,
   ) {}
 
-  async listOwnEntries(userId: string, query: OwnEntriesQuery): Promise<OwnEntriesPage> {
+  /** Lists upcoming events earliest first, and past ones latest first. */
+  async listOwnEntries(userId: string, { period, ...pageQuery }: OwnEntriesQuery): Promise<OwnEntriesPage> {
     const now = this.clock.now();
-    const page = createPage(await this.findEvents(userId, query), query.limit, (event) => [event.startDate, event.id]);
+    const query = this.dataSource.manager
+      .createQueryBuilder(Event, 'event')
+      .innerJoinAndSelect('event.federation', 'federation')
+      .where(HAS_LISTED_OWN_DOG, { userId });
+    filterByPeriod(query, period, now);
+    const page = await readPage(query, 'startDate', period === 'upcoming' ? 'ASC' : 'DESC', pageQuery);
     const participants = await this.loadParticipants(this.dataSource.manager, userId, page.items);
     return {
       nextCursor: page.nextCursor,
@@ -86,32 +93,5 @@ export class OwnEntriesService {
           }),
       };
     });
-  }
-
-  /** Returns `limit + 1` events: upcoming ones soonest first, past ones latest first. */
-  private findEvents(userId: string, { period, cursor, limit }: OwnEntriesQuery): Promise<Event[]> {
-    const isUpcoming = period === 'upcoming';
-    const direction = isUpcoming ? 'ASC' : 'DESC';
-    const query = this.dataSource.manager
-      .createQueryBuilder(Event, 'event')
-      .innerJoinAndSelect('event.federation', 'federation')
-      .where(
-        `event.id IN (
-          SELECT participants.event_id FROM participants JOIN dogs ON dogs.id = participants.dog_id
-          WHERE dogs.owner_id = :userId AND ${IS_PARTICIPANT_LISTED_SQL}
-        )`,
-        { userId },
-      )
-      .andWhere('(event.end_date >= (CAST(:now AS timestamptz) AT TIME ZONE event.time_zone)::date) = :isUpcoming', {
-        now: this.clock.now(),
-        isUpcoming,
-      })
-      .orderBy({ 'event.startDate': direction, 'event.id': direction })
-      .limit(limit + 1);
-    if (cursor) {
-      const [startDate, id] = parseCursor(cursor, sortKeySchema);
-      query.andWhere(`(event.start_date, event.id) ${isUpcoming ? '>' : '<'} (:startDate, :id)`, { startDate, id });
-    }
-    return query.getMany();
   }
 }

@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
 import { Clock } from '../common/clock.js';
-import { dateSchema, idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import { readPage } from '../common/pagination.js';
 import { toLocalDateTime } from '../common/time-zones.js';
 import { AccessService } from '../memberships/access.service.js';
 import { getEventStatus } from './event-status.js';
@@ -27,6 +25,8 @@ interface EventCounts {
   acceptedCount: number;
   reviewableCount: number;
 }
+
+const EMPTY_COUNTS: EventCounts = { trialCount: 0, submittedCount: 0, acceptedCount: 0, reviewableCount: 0 };
 
 /** Reads events as their organisers see them. */
 @Injectable()
@@ -70,30 +70,18 @@ export class ManagedEventsService {
   async listClubEvents(userId: string, clubId: string, query: ClubEventsQuery): Promise<ClubEventPage> {
     await this.accessService.assertPermission(userId, clubId, 'events:manage');
 
-    const isAscending = query.group === 'active' || query.group === 'draft';
-    const direction = isAscending ? 'ASC' : 'DESC';
+    const direction = query.group === 'active' || query.group === 'draft' ? 'ASC' : 'DESC';
     const builder = this.dataSource.manager
       .createQueryBuilder(Event, 'event')
       .where('event.clubId = :clubId', { clubId })
-      .andWhere('event.status = ANY(:statuses)', { statuses: GROUP_STATUSES[query.group] })
-      .orderBy({ 'event.startDate': direction, 'event.id': direction })
-      .limit(query.limit + 1);
-    if (query.cursor) {
-      const [startDate, id] = parseCursor(query.cursor, z.tuple([dateSchema, idSchema]));
-      builder.andWhere(`(event.startDate, event.id) ${isAscending ? '>' : '<'} (:startDate, :id)`, { startDate, id });
-    }
-    const page = createPage(await builder.getMany(), query.limit, (event) => [event.startDate, event.id]);
+      .andWhere('event.status = ANY(:statuses)', { statuses: GROUP_STATUSES[query.group] });
+    const page = await readPage(builder, 'startDate', direction, query);
     const countsByEventId = await this.countTrialsAndEntries(page.items.map((event) => event.id));
 
     return {
       items: page.items.map((event) => ({
         ...event,
-        ...(countsByEventId.get(event.id) ?? {
-          trialCount: 0,
-          submittedCount: 0,
-          acceptedCount: 0,
-          reviewableCount: 0,
-        }),
+        ...(countsByEventId.get(event.id) ?? EMPTY_COUNTS),
         status: getEventStatus(event, this.clock.now()),
         entryCloseLocal: toLocalDateTime(event.entryClose, event.timeZone),
       })),

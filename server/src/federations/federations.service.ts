@@ -50,7 +50,7 @@ export class FederationsService {
     private readonly accessService: AccessService,
   ) {}
 
-  /** Creates a federation with the default competition model and ranking definition. No route calls it. */
+  /** The operator's command. Creates a federation with the default competition model and ranking definition. */
   createFederation(values: NewFederation, competitionModelName: string): Promise<Federation> {
     return this.dataSource.transaction(async (manager) => {
       const federation = await manager.save(manager.create(Federation, values));

@@ -1,12 +1,12 @@
 import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
 import { CurrentUserId } from '../auth/auth.decorators.js';
+import { seasonParamSchema } from '../common/common.schemas.js';
 import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
 import {
   type RankingDefinitionList,
   rankingDefinitionListSchema,
   type RankingDefinitionUpdate,
   rankingDefinitionUpdateSchema,
-  seasonParamSchema,
 } from './ranking-definitions.schemas.js';
 import { RankingDefinitionsService } from './ranking-definitions.service.js';
 

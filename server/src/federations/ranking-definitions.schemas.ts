@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { createBaseSchema } from '../common/lost-update.js';
 import { FEDERATION_LIMITS } from '../domain/federation-limits.js';
+import { QUALIFICATIONS } from '../scoring/score-run.js';
 
 const rankingPointsSchema = z.int().min(0).max(FEDERATION_LIMITS.rankingPoints);
-
-export const seasonParamSchema = z.coerce.number().int().min(1900).max(2200);
 
 const rankingDefinitionInputSchema = z
   .object({
     pointsByRank: z.array(rankingPointsSchema).min(1).max(FEDERATION_LIMITS.rankCount),
-    minimumQualification: z.enum(['excellent', 'very_good', 'good', 'not_classified']),
+    minimumQualification: z.enum(QUALIFICATIONS),
     cleanRunBonus: rankingPointsSchema,
     excellentRunBonus: rankingPointsSchema,
     bestResultCount: z.int().min(1).max(FEDERATION_LIMITS.bestResultCount).nullable(),

@@ -62,7 +62,7 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onApplicationBootstrap(): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
-      // Instances that create the queues' tables at the same time deadlock, so they take turns.
+      // Instances that create the queues' tables at the same time deadlock, so an advisory lock serializes them.
       await manager.query(`SELECT pg_advisory_xact_lock(hashtext('job-queue-setup'))`);
       await this.boss.start();
       for (const queueName of this.handlers.keys()) await this.boss.createQueue(queueName);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { languageQuerySchema, levelSchema, lineSchema } from '../common/common.schemas.js';
+import { languageQuerySchema, levelSchema, lineSchema, seasonParamSchema } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { dogProfileSchema } from '../dogs/dogs.schemas.js';
 import { LICENSE_STATUSES } from './license.entity.js';
-import { licenseSummarySchema, seasonSchema } from './licenses.schemas.js';
+import { licenseSummarySchema } from './licenses.schemas.js';
 
 const registeredLicenseSchema = licenseSummarySchema
   .extend({
@@ -24,7 +24,7 @@ export type RegisteredLicensePage = z.input<typeof registeredLicensePageSchema>;
 const licenseFiltersSchema = z.object({
   search: lineSchema.optional().describe('Matches the dog, the handler, the microchip and the license number.'),
   status: z.enum(LICENSE_STATUSES).optional(),
-  season: z.coerce.number().pipe(seasonSchema).optional(),
+  season: seasonParamSchema.optional(),
 });
 export type LicenseFilters = z.output<typeof licenseFiltersSchema>;
 

@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, levelSchema } from '../common/common.schemas.js';
+import { idSchema, instantSchema, levelSchema, seasonSchema } from '../common/common.schemas.js';
 import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 import { LICENSE_STATUSES } from './license.entity.js';
-
-export const seasonSchema = z.number().int().min(1900).max(2200);
 
 export const licenseSummarySchema = z.object({
   id: idSchema,

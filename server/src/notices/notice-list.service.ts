@@ -1,14 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, IsNull } from 'typeorm';
-import { z } from 'zod';
 import { Clock } from '../common/clock.js';
-import { idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import { readPage } from '../common/pagination.js';
 import { Notice } from './notice.entity.js';
 import type { NoticeListQuery, NoticePage } from './notices.schemas.js';
 import { renderNotice } from './render-notice.js';
-
-const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 
 @Injectable()
 export class NoticeListService {
@@ -18,23 +14,16 @@ export class NoticeListService {
   ) {}
 
   /** Lists the user's notices, newest first. */
-  async listNotices(userId: string, { language, cursor, limit }: NoticeListQuery): Promise<NoticePage> {
-    const query = this.dataSource.manager
-      .createQueryBuilder(Notice, 'notice')
-      .where({ userId })
-      .orderBy({ 'notice.createdAt': 'DESC', 'notice.id': 'DESC' })
-      .limit(limit + 1);
-    if (cursor) {
-      const [createdAt, id] = parseCursor(cursor, sortKeySchema);
-      query.andWhere('(notice.createdAt, notice.id) < (:createdAt, :id)', { createdAt, id });
-    }
-    const items = (await query.getMany()).map((notice) => ({
+  async listNotices(userId: string, { language, ...pageQuery }: NoticeListQuery): Promise<NoticePage> {
+    const query = this.dataSource.manager.createQueryBuilder(Notice, 'notice').where({ userId });
+    const page = await readPage(query, 'createdAt', 'DESC', pageQuery);
+    const items = page.items.map((notice) => ({
       id: notice.id,
       isRead: notice.readAt !== null,
       createdAt: notice.createdAt,
       ...renderNotice(notice, language),
     }));
-    return createPage(items, limit, (item) => [item.createdAt, item.id]);
+    return { items, nextCursor: page.nextCursor };
   }
 
   countUnreadNotices(userId: string): Promise<number> {

@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import { createPage, type PageQuery, parseCursor } from '../common/pagination.js';
 import { getOwnDog } from '../dogs/own-dog.js';
 import { OwnRunsService } from '../results/own-runs.service.js';
 import { Run } from '../runs/run.entity.js';
 import { scoreRecordedRun } from '../scoring/score-run.js';
-import type { DogHistoryPage, DogHistoryQuery, DogStatistics } from './rankings.schemas.js';
+import type { DogHistoryPage, DogStatistics } from './rankings.schemas.js';
 import { RankingsService } from './rankings.service.js';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
@@ -21,7 +21,7 @@ export class DogHistoryService {
     private readonly rankingsService: RankingsService,
   ) {}
 
-  async listHistory(dogId: string, userId: string, { cursor, limit }: DogHistoryQuery): Promise<DogHistoryPage> {
+  async listHistory(dogId: string, userId: string, { cursor, limit }: PageQuery): Promise<DogHistoryPage> {
     await getOwnDog(this.dataSource.manager, userId, dogId);
     const after = cursor ? parseCursor(cursor, sortKeySchema) : undefined;
     const runs = await this.ownRunsService.listLatestResults({ userId, dogId, after }, limit + 1);

@@ -1,12 +1,11 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
+import { type PageQuery, pageQuerySchema } from '../common/pagination.js';
 import { IdParam, RespondsWith } from '../common/route.decorators.js';
 import { DogHistoryService } from './dog-history.service.js';
 import {
   type DogHistoryPage,
   dogHistoryPageSchema,
-  type DogHistoryQuery,
-  dogHistoryQuerySchema,
   type DogStatistics,
   dogStatisticsSchema,
   type RankingClass,
@@ -63,7 +62,7 @@ export class RankingsController {
   listDogHistory(
     @IdParam() dogId: string,
     @CurrentUserId() userId: string,
-    @Query({ schema: dogHistoryQuerySchema }) query: DogHistoryQuery,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<DogHistoryPage> {
     return this.historyService.listHistory(dogId, userId, query);
   }

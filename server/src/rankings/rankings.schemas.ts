@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, levelSchema, sizeCategorySchema } from '../common/common.schemas.js';
+import { dateSchema, idSchema, levelSchema, seasonParamSchema, sizeCategorySchema } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { disciplineSchema } from '../events/trial.schemas.js';
 import { ownRunSchema } from '../results/results.schemas.js';
 
 export const rankingClassQuerySchema = z.object({
-  season: z.coerce.number().int().min(1900).max(2200),
+  season: seasonParamSchema,
   level: z.coerce.number().pipe(levelSchema),
   sizeCategory: sizeCategorySchema,
 });
@@ -14,9 +14,6 @@ export type RankingClass = z.output<typeof rankingClassQuerySchema>;
 
 export const rankingQuerySchema = rankingClassQuerySchema.extend(pageQuerySchema.shape);
 export type RankingQuery = z.output<typeof rankingQuerySchema>;
-
-export const dogHistoryQuerySchema = pageQuerySchema;
-export type DogHistoryQuery = z.output<typeof dogHistoryQuerySchema>;
 
 const rankingClassShape = { season: z.int(), level: levelSchema, sizeCategory: sizeCategorySchema };
 

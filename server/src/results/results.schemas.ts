@@ -3,6 +3,7 @@ import { dateSchema, idSchema, instantSchema } from '../common/common.schemas.js
 import { LIMITS } from '../domain/limits.js';
 import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
 import { courseFiguresSchema } from '../runs/run-sync.schemas.js';
+import { QUALIFICATIONS } from '../scoring/score-run.js';
 
 /** `scheduled` has no published start list yet; `ready` has one and has not started. */
 const trialStateSchema = z
@@ -28,7 +29,7 @@ const trialResultSchema = z
     rank: z.int().nullable(),
     outcome: z.enum(['clean', 'faulted', 'eliminated', 'dns']),
     eliminationReason: z.enum(['refusals', 'time', 'judge']).nullable(),
-    qualification: z.enum(['excellent', 'very_good', 'good', 'not_classified']).nullable(),
+    qualification: z.enum(QUALIFICATIONS).nullable(),
     faults: z.int(),
     refusals: z.int(),
     timeSeconds: z.number().nullable(),

@@ -70,7 +70,7 @@ function computeTrialProgress(sheet: TrialSheet, openEntryId: string | null): Tr
   const scoredEntries = sheet.entries.filter((entry) => entry.hasRun);
   const runningEntry = findRunningEntry(sheet.entries, openEntryId) ?? null;
   const state = getTrialState(sheet, scoredEntries.length, runningEntry !== null);
-  // A DNS is confirmed at once, so it says nothing about the pace.
+  // A DNS is confirmed at once, so its time would distort `secondsPerDog`.
   const confirmationTimes = scoredEntries.flatMap((entry) =>
     entry.manualOutcome === 'dns' ? [] : (entry.recordedAt ?? []),
   );

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { getEventStatus } from '../events/event-status.js';
-import { isEventActionAllowed } from '../events/event-transitions.js';
+import { EVENT_TRANSITIONS, isEventActionAllowed } from '../events/event-transitions.js';
 import { Event } from '../events/event.entity.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
@@ -44,7 +44,7 @@ export class ResultChangesService {
   private async startEvent(manager: EntityManager, event: Event, trialIds: string[]): Promise<void> {
     if (!isEventActionAllowed(getEventStatus(event, this.clock.now()), 'start')) return;
     if (await manager.existsBy(Run, { trialId: Any(trialIds) })) {
-      await manager.update(Event, event.id, { status: 'running' });
+      await manager.update(Event, event.id, { status: EVENT_TRANSITIONS.start.to });
     }
   }
 

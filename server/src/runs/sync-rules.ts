@@ -16,7 +16,7 @@ function isValidFigure(figure: number | null, maximum: number): boolean {
   return figure === null || (figure > 0 && figure <= maximum && toHundredths(figure) / 100 === figure);
 }
 
-/** A time in the future would win against every honest confirmation until then. */
+/** A future `confirmedAt` would override every confirmation that is made before it. */
 function isValidConfirmationTime(upload: Upload, now: Date): boolean {
   const time = Date.parse(upload.confirmedAt);
   return time >= 0 && time <= now.getTime() + RUN_LIMITS.clockSkewMs;

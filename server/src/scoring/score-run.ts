@@ -1,7 +1,10 @@
 export type ManualOutcome = 'eliminated' | 'dns';
 type RunOutcome = 'clean' | 'faulted' | ManualOutcome;
 type EliminationReason = 'refusals' | 'time' | 'judge';
-export type Qualification = 'excellent' | 'very_good' | 'good' | 'not_classified';
+
+/** Best first. */
+export const QUALIFICATIONS = ['excellent', 'very_good', 'good', 'not_classified'] as const;
+export type Qualification = (typeof QUALIFICATIONS)[number];
 
 export interface RawRun {
   faults: number;

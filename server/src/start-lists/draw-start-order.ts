@@ -33,8 +33,8 @@ export function getMinimumGap(dogs: DrawnDog[]): number {
 }
 
 /**
- * Maximizes the minimum gap. The handlers with the most dogs open every round, one dog per round. The other dogs are
- * dealt, largest group first, across all rounds but the last, so those rounds differ in length by at most one.
+ * Maximizes the minimum gap. Every round starts with one dog of each handler who has the most dogs. The other dogs are
+ * distributed round-robin, largest group first, over all rounds but the last. Their lengths differ by at most one.
  */
 function spaceByHandler<Dog extends DrawnDog>(dogs: Dog[]): Dog[] {
   const groups = [...groupBy(dogs, (dog) => dog.handlerKey).values()].sort(
