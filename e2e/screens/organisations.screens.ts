@@ -42,7 +42,7 @@ export default [
       await page.getByLabel(t('clubs.form.contact')).fill('220 000 000');
       await page.route('**/api/clubs/*/workspace', async (route) => {
         const club = await (await route.fetch()).json();
-        await route.fulfill({ json: { ...club, contact: 'info@douro.example' } });
+        await route.fulfill({ json: { ...club, contact: 'secretaria@douro.example' } });
       });
       await page.route('**/api/clubs/*', (route) =>
         route.fulfill({ status: 409, json: { status: 409, code: 'BASE_VALUES_STALE', params: {}, errors: [] } }),

@@ -166,6 +166,17 @@ describe.each(FORM_CASES)('$name form after a stale save', (formCase) => {
   });
 });
 
+it('reports a stale save when the current record cannot be loaded', async () => {
+  await openForm(DOG_CASE);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Kira');
+  standIn.setProblem('PATCH /dogs/:id', 409, 'BASE_VALUES_STALE');
+  standIn.setProblem('GET /dogs/:id', 500, 'INTERNAL_ERROR');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+});
+
 describe('form that was filled from a cached response', () => {
   function deliverCurrentName(store: AppStore, name: string) {
     DOG_CASE.serveRecord({ name });

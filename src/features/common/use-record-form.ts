@@ -45,11 +45,12 @@ export function useRecordForm<StoredRecord, Values extends FieldValues>(
   useEffect(() => mergeRecord(), [record, isStale]);
 
   function handleStaleError({ code }: ApiError): boolean {
-    if (code !== 'BASE_VALUES_STALE' && code !== 'EVENT_VERSION_STALE') return false;
-    setIsStale(true);
-    dispatch(refetchAllQueries());
-    // If the previous refetch delivered nothing to merge, the default toast reports the refusal.
-    return !isStale;
+    if (code === 'BASE_VALUES_STALE' || code === 'EVENT_VERSION_STALE') {
+      setIsStale(true);
+      dispatch(refetchAllQueries());
+    }
+    // The default toast reports the refusal, also when the refetch fails.
+    return false;
   }
 
   return { form, isDirty, baseRecord, conflictingNames, handleStaleError };
