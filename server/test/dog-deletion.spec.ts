@@ -3,6 +3,7 @@ import { Dog } from '../src/dogs/dog.entity.js';
 import { Entry } from '../src/entries/entry.entity.js';
 import { Event } from '../src/events/event.entity.js';
 import { createResultsFixture, type ResultsFixture } from './support/results-fixture.js';
+import { createRunUpload, getMinutesAgo } from './support/ring.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -116,5 +117,54 @@ describe('a deleted dog with a result in one event and none in another', () => {
     const { text } = await staffClient.get(`/events/${otherEvent.id}/${route}`).expect(200);
 
     expect(text).not.toContain('Nina');
+  });
+});
+
+describe("a deleted dog's entry whose only run is voided", () => {
+  async function createFixture() {
+    const fixture = await createResultsFixture(server);
+    const { factories, club, event, dogs, createScoredTrial, handlerClient, staffClient } = fixture;
+    const entry = (await createScoredTrial({ Nina: { recordedAt: new Date(getMinutesAgo(5)) } })).entries.Nina!;
+    await handlerClient.delete(`/dogs/${dogs.Nina!.id}`).expect(204);
+    const judgeClient = server.createClient(await factories.createMember(club, 'judge'));
+    await judgeClient
+      .post('/runs/sync')
+      .send({ runs: [createRunUpload(entry, { isVoid: true })] })
+      .expect(200);
+    const postReviewAction = (action: string, body: object) =>
+      staffClient.post(`/events/${event.id}/entries/${action}`).send(body);
+    return { ...fixture, entry, postReviewAction };
+  }
+
+  it('is not locked in the entry review', async () => {
+    const { staffClient, event } = await createFixture();
+
+    const { body } = await staffClient.get(`/events/${event.id}/entries`);
+
+    expect(body.participants).toMatchObject([{ entries: [{ status: 'accepted', isLocked: false }] }]);
+  });
+
+  it('can be rejected', async () => {
+    const { entry, postReviewAction } = await createFixture();
+
+    await postReviewAction('reject', { entryIds: [entry.id], reason: 'Absent' });
+
+    expect(await server.manager.findOneBy(Entry, { id: entry.id })).toMatchObject({ status: 'rejected' });
+  });
+
+  it('cannot be reinstated after its rejection', async () => {
+    const { entry, postReviewAction } = await createFixture();
+    await postReviewAction('reject', { entryIds: [entry.id], reason: 'Absent' }).expect(204);
+
+    expect((await postReviewAction('reinstate', { entryIds: [entry.id] })).body.code).toBe('ENTRY_LOCKED');
+  });
+
+  it('cannot be moved', async () => {
+    const { factories, event, entry, postReviewAction } = await createFixture();
+    const { id: trialId } = await factories.createTrial(event, { level: 2 });
+
+    const { body } = await postReviewAction('move', { moves: [{ entryId: entry.id, trialId }] });
+
+    expect(body.code).toBe('ENTRY_LOCKED');
   });
 });

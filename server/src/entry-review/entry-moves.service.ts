@@ -44,7 +44,8 @@ export class EntryMovesService {
       const [firstMove] = pendingMoves;
       if (!firstMove) return;
 
-      const { dogId, dogName, handlerId } = firstMove.entry;
+      const { dogId, dogName, handlerId, isDogDeleted } = firstMove.entry;
+      if (isDogDeleted) throw new ProblemException('ENTRY_LOCKED', `Dog ${dogId} is deleted.`, { params: { dogName } });
       // A rename locks the dog and then, through the revision triggers, its trials. The same order avoids a deadlock.
       const dog = await lockOwnDog(manager, handlerId, dogId);
       for (const move of pendingMoves) await this.moveEntry(manager, event, move);

@@ -94,7 +94,7 @@ export class EntryReviewService {
           reason: entry.reason,
           waitlistPosition: waitlistPositions.get(entry.id) ?? null,
           warnings: isEntryActive(entry.status) && !isDogDeleted ? eligibility.warnings : [],
-          isLocked: isEntryLocked(event, trial, { hasRun: entry.hasRun, isDogDeleted }),
+          isLocked: isEntryLocked(event, trial, { status: entry.status, hasRun: entry.hasRun, isDogDeleted }),
         })),
       };
     });

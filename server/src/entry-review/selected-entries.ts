@@ -8,10 +8,11 @@ import { isEntryLocked } from './entry-locks.js';
 
 export interface SelectedEntry extends Pick<Entry, 'id' | 'trialId' | 'dogId' | 'handlerId' | 'status'> {
   dogName: string;
+  isDogDeleted: boolean;
   trial: Trial;
 }
 
-type EntryRow = Omit<SelectedEntry, 'trial'> & { hasRun: boolean; isDogDeleted: boolean };
+type EntryRow = Omit<SelectedEntry, 'trial'> & { hasRun: boolean };
 
 /** Loads the entries that an organiser's action names, in order of submission. Refuses a foreign or a locked one. */
 export async function loadSelectedEntries(

@@ -1,7 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { KeyObject } from 'node:crypto';
+import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@peculiar/x509';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { TestMailbox } from '../../dev/harness/test-mailbox.js';
 import { createEmailAddress } from '../support/factories.js';
@@ -12,17 +10,23 @@ const PASSWORD = 'p@ss/word:#1';
 
 const server = useTestServer();
 
-function generateCertificate() {
-  const directory = mkdtempSync(join(tmpdir(), 'salto-smtp-'));
-  const options = '-x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=smtp -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', `req ${options} -keyout key.pem -out cert.pem`.split(' '), { cwd: directory, stdio: 'pipe' });
-  const readPem = (name: string) => readFileSync(join(directory, name), 'utf8');
-  const certificate = { key: readPem('key.pem'), cert: readPem('cert.pem') };
-  rmSync(directory, { recursive: true });
-  return certificate;
+/** Returns a self-signed certificate for 127.0.0.1 and its private key, both as PEM. */
+async function generateCertificate() {
+  const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
+  const keys = await crypto.subtle.generateKey(algorithm, true, ['sign', 'verify']);
+  const certificate = await X509CertificateGenerator.createSelfSigned({
+    name: 'CN=smtp',
+    keys,
+    signingAlgorithm: algorithm,
+    extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: '127.0.0.1' }])],
+  });
+  return {
+    key: KeyObject.from(keys.privateKey).export({ type: 'pkcs8', format: 'pem' }),
+    cert: certificate.toString('pem'),
+  };
 }
 
-const certificate = generateCertificate();
+const certificate = await generateCertificate();
 
 /** Requests a sign-in code through an instance whose SMTP_URL is `smtpUrl` with the credentials and `query`. */
 async function requestCode(smtpUrl: string, query: Record<string, string>) {
