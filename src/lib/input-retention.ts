@@ -1,4 +1,4 @@
-export interface UnsavedInput {
+interface UnsavedInput {
   value: unknown;
   /** Null for an input that is not in a sheet. */
   sheetTitle: string | null;
