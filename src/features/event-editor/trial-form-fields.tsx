@@ -3,6 +3,7 @@ import { RUN_LIMITS } from '@domain/run-limits';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { RadioChipField } from '@/components/chip-fields';
 import { FormField } from '@/components/form-field';
 import { Column, Row } from '@/components/layout';
@@ -99,6 +100,9 @@ export function TrialSettingFields({ control, fields, mixedNames = [] }: TrialFi
   );
 }
 
+/** Fits the longest label at the default text size. */
+const MIN_COURSE_FIELD_WIDTH = 96;
+
 const COURSE_FIGURES = [
   { name: 'courseLengthM', unit: 'm', max: RUN_LIMITS.courseLengthM },
   { name: 'sctSeconds', unit: 's', max: RUN_LIMITS.timeSeconds },
@@ -108,12 +112,13 @@ const COURSE_FIGURES = [
 export function CourseFigureFields({ control, fields, mixedNames = [] }: TrialFieldsProps): ReactNode {
   const { t } = useTranslation();
   const rules = useFieldRules();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Column gap="xs">
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {COURSE_FIGURES.map(({ name, unit, max }) => (
-          <Column key={name} fill>
+          <Column key={name} style={{ flexGrow: 1, flexBasis: MIN_COURSE_FIELD_WIDTH * fontScale }}>
             <FormField
               control={control}
               name={name}
