@@ -4,7 +4,7 @@ import { Participant } from '../src/entries/participant.entity.js';
 import type { EventStatus } from '../src/events/event.entity.js';
 import type { Trial } from '../src/events/trial.entity.js';
 import type { ManagedStartList } from '../src/start-lists/start-lists.schemas.js';
-import { StartListsService } from '../src/start-lists/start-lists.service.js';
+import { syncStartLists } from '../src/start-lists/sync-start-lists.js';
 import { createFactories } from './support/factories.js';
 import { createOrganiserFixture, listNoticeTypes } from './support/organiser-fixture.js';
 import { findStartOrder } from './support/start-order.js';
@@ -37,10 +37,9 @@ async function createFixture(status: EventStatus = 'entries_closed') {
   };
 }
 
-function syncWithEntries(trials: Trial[]) {
+function syncTrials(trials: Trial[]) {
   const trialIds = trials.map(({ id }) => id);
-  const service = server.application.get(StartListsService);
-  return server.manager.transaction((manager) => service.syncWithEntries(manager, trialIds));
+  return server.manager.transaction((manager) => syncStartLists(manager, trialIds));
 }
 
 describe('generating', () => {
@@ -238,13 +237,13 @@ describe('publishing', () => {
   });
 });
 
-describe('syncWithEntries', () => {
+describe('syncStartLists', () => {
   it('appends a newly accepted entry with the next bib', async () => {
     const { trial, createEntries, getStarters } = await createFixture();
     await factories.createStartList(trial, await createEntries(trial, ['A', 'B']));
     await createEntries(trial, ['C']);
 
-    await syncWithEntries([trial]);
+    await syncTrials([trial]);
 
     expect((await getStarters()).at(-1)).toMatchObject({ dogName: 'C', bib: 3 });
   });
@@ -257,7 +256,7 @@ describe('syncWithEntries', () => {
     await factories.createStartList(target, []);
     await server.manager.update(Entry, moved.id, { trialId: target.id });
 
-    await syncWithEntries([trial, target]);
+    await syncTrials([trial, target]);
 
     expect(await findStartOrder(server, trial.id)).toEqual([remaining.id]);
     expect(await findStartOrder(server, target.id)).toEqual([moved.id]);
@@ -267,7 +266,7 @@ describe('syncWithEntries', () => {
     const { trial, createEntries, getManagedEvent } = await createFixture();
     await factories.createStartList(trial, await createEntries(trial, ['A']));
 
-    await syncWithEntries([trial]);
+    await syncTrials([trial]);
 
     expect((await getManagedEvent()).trials).toMatchObject([{ startListVersion: 1 }]);
   });
@@ -276,7 +275,7 @@ describe('syncWithEntries', () => {
     const { trial, createEntries } = await createFixture();
     await createEntries(trial, ['A']);
 
-    await syncWithEntries([trial]);
+    await syncTrials([trial]);
 
     expect(await findStartOrder(server, trial.id)).toEqual([]);
   });

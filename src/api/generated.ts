@@ -14,15 +14,15 @@ export const addTagTypes = [
   'Dogs',
   'HealthRecords',
   'Photos',
-  'StartLists',
+  'Licenses',
+  'LicenseDecisions',
+  'LicenseRegister',
   'ManagedEvents',
   'EventEditor',
   'Catalogue',
   'TrialEditor',
-  'Licenses',
-  'LicenseDecisions',
-  'LicenseRegister',
   'Entries',
+  'StartLists',
   'Polled',
   'TrialResults',
   'EventResults',
@@ -416,44 +416,84 @@ const injectedRtkApi = api
         }),
         providesTags: ['Photos'],
       }),
-      listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
+      listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
         query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
+          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
+        }),
+        providesTags: ['Licenses'],
+      }),
+      requestLicense: build.mutation<RequestLicenseApiResponse, RequestLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses`,
+          method: 'POST',
+          body: queryArg.licenseRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
+      approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
+          method: 'POST',
+          body: queryArg.licenseApproval,
+        }),
+        invalidatesTags: [],
+      }),
+      rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
+          method: 'POST',
+          body: queryArg.licenseRejection,
+        }),
+        invalidatesTags: [],
+      }),
+      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.licenseAmendment,
+        }),
+        invalidatesTags: [],
+      }),
+      revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
+        query: (queryArg) => ({
+          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
+          method: 'POST',
+          body: queryArg.licenseRevocation,
+        }),
+        invalidatesTags: [],
+      }),
+      listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
+        query: (queryArg) => ({
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
           params: {
-            trialId: queryArg.trialId,
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            order: queryArg.order,
           },
         }),
-        providesTags: ['StartLists'],
+        providesTags: ['LicenseRegister'],
       }),
-      generateStartLists: build.mutation<GenerateStartListsApiResponse, GenerateStartListsApiArg>({
+      exportFederationLicenses: build.query<ExportFederationLicensesApiResponse, ExportFederationLicensesApiArg>({
         query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
-          method: 'POST',
-          body: queryArg.startListGeneration,
+          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
+          params: {
+            search: queryArg.search,
+            status: queryArg.status,
+            season: queryArg.season,
+            language: queryArg.language,
+          },
         }),
-        invalidatesTags: [],
-      }),
-      publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
-          method: 'POST',
-          body: queryArg.startListPublication,
-        }),
-        invalidatesTags: [],
-      }),
-      getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
-        query: (queryArg) => ({
-          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
-        }),
-        providesTags: ['StartLists'],
-      }),
-      saveStartList: build.mutation<SaveStartListApiResponse, SaveStartListApiArg>({
-        query: (queryArg) => ({
-          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
-          method: 'PUT',
-          body: queryArg.startListOrder,
-        }),
-        invalidatesTags: [],
+        providesTags: ['LicenseRegister'],
       }),
       listClubEvents: build.query<ListClubEventsApiResponse, ListClubEventsApiArg>({
         query: (queryArg) => ({
@@ -544,85 +584,6 @@ const injectedRtkApi = api
           body: queryArg.ringOrder,
         }),
         invalidatesTags: [],
-      }),
-      listDogLicenses: build.query<ListDogLicensesApiResponse, ListDogLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/dogs/${encodeURIComponent(String(queryArg.id))}/licenses`,
-        }),
-        providesTags: ['Licenses'],
-      }),
-      requestLicense: build.mutation<RequestLicenseApiResponse, RequestLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses`,
-          method: 'POST',
-          body: queryArg.licenseRequest,
-        }),
-        invalidatesTags: [],
-      }),
-      withdrawLicense: build.mutation<WithdrawLicenseApiResponse, WithdrawLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/withdrawal`,
-          method: 'POST',
-        }),
-        invalidatesTags: [],
-      }),
-      approveLicenses: build.mutation<ApproveLicensesApiResponse, ApproveLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-approvals`,
-          method: 'POST',
-          body: queryArg.licenseApproval,
-        }),
-        invalidatesTags: [],
-      }),
-      rejectLicenses: build.mutation<RejectLicensesApiResponse, RejectLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/license-rejections`,
-          method: 'POST',
-          body: queryArg.licenseRejection,
-        }),
-        invalidatesTags: [],
-      }),
-      amendLicense: build.mutation<AmendLicenseApiResponse, AmendLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
-          body: queryArg.licenseAmendment,
-        }),
-        invalidatesTags: [],
-      }),
-      revokeLicense: build.mutation<RevokeLicenseApiResponse, RevokeLicenseApiArg>({
-        query: (queryArg) => ({
-          url: `/licenses/${encodeURIComponent(String(queryArg.id))}/revocation`,
-          method: 'POST',
-          body: queryArg.licenseRevocation,
-        }),
-        invalidatesTags: [],
-      }),
-      listFederationLicenses: build.query<ListFederationLicensesApiResponse, ListFederationLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses`,
-          params: {
-            search: queryArg.search,
-            status: queryArg.status,
-            season: queryArg.season,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            order: queryArg.order,
-          },
-        }),
-        providesTags: ['LicenseRegister'],
-      }),
-      exportFederationLicenses: build.query<ExportFederationLicensesApiResponse, ExportFederationLicensesApiArg>({
-        query: (queryArg) => ({
-          url: `/federations/${encodeURIComponent(String(queryArg.id))}/licenses/export`,
-          params: {
-            search: queryArg.search,
-            status: queryArg.status,
-            season: queryArg.season,
-            language: queryArg.language,
-          },
-        }),
-        providesTags: ['LicenseRegister'],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -719,6 +680,45 @@ const injectedRtkApi = api
           url: `/participants/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PATCH',
           body: queryArg.participantChanges,
+        }),
+        invalidatesTags: [],
+      }),
+      listManagedStartLists: build.query<ListManagedStartListsApiResponse, ListManagedStartListsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists`,
+          params: {
+            trialId: queryArg.trialId,
+          },
+        }),
+        providesTags: ['StartLists'],
+      }),
+      generateStartLists: build.mutation<GenerateStartListsApiResponse, GenerateStartListsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/generate`,
+          method: 'POST',
+          body: queryArg.startListGeneration,
+        }),
+        invalidatesTags: [],
+      }),
+      publishStartLists: build.mutation<PublishStartListsApiResponse, PublishStartListsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.id))}/start-lists/publish`,
+          method: 'POST',
+          body: queryArg.startListPublication,
+        }),
+        invalidatesTags: [],
+      }),
+      getManagedStartList: build.query<GetManagedStartListApiResponse, GetManagedStartListApiArg>({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
+        }),
+        providesTags: ['StartLists'],
+      }),
+      saveStartList: build.mutation<SaveStartListApiResponse, SaveStartListApiArg>({
+        query: (queryArg) => ({
+          url: `/trials/${encodeURIComponent(String(queryArg.id))}/start-order`,
+          method: 'PUT',
+          body: queryArg.startListOrder,
         }),
         invalidatesTags: [],
       }),
@@ -1284,30 +1284,58 @@ export type GetPhotoApiResponse = /** status 200  */ Blob;
 export type GetPhotoApiArg = {
   id: string;
 };
-export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
-export type ListManagedStartListsApiArg = {
-  id: string;
-  /** Limits the response to one trial's list. */
-  trialId?: string;
-};
-export type GenerateStartListsApiResponse = unknown;
-export type GenerateStartListsApiArg = {
-  id: string;
-  startListGeneration: StartListGeneration;
-};
-export type PublishStartListsApiResponse = unknown;
-export type PublishStartListsApiArg = {
-  id: string;
-  startListPublication: StartListPublication;
-};
-export type GetManagedStartListApiResponse = /** status 200  */ ManagedStartList;
-export type GetManagedStartListApiArg = {
+export type ListDogLicensesApiResponse = /** status 200  */ OwnLicenseList;
+export type ListDogLicensesApiArg = {
   id: string;
 };
-export type SaveStartListApiResponse = /** status 200  */ ManagedStartList;
-export type SaveStartListApiArg = {
+export type RequestLicenseApiResponse = /** status 201  */ OwnLicense;
+export type RequestLicenseApiArg = {
+  licenseRequest: LicenseRequest;
+};
+export type WithdrawLicenseApiResponse = unknown;
+export type WithdrawLicenseApiArg = {
   id: string;
-  startListOrder: StartListOrder;
+};
+export type ApproveLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
+export type ApproveLicensesApiArg = {
+  id: string;
+  licenseApproval: LicenseApproval;
+};
+export type RejectLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
+export type RejectLicensesApiArg = {
+  id: string;
+  licenseRejection: LicenseRejection;
+};
+export type AmendLicenseApiResponse = unknown;
+export type AmendLicenseApiArg = {
+  id: string;
+  licenseAmendment: LicenseAmendment;
+};
+export type RevokeLicenseApiResponse = unknown;
+export type RevokeLicenseApiArg = {
+  id: string;
+  licenseRevocation: LicenseRevocation;
+};
+export type ListFederationLicensesApiResponse = /** status 200  */ RegisteredLicensePage;
+export type ListFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  season?: number;
+  cursor?: string;
+  limit?: number;
+  /** By request time. */
+  order?: 'oldest' | 'newest';
+};
+export type ExportFederationLicensesApiResponse = /** status 200  */ ExportedFile;
+export type ExportFederationLicensesApiArg = {
+  id: string;
+  /** Matches the dog, the handler, the microchip and the license number. */
+  search?: string;
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  season?: number;
+  language: Language;
 };
 export type ListClubEventsApiResponse = /** status 200  */ ClubEventPage;
 export type ListClubEventsApiArg = {
@@ -1364,59 +1392,6 @@ export type SaveRingOrderApiResponse = /** status 200  */ ManagedEvent;
 export type SaveRingOrderApiArg = {
   id: string;
   ringOrder: RingOrder;
-};
-export type ListDogLicensesApiResponse = /** status 200  */ OwnLicenseList;
-export type ListDogLicensesApiArg = {
-  id: string;
-};
-export type RequestLicenseApiResponse = /** status 201  */ OwnLicense;
-export type RequestLicenseApiArg = {
-  licenseRequest: LicenseRequest;
-};
-export type WithdrawLicenseApiResponse = unknown;
-export type WithdrawLicenseApiArg = {
-  id: string;
-};
-export type ApproveLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
-export type ApproveLicensesApiArg = {
-  id: string;
-  licenseApproval: LicenseApproval;
-};
-export type RejectLicensesApiResponse = /** status 200  */ LicenseDecisionOutcome;
-export type RejectLicensesApiArg = {
-  id: string;
-  licenseRejection: LicenseRejection;
-};
-export type AmendLicenseApiResponse = unknown;
-export type AmendLicenseApiArg = {
-  id: string;
-  licenseAmendment: LicenseAmendment;
-};
-export type RevokeLicenseApiResponse = unknown;
-export type RevokeLicenseApiArg = {
-  id: string;
-  licenseRevocation: LicenseRevocation;
-};
-export type ListFederationLicensesApiResponse = /** status 200  */ RegisteredLicensePage;
-export type ListFederationLicensesApiArg = {
-  id: string;
-  /** Matches the dog, the handler, the microchip and the license number. */
-  search?: string;
-  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  season?: number;
-  cursor?: string;
-  limit?: number;
-  /** By request time. */
-  order?: 'oldest' | 'newest';
-};
-export type ExportFederationLicensesApiResponse = /** status 200  */ ExportedFile;
-export type ExportFederationLicensesApiArg = {
-  id: string;
-  /** Matches the dog, the handler, the microchip and the license number. */
-  search?: string;
-  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  season?: number;
-  language: Language;
 };
 export type ListEventsApiResponse = /** status 200  */ CatalogueEventPage;
 export type ListEventsApiArg = {
@@ -1487,6 +1462,31 @@ export type UpdateParticipantApiResponse = unknown;
 export type UpdateParticipantApiArg = {
   id: string;
   participantChanges: ParticipantChanges;
+};
+export type ListManagedStartListsApiResponse = /** status 200  */ ManagedStartLists;
+export type ListManagedStartListsApiArg = {
+  id: string;
+  /** Limits the response to one trial's list. */
+  trialId?: string;
+};
+export type GenerateStartListsApiResponse = unknown;
+export type GenerateStartListsApiArg = {
+  id: string;
+  startListGeneration: StartListGeneration;
+};
+export type PublishStartListsApiResponse = unknown;
+export type PublishStartListsApiArg = {
+  id: string;
+  startListPublication: StartListPublication;
+};
+export type GetManagedStartListApiResponse = /** status 200  */ ManagedStartList;
+export type GetManagedStartListApiArg = {
+  id: string;
+};
+export type SaveStartListApiResponse = /** status 200  */ ManagedStartList;
+export type SaveStartListApiArg = {
+  id: string;
+  startListOrder: StartListOrder;
 };
 export type GetLiveStartListApiResponse = /** status 200  */ LiveStartList;
 export type GetLiveStartListApiArg = {
@@ -2219,47 +2219,115 @@ export type HealthRecordUpdate = {
     notes: string;
   };
 };
-export type PrintedStarter = {
-  bib: number | null;
-  dogName: string;
-  breed: string | null;
-  handlerName: string | null;
-  isInHeat: boolean;
+export type Level = 1 | 2 | 3;
+export type OwnLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dogId: string;
+  federation: {
+    id: string;
+    name: string;
+    shortName: string;
+    seasonStartMonth: number;
+  };
+  regime: LicenseRegime;
+  seasonEndDate: string;
+  /** The season for which a request renews this license, if any. */
+  renewalSeason: number | null;
 };
-export type ManagedStartLists = {
-  items: {
-    trialId: string;
-    starters: PrintedStarter[];
-  }[];
+export type OwnLicenseList = {
+  items: OwnLicense[];
 };
-export type StartListGeneration = {
-  startLists: {
-    trialId: string;
-    version: number;
-  }[];
+export type LicenseRequest = {
+  dogId: string;
+  federationId: string;
+  season: number;
 };
-export type StartListPublication = {
-  trialIds: string[];
+export type LicenseDecisionOutcome = {
+  decidedCount: number;
+  /** Licenses that were no longer pending. */
+  skippedCount: number;
 };
-export type ManagedStarter = {
-  entryId: string;
-  bib: number | null;
-  dogName: string;
-  breed: string | null;
-  handlerId: string;
-  handlerName: string | null;
-  isInHeat: boolean;
-  hasRun: boolean;
+export type LicenseApproval = {
+  licenseIds: string[];
+  /** Only with one license. When omitted: the dog's previous number, or the next in sequence. */
+  number?: string;
+  /** When omitted: the level of the dog's previous license. */
+  level?: Level | null;
 };
-export type ManagedStartList = {
-  trialId: string;
-  eventId: string;
-  version: number;
-  starters: ManagedStarter[];
+export type LicenseRejection = {
+  licenseIds: string[];
+  reason: string;
 };
-export type StartListOrder = {
-  version: number;
-  entryIds: string[];
+export type LicenseAmendment = {
+  number: string;
+  level: Level | null;
+  /** The values that the client last read. An update that would overwrite a later value is refused. */
+  base?: {
+    number: string | null;
+    level: Level | null;
+  };
+};
+export type LicenseRevocation = {
+  reason: string;
+};
+export type RegisteredLicense = {
+  id: string;
+  season: number;
+  number: string | null;
+  level: Level | null;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
+  /** Why the license was rejected or revoked. */
+  reason: string | null;
+  /** True for a rejected license that had been approved. */
+  isRevoked: boolean;
+  createdAt: string;
+  decidedAt: string | null;
+  dog: {
+    id: string;
+    name: string;
+    breed: string;
+    sex: DogSex;
+    birthDate: string;
+    microchip: string;
+    heightCm: number;
+    sizeCategory: SizeCategory;
+    /** Relative to the API's base URL. */
+    photoUrl: string | null;
+    /** The latest end date of a vaccination; it may have passed. */
+    vaccinationEndDate: string | null;
+  };
+  handler: {
+    name: string;
+    email: string;
+  };
+  /** The dog's latest approved license of an earlier season in this federation. */
+  previousLicense: {
+    season: number;
+    number: string | null;
+    level: Level | null;
+  } | null;
+};
+export type RegisteredLicensePage = {
+  items: RegisteredLicense[];
+  nextCursor: string | null;
+  totalCount: number;
+  currentSeason: number;
+  seasonStartMonth: number;
+};
+export type ExportedFile = {
+  fileName: string;
+  mimeType: string;
+  content: string;
 };
 export type EventStatus = 'draft' | 'published' | 'entries_closed' | 'running' | 'finished' | 'cancelled';
 export type ClubEvent = {
@@ -2292,7 +2360,6 @@ export type EventAction =
 export type PublicationBlocker =
   'EVENT_CLUB_NOT_AFFILIATED' | 'EVENT_HAS_NO_TRIALS' | 'ENTRY_CLOSE_IN_PAST' | 'ENTRY_CLOSE_AFTER_START';
 export type Discipline = 'agility' | 'jumping';
-export type Level = 1 | 2 | 3;
 export type ManagedTrial = {
   id: string;
   date: string;
@@ -2473,115 +2540,6 @@ export type RingOrder = {
     startTime: string | null;
   }[];
 };
-export type OwnLicense = {
-  id: string;
-  season: number;
-  number: string | null;
-  level: Level | null;
-  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  /** Why the license was rejected or revoked. */
-  reason: string | null;
-  /** True for a rejected license that had been approved. */
-  isRevoked: boolean;
-  createdAt: string;
-  decidedAt: string | null;
-  dogId: string;
-  federation: {
-    id: string;
-    name: string;
-    shortName: string;
-    seasonStartMonth: number;
-  };
-  regime: LicenseRegime;
-  seasonEndDate: string;
-  /** The season for which a request renews this license, if any. */
-  renewalSeason: number | null;
-};
-export type OwnLicenseList = {
-  items: OwnLicense[];
-};
-export type LicenseRequest = {
-  dogId: string;
-  federationId: string;
-  season: number;
-};
-export type LicenseDecisionOutcome = {
-  decidedCount: number;
-  /** Licenses that were no longer pending. */
-  skippedCount: number;
-};
-export type LicenseApproval = {
-  licenseIds: string[];
-  /** Only with one license. When omitted: the dog's previous number, or the next in sequence. */
-  number?: string;
-  /** When omitted: the level of the dog's previous license. */
-  level?: Level | null;
-};
-export type LicenseRejection = {
-  licenseIds: string[];
-  reason: string;
-};
-export type LicenseAmendment = {
-  number: string;
-  level: Level | null;
-  /** The values that the client last read. An update that would overwrite a later value is refused. */
-  base?: {
-    number: string | null;
-    level: Level | null;
-  };
-};
-export type LicenseRevocation = {
-  reason: string;
-};
-export type RegisteredLicense = {
-  id: string;
-  season: number;
-  number: string | null;
-  level: Level | null;
-  status: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'expired';
-  /** Why the license was rejected or revoked. */
-  reason: string | null;
-  /** True for a rejected license that had been approved. */
-  isRevoked: boolean;
-  createdAt: string;
-  decidedAt: string | null;
-  dog: {
-    id: string;
-    name: string;
-    breed: string;
-    sex: DogSex;
-    birthDate: string;
-    microchip: string;
-    heightCm: number;
-    sizeCategory: SizeCategory;
-    /** Relative to the API's base URL. */
-    photoUrl: string | null;
-    /** The latest end date of a vaccination; it may have passed. */
-    vaccinationEndDate: string | null;
-  };
-  handler: {
-    name: string;
-    email: string;
-  };
-  /** The dog's latest approved license of an earlier season in this federation. */
-  previousLicense: {
-    season: number;
-    number: string | null;
-    level: Level | null;
-  } | null;
-};
-export type RegisteredLicensePage = {
-  items: RegisteredLicense[];
-  nextCursor: string | null;
-  totalCount: number;
-  currentSeason: number;
-  seasonStartMonth: number;
-};
-export type ExportedFile = {
-  fileName: string;
-  mimeType: string;
-  content: string;
-};
 export type CatalogueEvent = {
   id: string;
   title: string;
@@ -2742,6 +2700,48 @@ export type ParticipantChanges = {
   handlerName?: string | null;
   note?: string;
   isInHeat?: boolean;
+};
+export type PrintedStarter = {
+  bib: number | null;
+  dogName: string;
+  breed: string | null;
+  handlerName: string | null;
+  isInHeat: boolean;
+};
+export type ManagedStartLists = {
+  items: {
+    trialId: string;
+    starters: PrintedStarter[];
+  }[];
+};
+export type StartListGeneration = {
+  startLists: {
+    trialId: string;
+    version: number;
+  }[];
+};
+export type StartListPublication = {
+  trialIds: string[];
+};
+export type ManagedStarter = {
+  entryId: string;
+  bib: number | null;
+  dogName: string;
+  breed: string | null;
+  handlerId: string;
+  handlerName: string | null;
+  isInHeat: boolean;
+  hasRun: boolean;
+};
+export type ManagedStartList = {
+  trialId: string;
+  eventId: string;
+  version: number;
+  starters: ManagedStarter[];
+};
+export type StartListOrder = {
+  version: number;
+  entryIds: string[];
 };
 export type TrialState = 'scheduled' | 'ready' | 'live' | 'complete' | 'published' | 'cancelled';
 export type LiveStartListItem = {
@@ -3369,13 +3369,18 @@ export const {
   useDeleteHealthRecordMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
-  useListManagedStartListsQuery,
-  useLazyListManagedStartListsQuery,
-  useGenerateStartListsMutation,
-  usePublishStartListsMutation,
-  useGetManagedStartListQuery,
-  useLazyGetManagedStartListQuery,
-  useSaveStartListMutation,
+  useListDogLicensesQuery,
+  useLazyListDogLicensesQuery,
+  useRequestLicenseMutation,
+  useWithdrawLicenseMutation,
+  useApproveLicensesMutation,
+  useRejectLicensesMutation,
+  useAmendLicenseMutation,
+  useRevokeLicenseMutation,
+  useListFederationLicensesQuery,
+  useLazyListFederationLicensesQuery,
+  useExportFederationLicensesQuery,
+  useLazyExportFederationLicensesQuery,
   useListClubEventsQuery,
   useLazyListClubEventsQuery,
   useCreateEventMutation,
@@ -3392,18 +3397,6 @@ export const {
   useUpdateTrialsMutation,
   useDeleteTrialsMutation,
   useSaveRingOrderMutation,
-  useListDogLicensesQuery,
-  useLazyListDogLicensesQuery,
-  useRequestLicenseMutation,
-  useWithdrawLicenseMutation,
-  useApproveLicensesMutation,
-  useRejectLicensesMutation,
-  useAmendLicenseMutation,
-  useRevokeLicenseMutation,
-  useListFederationLicensesQuery,
-  useLazyListFederationLicensesQuery,
-  useExportFederationLicensesQuery,
-  useLazyExportFederationLicensesQuery,
   useListEventsQuery,
   useLazyListEventsQuery,
   useListEventDaysQuery,
@@ -3420,6 +3413,13 @@ export const {
   useListOwnEntriesQuery,
   useLazyListOwnEntriesQuery,
   useUpdateParticipantMutation,
+  useListManagedStartListsQuery,
+  useLazyListManagedStartListsQuery,
+  useGenerateStartListsMutation,
+  usePublishStartListsMutation,
+  useGetManagedStartListQuery,
+  useLazyGetManagedStartListQuery,
+  useSaveStartListMutation,
   useGetLiveStartListQuery,
   useLazyGetLiveStartListQuery,
   useGetTrialResultsQuery,

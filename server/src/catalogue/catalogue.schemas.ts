@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, levelSchema, lineSchema } from '../common/common.schemas.js';
+import { dateSchema, idSchema, instantSchema, levelSchema, lineSchema, monthSchema } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
 import { licenseRegimeSchema } from '../federations/federations.schemas.js';
@@ -33,10 +33,7 @@ export const eventListQuerySchema = eventFiltersSchema
 export type EventListQuery = z.output<typeof eventListQuerySchema>;
 
 export const eventDaysQuerySchema = eventFiltersSchema.extend({
-  month: z
-    .string()
-    .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/)
-    .describe('`yyyy-MM`'),
+  month: monthSchema.describe('`yyyy-MM`'),
 });
 export type EventDaysQuery = z.output<typeof eventDaysQuerySchema>;
 

@@ -20,6 +20,9 @@ export const idSchema = z.uuid().toLowerCase();
 /** A calendar date, `yyyy-MM-dd`, in a range that excludes mistyped years. */
 export const dateSchema = z.iso.date().refine((date) => date >= '1900-01-01' && date < '2200-01-01');
 
+/** A calendar month, `yyyy-MM`, in the range of `dateSchema`. */
+export const monthSchema = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
+
 export const seasonSchema = z.int().min(1900).max(2200);
 
 /** A season in a path or a query string. */

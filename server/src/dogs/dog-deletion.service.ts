@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { type EventState, finishCompleteEvents } from '../events/finish-event.js';
 import { lockEnteredEvents } from '../events/lock-entered-events.js';
 import { ProblemException } from '../problems/problem.exception.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 import { eraseDogs } from './erase-dogs.js';
 import { listFutureEntries } from './future-entries.js';
 import { lockOwnDog } from './own-dog.js';
@@ -31,7 +31,6 @@ export class DogDeletionService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly startListsService: StartListsService,
   ) {}
 
   deleteDog(ownerId: string, dogId: string): Promise<void> {
@@ -54,7 +53,7 @@ export class DogDeletionService {
     const now = this.clock.now();
     const trialIds = await withdrawOpenEntries(manager, dogIds);
     if (trialIds.length > 0) {
-      await this.startListsService.syncWithEntries(manager, trialIds);
+      await syncStartLists(manager, trialIds);
       await finishCompleteEvents(manager, lockedEvents, now);
     }
     await eraseDogs(manager, dogIds, now);

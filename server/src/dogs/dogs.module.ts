@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
-import { StartListsModule } from '../start-lists/start-lists.module.js';
 import { DogDeletionService } from './dog-deletion.service.js';
 import { DogPhoto } from './dog-photo.entity.js';
 import { Dog } from './dog.entity.js';
@@ -12,7 +11,7 @@ import { HealthRecordsService } from './health-records.service.js';
 import { PhotosController } from './photos.controller.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Dog, DogPhoto, HealthRecord]), StartListsModule],
+  imports: [TypeOrmModule.forFeature([Dog, DogPhoto, HealthRecord])],
   controllers: [DogsController, HealthRecordsController, PhotosController],
   providers: [DogsService, DogDeletionService, HealthRecordsService],
   exports: [DogDeletionService],

@@ -10,8 +10,7 @@ import {
 } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { SEXES } from '../dogs/dog.entity.js';
-import { LIMITS } from '../domain/limits.js';
-import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
+import { eventStatusSchema, trialIdsSchema, trialSummarySchema } from '../events/trial.schemas.js';
 import { licenseRegimeSchema } from '../federations/federations.schemas.js';
 import { ELIGIBILITY_BLOCKERS, ELIGIBILITY_WARNINGS } from './eligibility.js';
 import { ENTRY_STATUSES } from './entry.entity.js';
@@ -34,7 +33,7 @@ export type ParticipantChanges = z.output<typeof participantChangesSchema>;
 export const entrySubmissionSchema = z
   .object({
     dogId: idSchema,
-    trialIds: z.array(idSchema).min(1).max(LIMITS.trialsPerEvent),
+    trialIds: trialIdsSchema,
     ...participantChangesShape,
   })
   .meta({ id: 'EntrySubmission' });

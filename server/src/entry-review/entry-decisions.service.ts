@@ -6,12 +6,12 @@ import { assertBelowMaximumEntryCount } from '../entries/entry-capacity.js';
 import { countEntriesByTrial } from '../entries/entry-counts.js';
 import { Entry } from '../entries/entry.entity.js';
 import type { Event } from '../events/event.entity.js';
-import { finishEventIfComplete } from '../events/finish-event.js';
+import { finishCompleteEvents } from '../events/finish-event.js';
 import { lockEvent } from '../events/lock-event.js';
 import { AccessService } from '../memberships/access.service.js';
 import type { NewNotice } from '../notices/notice-types.js';
 import { NoticesService } from '../notices/notices.service.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 import type { AcceptanceResult, EntryRejection } from './entry-review.schemas.js';
 import { getTrialIds, loadSelectedEntries, type SelectedEntry, summarizeByHandler } from './selected-entries.js';
 
@@ -23,7 +23,6 @@ export class EntryDecisionsService {
     private readonly clock: Clock,
     private readonly accessService: AccessService,
     private readonly noticesService: NoticesService,
-    private readonly startListsService: StartListsService,
   ) {}
 
   /** Accepts submitted entries in order of submission, up to each trial's `entryLimit`. */
@@ -39,8 +38,8 @@ export class EntryDecisionsService {
     return this.runDecision(userId, eventId, entryIds, async (manager, event, entries) => {
       const activeEntries = entries.filter(({ status }) => isEntryActive(status));
       await this.updateEntries(manager, activeEntries, { status: 'rejected', reason });
-      await this.startListsService.syncWithEntries(manager, getTrialIds(activeEntries));
-      await finishEventIfComplete(manager, event, this.clock.now());
+      await syncStartLists(manager, getTrialIds(activeEntries));
+      await finishCompleteEvents(manager, [event], this.clock.now());
       await this.noticesService.sendNotices(
         manager,
         summarizeByHandler(activeEntries).map(({ userId: handlerId, ...summary }) => ({
@@ -104,7 +103,7 @@ export class EntryDecisionsService {
     }
 
     await this.updateEntries(manager, accepted, { status: 'accepted' });
-    await this.startListsService.syncWithEntries(manager, getTrialIds(accepted));
+    await syncStartLists(manager, getTrialIds(accepted));
     await this.noticesService.sendNotices(
       manager,
       summarizeByHandler(accepted).map(({ userId, ...summary }) => ({

@@ -8,13 +8,13 @@ import { assertBelowMaximumEntryCount } from '../entries/entry-capacity.js';
 import { countEntriesByTrial } from '../entries/entry-counts.js';
 import { Entry } from '../entries/entry.entity.js';
 import type { Event } from '../events/event.entity.js';
-import { finishEventIfComplete } from '../events/finish-event.js';
+import { finishCompleteEvents } from '../events/finish-event.js';
 import { lockEvent } from '../events/lock-event.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 import { isTrialLocked } from './entry-locks.js';
 import type { EntryMove } from './entry-review.schemas.js';
 import { getTrialIds, loadSelectedEntries, type SelectedEntry } from './selected-entries.js';
@@ -31,7 +31,6 @@ export class EntryMovesService {
     private readonly clock: Clock,
     private readonly accessService: AccessService,
     private readonly noticesService: NoticesService,
-    private readonly startListsService: StartListsService,
   ) {}
 
   /** Moves entries of one dog to trials of one size category, which becomes the dog's. All of them move or none. */
@@ -54,11 +53,8 @@ export class EntryMovesService {
       const isSizeChanged = dog.sizeCategory !== sizeCategory;
       if (isSizeChanged) await manager.update(Dog, dogId, { sizeCategory });
 
-      await this.startListsService.syncWithEntries(
-        manager,
-        getTrialIds([...pendingMoves.map(({ entry }) => entry), ...moves]),
-      );
-      await finishEventIfComplete(manager, event, this.clock.now());
+      await syncStartLists(manager, getTrialIds([...pendingMoves.map(({ entry }) => entry), ...moves]));
+      await finishCompleteEvents(manager, [event], this.clock.now());
       const trial = { discipline, level, sizeCategory };
       await this.noticesService.sendNotices(manager, [
         {

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from '../memberships/access.module.js';
 import { NoticesModule } from '../notices/notices.module.js';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
-import { StartListsModule } from '../start-lists/start-lists.module.js';
 import { EntryDecisionsService } from './entry-decisions.service.js';
 import { EntryMovesService } from './entry-moves.service.js';
 import { EntryReviewController } from './entry-review.controller.js';
@@ -11,7 +10,7 @@ import { EntryWithdrawalsService } from './entry-withdrawals.service.js';
 import { OrganiserMessagesService } from './organiser-messages.service.js';
 
 @Module({
-  imports: [AccessModule, NoticesModule, RateLimitsModule, StartListsModule],
+  imports: [AccessModule, NoticesModule, RateLimitsModule],
   controllers: [EntryReviewController],
   providers: [
     EntryReviewService,

@@ -6,16 +6,15 @@ import { areEntriesOpen } from '../entries/entry-window.js';
 import { Entry } from '../entries/entry.entity.js';
 import { lockEvent } from '../events/lock-event.js';
 import { ProblemException } from '../problems/problem.exception.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 import { getTrialIds } from './selected-entries.js';
 
-/** Lives in this module because a withdrawal also removes the dog from a start list generated before closing. */
+/** A handler's withdrawal of their own entries. */
 @Injectable()
 export class EntryWithdrawalsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly startListsService: StartListsService,
   ) {}
 
   /** Withdraws the user's active entries among `entryIds`. A rejected entry stays rejected. */
@@ -32,7 +31,7 @@ export class EntryWithdrawalsService {
         throw new ProblemException('ENTRIES_CLOSED', `Entries of event ${eventId} are closed.`);
       }
       await manager.update(Entry, { id: Any(activeEntries.map(({ id }) => id)) }, { status: 'withdrawn' });
-      await this.startListsService.syncWithEntries(manager, getTrialIds(activeEntries));
+      await syncStartLists(manager, getTrialIds(activeEntries));
     });
   }
 }

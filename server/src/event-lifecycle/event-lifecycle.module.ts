@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module.js';
 import { NoticesModule } from '../notices/notices.module.js';
-import { StartListsModule } from '../start-lists/start-lists.module.js';
 import { EventLifecycleController } from './event-lifecycle.controller.js';
 import { EventLifecycleService } from './event-lifecycle.service.js';
 
 @Module({
-  imports: [EventsModule, StartListsModule, NoticesModule],
+  imports: [EventsModule, NoticesModule],
   controllers: [EventLifecycleController],
   providers: [EventLifecycleService],
 })

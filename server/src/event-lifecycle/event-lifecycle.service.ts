@@ -6,13 +6,13 @@ import { EVENT_TRANSITIONS } from '../events/event-transitions.js';
 import { assertTrialsEditable } from '../events/event-trials.js';
 import { EventWriterService } from '../events/event-writer.service.js';
 import { Event } from '../events/event.entity.js';
-import { finishEventIfComplete } from '../events/finish-event.js';
+import { finishCompleteEvents } from '../events/finish-event.js';
 import { assertNoBlockers, getEntryCloseBlockers, getPublicationBlockers } from '../events/publication-blockers.js';
 import { Trial } from '../events/trial.entity.js';
 import type { NoticeContent } from '../notices/notice-types.js';
 import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 
 type LifecycleChanges = Partial<Pick<Event, 'status' | 'entryClose' | 'cancellationReason'>>;
 
@@ -21,7 +21,6 @@ export class EventLifecycleService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly eventWriter: EventWriterService,
-    private readonly startListsService: StartListsService,
     private readonly noticesService: NoticesService,
   ) {}
 
@@ -70,7 +69,7 @@ export class EventLifecycleService {
       const { discipline, level, sizeCategory } = trial;
       const params = { eventId, eventTitle: event.title, trialId, trial: { discipline, level, sizeCategory }, reason };
       await this.withdrawEntries(manager, [trial], { type: 'trial_cancelled', params });
-      await finishEventIfComplete(manager, event, now);
+      await finishCompleteEvents(manager, [event], now);
     });
   }
 
@@ -88,7 +87,7 @@ export class EventLifecycleService {
         RETURNING handler_id
       )
       SELECT DISTINCT handler_id AS "userId" FROM withdrawn`;
-    await this.startListsService.syncWithEntries(manager, trialIds);
+    await syncStartLists(manager, trialIds);
     await this.noticesService.sendNoticeToUsers(
       manager,
       handlers.map(({ userId }) => userId),

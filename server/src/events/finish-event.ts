@@ -25,7 +25,3 @@ export async function finishCompleteEvents(manager: EntityManager, events: Event
       FROM trials WHERE event_id = events.id
     )`;
 }
-
-export function finishEventIfComplete(manager: EntityManager, event: EventState, now: Date): Promise<void> {
-  return finishCompleteEvents(manager, [event], now);
-}

@@ -4,9 +4,7 @@ import { EVENT_LIMITS } from '../domain/event-limits.js';
 import { LIMITS } from '../domain/limits.js';
 import { RUN_LIMITS } from '../domain/run-limits.js';
 import { localTimeSchema, versionSchema } from './event-editor.schemas.js';
-import { disciplineSchema } from './trial.schemas.js';
-
-export const trialIdsSchema = z.array(idSchema).min(1).max(LIMITS.trialsPerEvent);
+import { disciplineSchema, trialIdsSchema } from './trial.schemas.js';
 
 const courseFigureSchema = z.number().min(1).multipleOf(0.01);
 

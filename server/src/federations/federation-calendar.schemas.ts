@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { dateSchema, idSchema } from '../common/common.schemas.js';
+import { dateSchema, idSchema, monthSchema } from '../common/common.schemas.js';
 
-export const calendarQuerySchema = z.object({ month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/) });
+export const calendarQuerySchema = z.object({ month: monthSchema });
 export type CalendarQuery = z.output<typeof calendarQuerySchema>;
 
 const sanctionedEventSchema = z

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type FindOptionsWhere, In, LessThan, MoreThanOrEqual, type SelectQueryBuilder } from 'typeorm';
-import { z } from 'zod';
 import { Clock } from '../common/clock.js';
-import { type ExportedFile, idSchema } from '../common/common.schemas.js';
-import { createPage, parseCursor } from '../common/pagination.js';
+import type { ExportedFile } from '../common/common.schemas.js';
+import { readPage } from '../common/pagination.js';
 import { createSearchPatterns } from '../common/search.js';
 import { toDogProfile } from '../dogs/dog-profile.js';
 import type { ActiveDog } from '../dogs/own-dog.js';
@@ -23,8 +22,6 @@ import type {
 } from './license-register.schemas.js';
 import { toLicenseSummary } from './license-summary.js';
 import { License, type LicenseStatus } from './license.entity.js';
-
-const sortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
 
 /** Each searched expression must equal that of its table's `*_search_index`. */
 function createMatchingIdsSql(parameterName: string): string {
@@ -68,11 +65,11 @@ export class LicenseRegisterService {
     const { manager } = this.dataSource;
     const federation = await this.getManagedFederation(officerId, federationId);
     const currentSeason = getCurrentSeason(federation, this.clock.now());
-    const [rows, totalCount] = await Promise.all([
-      this.readPageRows(this.createMatchQuery(federationId, currentSeason, query), query),
-      countMatches(this.createMatchQuery(federationId, currentSeason, query)),
+    const matches = this.createMatchQuery(federationId, currentSeason, query);
+    const [{ items: licenses, nextCursor }, totalCount] = await Promise.all([
+      readPage(matches.clone(), 'createdAt', query.order === 'oldest' ? 'ASC' : 'DESC', query),
+      countMatches(matches),
     ]);
-    const { items: licenses, nextCursor } = createPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
 
     const dogIds = licenses.map((license) => license.dogId);
     const licenseIds = licenses.map((license) => license.id);
@@ -125,21 +122,5 @@ export class LicenseRegisterService {
     return idQueries.length > 0
       ? matches.andWhere(`license.id IN (${idQueries.join(' INTERSECT ')})`, patterns)
       : matches;
-  }
-
-  private readPageRows(
-    matches: SelectQueryBuilder<License>,
-    { cursor, limit, order }: LicenseRegisterQuery,
-  ): Promise<License[]> {
-    const direction = order === 'oldest' ? 'ASC' : 'DESC';
-    if (cursor) {
-      const [createdAt, id] = parseCursor(cursor, sortKeySchema);
-      const operator = order === 'oldest' ? '>' : '<';
-      matches.andWhere(`(license.createdAt, license.id) ${operator} (:createdAt, :id)`, { createdAt, id });
-    }
-    return matches
-      .orderBy({ 'license.createdAt': direction, 'license.id': direction })
-      .limit(limit + 1)
-      .getMany();
   }
 }

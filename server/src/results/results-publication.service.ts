@@ -3,7 +3,7 @@ import { Any, DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { ExportedFile, Language } from '../common/common.schemas.js';
 import { Event } from '../events/event.entity.js';
-import { finishEventIfComplete } from '../events/finish-event.js';
+import { finishCompleteEvents } from '../events/finish-event.js';
 import { lockEvent } from '../events/lock-event.js';
 import { Trial } from '../events/trial.entity.js';
 import { AccessService } from '../memberships/access.service.js';
@@ -94,7 +94,7 @@ export class ResultsPublicationService {
         { id: Any(sheets.map((sheet) => sheet.trial.id)) },
         { resultsPublished: true, resultsPublishedAt: now },
       );
-      await finishEventIfComplete(manager, event, now);
+      await finishCompleteEvents(manager, [event], now);
 
       const handlerIds = sheets.flatMap((sheet) => sheet.entries.map((entry) => entry.handlerId));
       const params = { eventId, eventTitle: event.title };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema } from '../common/common.schemas.js';
-import { LIMITS } from '../domain/limits.js';
-import { eventStatusSchema, trialSummarySchema } from '../events/trial.schemas.js';
+import { eventStatusSchema, trialIdsSchema, trialSummarySchema } from '../events/trial.schemas.js';
 import { courseFiguresSchema } from '../runs/run-sync.schemas.js';
 import { QUALIFICATIONS } from '../scoring/score-run.js';
 
@@ -161,7 +160,7 @@ export type ResultsOverview = z.input<typeof resultsOverviewSchema>;
 
 export const resultsPublicationSchema = z
   .object({
-    trialIds: z.array(idSchema).min(1).max(LIMITS.trialsPerEvent),
+    trialIds: trialIdsSchema,
     /** Confirms that the dogs without a run are published as DNS. */
     allowsMissingRuns: z.boolean().default(false),
   })

@@ -6,7 +6,7 @@ import { lockEvent } from '../events/lock-event.js';
 import { isTrialCancelled } from '../events/trial-status.js';
 import { AccessService } from '../memberships/access.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
-import { StartListsService } from '../start-lists/start-lists.service.js';
+import { syncStartLists } from '../start-lists/sync-start-lists.js';
 import { rebuildRuns } from './rebuild-runs.js';
 import { ResultChangesService } from './result-changes.service.js';
 import { RunConfirmation } from './run-confirmation.entity.js';
@@ -26,7 +26,6 @@ export class HeldRunsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly accessService: AccessService,
-    private readonly startListsService: StartListsService,
     private readonly resultChangesService: ResultChangesService,
   ) {}
 
@@ -78,6 +77,6 @@ export class HeldRunsService {
       throw new ProblemException('HELD_RUN_TRIAL_FULL', `Trial ${trial.id} has ${acceptedCount} accepted entries.`);
     }
     await manager.update(Entry, id, { status: 'accepted', reason: null });
-    await this.startListsService.syncWithEntries(manager, [trial.id]);
+    await syncStartLists(manager, [trial.id]);
   }
 }

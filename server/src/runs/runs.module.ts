@@ -3,7 +3,6 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccessModule } from '../memberships/access.module.js';
 import { NoticesModule } from '../notices/notices.module.js';
 import { ResultsModule } from '../results/results.module.js';
-import { StartListsModule } from '../start-lists/start-lists.module.js';
 import { HeldRunsService } from './held-runs.service.js';
 import { JudgingController } from './judging.controller.js';
 import { JudgingService } from './judging.service.js';
@@ -15,15 +14,8 @@ import { Run } from './run.entity.js';
 import { RunsController } from './runs.controller.js';
 
 @Module({
-  imports: [
-    TypeOrmModule.forFeature([Run, RunConfirmation]),
-    AccessModule,
-    NoticesModule,
-    StartListsModule,
-    ResultsModule,
-  ],
+  imports: [TypeOrmModule.forFeature([Run, RunConfirmation]), AccessModule, NoticesModule, ResultsModule],
   controllers: [RunsController, JudgingController],
   providers: [RunSyncService, RunLogService, HeldRunsService, JudgingService, ResultChangesService],
-  exports: [RunSyncService, ResultChangesService],
 })
 export class RunsModule {}

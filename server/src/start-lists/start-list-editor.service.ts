@@ -11,15 +11,14 @@ import { NoticesService } from '../notices/notices.service.js';
 import { ProblemException } from '../problems/problem.exception.js';
 import { drawStartOrder } from './draw-start-order.js';
 import type { StartListGeneration, StartListOrder } from './start-lists.schemas.js';
-import { StartListsService } from './start-lists.service.js';
 import { findStartOrders, getMovedStarters, saveStartOrders, type StartOrders } from './start-orders.js';
+import { syncStartLists } from './sync-start-lists.js';
 
 @Injectable()
 export class StartListEditorService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly eventWriter: EventWriterService,
-    private readonly startListsService: StartListsService,
     private readonly noticesService: NoticesService,
   ) {}
 
@@ -53,7 +52,7 @@ export class StartListEditorService {
       assertGenerated(trial);
       assertCurrentVersion(trial, version);
 
-      const starters = (await findStartOrders(manager, [trialId])).get(trialId) ?? [];
+      const starters = (await findStartOrders(manager, [trialId])).get(trialId)!;
       const startersByEntryId = new Map(starters.map((starter) => [starter.entryId, starter]));
       const orderedStarters = [...new Set(entryIds)].flatMap((entryId) => startersByEntryId.get(entryId) ?? []);
       if (orderedStarters.length !== starters.length || entryIds.length !== starters.length) {
@@ -79,7 +78,7 @@ export class StartListEditorService {
 
       // A handler may have withdrawn since the lists were generated.
       const unpublishedIds = trials.map((trial) => trial.id);
-      await this.startListsService.syncWithEntries(manager, unpublishedIds);
+      await syncStartLists(manager, unpublishedIds);
       await manager.update(Trial, { id: In(unpublishedIds) }, { startListPublished: true });
 
       const starters = [...(await findStartOrders(manager, unpublishedIds)).values()].flat();
@@ -100,7 +99,7 @@ export class StartListEditorService {
     for (const { id, discipline, level, sizeCategory } of trials.filter((trial) => trial.startListPublished)) {
       const trial = { discipline, level, sizeCategory };
       const params = { eventId: event.id, eventTitle: event.title, trialId: id, trial };
-      for (const { handlerId: userId } of getMovedStarters(startOrders.get(id) ?? [])) {
+      for (const { handlerId: userId } of getMovedStarters(startOrders.get(id)!)) {
         if (!noticesByUserId.has(userId)) noticesByUserId.set(userId, { userId, type: 'start_list_changed', params });
       }
     }

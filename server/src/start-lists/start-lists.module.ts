@@ -6,13 +6,11 @@ import { NoticesModule } from '../notices/notices.module.js';
 import { ManagedStartListsService } from './managed-start-lists.service.js';
 import { StartListEditorService } from './start-list-editor.service.js';
 import { StartListsController } from './start-lists.controller.js';
-import { StartListsService } from './start-lists.service.js';
 import { StartPosition } from './start-position.entity.js';
 
 @Module({
   imports: [TypeOrmModule.forFeature([StartPosition]), AccessModule, EventsModule, NoticesModule],
   controllers: [StartListsController],
-  providers: [StartListsService, ManagedStartListsService, StartListEditorService],
-  exports: [StartListsService],
+  providers: [ManagedStartListsService, StartListEditorService],
 })
 export class StartListsModule {}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../common/common.schemas.js';
 import { LIMITS } from '../domain/limits.js';
 import { versionSchema } from '../events/event-editor.schemas.js';
-import { trialIdsSchema } from '../events/trial-editor.schemas.js';
+import { trialIdsSchema } from '../events/trial.schemas.js';
 
 const managedStarterSchema = z
   .object({
