@@ -65,10 +65,10 @@ export class LicenseRegisterService {
     const { manager } = this.dataSource;
     const federation = await this.getManagedFederation(officerId, federationId);
     const currentSeason = getCurrentSeason(federation, this.clock.now());
-    const matches = this.createMatchQuery(federationId, currentSeason, query);
+    const direction = query.order === 'oldest' ? 'ASC' : 'DESC';
     const [{ items: licenses, nextCursor }, totalCount] = await Promise.all([
-      readPage(matches.clone(), 'createdAt', query.order === 'oldest' ? 'ASC' : 'DESC', query),
-      countMatches(matches),
+      readPage(this.createMatchQuery(federationId, currentSeason, query), 'createdAt', direction, query),
+      countMatches(this.createMatchQuery(federationId, currentSeason, query)),
     ]);
 
     const dogIds = licenses.map((license) => license.dogId);
