@@ -25,7 +25,8 @@ async function filterBySearch(manager: EntityManager, query: EventQueryBuilder, 
     FROM unnest(${patterns}::text[]) AS pattern`;
   for (const [index, { pattern, clubIds }] of words.entries()) {
     query.andWhere(
-      `(${EVENT_SEARCH_TEXT} LIKE normalize_search_text(:pattern${index}) OR event.club_id = ANY(:clubIds${index}))`,
+      // The club comes first, because a match there saves normalizing the event's text.
+      `(event.club_id = ANY(:clubIds${index}) OR ${EVENT_SEARCH_TEXT} LIKE normalize_search_text(:pattern${index}))`,
       { [`pattern${index}`]: pattern, [`clubIds${index}`]: clubIds },
     );
   }
