@@ -1,11 +1,11 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDependencies } from '@/lib/dependencies';
 import { checkConnection } from '@/store/check-connection';
 import { connectionLost } from '@/store/connection-slice';
 import { useAppDispatch } from '@/store/hooks';
-import { setupListeners } from '@reduxjs/toolkit/query';
 import { useIsOffline } from './use-is-offline';
 
 const RECONNECT_INTERVAL_MS = 3000;

@@ -39,7 +39,12 @@ export function useRetainedInput<Value>({ name, value, isDirty, restoreValue }: 
 /** `useState` for unsaved input that is not a `FormField`. */
 export function useRetainedState<Value>(name: string, initialValue: Value): [Value, (value: Value) => void] {
   const [mountValue] = useState(initialValue);
-  const [value, setValue] = useState(initialValue);
+  const key = useInputKey(name);
+  // Restored in the first render: a child that is keyed by this value would otherwise take its own input and remount.
+  const [value, setValue] = useState(() => {
+    const input = inputRetention.peek(key);
+    return input ? (input.value as Value) : initialValue;
+  });
   useRetainedInput({ name, value, isDirty: value !== mountValue, restoreValue: setValue });
   return [value, setValue];
 }

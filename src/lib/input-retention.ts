@@ -34,6 +34,11 @@ class InputRetention {
     return [...inputs.values()];
   }
 
+  /** Returns the restorable input of `key`, and keeps it. */
+  peek(key: string): UnsavedInput | undefined {
+    return this.restorableInputs.get(key);
+  }
+
   /** Removes and returns the restorable input of `key`. */
   take(key: string): UnsavedInput | undefined {
     const input = this.restorableInputs.get(key);

@@ -124,6 +124,17 @@ describe('input that is not a single field', () => {
     expect(await screen.findByRole('button', { name: 'Enter Faísca in 1 trial' })).toBeOnTheScreen();
   });
 
+  it('restores the ticked trials of a dog other than the default one', async () => {
+    const dogs = [createDogOption(), createDogOption({ id: 'dog-2', name: 'Kira' })];
+    standIn.setRoute('GET /events/:id/entry-options', { event: createEnteredEvent(), dogs });
+    await renderApp('/events/event-1/enter', { user: {} });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Kira' }));
+    await pressButton('Select all');
+    await submitWithExpiredSession('Enter Kira in 1 trial', 'POST /entries');
+    await signIn();
+    expect(await screen.findByRole('button', { name: 'Enter Kira in 1 trial' })).toBeOnTheScreen();
+  });
+
   it('restores a rank added to the ranking rules', async () => {
     standIn.setRoute('GET /federations/:id/setup', createFederationSetup());
     standIn.setRoute('GET /federations/:id/ranking-definitions', {

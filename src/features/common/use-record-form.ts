@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import type { ApiError } from '@/api/api-error';
-import { refetchAllQueries } from '@/api/refetch-all-queries';
-import { useAppDispatch } from '@/store/hooks';
 import { mergeFormValues } from './merge-form-values';
 
 interface RecordForm<StoredRecord, Values extends FieldValues> {
@@ -24,7 +22,6 @@ export function useRecordForm<StoredRecord, Values extends FieldValues>(
   record: StoredRecord,
   toValues: (record: StoredRecord) => Values,
 ): RecordForm<StoredRecord, Values> {
-  const dispatch = useAppDispatch();
   const [baseRecord, setBaseRecord] = useState(record);
   const [isStale, setIsStale] = useState(false);
   const [conflictingNames, setConflictingNames] = useState<(keyof Values)[] | null>(null);
@@ -45,10 +42,8 @@ export function useRecordForm<StoredRecord, Values extends FieldValues>(
   useEffect(() => mergeRecord(), [record, isStale]);
 
   function handleStaleError({ code }: ApiError): boolean {
-    if (code === 'BASE_VALUES_STALE' || code === 'EVENT_VERSION_STALE') {
-      setIsStale(true);
-      dispatch(refetchAllQueries());
-    }
+    // The store's listener refetches `record` after the 409.
+    if (code === 'BASE_VALUES_STALE' || code === 'EVENT_VERSION_STALE') setIsStale(true);
     // The default toast reports the refusal, also when the refetch fails.
     return false;
   }

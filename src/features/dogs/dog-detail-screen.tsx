@@ -60,7 +60,7 @@ export function DogDetailScreen({ dogId, tab }: { dogId: string; tab?: string })
   /** Each tab has its own queries, so every mounted one is refetched. */
   function refreshContent(): Promise<unknown> {
     dispatch(refetchAllQueries());
-    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    return query.refetch();
   }
   return (
     <QueryScreen query={{ ...query, data }}>

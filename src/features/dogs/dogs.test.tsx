@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import type { OwnDog } from '@/api/generated';
 import { toCalendarDate } from '@/lib/dates';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
@@ -34,6 +35,15 @@ describe('My Dogs', () => {
     await pressButton(/Faísca/);
 
     expect(await screen.findByText('10 Feb 2024 – 9 Feb 2025')).toBeOnTheScreen();
+  });
+
+  it('ends a dog’s pull-to-refresh while the list is covered', async () => {
+    await renderWithDog('/dogs');
+    await pressButton(/Faísca/);
+    await screen.findByText('Rabies');
+    const getRefreshControl = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+    fireEvent(getRefreshControl(), 'refresh');
+    await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
   });
 
   it('shows the microchip of a listed dog without a connection', async () => {

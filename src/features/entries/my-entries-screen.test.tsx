@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { EnteredEvent, OwnEntriesPage, OwnEntry } from '@/api/generated';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createEnteredEvent, createOwnEntry, createOwnParticipant } from './entries.fixtures';
 
@@ -82,4 +82,13 @@ it('marks a female as in season after closing', async () => {
   await screen.findByText('Changes saved');
 
   expect(standIn.listRequests('PATCH /participants/:id')).toMatchObject([{ body: { isInHeat: true } }]);
+});
+
+it('sends only the changed details, so that another device’s change stays', async () => {
+  standIn.setRoute('PATCH /participants/:id', null);
+  await openMyEntries([createOwnEntry()]);
+  await pressButton('Details of Faísca');
+  fireEvent.changeText(screen.getByLabelText('Note to the organiser'), 'Late arrival');
+  await pressButton('Save');
+  expect((await waitForRequest('PATCH /participants/:id')).body).toEqual({ note: 'Late arrival' });
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type EnteredEvent, type OwnParticipant, useUpdateParticipantMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
+import { pickChangedValues } from '@/features/common/pick-changed-values';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { showToast } from '@/lib/toast';
 import { ParticipantFields, toParticipantValues } from './participant-fields';
@@ -18,9 +19,12 @@ export function ParticipantSheet({ event, participant, onClose }: ParticipantShe
   const { t } = useTranslation();
   const [updateParticipant] = useUpdateParticipantMutation();
   const form = useForm({ defaultValues: toParticipantValues(participant) });
-  const { isDirty } = useFormState({ control: form.control });
-  const { submit, isSubmitting } = useFormSubmit(form, async (participantChanges) => {
-    await updateParticipant({ id: participant.id, participantChanges }).unwrap();
+  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
+    await updateParticipant({
+      id: participant.id,
+      participantChanges: pickChangedValues(values, dirtyFields),
+    }).unwrap();
     onClose();
     showToast({ message: t('common.saved') });
   });

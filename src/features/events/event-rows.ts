@@ -17,7 +17,7 @@ export function createEventRows(events: CatalogueEvent[], columnCount: number): 
 export function groupEventsByMonth(
   events: CatalogueEvent[],
   monthCounts: CatalogueEventPage['monthCounts'],
-  columnCount = 1,
+  columnCount: number,
 ): EventRow[] {
   const months = [...new Set(events.map((event) => event.startDate.slice(0, 7)))];
   return months.flatMap((month): EventRow[] => {

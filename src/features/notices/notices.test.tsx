@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Notice, NoticePage, UnreadNoticeCount } from '@/api/generated';
+import { createEventDetail } from '@/features/events/events.fixtures';
 import { FakePushGateway } from '../../../dev/fake-push-gateway';
-import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import { STAND_IN_TOKEN } from '../../../dev/testing/stand-in-routes';
 
 function createNotice(values: Partial<Notice> = {}): Notice {
@@ -92,6 +93,16 @@ describe('push messages', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
 
     await waitFor(() => expect(app.getPathname()).toBe('/events/event-1'));
+  });
+
+  it('refetches the open screen', async () => {
+    const pushGateway = new FakePushGateway();
+    standInData.events = [createEventDetail()];
+    await renderApp('/events/event-1', { user: {}, dependencies: { pushGateway } });
+    await screen.findByText('Open do Douro');
+    standInData.events = [createEventDetail({ status: 'cancelled', cancellationReason: 'The field is flooded.' })];
+    act(() => pushGateway.emitMessage('cancellation', event));
+    expect(await screen.findByText('The field is flooded.')).toBeOnTheScreen();
   });
 
   it('shows a visitor no message', async () => {

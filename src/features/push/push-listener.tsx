@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/api/generated';
+import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { useOpenPath } from '@/features/navigation/use-open-path';
 import { useDependencies } from '@/lib/dependencies';
 import type { PushMessage } from '@/lib/push-gateway';
@@ -16,7 +16,7 @@ export function PushListener(): null {
   const token = useAppSelector((state) => state.session.token);
 
   const showMessage = useEffectEvent(({ title, body, path }: PushMessage) => {
-    dispatch(api.util.invalidateTags(['Notices']));
+    dispatch(refetchAllQueries());
     showToast({
       tone: 'info',
       message: `${title}\n${body}`,

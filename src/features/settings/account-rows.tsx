@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fetchOnce } from '@/api/fetch-once';
 import { useLazyExportAccountDataQuery, useRevokeOtherSessionsMutation } from '@/api/generated';
 import { useAction } from '@/features/common/use-action';
 import { useUnsyncedRunCount } from '@/features/judging/use-unsynced-runs';
@@ -16,7 +17,7 @@ export function DownloadDataRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [exportAccountData] = useLazyExportAccountDataQuery();
-  const download = useAction(async () => shareFile(await exportAccountData({ language }).unwrap()));
+  const download = useAction(async () => shareFile(await fetchOnce(exportAccountData({ language }))));
   return (
     <ActionRow
       icon="download-outline"

@@ -8,6 +8,7 @@ import { Column } from '@/components/layout';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ProfileFields } from '@/features/auth/profile-fields';
+import { pickChangedValues } from '@/features/common/pick-changed-values';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
@@ -23,12 +24,7 @@ export function ProfileScreen(): ReactNode {
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
-    // An unchanged field is left out, so that it does not overwrite a change made on another device.
-    const profileChanges = {
-      ...(dirtyFields.name && { name: values.name }),
-      ...(dirtyFields.country && { country: values.country }),
-    };
-    await updateProfile({ profileChanges }).unwrap();
+    await updateProfile({ profileChanges: pickChangedValues(values, dirtyFields) }).unwrap();
     showToast({ message: t('common.saved') });
     disableDiscardGuard();
     navigateBack('/settings');

@@ -8,6 +8,10 @@ import { renderApp, standIn, standInData } from '../../../dev/testing/render-app
 
 jest.mock('@/lib/share-file');
 
+const EXPORTED_FILE: ExportedFile = { fileName: 'salto-my-data.json', mimeType: 'application/json', content: '{}' };
+
+beforeEach(() => jest.mocked(shareFile).mockClear());
+
 async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);
   fireEvent.press(await screen.findByRole('radio', { name: optionName }));
@@ -99,12 +103,22 @@ describe('account', () => {
   });
 
   it('shares the exported data', async () => {
-    const file: ExportedFile = { fileName: 'salto-my-data.json', mimeType: 'application/json', content: '{}' };
-    standIn.setRoute('GET /me/export', file);
+    standIn.setRoute('GET /me/export', EXPORTED_FILE);
     await renderApp('/settings', { user: {} });
     await pressButton(/Download my data/);
 
-    await waitFor(() => expect(shareFile).toHaveBeenCalledWith(file));
+    await waitFor(() => expect(shareFile).toHaveBeenCalledWith(EXPORTED_FILE));
+  });
+
+  it('does not export the data again after a write', async () => {
+    standIn.setRoute('GET /me/export', EXPORTED_FILE);
+    await renderApp('/settings', { user: {} });
+    await pressButton(/Download my data/);
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+    standIn.setRoute('GET /me', { ...standInData.profile, name: 'Inês Matos' });
+    await chooseOption(/Theme/, /Dark/);
+    await screen.findByText('Inês Matos');
+    expect(standIn.listRequests('GET /me/export')).toHaveLength(1);
   });
 
   it('signs out of other devices after confirmation', async () => {
