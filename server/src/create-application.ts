@@ -9,6 +9,7 @@ import { AppModule } from './app.module.js';
 import { Clock } from './common/clock.js';
 import type { Configuration } from './configuration/configuration.js';
 import { LIMITS } from './domain/limits.js';
+import { CONNECTION_BACKLOG, prioritizeConnections } from './web/prioritize-connections.js';
 import { SECURITY_HEADERS } from './web/security-headers.js';
 import { serveWebExport } from './web/serve-web-export.js';
 
@@ -42,6 +43,7 @@ export async function createApplication(
     },
   );
 
+  prioritizeConnections(adapter.getInstance(), CONNECTION_BACKLOG);
   application.setGlobalPrefix('api', {
     exclude: ['.well-known/apple-app-site-association', '.well-known/assetlinks.json'],
   });

@@ -2,9 +2,7 @@ import { DataSource } from 'typeorm';
 import { parseConfiguration } from './configuration/configuration.js';
 import { createApplication } from './create-application.js';
 import { runEntryPoint } from './run-entry-point.js';
-
-/** The default of 511 overflows when an event's followers reconnect at once, and a dropped attempt waits for seconds. */
-const CONNECTION_BACKLOG = 4096;
+import { CONNECTION_BACKLOG } from './web/prioritize-connections.js';
 
 await runEntryPoint(async () => {
   const configuration = parseConfiguration(process.env);
