@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { STAND_IN_CODE } from './stand-in-routes';
 
 export async function requestCode() {
   const sendButton = await screen.findByRole('button', { name: 'Send me a code' });
@@ -8,4 +9,9 @@ export async function requestCode() {
 
 export async function pasteCode(code: string) {
   fireEvent.changeText((await screen.findAllByLabelText('Code digit'))[0], code);
+}
+
+export async function signIn() {
+  await requestCode();
+  await pasteCode(STAND_IN_CODE);
 }

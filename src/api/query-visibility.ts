@@ -20,8 +20,11 @@ interface DeferredRefetch {
   resume: () => void;
 }
 
-/** The judge's download must be current when the connection is lost, whichever screen is open. */
-const NEVER_DEFERRED_ENDPOINTS = ['listJudgingTrials'];
+/**
+ * The copies for offline use must be current when the connection is lost, whichever screen is open.
+ * `useEndlessList` also requests Home's `listOwnEntries` query, and would wait for its deferred refetch.
+ */
+const NEVER_DEFERRED_ENDPOINTS = ['listJudgingTrials', 'listDogs', 'listOwnEntries'];
 
 const subscribers = new Set<Subscriber>();
 const deferredRefetches = new Set<DeferredRefetch>();

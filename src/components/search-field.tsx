@@ -1,3 +1,4 @@
+import { LIMITS } from '@domain/limits';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -30,7 +31,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        maxLength={120}
+        maxLength={LIMITS.nameLength}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -37,13 +37,12 @@ function usePulsingOpacity(): Animated.AnimatedInterpolation<number> {
 export interface SkeletonProps {
   /** Separate cards with a metadata strip, or rows in one card. */
   shape?: 'cards' | 'rows';
-  count?: number;
 }
 
-export function Skeleton({ shape = 'cards', count }: SkeletonProps): ReactNode {
+export function Skeleton({ shape = 'cards' }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
   const opacity = usePulsingOpacity();
-  const indexes = Array.from({ length: count ?? (shape === 'cards' ? 3 : 6) }, (_value, index) => index);
+  const indexes = Array.from({ length: shape === 'cards' ? 3 : 6 }, (_value, index) => index);
 
   return (
     <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.list, { opacity }]}>

@@ -25,13 +25,12 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
 }
 
 /** A square checkbox with no visible label, for selecting table rows. */
-export function Checkbox({ label, value, onChange, isDisabled }: ToggleProps & { label: string }): ReactNode {
+export function Checkbox({ label, value, onChange }: Omit<ToggleProps, 'isDisabled'> & { label: string }): ReactNode {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.checkbox}
     >

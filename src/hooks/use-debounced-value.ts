@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 
-export function useDebouncedValue<Value>(value: Value, delayMs = 250): Value {
+const DEBOUNCE_DELAY_MS = 250;
+
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value]);
   return debouncedValue;
 }

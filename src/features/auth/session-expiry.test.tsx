@@ -10,18 +10,12 @@ import {
 import { signOut } from '@/store/session-thunks';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
-import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
-import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
+import { signIn } from '../../../dev/testing/sign-in';
 
 async function submitWithExpiredSession(buttonName: string, route: string) {
   standIn.setProblem(route, 401, 'UNAUTHENTICATED');
   await pressButton(buttonName);
   await screen.findByText('Send me a code');
-}
-
-async function signIn() {
-  await requestCode();
-  await pasteCode(STAND_IN_CODE);
 }
 
 describe('a form on a screen', () => {

@@ -3,15 +3,13 @@ import * as ReactNative from 'react-native';
 import { THEMES } from '@/constants/theme';
 import { preferencesChanged } from '@/store/preferences-slice';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
-import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
-import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
+import { pasteCode, requestCode, signIn } from '../../../dev/testing/sign-in';
 
 afterEach(() => jest.restoreAllMocks());
 
 it('opens Home after a pasted code', async () => {
   const app = await renderApp('/');
-  await requestCode();
-  await pasteCode(STAND_IN_CODE);
+  await signIn();
 
   await waitFor(() => expect(app.getPathname()).toBe('/'));
 });

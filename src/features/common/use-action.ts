@@ -1,25 +1,11 @@
-import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ApiError, isRetryable, toApiError } from '@/api/api-error';
-import { getErrorMessage } from '@/api/problem-message';
-import { showToast } from '@/lib/toast';
+import { type ApiError, toApiError } from '@/api/api-error';
+import { isSessionEndError, showErrorToast } from './show-error-toast';
 
 interface Action<Arguments extends unknown[]> {
   run: (...actionArguments: Arguments) => Promise<void>;
   isRunning: boolean;
-}
-
-/** Matches the rejection of a request that was in flight when its session ended and the API state was reset. */
-function isAbortError(error: unknown): boolean {
-  return typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError';
-}
-
-function showErrorToast(t: TFunction, error: ApiError, retry: () => void): void {
-  // The session guard reports an ended session.
-  if (error.code === 'SESSION_CHANGED' || error.code === 'UNAUTHENTICATED') return;
-  const action = isRetryable(error) ? { label: t('common.retry'), onPress: retry } : undefined;
-  showToast({ tone: 'danger', message: getErrorMessage(t, error), action });
 }
 
 /**
@@ -41,7 +27,7 @@ export function useAction<Arguments extends unknown[]>(
     isRunningRef.current = true;
     setIsRunning(true);
     await perform(...actionArguments).catch((caughtError: unknown) => {
-      if (isAbortError(caughtError)) return;
+      if (isSessionEndError(caughtError)) return;
       const error = toApiError(caughtError);
       if (!handleError?.(error)) showErrorToast(t, error, () => void run(...actionArguments));
     });

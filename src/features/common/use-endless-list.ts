@@ -51,9 +51,8 @@ interface EndlessList<ListPage extends Page> extends QueryResult<ListPage> {
 export function useEndlessList<Name extends PagedEndpointName>(
   endpointName: Name,
   queryArguments: Omit<Endpoints[Name]['Types']['QueryArg'], 'cursor'>,
-  options: { skip?: boolean } = {},
 ): EndlessList<PageOf<Name> & Page> {
-  const query = useListPagesInfiniteQuery({ endpointName, queryArguments }, options);
+  const query = useListPagesInfiniteQuery({ endpointName, queryArguments });
   // After a failure, the previous arguments' items would pass for the result.
   const pages = (query.error ? query.currentData : query.data)?.pages as (PageOf<Name> & Page)[] | undefined;
   return {

@@ -54,27 +54,46 @@ it('lists the handler’s own events before those that close soon', async () => 
   expect(firstHeading).toHaveTextContent('Your events');
 });
 
-it.each([
-  ['Dogs', 'Kira'],
-  ['Entries', 'Open do Vouga'],
-])('opens the %s tab offline after only Home has loaded', async (tabName, expectedText) => {
-  standIn.setRoute('GET /me/dashboard', {
-    ...EMPTY_DASHBOARD,
-    hasEntries: true,
-    enteredEvents: [createCatalogueEvent()],
-  });
-  standIn.setRoute('GET /dogs', { items: [createOwnDog({ name: 'Kira' })] });
-  standIn.setRoute('GET /entries', {
-    items: [{ event: createEnteredEvent({ title: 'Open do Vouga' }), participants: [createOwnParticipant()] }],
-    nextCursor: null,
-  });
-  await renderApp('/', { user: {} });
-  await Promise.all([waitForRequest('GET /dogs'), waitForRequest('GET /entries')]);
-  standIn.isReachable = false;
+describe('the offline copies that Home loads', () => {
+  function setEnteredEvent(title: string) {
+    standIn.setRoute('GET /entries', {
+      items: [{ event: createEnteredEvent({ title }), participants: [createOwnParticipant()] }],
+      nextCursor: null,
+    });
+  }
 
-  fireEvent.press(screen.getByRole('tab', { name: tabName }));
+  async function openHome() {
+    standIn.setRoute('GET /me/dashboard', {
+      ...EMPTY_DASHBOARD,
+      hasEntries: true,
+      enteredEvents: [createCatalogueEvent()],
+    });
+    standIn.setRoute('GET /dogs', { items: [createOwnDog({ name: 'Kira' })] });
+    setEnteredEvent('Open do Vouga');
+    await renderApp('/', { user: {} });
+    await Promise.all([waitForRequest('GET /dogs'), waitForRequest('GET /entries')]);
+  }
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  it.each([
+    ['Dogs', 'Kira'],
+    ['Entries', 'Open do Vouga'],
+  ])('open the %s tab offline', async (tabName, expectedText) => {
+    await openHome();
+    standIn.isReachable = false;
+    fireEvent.press(screen.getByRole('tab', { name: tabName }));
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('do not block My entries after a write on another screen', async () => {
+    standIn.setRoute('DELETE /auth/other-sessions', () => setEnteredEvent('Taça do Tejo'));
+    await openHome();
+    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await pressButton(/Sign out of other devices/);
+    await pressButton('Sign them out');
+    await screen.findByText('Signed out of other devices');
+    fireEvent.press(screen.getByRole('tab', { name: 'Entries' }));
+    expect(await screen.findByText('Taça do Tejo')).toBeOnTheScreen();
+  });
 });
 
 it('shows the polled next runs during a live trial', async () => {

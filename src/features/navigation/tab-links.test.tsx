@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { createEventDetail } from '@/features/events/events.fixtures';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
-import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
-import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
+import { signIn } from '../../../dev/testing/sign-in';
 import { isTabPath } from './destinations';
 
 function listStackRoutes(app: Awaited<ReturnType<typeof renderApp>>) {
@@ -35,8 +34,7 @@ it('returns to the existing tab navigator from a stacked screen', async () => {
 it('returns to the existing tab navigator after sign-in', async () => {
   const app = await renderApp('/events');
   act(() => router.push('/sign-in'));
-  await requestCode();
-  await pasteCode(STAND_IN_CODE);
+  await signIn();
   await screen.findByRole('tab', { name: /Home/, selected: true });
 
   expect(listStackRoutes(app)).toEqual(['(tabs)']);

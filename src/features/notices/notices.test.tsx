@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Notice, NoticePage, UnreadNoticeCount } from '@/api/generated';
 import { createEventDetail } from '@/features/events/events.fixtures';
 import { FakePushGateway } from '../../../dev/fake-push-gateway';
+import { waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
 import { STAND_IN_TOKEN } from '../../../dev/testing/stand-in-routes';
 
@@ -45,16 +46,22 @@ describe('notice list', () => {
     expect(screen.getByRole('heading', { name: '4 May 2020' })).toBeOnTheScreen();
   });
 
-  it('opens the subject of a notice and marks it as read', async () => {
+  async function pressUnreadNotice() {
     setNotices([createNotice()]);
     standIn.setRoute('POST /notices/:id/read', null);
     const app = await renderApp('/notices', { user: {} });
     fireEvent.press(await screen.findByText('A passkey was added to your account'));
+    return app;
+  }
 
-    await waitFor(() =>
-      expect(standIn.listRequests('POST /notices/:id/read')).toMatchObject([{ params: { id: 'notice-1' } }]),
-    );
-    expect(app.getPathname()).toBe('/settings/passkeys');
+  it('opens the subject of a pressed notice', async () => {
+    const app = await pressUnreadNotice();
+    await waitFor(() => expect(app.getPathname()).toBe('/settings/passkeys'));
+  });
+
+  it('marks a pressed notice as read', async () => {
+    await pressUnreadNotice();
+    expect((await waitForRequest('POST /notices/:id/read')).params).toEqual({ id: 'notice-1' });
   });
 
   it('clears the unread marks after "Mark all as read"', async () => {

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NoticeCategory, useUpdateProfileMutation } from '@/api/generated';
-import { getErrorMessage } from '@/api/problem-message';
 import { Callout } from '@/components/callout';
 import { RowGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { SwitchRow } from '@/components/toggles';
+import { showErrorToast } from '@/features/common/show-error-toast';
 import { NOTICE_APPEARANCE } from '@/features/notices/notice-appearance';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useProfile } from '@/hooks/use-profile';
 import { navigateBack } from '@/lib/navigate-back';
-import { showToast } from '@/lib/toast';
 
 const CATEGORIES: NoticeCategory[] = ['entries', 'events', 'competition', 'licenses', 'reminders', 'organisation'];
 
@@ -23,12 +22,16 @@ export function NotificationsScreen(): ReactNode {
   // The switches show the pending request's values, and return to the saved ones if it fails.
   const mutedCategories = (isLoading ? originalArgs?.profileChanges : profile)?.mutedNoticeCategories ?? [];
 
-  async function setCategoryEnabled(category: NoticeCategory, isEnabled: boolean): Promise<void> {
-    const mutedNoticeCategories = isEnabled
-      ? mutedCategories.filter((muted) => muted !== category)
-      : [...mutedCategories, category];
+  // Not `useAction`, which would ignore a second switch while the first is being saved.
+  const saveMutedCategories = async (mutedNoticeCategories: NoticeCategory[]): Promise<void> => {
     const { error } = await updateProfile({ profileChanges: { mutedNoticeCategories } });
-    if (error) showToast({ tone: 'danger', message: getErrorMessage(t, error) });
+    if (error) showErrorToast(t, error, () => void saveMutedCategories(mutedNoticeCategories));
+  };
+
+  function setCategoryEnabled(category: NoticeCategory, isEnabled: boolean): Promise<void> {
+    return saveMutedCategories(
+      isEnabled ? mutedCategories.filter((muted) => muted !== category) : [...mutedCategories, category],
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import { RunQueue } from '@/features/judging/offline/run-queue';
 import { shareFile } from '@/lib/share-file';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+import { pasteCode } from '../../../dev/testing/sign-in';
 
 jest.mock('@/lib/share-file');
 
@@ -57,6 +58,21 @@ describe('preferences', () => {
     fireEvent.press(await screen.findByRole('switch', { name: /Reminders/ }));
 
     await waitFor(() => expect(standInData.profile.mutedNoticeCategories).toEqual(['events', 'reminders']));
+  });
+
+  it('offers to retry a switch’s change that was not saved', async () => {
+    standIn.setProblem('PATCH /me', 503, 'SERVICE_UNAVAILABLE');
+    await renderApp('/settings/notifications', { user: {} });
+    fireEvent.press(await screen.findByRole('switch', { name: /Reminders/ }));
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('reports only the ended session when a switch’s change answers 401', async () => {
+    standIn.setProblem('PATCH /me', 401, 'UNAUTHENTICATED');
+    await renderApp('/settings/notifications', { user: {} });
+    fireEvent.press(await screen.findByRole('switch', { name: /Reminders/ }));
+    await screen.findByText('Send me a code');
+    expect(screen.getByText(/session has ended/)).toBeOnTheScreen();
   });
 
   it('restores a switch whose change was not saved', async () => {
@@ -155,13 +171,18 @@ describe('account deletion', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Delete my account', disabled: false }));
   }
 
-  it('ends the session and confirms the deletion', async () => {
+  it('confirms the deletion', async () => {
+    await renderApp('/settings/delete-account', { user: {} });
+    await requestDeletion();
+    await pressButton('Delete for good');
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+  });
+
+  it('ends the session', async () => {
     const { store } = await renderApp('/settings/delete-account', { user: {} });
     await requestDeletion();
     await pressButton('Delete for good');
-
-    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
-    expect(store.getState().session.token).toBeNull();
+    await waitFor(() => expect(store.getState().session.token).toBeNull());
   });
 
   it('discards an unsynced run only after asking', async () => {
@@ -192,7 +213,7 @@ describe('account deletion', () => {
     await requestDeletion();
     await pressButton('Delete for good');
     await pressButton('Send me a code');
-    fireEvent.changeText((await screen.findAllByLabelText('Code digit'))[0], '123456');
+    await pasteCode('123456');
 
     expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
   });
