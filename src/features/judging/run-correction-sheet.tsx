@@ -2,7 +2,7 @@ import { isRunComplete, scoreRun } from '@scoring/score-run';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type JudgingStarter, type JudgingTrial } from '@/api/generated';
+import type { JudgingStarter, JudgingTrial } from '@/api/generated';
 import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
@@ -10,6 +10,7 @@ import { Sheet } from '@/components/sheet';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { AccessRefusal, getQueryData, QueryView } from '@/features/common/query-view';
 import { useProfile } from '@/hooks/use-profile';
+import { useRetainedInput } from '@/hooks/use-retained-input';
 import { showToast } from '@/lib/toast';
 import { useAppDispatch } from '@/store/hooks';
 import { usePadMetrics } from './assistant/pad-button';
@@ -23,8 +24,7 @@ import { useStorageAction } from './use-storage-action';
 
 interface RunCorrectionSheetProps {
   trialId: string;
-  /** The sheet is closed while this is null. */
-  entryId: string | null;
+  entryId: string;
   onClose: () => void;
 }
 
@@ -43,6 +43,12 @@ function CorrectionForm({
   const recorder = useRunRecorder(trial);
   const { gap } = usePadMetrics();
   const [editedDraft, setEditedDraft] = useState<RunDraft | null>(null);
+  useRetainedInput({
+    name: starter.entryId,
+    value: editedDraft,
+    isDirty: editedDraft !== null,
+    restoreValue: setEditedDraft,
+  });
   const draft = editedDraft ?? createDraft(starter.run);
   const run = toRawRun(draft);
 
@@ -95,7 +101,7 @@ function CorrectionForm({
   );
 }
 
-function OpenCorrectionSheet({ trialId, entryId, onClose }: RunCorrectionSheetProps): ReactNode {
+function SignedInCorrectionSheet({ trialId, entryId, onClose }: RunCorrectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const query = useJudgingTrial(trialId);
   const trial = getQueryData(query);
@@ -114,5 +120,5 @@ function OpenCorrectionSheet({ trialId, entryId, onClose }: RunCorrectionSheetPr
 export function RunCorrectionSheet(props: RunCorrectionSheetProps): ReactNode {
   // The sheet opens over a public screen, which stays mounted when the session expires.
   const isSignedIn = useProfile() !== null;
-  return isSignedIn && props.entryId !== null && <OpenCorrectionSheet key={props.entryId} {...props} />;
+  return isSignedIn && <SignedInCorrectionSheet {...props} />;
 }

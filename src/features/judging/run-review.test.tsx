@@ -1,10 +1,15 @@
 import 'react-native-gesture-handler/jestSetup';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import type { RunLog, RunVersion } from '@/api/generated';
 import { AppProviders } from '@/app-providers';
 import { OverlayHost } from '@/components/overlay-host';
+import { createResult, createResults, createTrialOverview } from '@/features/results/results.fixtures';
+import { sessionEnded } from '@/store/session-slice';
+import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
+import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
+import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
 import { ARIA, createDownload, createRun, createTrial, JUDGE, withRun } from './judging.fixtures';
 import { RunCorrectionSheet } from './run-correction-sheet';
 import { RunReview } from './run-review';
@@ -97,4 +102,22 @@ it('removes the correction sheet when the session expires', async () => {
 
   expect(await screen.findByText(/^Saved on this device/)).toBeOnTheScreen();
   expect(screen.queryByText('+ Fault')).toBeNull();
+});
+
+it('restores an unsaved correction after the user signs in again', async () => {
+  standIn.setRoute('GET /judging/trials/:id', createDownload([createTrial({ starters: [withRun(ARIA)] })]));
+  standIn.setRoute('GET /trials/:id/overview', createTrialOverview({ canCorrectRuns: true }));
+  standInData.resultsByTrialId['trial-1'] = createResults([createResult('Ária')]);
+  const { store } = await renderApp('/trials/trial-1?tab=results', { user: JUDGE });
+  await pressButton(/Ária/);
+  await pressButton('Correct this run');
+  await pressButton('Add a fault, 0 so far');
+
+  act(() => void store.dispatch(sessionEnded({ isExpired: true })));
+  await requestCode();
+  await pasteCode(STAND_IN_CODE);
+  await pressButton(/Ária/);
+  await pressButton('Correct this run');
+
+  expect(await screen.findByRole('button', { name: 'Add a fault, 1 so far' })).toBeOnTheScreen();
 });

@@ -132,7 +132,7 @@ function HistoryCard({ history, log }: { history: RunHistory; log: RunLog }): Re
 function RunLogSections({ log }: { log: RunLog }): ReactNode {
   const { t } = useTranslation();
   const heldHistories = log.histories.filter(findHeldVersion);
-  const settledHistories = log.histories.filter((history) => !findHeldVersion(history));
+  const decidedHistories = log.histories.filter((history) => !findHeldVersion(history));
   const renderCard = (history: RunHistory): ReactNode => (
     <HistoryCard key={history.entryId} history={history} log={log} />
   );
@@ -142,8 +142,8 @@ function RunLogSections({ log }: { log: RunLog }): ReactNode {
         <Section title={t('judging.review.heldTitle')}>{heldHistories.map(renderCard)}</Section>
       )}
       <Section title={t('judging.review.logTitle')}>
-        {settledHistories.length > 0 ? (
-          settledHistories.map(renderCard)
+        {decidedHistories.length > 0 ? (
+          decidedHistories.map(renderCard)
         ) : (
           <Text color="textSecondary">{t('judging.review.logEmpty')}</Text>
         )}

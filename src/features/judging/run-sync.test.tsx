@@ -1,20 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { api } from '@/api/generated';
 import { signOut } from '@/store/session-thunks';
+import { pressButton } from '../../../dev/testing/interactions';
 import {
   answerSyncs,
   ASSISTANT_PATH,
   openAssistant,
   pressLabels,
   serveDefaultRing,
+  serveTrials,
   typeTime,
   waitForOpenDog,
   waitForRuns,
 } from '../../../dev/testing/judge-assistant';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createReceipt } from '../../../dev/testing/stand-in-routes';
-import { ARIA, BORIS, JUDGE } from './judging.fixtures';
+import { ARIA, BORIS, createTrial, JUDGE } from './judging.fixtures';
 
 beforeEach(serveDefaultRing);
 
@@ -53,6 +56,25 @@ describe('without a connection', () => {
     await renderApp(ASSISTANT_PATH);
 
     expect(await screen.findByText('8.20')).toBeOnTheScreen();
+  });
+
+  it('reopens a trial with the start list of its last poll, not of an earlier download', async () => {
+    const { store } = await renderApp('/judging', { user: JUDGE });
+    fireEvent.press(await screen.findByText('Next dog: 11 Ária'));
+    await waitForOpenDog('Ária');
+    serveTrials(createTrial({ starters: [BORIS] }));
+    await act(() =>
+      store.dispatch(
+        api.endpoints.getJudgingTrial.initiate({ id: 'trial-1' }, { forceRefetch: true, subscribe: false }),
+      ),
+    );
+    await waitForOpenDog('Bóris');
+    standIn.isReachable = false;
+    await pressButton('Back');
+    await pressLabels('Next dog: 12 Bóris');
+
+    expect(screen.getByTestId('open-dog')).toHaveTextContent('Bóris');
+    expect(screen.queryByText(/next: 11 Ária/)).toBeNull();
   });
 
   it('stays on the dog and says so when storage is full', async () => {

@@ -30,7 +30,7 @@ export function useJudgingTrials(): QueryResult<JudgingTrial[]> {
   const { data: download, fulfilledTimeStamp, error, refetch } = useListJudgingTrialsQuery();
   useClockCalibration(download?.serverTime, fulfilledTimeStamp);
   useEffect(() => {
-    if (download) void session.trials.replaceAll(download.trials);
+    if (download) void session.trials.replaceAll(download);
   }, [download, session]);
 
   return { data: useStoredTrials(), error, refetch };
@@ -53,11 +53,11 @@ export function useJudgingTrial(trialId: string): QueryResult<JudgingTrial> {
       refetchOnMountOrArgChange: true,
     },
   );
-  const downloadedTrial = download?.trials[0];
   useClockCalibration(download?.serverTime, fulfilledTimeStamp);
   useEffect(() => {
-    if (downloadedTrial) void session.trials.replaceOpened(downloadedTrial);
-  }, [downloadedTrial, session]);
+    const trial = download?.trials[0];
+    if (trial) void session.trials.replaceOpened(trial, download.serverTime);
+  }, [download, session]);
 
   return { data: useStoredTrials()?.find((trial) => trial.id === trialId), error, refetch };
 }

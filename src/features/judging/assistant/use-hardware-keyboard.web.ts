@@ -20,7 +20,8 @@ function getKeyAction(key: string): DraftAction | undefined {
 
 /** Enter confirms the run, except directly after Tab, when it activates the focused control as usual. */
 export function useHardwareKeyboard({ isEnabled, onAction, onConfirm }: HardwareKeyboardOptions): void {
-  const performAction = useEffectEvent((action: DraftAction | undefined) => (action ? onAction(action) : onConfirm()));
+  const performAction = useEffectEvent(onAction);
+  const confirmRun = useEffectEvent(onConfirm);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -36,7 +37,9 @@ export function useHardwareKeyboard({ isEnabled, onAction, onConfirm }: Hardware
       // Otherwise Enter would also press the button that was clicked last.
       event.preventDefault();
       event.stopPropagation();
-      if (!event.repeat) performAction(action);
+      if (event.repeat) return;
+      if (action) performAction(action);
+      else confirmRun();
     }
 
     window.addEventListener('keydown', handleKeyDown, { capture: true });

@@ -35,8 +35,8 @@ export function CourseTimeField({ form, name, seconds, bestSeconds }: CourseTime
   });
 
   function validateInput(text: string, values: CourseFormValues): string | true {
-    const numberVerdict = numberRule.validate(text);
-    if (numberVerdict !== true || normalizeLine(text) === '') return numberVerdict;
+    const numberValidation = numberRule.validate(text);
+    if (numberValidation !== true || normalizeLine(text) === '') return numberValidation;
     const figures = calculateFigures(values, bestSeconds);
     const time = figures[`${name}Seconds`];
     if (time === null)

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { JudgingStarter, SyncBatch, SyncReceipt } from '@/api/generated';
 import { createReceipt } from '../../../../dev/testing/stand-in-routes';
-import { ARIA, BORIS, createRun, createTrial, withRun } from '../judging.fixtures';
+import { ARIA, BORIS, createDownload, createRun, createTrial, withRun } from '../judging.fixtures';
 import { JudgingSession } from './judging-session';
 import { QUEUE_V1_TEXT, TRUNCATED_QUEUE_TEXT } from './queue-v1.fixtures';
-import { createRunConfirmation } from './queued-upload';
+import { applyUploads, createRunConfirmation } from './queued-upload';
 
 const QUEUE_KEY = 'salto:run-queue:judge-1';
 const START_TIME = '2027-03-13T10:00:00.000Z';
@@ -114,10 +114,10 @@ describe('uploading', () => {
 
   it('keeps a stored run when an older download arrives after it', async () => {
     const session = await startSession();
-    await session.trials.replaceAll([createTrial()]);
+    await session.trials.replaceAll(createDownload([createTrial()]));
     goOnline();
     await confirmRun(session);
-    await session.trials.replaceAll([createTrial()]);
+    await session.trials.replaceAll(createDownload([createTrial()]));
 
     expect(session.trials.state.get().trials?.[0].starters[0].run).toEqual(createRun());
   });
@@ -174,18 +174,45 @@ describe('the confirmation time', () => {
 
     expect(listStamps(session)).toEqual(['2027-03-13T10:05:00.001Z']);
   });
+});
 
-  it('returns to the server time on retry after the clock jumped ahead', async () => {
+describe('a run refused for its time', () => {
+  /** Confirms one version of the same run per element of `faultCounts`, with a device clock that is years ahead. */
+  async function startWithFutureRuns(...faultCounts: number[]) {
     const session = await startSession();
     jest.setSystemTime(new Date('2031-01-01T00:00:00Z'));
     sendBatch.mockImplementationOnce(async (batch) => ({
       ...createReceipt(batch, 'refused', 'RUN_CLOCK_INVALID'),
       serverTime: START_TIME,
     }));
-    await confirmRun(session);
-    await session.retry([listUploads(session)[0].id]);
+    await session.confirm(
+      faultCounts.map((faults) => createRunConfirmation(createTrial(), ARIA, createRun({ faults }))),
+    );
+    await jest.advanceTimersByTimeAsync(0);
+    return session;
+  }
+
+  const getShownStarter = (session: JudgingSession) => applyUploads(createTrial(), listUploads(session)).starters[0];
+
+  it('returns to the server time on retry', async () => {
+    const session = await startWithFutureRuns(1);
+    await session.retry(listUploadIds(session));
 
     expect(listStamps(session)).toEqual(['2027-03-13T10:00:00.001Z']);
+  });
+
+  it('loses to its correction', async () => {
+    const session = await startWithFutureRuns(1);
+    await confirmRun(session, getShownStarter(session));
+
+    expect(getShownStarter(session).run?.faults).toBe(0);
+  });
+
+  it('loses to a correction that was also refused and is retried first', async () => {
+    const session = await startWithFutureRuns(1, 2);
+    for (const uploadId of listUploadIds(session).reverse()) await session.retry([uploadId]);
+
+    expect(getShownStarter(session).run?.faults).toBe(2);
   });
 });
 
@@ -254,14 +281,14 @@ describe('storage', () => {
   it('does not report trials as saved when their write fails', async () => {
     const session = await startSession();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-    await session.trials.replaceAll([createTrial()]);
+    await session.trials.replaceAll(createDownload([createTrial()]));
 
     expect(session.trials.state.get()).toMatchObject({ trials: [{ id: 'trial-1' }], isSaved: false });
   });
 
   it('leaves no item after erasing', async () => {
     const session = await startSession();
-    await session.trials.replaceAll([createTrial()]);
+    await session.trials.replaceAll(createDownload([createTrial()]));
     await confirmRun(session);
     await session.erase();
 
@@ -294,6 +321,33 @@ describe('recovery', () => {
 
     await expect(session.recoverQueue()).rejects.toThrow('database or disk is full');
     expect(await AsyncStorage.getItem(QUEUE_KEY)).toBe(TRUNCATED_QUEUE_TEXT);
+  });
+
+  it('salvages a run that this version stored', async () => {
+    const session = await startSession();
+    await confirmRun(session);
+    const expectedUploads = listUploads(session);
+    await AsyncStorage.setItem(QUEUE_KEY, `${await AsyncStorage.getItem(QUEUE_KEY)}damage`);
+    await session.recoverQueue();
+
+    expect(listUploads(session)).toEqual(expectedUploads);
+  });
+
+  it('repeats a failed salvage without a restart', async () => {
+    await AsyncStorage.setItem(`${QUEUE_KEY}:archived:1804932000000`, TRUNCATED_QUEUE_TEXT);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+    const session = await startSession();
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(listUploadIds(session)).toEqual(['upload-1', 'upload-2']);
+  });
+
+  it('uploads the queue although the salvage fails', async () => {
+    await AsyncStorage.setItem(QUEUE_KEY, QUEUE_V1_TEXT);
+    jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('The read failed.'));
+    await startSession();
+
+    expect(sendBatch).toHaveBeenCalledTimes(1);
   });
 
   it('archives nothing when the item has become readable', async () => {

@@ -33,8 +33,6 @@ export class JudgingSession {
 
   start(): Promise<unknown> {
     this.isActive = true;
-    // Completes an interrupted recovery before the first sync. After a failure, the next launch repeats it.
-    this.lastSync = this.lastSync.then(() => this.queue.salvage()).catch(() => undefined);
     return Promise.all([this.trials.load(), this.drafts.load(), this.sync()]);
   }
 
@@ -58,8 +56,7 @@ export class JudgingSession {
 
   /** Replaces an unreadable queue with its readable uploads; their upload continues in the background. */
   async recoverQueue(): Promise<void> {
-    await this.queue.recover();
-    void this.sync();
+    await this.queue.recover().finally(() => void this.sync());
   }
 
   /** Uploads the queue after any sync in progress. Never rejects: a failure schedules a retry with backoff. */
@@ -67,7 +64,8 @@ export class JudgingSession {
     this.lastSync = this.lastSync.then(async () => {
       clearTimeout(this.retryTimer);
       try {
-        await this.uploadQueue();
+        // A failed salvage is retried like a failed upload, and does not block the upload.
+        await this.queue.salvage().finally(() => this.uploadQueue());
         this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       } catch {
         this.scheduleRetry();

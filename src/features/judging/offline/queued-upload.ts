@@ -74,6 +74,15 @@ export function createSyncBatch(uploads: QueuedUpload[]): SyncBatch {
   return batch;
 }
 
+function getEntryId(content: UploadContent): string | null {
+  return content.type === 'run' ? content.competitor.entryId : null;
+}
+
+/** Returns whether both are versions of one run, or of one trial's course figures. */
+export function hasSameTarget(content: UploadContent, otherContent: UploadContent): boolean {
+  return content.trial.id === otherContent.trial.id && getEntryId(content) === getEntryId(otherContent);
+}
+
 /** A null time is earlier than any other. */
 export function isLaterThan(time: string | null, otherTime: string | null): boolean {
   return time !== null && (otherTime === null || Date.parse(time) > Date.parse(otherTime));

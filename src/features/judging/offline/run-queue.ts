@@ -4,7 +4,7 @@ import { advanceClock, calibrateClock, type ConfirmationClock, INITIAL_CLOCK } f
 import { DamagedQueueStore } from './damaged-queue-store';
 import { isQueuedUpload } from './is-queued-upload';
 import { ObservableState } from './observable-state';
-import type { Confirmation, QueuedUpload, UploadContent } from './queued-upload';
+import { type Confirmation, hasSameTarget, type QueuedUpload, type UploadContent } from './queued-upload';
 import { VersionedItem } from './versioned-item';
 
 interface StoredQueue {
@@ -22,6 +22,32 @@ const EMPTY_QUEUE: StoredQueue = { uploads: [], clock: INITIAL_CLOCK };
 
 function stampUpload(content: UploadContent, id: string, clock: ConfirmationClock): QueuedUpload {
   return { ...content, id, confirmedAt: new Date(clock.floorMs).toISOString(), syncState: 'local', refusalCode: null };
+}
+
+function appendUpload({ uploads, clock }: StoredQueue, { content, correctedAt }: Confirmation): StoredQueue {
+  const nextClock = advanceClock(clock, correctedAt);
+  return { uploads: [...uploads, stampUpload(content, randomUUID(), nextClock)], clock: nextClock };
+}
+
+/** Appends the confirmation with a later time than every queued version of the same run or course figures. */
+function addConfirmation({ uploads, clock }: StoredQueue, { content, correctedAt }: Confirmation): StoredQueue {
+  // A time above the floor came from a device clock that was ahead. Such a version is stamped anew, before this one.
+  const futureVersions = uploads.filter(
+    (upload) => hasSameTarget(upload, content) && Date.parse(upload.confirmedAt) > clock.floorMs,
+  );
+  const isCorrectedVersionQueued = uploads.some((upload) => upload.confirmedAt === correctedAt);
+  const confirmations = [
+    ...futureVersions.map((version) => ({ content: version, correctedAt: null })),
+    { content, correctedAt: isCorrectedVersionQueued ? null : correctedAt },
+  ];
+  return confirmations.reduce(appendUpload, {
+    uploads: uploads.filter((upload) => !futureVersions.includes(upload)),
+    clock,
+  });
+}
+
+function isClockInvalid(upload: QueuedUpload): boolean {
+  return upload.refusalCode === 'RUN_CLOCK_INVALID';
 }
 
 function mergeUploads({ uploads, clock }: StoredQueue, salvagedUploads: QueuedUpload[]): StoredQueue {
@@ -42,6 +68,8 @@ export class RunQueue {
   readonly damagedQueues: DamagedQueueStore;
   private readonly item: VersionedItem<StoredQueue>;
   private lastChange: Promise<unknown> = Promise.resolve();
+  /** Starts true, because an earlier launch may have been interrupted during a recovery. */
+  private isSalvagePending = true;
 
   constructor(userId: string) {
     const key = `salto:run-queue:${userId}`;
@@ -55,14 +83,7 @@ export class RunQueue {
 
   /** Stores all of `confirmations` or none. */
   async add(confirmations: Confirmation[]): Promise<void> {
-    await this.change((queue) =>
-      confirmations.reduce(({ uploads, clock }, { content, correctedAt }) => {
-        // A queued version is already below the floor, unless the server refused its time as invalid.
-        const isQueued = uploads.some((upload) => upload.confirmedAt === correctedAt);
-        const nextClock = advanceClock(clock, isQueued ? null : correctedAt);
-        return { uploads: [...uploads, stampUpload(content, randomUUID(), nextClock)], clock: nextClock };
-      }, queue),
-    );
+    await this.change((queue) => confirmations.reduce(addConfirmation, queue));
   }
 
   /** Removes the uploads that the server stored and marks the refused ones. An upload without an answer stays. */
@@ -78,15 +99,20 @@ export class RunQueue {
     }));
   }
 
-  /** Queues refused uploads again. One refused for its time is stamped anew; the others keep their time. */
+  /**
+   * Queues refused uploads again, with their original times. Those refused for their time are stamped anew, and all
+   * at once, so that a correction stays later than the version it replaces.
+   */
   async retry(uploadIds: string[]): Promise<void> {
     await this.change((queue) => {
+      const needsNewStamps = queue.uploads.some((upload) => uploadIds.includes(upload.id) && isClockInvalid(upload));
       let { clock } = queue;
       const uploads = queue.uploads.map((upload): QueuedUpload => {
-        if (!uploadIds.includes(upload.id)) return upload;
-        if (upload.refusalCode !== 'RUN_CLOCK_INVALID') return { ...upload, syncState: 'local', refusalCode: null };
-        clock = advanceClock(clock, null);
-        return stampUpload(upload, upload.id, clock);
+        if (needsNewStamps && isClockInvalid(upload)) {
+          clock = advanceClock(clock, null);
+          return stampUpload(upload, upload.id, clock);
+        }
+        return uploadIds.includes(upload.id) ? { ...upload, syncState: 'local', refusalCode: null } : upload;
       });
       return { uploads, clock };
     });
@@ -107,13 +133,16 @@ export class RunQueue {
   /** Archives the item if it is unreadable, then queues the readable uploads of every archived item. */
   async recover(): Promise<void> {
     await this.runExclusively(() => this.read().catch(() => this.damagedQueues.archiveQueue()));
+    this.isSalvagePending = true;
     await this.salvage();
     await this.load();
   }
 
   /** Queues the readable uploads of every archived item, under their original ids and times. */
   async salvage(): Promise<void> {
+    if (!this.isSalvagePending) return;
     await this.damagedQueues.salvage((uploads) => this.change((queue) => mergeUploads(queue, uploads)));
+    this.isSalvagePending = false;
   }
 
   async clear(): Promise<void> {

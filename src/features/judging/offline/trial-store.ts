@@ -1,4 +1,4 @@
-import type { JudgingTrial } from '@/api/generated';
+import type { JudgingDownload, JudgingTrial } from '@/api/generated';
 import { ObservableState } from './observable-state';
 import { applyUploads, isLaterThan, toCourseFigures, type QueuedUpload } from './queued-upload';
 import { VersionedItem } from './versioned-item';
@@ -12,10 +12,7 @@ interface TrialStoreState {
 }
 
 /** Keeps what is newer on the device: a response that overlapped an upload lacks the runs just stored. */
-function mergeTrial(trial: JudgingTrial, storedTrials: JudgingTrial[]): JudgingTrial {
-  const storedTrial = storedTrials.find(({ id }) => id === trial.id);
-  if (!storedTrial) return trial;
-
+function mergeTrial(trial: JudgingTrial, storedTrial: JudgingTrial): JudgingTrial {
   const storedStarters = new Map(storedTrial.starters.map((starter) => [starter.entryId, starter]));
   const starters = trial.starters.map((starter) => {
     const { run, confirmedAt } = storedStarters.get(starter.entryId) ?? starter;
@@ -42,6 +39,7 @@ function areTrialsEqual(left: JudgingTrial[], right: JudgingTrial[]): boolean {
 export class TrialStore {
   readonly state = new ObservableState<TrialStoreState>({ isLoaded: false, trials: null, isSaved: false });
   private readonly item: VersionedItem<JudgingTrial[]>;
+  private readonly downloadTimesByTrialId = new Map<string, string>();
   private lastOpenedTrialId: string | null = null;
   private loading: Promise<void> | null = null;
 
@@ -58,22 +56,20 @@ export class TrialStore {
   }
 
   /** Replaces every trial. The one opened last is kept, because a link can open a trial outside the download. */
-  replaceAll(trials: JudgingTrial[]): Promise<void> {
+  replaceAll({ trials, serverTime }: JudgingDownload): Promise<void> {
     return this.change((storedTrials) => [
-      ...trials.map((trial) => mergeTrial(trial, storedTrials)),
+      ...trials.map((trial) => this.reconcileTrial(trial, serverTime, storedTrials)),
       ...storedTrials.filter(({ id }) => id === this.lastOpenedTrialId && !trials.some((trial) => trial.id === id)),
     ]);
   }
 
-  replaceOpened(trial: JudgingTrial): Promise<void> {
+  replaceOpened(trial: JudgingTrial, serverTime: string): Promise<void> {
     this.lastOpenedTrialId = trial.id;
-    return this.change((storedTrials) =>
-      storedTrials.some(({ id }) => id === trial.id)
-        ? storedTrials.map((storedTrial) =>
-            storedTrial.id === trial.id ? mergeTrial(trial, storedTrials) : storedTrial,
-          )
-        : [...storedTrials, trial],
-    );
+    return this.change((storedTrials) => {
+      const nextTrial = this.reconcileTrial(trial, serverTime, storedTrials);
+      if (!storedTrials.some(({ id }) => id === trial.id)) return [...storedTrials, nextTrial];
+      return storedTrials.map((storedTrial) => (storedTrial.id === trial.id ? nextTrial : storedTrial));
+    });
   }
 
   applyUploads(uploads: QueuedUpload[]): Promise<void> {
@@ -83,6 +79,14 @@ export class TrialStore {
   async clear(): Promise<void> {
     await this.item.remove();
     this.state.update({ trials: null, isSaved: false });
+  }
+
+  /** Ignores `trial` when the stored one is from a later download: a mounting screen passes its cached response again. */
+  private reconcileTrial(trial: JudgingTrial, serverTime: string, storedTrials: JudgingTrial[]): JudgingTrial {
+    const storedTrial = storedTrials.find(({ id }) => id === trial.id);
+    if (storedTrial && isLaterThan(this.downloadTimesByTrialId.get(trial.id) ?? null, serverTime)) return storedTrial;
+    this.downloadTimesByTrialId.set(trial.id, serverTime);
+    return storedTrial ? mergeTrial(trial, storedTrial) : trial;
   }
 
   private async change(getNextTrials: (trials: JudgingTrial[]) => JudgingTrial[]): Promise<void> {
