@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { callApi, createUser, openAs } from './support/accounts';
-import { createDog, createEligibleDog, createEvent } from './support/factories';
+import { createDog, createEligibleDog, createEvent, createMicrochip } from './support/factories';
 import { test } from './support/fixtures';
 
-async function fillDogForm(page: Page, microchip = `900${randomInt(1e11, 1e12)}`) {
+async function fillDogForm(page: Page, microchip = createMicrochip()) {
   await page.getByLabel('Name', { exact: true }).fill('Bóris');
   await page.getByRole('button', { name: 'Border Collie' }).click();
   await page.getByRole('radio', { name: 'Male', exact: true }).click();

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { callApi, createEmailAddress, createUser, openAs, signInWithCode } from './support/accounts';
 import {
@@ -8,6 +7,7 @@ import {
   createEvent,
   createFederation,
   createLicense,
+  createMicrochip,
   createVaccination,
   getDateFromToday,
   type TestClub,
@@ -64,7 +64,7 @@ test('a visitor signs in, adds a dog, resolves its blockers and enters', async (
   await clickButton(page, 'Border Collie');
   await page.getByRole('radio', { name: 'Female' }).click();
   await page.getByLabel('Birth date').fill('2021-09-14');
-  await page.getByLabel('Microchip').fill(`900${randomInt(1e11, 1e12)}`);
+  await page.getByLabel('Microchip').fill(createMicrochip());
   await page.getByLabel('Height').fill('41');
   await clickButton(page, 'Save');
   await clickButton(page, 'Add the vaccination');

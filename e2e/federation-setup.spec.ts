@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page, test } from '@playwright/test';
 import { callApi, createUser, openAs } from './support/accounts';
 import {
+  confirmRun,
   createClub,
   createEvent,
   createFederation,
@@ -18,11 +18,7 @@ async function publishResult(federation: TestFederation, refusals: number) {
   await enterDogsAndClose(club, event, await createUser(), ['Kira']);
   await publishStartLists(club, event);
   const trialId = event.trials[0].id;
-  const { items } = await callApi(club.admin, `GET /trials/${trialId}/startlist`);
-  const run = { trialId, entryId: items[0].entryId, faults: 0, refusals, timeSeconds: 36, manualOutcome: null };
-  await callApi(club.admin, 'POST /runs/sync', {
-    runs: [{ ...run, id: randomUUID(), confirmedAt: new Date().toISOString() }],
-  });
+  await confirmRun(club, trialId, 'Kira', { refusals, timeSeconds: 36 });
   await callApi(club.admin, `POST /events/${event.id}/results/publish`, { trialIds: [trialId] });
   return { event, trialId };
 }

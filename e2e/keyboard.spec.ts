@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 import { readSignInCode } from '../dev/mail-inbox';
-import type { ManagedStartList } from '../src/api/generated';
 import { callApi, createUser, openAs } from './support/accounts';
 import { INBOX_URL } from './support/environment';
 import {
@@ -10,6 +9,7 @@ import {
   createFederation,
   createLicense,
   enterDogsAndClose,
+  listDogNames,
   publishStartLists,
   type TestClub,
 } from './support/factories';
@@ -32,12 +32,7 @@ async function createStartList(club: TestClub) {
   const [event, handler] = await Promise.all([createEvent(club), createUser()]);
   await enterDogsAndClose(club, event, handler, ['Faísca', 'Kira', 'Nala']);
   await publishStartLists(club, event);
-  const trialId = event.trials[0].id;
-  async function listDogNames() {
-    const { starters }: ManagedStartList = await callApi(club.admin, `GET /trials/${trialId}/start-order`);
-    return starters.map((starter) => starter.dogName);
-  }
-  return { trialId, handler, listDogNames };
+  return { trialId: event.trials[0].id, handler };
 }
 
 async function openLicenseRequest(page: Page) {
@@ -86,8 +81,8 @@ test('accepts entries', async ({ page, club }) => {
 });
 
 test('moves a dog down a start list with repeated presses of Enter', async ({ page, club }) => {
-  const { trialId, listDogNames } = await createStartList(club);
-  const [first, second, third] = await listDogNames();
+  const { trialId } = await createStartList(club);
+  const [first, second, third] = await listDogNames(club, trialId);
   await openAs(page, club.admin, `/trials/${trialId}/start-list`);
   await pressByKeyboard(getButton(page, `Move ${first} down`));
   await expect(getButton(page, `Move ${first} down`)).toBeFocused();
@@ -95,7 +90,7 @@ test('moves a dog down a start list with repeated presses of Enter', async ({ pa
   await pressByKeyboard(getButton(page, 'Save order'));
   await pressByKeyboard(page.getByRole('dialog').getByRole('button', { name: /^Save/ }));
 
-  await expect.poll(listDogNames).toEqual([second, third, first]);
+  await expect.poll(() => listDogNames(club, trialId)).toEqual([second, third, first]);
 });
 
 test('scores a run', async ({ page, club }) => {

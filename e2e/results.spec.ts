@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { callApi, createUser, openAs } from './support/accounts';
-import { createEvent, enterDogsAndClose, publishStartLists, type TestClub } from './support/factories';
+import { createUser, openAs } from './support/accounts';
+import { confirmRun, createEvent, enterDogsAndClose, publishStartLists, type TestClub } from './support/factories';
 import { test } from './support/fixtures';
 
 async function createStartedTrial(club: TestClub) {
@@ -9,26 +8,16 @@ async function createStartedTrial(club: TestClub) {
   const event = await createEvent(club, {}, { disciplines: ['agility'] });
   await enterDogsAndClose(club, event, handler, ['Faísca', 'Kira']);
   await publishStartLists(club, event);
-  const trialId = event.trials[0].id;
-  const { items } = await callApi(handler, `GET /trials/${trialId}/startlist`);
-
-  function confirmRun(dogName: string, refusals: number, timeSeconds: number) {
-    const { entryId } = items.find((item: { dogName: string }) => item.dogName === dogName);
-    const run = { trialId, entryId, faults: 0, refusals, timeSeconds, manualOutcome: null };
-    return callApi(club.admin, 'POST /runs/sync', {
-      runs: [{ ...run, id: randomUUID(), confirmedAt: new Date().toISOString() }],
-    });
-  }
-  return { handler, eventId: event.id, trialId, confirmRun };
+  return { handler, eventId: event.id, trialId: event.trials[0].id };
 }
 
 test(
   'a visitor sees the ranked table only after publication',
   { tag: '@acceptance-10' },
   async ({ page, browser, club }) => {
-    const { eventId, trialId, confirmRun } = await createStartedTrial(club);
-    await confirmRun('Faísca', 1, 43.2);
-    await confirmRun('Kira', 0, 36);
+    const { eventId, trialId } = await createStartedTrial(club);
+    await confirmRun(club, trialId, 'Faísca', { refusals: 1, timeSeconds: 43.2 });
+    await confirmRun(club, trialId, 'Kira', { refusals: 0, timeSeconds: 36 });
     await page.goto(`/trials/${trialId}`);
     await expect(page.getByText('Results aren’t published yet')).toBeVisible();
     await expect(page.getByText('Kira')).toHaveCount(0);
@@ -45,11 +34,11 @@ test(
 );
 
 test('a confirmed run reaches a follower without a reload', async ({ page, club }) => {
-  const { handler, trialId, confirmRun } = await createStartedTrial(club);
+  const { handler, trialId } = await createStartedTrial(club);
   await openAs(page, handler, `/trials/${trialId}?tab=results`);
   await page.getByText('No runs yet').waitFor();
 
-  await confirmRun('Faísca', 1, 43.2);
+  await confirmRun(club, trialId, 'Faísca', { refusals: 1, timeSeconds: 43.2 });
 
   await expect(page.getByRole('button', { name: /Faísca Very good/ })).toBeVisible();
   await expect(page.getByText('Kira is up now')).toBeVisible();

@@ -1,19 +1,13 @@
 import { expect, type Page } from '@playwright/test';
-import type { ManagedStartList } from '../src/api/generated';
-import { callApi, createUser, openAs } from './support/accounts';
+import { createUser, openAs } from './support/accounts';
 import { IS_SERVER_MANAGED } from './support/environment';
-import { createEvent, enterDogsAndClose, publishStartLists, type TestClub } from './support/factories';
+import { createEvent, enterDogsAndClose, listDogNames, publishStartLists, type TestClub } from './support/factories';
 import { test } from './support/fixtures';
 
 async function createClosedEvent(club: TestClub) {
   const event = await createEvent(club);
   await enterDogsAndClose(club, event, await createUser(), ['Faísca', 'Kira', 'Nala', 'Zeus']);
   return event;
-}
-
-async function getSavedDogNames(club: TestClub, trialId: string) {
-  const { starters }: ManagedStartList = await callApi(club.admin, `GET /trials/${trialId}/start-order`);
-  return starters.map((starter) => starter.dogName);
 }
 
 async function dragDog(page: Page, dogName: string, targetName: string) {
@@ -43,7 +37,7 @@ test('saves the order after a dog is dragged first', async ({ page, club }) => {
   const event = await createClosedEvent(club);
   await publishStartLists(club, event);
   const trialId = event.trials[0]!.id;
-  const [first, second, third, fourth] = await getSavedDogNames(club, trialId);
+  const [first, second, third, fourth] = await listDogNames(club, trialId);
   await openAs(page, club.admin, `/trials/${trialId}/start-list`);
 
   await dragDog(page, third!, first!);
@@ -51,7 +45,7 @@ test('saves the order after a dog is dragged first', async ({ page, club }) => {
   await page.getByRole('button', { name: 'Save and notify' }).click();
 
   await expect(page.getByText('Order saved')).toBeVisible();
-  expect(await getSavedDogNames(club, trialId)).toEqual([third, first, second, fourth]);
+  expect(await listDogNames(club, trialId)).toEqual([third, first, second, fourth]);
 });
 
 test('retries a failed download of the reorder screen', async ({ page, club }) => {

@@ -1,26 +1,18 @@
 import type { ScreenDefinition } from './screen-definition';
-import { createButtonClick } from './screen-steps';
-
-function createRowOpener(titleKey: string): ScreenDefinition['prepare'] {
-  return (page, { t }) =>
-    page
-      .getByRole('button', { name: t(titleKey) })
-      .last()
-      .click();
-}
+import { createButtonClick, createLastButtonClicks } from './screen-steps';
 
 export default [
   { name: 'notices', account: 'handler', path: '/notices' },
   { name: 'notices-empty', account: 'newcomer', path: '/notices' },
   { name: 'settings', account: 'handler', path: '/settings' },
   { name: 'settings-visitor', path: '/settings' },
-  { name: 'settings-language', path: '/settings', prepare: createRowOpener('common.language') },
-  { name: 'settings-theme', path: '/settings', prepare: createRowOpener('settings.theme.title') },
+  { name: 'settings-language', path: '/settings', prepare: createLastButtonClicks('common.language') },
+  { name: 'settings-theme', path: '/settings', prepare: createLastButtonClicks('settings.theme.title') },
   {
     name: 'settings-sign-out',
     account: 'handler',
     path: '/settings',
-    prepare: createRowOpener('settings.signOut.title'),
+    prepare: createLastButtonClicks('settings.signOut.title'),
   },
   { name: 'settings-profile', account: 'handler', path: '/settings/profile' },
   { name: 'settings-notifications', account: 'handler', path: '/settings/notifications' },

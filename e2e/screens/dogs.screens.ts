@@ -1,20 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { OwnDog } from '../../src/api/generated';
-import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-import { createButtonClick, disconnect } from './screen-steps';
-
-function createDogPath(dogName: string, suffix = '') {
-  return async ({ user }: ScreenContext) => {
-    const { items }: { items: OwnDog[] } = await callApi(user, 'GET /dogs');
-    return `/dogs/${items.find((dog) => dog.name === dogName)?.id}${suffix}`;
-  };
-}
-
-async function getRegisterPath({ user }: ScreenContext) {
-  const { memberships } = await callApi(user, 'GET /me');
-  return `/federations/${memberships[0].orgId}/licenses`;
-}
+import { createButtonClick, createDogPath, createFederationPath, disconnect } from './screen-steps';
 
 function selectAllRequests(page: Page, { t }: ScreenContext) {
   return page.getByRole('checkbox', { name: t('licenses.queue.selectAll') }).click();
@@ -71,11 +57,11 @@ export default [
       await createButtonClick('licenses.decision.approve')(page, context);
     },
   },
-  { name: 'license-register', account: 'officer', path: getRegisterPath },
+  { name: 'license-register', account: 'officer', path: createFederationPath('licenses') },
   {
     name: 'license-amendment',
     account: 'officer',
-    path: getRegisterPath,
+    path: createFederationPath('licenses'),
     prepare: openFirstLicense,
   },
 ] satisfies ScreenDefinition[];

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { ClubEvent, ClubEventPage, ManagedEvent, Profile } from '../../src/api/generated';
+import type { ClubEvent, ClubEventPage, ManagedEvent } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-import { createEventPath, disconnect } from './screen-steps';
+import { createEventPath, createLastButtonClicks, disconnect, findOrganisationId } from './screen-steps';
 
 const OPEN = 'Open do Douro';
 const CLOSED = 'Prova dos Rabelos';
@@ -16,28 +16,17 @@ function createManagedEventPath(title: string, getPath: (event: ManagedEvent) =>
 
 /** A draft is not in the public catalogue, so it is found through its club. */
 function createDraftPath(getPath: (draft: ClubEvent, clubId: string) => string) {
-  return async ({ user }: ScreenContext) => {
-    const { memberships }: Profile = await callApi(user, 'GET /me');
-    const clubId = memberships[0].orgId;
-    const { items }: ClubEventPage = await callApi(user, `GET /clubs/${clubId}/managed-events?group=draft`);
+  return async (context: ScreenContext) => {
+    const clubId = await findOrganisationId(context);
+    const { items }: ClubEventPage = await callApi(context.user, `GET /clubs/${clubId}/managed-events?group=draft`);
     return getPath(items[0], clubId);
-  };
-}
-
-function createButtonClicks(...keys: string[]) {
-  return async (page: Page, { t }: ScreenContext) => {
-    for (const key of keys)
-      await page
-        .getByRole('button', { name: t(key) })
-        .last()
-        .click();
   };
 }
 
 async function openMessageSheet(page: Page, context: ScreenContext) {
   // A wide screen has the button in its header.
-  if (page.viewportSize()!.width < 1280) await createButtonClicks('entriesAdmin.actions')(page, context);
-  await createButtonClicks('entriesAdmin.message.title')(page, context);
+  if (page.viewportSize()!.width < 1280) await createLastButtonClicks('entriesAdmin.actions')(page, context);
+  await createLastButtonClicks('entriesAdmin.message.title')(page, context);
 }
 
 const builderPath = createManagedEventPath(
@@ -63,33 +52,33 @@ const screens: ScreenDefinition[] = [
   {
     name: 'workspace-publish',
     path: createDraftPath(({ id }) => `/events/${id}/manage`),
-    prepare: createButtonClicks('eventEditor.publish.action'),
+    prepare: createLastButtonClicks('eventEditor.publish.action'),
   },
   {
     name: 'workspace-duplicate',
     path: createEventPath(OPEN, '/manage'),
-    prepare: createButtonClicks('eventEditor.duplicate.title'),
+    prepare: createLastButtonClicks('eventEditor.duplicate.title'),
   },
   {
     name: 'workspace-reopen',
     path: createEventPath(CLOSED, '/manage'),
-    prepare: createButtonClicks('eventEditor.reopen.action'),
+    prepare: createLastButtonClicks('eventEditor.reopen.action'),
   },
   {
     name: 'workspace-cancel',
     path: createEventPath(OPEN, '/manage'),
-    prepare: createButtonClicks('eventEditor.cancel.action'),
+    prepare: createLastButtonClicks('eventEditor.cancel.action'),
   },
   { name: 'trials', path: createEventPath(OPEN, '/manage/trials') },
   {
     name: 'trials-add',
     path: createEventPath(CLOSED, '/manage/trials'),
-    prepare: createButtonClicks('eventEditor.trials.add'),
+    prepare: createLastButtonClicks('eventEditor.trials.add'),
   },
   {
     name: 'trials-edit',
     path: createEventPath(OPEN, '/manage/trials'),
-    prepare: createButtonClicks('eventEditor.trials.selectAll', 'common.edit'),
+    prepare: createLastButtonClicks('eventEditor.trials.selectAll', 'common.edit'),
   },
   {
     name: 'ring-order',
@@ -102,7 +91,7 @@ const screens: ScreenDefinition[] = [
   {
     name: 'start-lists-print',
     path: createEventPath(RUNNING, '/manage/start-lists'),
-    prepare: createButtonClicks('common.print'),
+    prepare: createLastButtonClicks('common.print'),
   },
   {
     name: 'start-list-not-generated',

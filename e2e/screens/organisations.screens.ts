@@ -1,19 +1,10 @@
-import type { CompetitionModelList, FederationProfile, Profile } from '../../src/api/generated';
+import type { CompetitionModelList, FederationProfile } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-import { createButtonClick, disconnect } from './screen-steps';
-
-async function findOrganisationId({ user }: ScreenContext) {
-  const { memberships }: Profile = await callApi(user, 'GET /me');
-  return memberships[0].orgId;
-}
+import { createButtonClick, createFederationPath, disconnect, findOrganisationId } from './screen-steps';
 
 function createClubPath(subpath: string) {
   return async (context: ScreenContext) => `/clubs/${await findOrganisationId(context)}/${subpath}`;
-}
-
-function createFederationPath(subpath: string) {
-  return async (context: ScreenContext) => `/federations/${await findOrganisationId(context)}/${subpath}`;
 }
 
 async function findModelPath(context: ScreenContext) {

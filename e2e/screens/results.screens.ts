@@ -1,7 +1,7 @@
-import type { EventDay, OwnDog, TrialState } from '../../src/api/generated';
+import type { EventDay, TrialState } from '../../src/api/generated';
 import { callApi } from '../support/accounts';
 import type { ScreenContext, ScreenDefinition } from './screen-definition';
-import { createEventPath, disconnect } from './screen-steps';
+import { createDogPath, createEventPath, disconnect } from './screen-steps';
 
 const RUNNING_EVENT = 'Taça Cidade do Porto';
 const FINISHED_EVENT = 'Troféu da Foz';
@@ -53,13 +53,6 @@ export default [
     path: '/rankings',
     prepare: (page) => page.getByRole('button', { name: /^1 / }).first().click(),
   },
-  {
-    name: 'dog-history',
-    account: 'handler',
-    async path({ user }) {
-      const { items }: { items: OwnDog[] } = await callApi(user, 'GET /dogs');
-      return `/dogs/${items.find((dog) => dog.name === 'Faísca')?.id}?tab=history`;
-    },
-  },
+  { name: 'dog-history', account: 'handler', path: createDogPath('Faísca', '?tab=history') },
   { name: 'event-day-offline', account: 'handler', path: createEventPath(RUNNING_EVENT, '/day'), prepare: disconnect },
 ] satisfies ScreenDefinition[];

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { addDays, format } from 'date-fns';
-import type { EventFields, ManagedEvent, NewDog, OwnDog, TrialBatch } from '../../src/api/generated';
+import type { EventFields, ManagedEvent, ManagedStartList, NewDog, OwnDog, TrialBatch } from '../../src/api/generated';
 import { callApi, createUser, type TestUser } from './accounts';
 import { SERVER_ENVIRONMENT } from './environment';
 
@@ -103,13 +103,17 @@ export async function createEvent(
   return event;
 }
 
+export function createMicrochip() {
+  return `900${randomInt(1e11, 1e12)}`;
+}
+
 export function createDog(owner: TestUser, fields: Partial<NewDog> = {}): Promise<OwnDog> {
   return callApi(owner, 'POST /dogs', {
     name: 'Faísca',
     breed: 'Shetland Sheepdog',
     sex: 'F',
     birthDate: '2022-05-01',
-    microchip: `900${randomInt(1e11, 1e12)}`,
+    microchip: createMicrochip(),
     heightCm: 41,
     sizeCategory: 'M',
     ...fields,
@@ -167,4 +171,26 @@ export async function publishStartLists(club: TestClub, event: ManagedEvent) {
     startLists: trialIds.map((trialId) => ({ trialId, version: 0 })),
   });
   await callApi(club.admin, `POST /events/${event.id}/start-lists/publish`, { trialIds });
+}
+
+async function listStarters(club: TestClub, trialId: string) {
+  const { starters }: ManagedStartList = await callApi(club.admin, `GET /trials/${trialId}/start-order`);
+  return starters;
+}
+
+/** Returns the names of the trial's dogs, in the saved start order. */
+export async function listDogNames(club: TestClub, trialId: string) {
+  return (await listStarters(club, trialId)).map((starter) => starter.dogName);
+}
+
+/** Uploads, as the club's admin, a run without faults for the dog called `dogName`. */
+export async function confirmRun(
+  club: TestClub,
+  trialId: string,
+  dogName: string,
+  figures: { refusals: number; timeSeconds: number },
+) {
+  const entryId = (await listStarters(club, trialId)).find((starter) => starter.dogName === dogName)?.entryId;
+  const run = { id: randomUUID(), trialId, entryId, faults: 0, manualOutcome: null, ...figures };
+  await callApi(club.admin, 'POST /runs/sync', { runs: [{ ...run, confirmedAt: new Date().toISOString() }] });
 }
