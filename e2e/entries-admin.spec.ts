@@ -4,8 +4,8 @@ import { callApi, createUser, openAs } from './support/accounts';
 import { createEligibleDog, createEvent, type TestClub } from './support/factories';
 import { test } from './support/fixtures';
 
-async function openEntries(page: Page, club: TestClub, dogNames: string[]) {
-  const [event, handler] = await Promise.all([createEvent(club), createUser('João Muñoz')]);
+async function openEntries(page: Page, club: TestClub, dogNames: string[], entryLimit?: number) {
+  const [event, handler] = await Promise.all([createEvent(club, {}, { entryLimit }), createUser('João Muñoz')]);
   for (const name of dogNames) {
     const dog = await createEligibleDog(handler, club.federation, { name });
     await callApi(handler, 'POST /entries', { dogId: dog.id, trialIds: event.trials.map(({ id }) => id) });
@@ -32,6 +32,18 @@ test('an organiser rejects a dog and reverses the rejection', async ({ page, clu
   await page.getByRole('button', { name: 'Reinstate Kira' }).click();
 
   await expect(page.getByRole('radio', { name: 'Accepted 2' })).toBeVisible();
+});
+
+test('an organiser raises the limits of full trials to accept a waitlisted dog', async ({ page, club }) => {
+  await openEntries(page, club, ['Kira', 'Zeus'], 1);
+  await page.getByRole('button', { name: 'Accept Kira' }).click();
+  await page.getByRole('radio', { name: 'Accepted 2' }).waitFor();
+
+  await page.getByRole('radio', { name: /^Waitlist/ }).click();
+  await page.getByRole('button', { name: 'Accept Zeus' }).click();
+  await page.getByRole('button', { name: 'Raise and accept' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Accepted 4' })).toBeVisible();
 });
 
 test('the downloaded CSV keeps accents and keeps a formula as text', async ({ page, club }) => {

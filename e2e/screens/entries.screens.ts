@@ -73,6 +73,21 @@ export default [
     ...entriesAdmin,
     prepare: (page, { t }) => page.getByRole('checkbox', { name: t('entriesAdmin.table.selectAll') }).click(),
   },
+  {
+    name: 'entries-admin-raise-limit',
+    ...entriesAdmin,
+    // The acceptance is answered in the browser, so that no data changes.
+    async prepare(page, context) {
+      await page.route('**/entries/accept', (route) =>
+        route.fulfill({ json: { acceptedCount: 0, waitlistedCount: 1 } }),
+      );
+      await page
+        .getByRole('button', { name: context.t('entriesAdmin.accept.dog', { name: 'Indy' }) })
+        .first()
+        .click();
+      await page.getByText(context.t('entriesAdmin.raiseLimit.title')).waitFor();
+    },
+  },
   { name: 'entries-admin-dog', ...entriesAdmin, prepare: openFirstDog },
   {
     name: 'entries-admin-move',

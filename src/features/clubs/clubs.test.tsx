@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ClubWorkspace, HandlerDashboard, Member, OwnInvitation, OwnMembership } from '@/api/generated';
+import type { ClubWorkspace, Member, OwnMembership } from '@/api/generated';
+import { EMPTY_DASHBOARD } from '@/features/home/home.fixtures';
 import { FEDERATION } from '@/features/licenses/licenses.fixtures';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn, standInData } from '../../../dev/testing/render-app';
@@ -162,26 +163,9 @@ describe('staff', () => {
 });
 
 describe('invitation', () => {
-  const INVITATION: OwnInvitation = {
-    id: 'membership-1',
-    orgId: 'club-1',
-    orgType: 'club',
-    orgName: 'Clube do Douro',
-    role: 'admin',
-  };
-
   beforeEach(() => {
-    standIn.setRoute('GET /me/invitations', { items: [INVITATION] });
-    standIn.setRoute<HandlerDashboard>('GET /me/dashboard', {
-      dogs: [],
-      hasEntries: false,
-      nextRuns: [],
-      latestResults: [],
-      rankingPositions: [],
-      enteredEvents: [],
-      closingEvents: [],
-      pendingLicenses: [],
-    });
+    standIn.setRoute('GET /me/invitations', { items: [ADMIN_MEMBERSHIP] });
+    standIn.setRoute('GET /me/dashboard', EMPTY_DASHBOARD);
   });
 
   it('opens the Club tab when accepted', async () => {

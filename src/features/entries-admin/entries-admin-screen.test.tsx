@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import type { EntryReview, ReviewParticipant } from '@/api/generated';
+import { createManagedEvent } from '@/features/event-editor/managed-event.fixtures';
 import { shareFile } from '@/lib/share-file';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
 import { createReviewEntry, createReviewParticipant, createReviewTrial } from './entry-review.fixtures';
 
@@ -22,10 +23,10 @@ const KIRA = createReviewParticipant('Kira', [
 const BORIS = createReviewParticipant('Bóris', [createReviewEntry('boris', { warnings: ['level_mismatch'] })]);
 const THOR = createReviewParticipant('Thor', [createReviewEntry('thor', { waitlistPosition: 1 })]);
 
-async function openEntries(participants: ReviewParticipant[]) {
+async function openEntries(participants: ReviewParticipant[], trials = TRIALS) {
   standIn.setRoute<EntryReview>('GET /events/:id/entries', {
     eventTitle: 'Open do Douro',
-    trials: TRIALS,
+    trials,
     participants,
   });
   standIn.setRoute('POST /events/:id/entries/:action', { acceptedCount: 1, waitlistedCount: 0, recipientCount: 1 });
@@ -86,6 +87,45 @@ it("accepts all of a dog's entries from its sheet", async () => {
   await expectAction('accept', { entryIds: ['kira-agility', 'kira-jumping'] });
 });
 
+describe('accepting a dog in a full trial', () => {
+  const LIMIT_ROUTE = 'PATCH /events/:id/trials';
+
+  async function acceptWaitlistedDog() {
+    const nextDog = createReviewParticipant('Nala', [createReviewEntry('nala', { waitlistPosition: 2 })]);
+    standIn.setRoute('GET /events/:id/management', createManagedEvent({ version: 7 }));
+    standIn.setRoute(LIMIT_ROUTE, createManagedEvent());
+    await openEntries([THOR, nextDog], [createReviewTrial({ entryLimit: 30, acceptedCount: 30 })]);
+    standIn.setRoute('POST /events/:id/entries/:action', () =>
+      standIn.listRequests(LIMIT_ROUTE).length > 0
+        ? { acceptedCount: 1, waitlistedCount: 0 }
+        : { acceptedCount: 0, waitlistedCount: 1 },
+    );
+    await pressButton('Accept Thor');
+  }
+
+  it('raises the limit for that dog alone', async () => {
+    await acceptWaitlistedDog();
+    await pressButton('Raise and accept');
+
+    expect((await waitForRequest(LIMIT_ROUTE)).body).toEqual({ trialIds: ['agility-m'], entryLimit: 31, version: 7 });
+  });
+
+  it('accepts the dog after raising the limit', async () => {
+    await acceptWaitlistedDog();
+    await pressButton('Raise and accept');
+
+    expect(await screen.findByText('1 entry accepted')).toBeOnTheScreen();
+  });
+
+  it('keeps the limit when the offer is declined', async () => {
+    await acceptWaitlistedDog();
+    await pressButton('Keep on the waitlist');
+    await screen.findByText(/stays on the waitlist/);
+
+    expect(standIn.listRequests(LIMIT_ROUTE)).toEqual([]);
+  });
+});
+
 it('rejects a dog with a reason', async () => {
   await openEntries([BORIS]);
   await pressButton('Reject Bóris');
@@ -126,6 +166,14 @@ it('sends a message to everyone entered', async () => {
   await pressButton('Send');
 
   await expectAction('messages', { message: 'Parking opens at 8:00.' });
+});
+
+it('replaces the menu with the message form', async () => {
+  await openEntries([KIRA]);
+  await pressButton('More actions');
+  await pressButton(/^Message everyone/);
+
+  expect(screen.queryByText('More actions', { includeHiddenElements: true })).toBeNull();
 });
 
 it('shares the CSV file in the language of the app', async () => {

@@ -18,7 +18,7 @@ export function findAccompanyingMoves(
   movedEntry: ReviewEntry,
   targetTrial: ReviewTrial,
 ): EntryMoves['moves'] {
-  const freeTrials = new Set(
+  const availableTrials = new Set(
     listTargetTrials(trials, dogEntries).filter(
       (trial) => trial.sizeCategory === targetTrial.sizeCategory && trial.id !== targetTrial.id,
     ),
@@ -27,11 +27,11 @@ export function findAccompanyingMoves(
   for (const entry of dogEntries) {
     const sourceTrial = trials.find(({ id }) => id === entry.trialId);
     if (!sourceTrial || entry.id === movedEntry.id || entry.isLocked || !isEntryActive(entry.status)) continue;
-    const equivalentTrial = [...freeTrials].find(
+    const equivalentTrial = [...availableTrials].find(
       (trial) => isSameClass(trial, sourceTrial) && trial.sizeCategory !== sourceTrial.sizeCategory,
     );
     if (!equivalentTrial) continue;
-    freeTrials.delete(equivalentTrial);
+    availableTrials.delete(equivalentTrial);
     moves.push({ entryId: entry.id, trialId: equivalentTrial.id });
   }
   return moves;

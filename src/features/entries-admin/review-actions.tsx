@@ -7,14 +7,30 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/features/common/use-action';
+import { useCsvExport } from '@/features/common/use-csv-export';
 import { CloseEntriesButton } from '@/features/event-editor/close-entries-button';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useLanguage } from '@/hooks/use-language';
 import { printTables } from '@/lib/print-tables';
-import { shareFile } from '@/lib/share-file';
 import { createEntriesPrintout } from './entries-printout';
-import { MessageSheet } from './message-sheet';
 import { filterRows, type ReviewRow } from './review-rows';
+import { useMessageSheetProps } from './use-message-sheet-props';
+
+interface ActionSheetProps {
+  eventId: string;
+  page: 'menu' | 'message';
+  menuFooter: ReactNode;
+  onClose: () => void;
+  /** The menu's rows. */
+  children: ReactNode;
+}
+
+/** The message replaces the menu within one sheet, because iOS drops a modal that opens while another closes. */
+function ActionSheet({ eventId, page, menuFooter, onClose, children }: ActionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const messageProps = useMessageSheetProps(eventId, onClose);
+  const menuProps = { title: t('entriesAdmin.actions'), footer: menuFooter, onClose, children };
+  return <Sheet {...(page === 'message' ? messageProps : menuProps)} />;
+}
 
 interface ReviewActionsProps {
   eventId: string;
@@ -27,20 +43,14 @@ interface ReviewActionsProps {
 
 export function ReviewActions({ eventId, review, rows, isCompact }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const isOffline = useIsOffline();
   const { data: event } = useGetManagedEventQuery({ id: eventId });
   const [exportEntries] = useLazyExportEntriesQuery();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isMessageOpen, setIsMessageOpen] = useState(false);
-  const csvExport = useAction(async () => shareFile(await exportEntries({ id: eventId, language }).unwrap()));
+  const [sheetPage, setSheetPage] = useState<ActionSheetProps['page'] | null>(null);
+  const csvExport = useCsvExport((language) => exportEntries({ id: eventId, language }));
   const printedRows = rows.length > 0 ? rows : filterRows(review.participants, { status: 'accepted', trialId: null });
   const printing = useAction(() => printTables([createEntriesPrintout(t, review, printedRows)]));
-
-  function closeSheets(): void {
-    setIsMessageOpen(false);
-    setIsMenuOpen(false);
-  }
+  const closeSheet = (): void => setSheetPage(null);
 
   const actions = [
     {
@@ -48,7 +58,7 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
       description: t('entriesAdmin.message.summary'),
       icon: 'megaphone-outline',
       isDisabled: isOffline,
-      onPress: () => setIsMessageOpen(true),
+      onPress: () => setSheetPage('message'),
     },
     {
       label: t('common.exportCsv'),
@@ -66,35 +76,36 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
     },
   ] as const;
   const canCloseEntries = event?.allowedActions.includes('close_entries');
-  const messageSheet = isMessageOpen && <MessageSheet eventId={eventId} onClose={closeSheets} />;
 
-  if (!isCompact) {
-    return (
-      <>
-        {actions.map(({ label, icon, isDisabled, onPress }) => (
-          <Button
-            key={label}
-            label={label}
-            icon={icon}
-            variant="secondary"
-            size="small"
-            isDisabled={isDisabled}
-            onPress={onPress}
-          />
-        ))}
-        {event && canCloseEntries && <CloseEntriesButton event={event} size="small" />}
-        {messageSheet}
-      </>
-    );
-  }
+  const headerButtons = (
+    <>
+      {actions.map(({ label, icon, isDisabled, onPress }) => (
+        <Button
+          key={label}
+          label={label}
+          icon={icon}
+          variant="secondary"
+          size="small"
+          isDisabled={isDisabled}
+          onPress={onPress}
+        />
+      ))}
+      {event && canCloseEntries && <CloseEntriesButton event={event} size="small" />}
+    </>
+  );
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('entriesAdmin.actions')} onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <Sheet
-          title={t('entriesAdmin.actions')}
-          onClose={closeSheets}
-          footer={event && canCloseEntries && <CloseEntriesButton event={event} onClosed={closeSheets} />}
+      {isCompact ? (
+        <IconButton icon="ellipsis-horizontal" label={t('entriesAdmin.actions')} onPress={() => setSheetPage('menu')} />
+      ) : (
+        headerButtons
+      )}
+      {sheetPage && (
+        <ActionSheet
+          eventId={eventId}
+          page={sheetPage}
+          menuFooter={event && canCloseEntries && <CloseEntriesButton event={event} onClosed={closeSheet} />}
+          onClose={closeSheet}
         >
           <RowGroup>
             {actions.map(({ label, description, icon, isDisabled, onPress }) => (
@@ -109,8 +120,7 @@ export function ReviewActions({ eventId, review, rows, isCompact }: ReviewAction
               />
             ))}
           </RowGroup>
-          {messageSheet}
-        </Sheet>
+        </ActionSheet>
       )}
     </>
   );

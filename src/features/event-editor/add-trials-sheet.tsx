@@ -19,7 +19,7 @@ import { getEventDayOptions, useTrialFields } from './use-trial-fields';
 
 type TrialSelection = Pick<TrialBatch, 'dates' | 'disciplines' | 'levels' | 'sizeCategories'>;
 
-/** Adds one trial for each combination of the ticked days, disciplines, levels and sizes. */
+/** Adds one trial for each combination of the selected days, disciplines, levels and sizes. */
 export function AddTrialsSheet({ event, onClose }: { event: ManagedEvent; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();

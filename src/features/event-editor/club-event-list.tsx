@@ -57,17 +57,22 @@ function ClubEventGroupList({
   const { t } = useTranslation();
   const list = useEndlessList('listClubEvents', { id: clubId, group });
   useRefetchOnReturn(list.refetch);
-  const canStartHere = group === 'active' || group === 'draft';
+  const offersCreation = group === 'active' || group === 'draft';
 
   return (
     <QueryView query={list}>
-      {({ groupCounts }) => (
+      {() => (
         <>
           {list.items.map((event) => (
             <ClubEventCard key={event.id} event={event} />
           ))}
-          {list.items.length < groupCounts[group] && (
-            <Button label={t('eventEditor.list.showMore')} variant="secondary" onPress={list.loadMore} />
+          {list.hasMore && (
+            <Button
+              label={t('eventEditor.list.showMore')}
+              variant="secondary"
+              isLoading={list.isLoadingMore}
+              onPress={list.loadMore}
+            />
           )}
           {list.items.length === 0 && (
             <EmptyState
@@ -75,7 +80,7 @@ function ClubEventGroupList({
               title={t(`eventEditor.list.emptyTitle.${group}`)}
               message={t(`eventEditor.list.emptyMessage.${group}`)}
               action={
-                canStartHere ? { label: t('eventEditor.list.create'), icon: 'add', onPress: onCreate } : undefined
+                offersCreation ? { label: t('eventEditor.list.create'), icon: 'add', onPress: onCreate } : undefined
               }
             />
           )}

@@ -14,6 +14,7 @@ import { RemoveTrialButton } from './remove-trial-button';
 import { CourseFigureFields, TrialChoiceField, TrialSettingFields } from './trial-form-fields';
 import {
   getMixedFieldNames,
+  OPTIONAL_NUMBER_NAMES,
   toTrialChanges,
   toTrialFormValues,
   type TrialFieldName,
@@ -23,9 +24,6 @@ import { useTrialFields } from './use-trial-fields';
 
 /** The fields that the first entry locks. */
 const CLASS_FIELD_NAMES = ['discipline', 'level', 'sizeCategory'] as const;
-
-/** The optional typed fields. When the trials differ in one, an empty input means "unchanged", so clearing is a separate choice. */
-const CLEARABLE_FIELD_NAMES = ['entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
 
 interface EditTrialsSheetProps {
   event: ManagedEvent;
@@ -48,7 +46,8 @@ export function EditTrialsSheet({ event, trialIds, onClose }: EditTrialsSheetPro
   const trials = selectTrials(baseRecord);
   const baseValues = toTrialFormValues(trials, format);
   const mixedNames = getMixedFieldNames(trials, format);
-  const clearableNames = CLEARABLE_FIELD_NAMES.filter((name) => mixedNames.includes(name));
+  // When the trials differ in a field, its empty input means "unchanged", so clearing is a separate choice.
+  const clearableNames = OPTIONAL_NUMBER_NAMES.filter((name) => mixedNames.includes(name));
   const [clearedNames, setClearedNames] = useState<typeof clearableNames>([]);
   const hasChanges = isDirty || clearedNames.length > 0;
   const singleTrial = trialIds.length === 1 ? trials[0] : undefined;

@@ -75,6 +75,17 @@ describe('overview', () => {
     expect(await screen.findByText(/handlers can enter until Sat 20 March, 23:59/)).toBeOnTheScreen();
   });
 
+  it('shows a blocker that arose since the draft was loaded', async () => {
+    await openEvent('manage');
+    await pressButton('Publish event');
+    serveEvent({ publicationBlockers: ['ENTRY_CLOSE_IN_PAST'] });
+    standIn.setProblem('POST /events/:id/publish', 422, 'ENTRY_CLOSE_IN_PAST');
+
+    await pressButton('Publish event');
+
+    expect(await screen.findByRole('button', { name: /The closing date has passed/ })).toBeOnTheScreen();
+  });
+
   it('cancels the event with a reason', async () => {
     standIn.setRoute('POST /events/:id/cancel', null);
     await openEvent('manage', { status: 'published', allowedActions: ['cancel'] });

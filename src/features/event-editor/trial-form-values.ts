@@ -25,7 +25,7 @@ const TRIAL_FIELD_NAMES = [
 ] as const;
 export type TrialFieldName = (typeof TRIAL_FIELD_NAMES)[number];
 
-const OPTIONAL_NUMBER_NAMES = ['entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
+export const OPTIONAL_NUMBER_NAMES = ['entryLimit', 'courseLengthM', 'sctSeconds', 'mctSeconds'] as const;
 
 type TrialChanges = Omit<TrialsUpdate, 'version' | 'trialIds'>;
 

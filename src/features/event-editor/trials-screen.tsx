@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { type ManagedEvent, useGetManagedEventQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { ListScreen } from '@/components/list-screen';
 import { SelectionBar } from '@/components/selection-bar';
 import { Text } from '@/components/text';
 import { SPACING } from '@/constants/theme';
+import { HeaderAction } from '@/features/common/header-action';
 import { QueryScreen } from '@/features/common/query-view';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { navigateBack } from '@/lib/navigate-back';
@@ -30,10 +30,10 @@ function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [filter, setFilter] = useState<TrialFilter>({});
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const deleteTrials = useDeleteTrials(event, () => setTickedIds([]));
+  const deleteTrials = useDeleteTrials(event, () => setCheckedIds([]));
 
   const isEventEditable = event.allowedActions.includes('edit');
   const hasTrials = event.trials.length > 0;
@@ -41,14 +41,14 @@ function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
   const editableTrials = visibleTrials.filter(
     (trial) => isEventEditable && trial.cancellationReason === null && !trial.resultsPublished,
   );
-  const selectedTrials = editableTrials.filter((trial) => tickedIds.includes(trial.id));
+  const selectedTrials = editableTrials.filter((trial) => checkedIds.includes(trial.id));
   const selectedIds = selectedTrials.map((trial) => trial.id);
   const isAllSelected = selectedIds.length === editableTrials.length;
   const addAction = { label: t('eventEditor.trials.add'), icon: 'add', onPress: () => setIsAdding(true) } as const;
 
   function changeFilter(newFilter: TrialFilter): void {
     setFilter(newFilter);
-    setTickedIds([]);
+    setCheckedIds([]);
   }
 
   function renderRow(row: RingRow): ReactNode {
@@ -71,7 +71,7 @@ function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
           isEditable={editableTrials.includes(row.trial)}
           isSelected={selectedIds.includes(id)}
           onSelect={(isSelected) =>
-            setTickedIds(isSelected ? [...selectedIds, id] : selectedIds.filter((selectedId) => selectedId !== id))
+            setCheckedIds(isSelected ? [...selectedIds, id] : selectedIds.filter((selectedId) => selectedId !== id))
           }
           onEdit={() => setEditedIds([id])}
         />
@@ -102,11 +102,7 @@ function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
         title={t('eventEditor.trials.title')}
         onBack={() => navigateBack(`/events/${event.id}/manage`)}
         onRefresh={onRefresh}
-        actions={
-          isEventEditable &&
-          hasTrials &&
-          (isWide ? <Button {...addAction} size="small" /> : <IconButton {...addAction} />)
-        }
+        actions={isEventEditable && hasTrials && <HeaderAction {...addAction} variant="primary" />}
         toolbar={hasTrials && <TrialFilters event={event} filter={filter} onChange={changeFilter} />}
         footer={selectedIds.length > 0 && selectionBar}
         listHeader={
@@ -117,7 +113,7 @@ function TrialList({ event, onRefresh }: TrialListProps): ReactNode {
                 label={t(isAllSelected ? 'eventEditor.trials.selectNone' : 'eventEditor.trials.selectAll')}
                 variant="tonal"
                 size="small"
-                onPress={() => setTickedIds(isAllSelected ? [] : editableTrials.map((trial) => trial.id))}
+                onPress={() => setCheckedIds(isAllSelected ? [] : editableTrials.map((trial) => trial.id))}
               />
             </Row>
           )

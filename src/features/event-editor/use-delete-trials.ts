@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, useDeleteTrialsMutation } from '@/api/generated';
-import { refetchAllQueries } from '@/api/refetch-all-queries';
-import { useRefetchingAction } from '@/features/common/use-refetching-action';
+import { useAction } from '@/features/common/use-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
-import { useAppDispatch } from '@/store/hooks';
 
 /** Returns an action that deletes trials after a confirmation, then calls `onDeleted`. */
 export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (trialIds: string[]) => Promise<void> {
   const { t } = useTranslation();
   const [deleteTrials] = useDeleteTrialsMutation();
-  const dispatch = useAppDispatch();
 
   async function confirmAndDelete(trialIds: string[]): Promise<void> {
     const count = trialIds.length;
@@ -26,5 +23,5 @@ export function useDeleteTrials(event: ManagedEvent, onDeleted: () => void): (tr
     showToast({ message: t('eventEditor.trials.deleted', { count }) });
   }
 
-  return useRefetchingAction(confirmAndDelete, () => dispatch(refetchAllQueries())).run;
+  return useAction(confirmAndDelete).run;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { ApiError } from '@/api/api-error';
 import {
   type ManagedEvent,
   useCloseEntriesMutation,
@@ -6,7 +7,7 @@ import {
   usePublishEventMutation,
 } from '@/api/generated';
 import { refetchAllQueries } from '@/api/refetch-all-queries';
-import { useRefetchingAction } from '@/features/common/use-refetching-action';
+import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { requestConfirmation } from '@/lib/confirmation';
 import { navigateBack } from '@/lib/navigate-back';
@@ -31,24 +32,27 @@ export function useEventActions(event: ManagedEvent, onCompleted?: () => void): 
 
   const { id } = event;
 
-  const { run } = useRefetchingAction(
-    async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
-      const isConfirmed = await requestConfirmation({
-        title: t(`eventEditor.${action}.title`),
-        message: t(`eventEditor.${action}.message`, {
-          federationName: event.federationName,
-          closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime'),
-        }),
-        confirmLabel: t(`eventEditor.${action}.action`),
-        isDestructive: action === 'delete',
-      });
-      if (!isConfirmed) return;
-      await write();
-      onCompleted?.();
-      showToast({ message: t(`eventEditor.${action}.done`) });
-    },
-    () => dispatch(refetchAllQueries()),
-  );
+  // A publication blocker answers 422, after which the store does not refetch, and the checklist must show it.
+  function refetchBlockers({ status }: ApiError): boolean {
+    if (status === 422) dispatch(refetchAllQueries());
+    return false;
+  }
+
+  const { run } = useAction(async (action: 'publish' | 'closeEntries' | 'delete', write: () => Promise<unknown>) => {
+    const isConfirmed = await requestConfirmation({
+      title: t(`eventEditor.${action}.title`),
+      message: t(`eventEditor.${action}.message`, {
+        federationName: event.federationName,
+        closingTime: format.date(event.entryCloseLocal, 'weekdayDateTime'),
+      }),
+      confirmLabel: t(`eventEditor.${action}.action`),
+      isDestructive: action === 'delete',
+    });
+    if (!isConfirmed) return;
+    await write();
+    onCompleted?.();
+    showToast({ message: t(`eventEditor.${action}.done`) });
+  }, refetchBlockers);
 
   return {
     publishEvent: () => run('publish', () => publishEvent({ id }).unwrap()),

@@ -1,7 +1,7 @@
 import { api, type HandlerDashboard, type OwnRun, useGetHandlerDashboardQuery } from '@/api/generated';
 import type { QueryResult } from '@/features/common/query-view';
 import { OWN_ENTRIES_PAGE_SIZE } from '@/features/entries/own-entries-page-size';
-import { usePollingOptions } from '@/features/results/use-polling-options';
+import { usePollingOptions } from '@/features/common/use-polling-options';
 
 /** Slower than a trial's own poll, because this response is computed for each handler. */
 const NEXT_RUNS_POLL_INTERVAL_MS = 10_000;

@@ -14,7 +14,7 @@ export function RenewalButton({ license }: { license: OwnLicense }): ReactNode {
   const { dogId, federation, renewalSeason } = license;
   const renewal = useAction(async (season: number) => {
     await requestLicense({ licenseRequest: { dogId, federationId: federation.id, season } }).unwrap();
-    showToast({ tone: 'success', message: t('licenses.request.sent', { federation: federation.shortName }) });
+    showToast({ message: t('licenses.request.sent', { federation: federation.shortName }) });
   });
 
   if (renewalSeason === null) return null;
@@ -44,7 +44,7 @@ export function WithdrawalButton({ license }: { license: OwnLicense }): ReactNod
     });
     if (!isConfirmed) return;
     await withdrawLicense({ id: license.id }).unwrap();
-    showToast({ tone: 'success', message: t('licenses.own.withdrawn') });
+    showToast({ message: t('licenses.own.withdrawn') });
   });
   return (
     <Button

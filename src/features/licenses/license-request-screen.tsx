@@ -70,7 +70,7 @@ function LicenseRequestForm({ dogs, federations, initialChoice }: LicenseRequest
     // Fixing the season makes a retry after a lost response repeat this request, not request the following season.
     setChoice({ ...choice, season });
     await requestLicense({ licenseRequest: { dogId: dog.id, federationId: federation.id, season } }).unwrap();
-    showToast({ tone: 'success', message: t('licenses.request.sent', { federation: federation.shortName }) });
+    showToast({ message: t('licenses.request.sent', { federation: federation.shortName }) });
     navigateBack(`/dogs/${dog.id}?tab=licenses`);
   });
 

@@ -134,7 +134,7 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
   async function saveAmendment(values: LicenseValues): Promise<void> {
     const base = { number: baseRecord.number, level: baseRecord.level };
     await amendLicense({ id: license.id, licenseAmendment: { ...values, base } }).unwrap();
-    showToast({ tone: 'success', message: t('common.saved') });
+    showToast({ message: t('common.saved') });
     onClose();
   }
 
@@ -149,7 +149,7 @@ function AmendmentSheet(props: LicenseSheetProps): ReactNode {
 
   async function confirmRevocation(reason: string): Promise<void> {
     await revokeLicense({ id: license.id, licenseRevocation: { reason } }).unwrap();
-    showToast({ tone: 'success', message: t('licenses.register.revoked') });
+    showToast({ message: t('licenses.register.revoked') });
     onClose();
   }
   return (

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { OwnLicense, OwnMembership, RegisteredLicense, RegisteredLicensePage } from '@/api/generated';
+import type { OwnLicense, RegisteredLicense, RegisteredLicensePage } from '@/api/generated';
 import { createOwnDog } from '@/features/dogs/dogs.fixtures';
-import { createClubAffiliation } from '@/features/federations/federations.fixtures';
+import { createClubAffiliation, OFFICER_MEMBERSHIP } from '@/features/federations/federations.fixtures';
 import { shareFile } from '@/lib/share-file';
 import { pressButton, waitForRequest } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
@@ -84,13 +84,6 @@ describe('handler', () => {
 });
 
 describe('officer', () => {
-  const membership: OwnMembership = {
-    id: 'membership-1',
-    orgId: FEDERATION.id,
-    orgType: 'federation',
-    orgName: FEDERATION.name,
-    role: 'officer',
-  };
   const approvedLicense = createRegisteredLicense({ status: 'approved', number: '0042', level: 1 });
 
   function setLicenses(items: RegisteredLicense[], totalCount = items.length) {
@@ -107,7 +100,7 @@ describe('officer', () => {
     setLicenses(licenses);
     standIn.setRoute(APPROVAL_ROUTE, { decidedCount: 1, skippedCount: 0 });
     standIn.setRoute(REJECTION_ROUTE, { decidedCount: 1, skippedCount: 0 });
-    return renderApp(path, { user: { memberships: [membership] } });
+    return renderApp(path, { user: { memberships: [OFFICER_MEMBERSHIP] } });
   }
 
   it('approves with a typed number and level', async () => {
@@ -168,7 +161,7 @@ describe('officer', () => {
 
   it('counts the selection against the whole queue, not the loaded page', async () => {
     setLicenses([createRegisteredLicense()], 110);
-    await renderApp('/queue', { user: { memberships: [membership] } });
+    await renderApp('/queue', { user: { memberships: [OFFICER_MEMBERSHIP] } });
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Select all' }));
 
     expect(screen.getByText('1 / 110')).toBeOnTheScreen();

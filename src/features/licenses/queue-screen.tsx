@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type OwnMembership, type RegisteredLicense, useListAffiliationsQuery } from '@/api/generated';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { Screen } from '@/components/screen';
 import type { ScreenFrameProps } from '@/components/screen-frame';
@@ -14,6 +13,7 @@ import { SearchField } from '@/components/search-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SelectionBar } from '@/components/selection-bar';
 import { SPACING } from '@/constants/theme';
+import { HeaderAction } from '@/features/common/header-action';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { useAction } from '@/features/common/use-action';
 import { useEndlessList } from '@/features/common/use-endless-list';
@@ -83,11 +83,7 @@ function FederationQueue({ membership: { orgId: federationId, orgName } }: { mem
     eyebrow: orgName,
     title: t('navigation.destinations.queue'),
     subtitle: page && t('licenses.queue.count', { count: page.totalCount }),
-    actions: isWide ? (
-      <Button {...registerAction} variant="secondary" size="small" />
-    ) : (
-      <IconButton {...registerAction} />
-    ),
+    actions: <HeaderAction {...registerAction} />,
     onRefresh: refetchRequests,
     toolbar: hasSections && (
       <SegmentedControl options={[...sectionOptions]} value={section} onChange={setChosenSection} />

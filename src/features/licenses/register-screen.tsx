@@ -1,29 +1,23 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RegisteredLicense, useLazyExportFederationLicensesQuery } from '@/api/generated';
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
+import { HeaderAction } from '@/features/common/header-action';
 import { getQueryData, QueryView } from '@/features/common/query-view';
-import { useAction } from '@/features/common/use-action';
+import { useCsvExport } from '@/features/common/use-csv-export';
 import { useEndlessList } from '@/features/common/use-endless-list';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useIsWide } from '@/hooks/use-is-wide';
-import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { navigateBack } from '@/lib/navigate-back';
-import { shareFile } from '@/lib/share-file';
 import { LicenseSheet } from './license-sheet';
 import { type RegisterFilter, RegisterFilters } from './register-filters';
 import { RegisterRow } from './register-row';
 
 export function RegisterScreen({ federationId }: { federationId: string }): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const language = useLanguage();
   const membership = useProfile()?.memberships.find(({ orgId }) => orgId === federationId);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<RegisterFilter>({ status: 'approved' });
@@ -32,7 +26,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
   const queryArguments = { id: federationId, search, ...filter };
   const list = useEndlessList('listFederationLicenses', queryArguments);
   const [exportLicenses] = useLazyExportFederationLicensesQuery();
-  const csvExport = useAction(async () => shareFile(await exportLicenses({ ...queryArguments, language }).unwrap()));
+  const csvExport = useCsvExport((language) => exportLicenses({ ...queryArguments, language }));
 
   const page = getQueryData(list);
   const licenses: RegisteredLicense[] = page ? list.items : [];
@@ -74,10 +68,7 @@ export function RegisterScreen({ federationId }: { federationId: string }): Reac
         eyebrow={membership?.orgName}
         title={t('licenses.register.title')}
         onBack={() => navigateBack('/queue')}
-        actions={
-          membership &&
-          (isWide ? <Button {...exportAction} variant="secondary" size="small" /> : <IconButton {...exportAction} />)
-        }
+        actions={membership && <HeaderAction {...exportAction} />}
         toolbar={
           membership && <SearchField label={t('licenses.searchLabel')} value={searchText} onChange={changeSearchText} />
         }

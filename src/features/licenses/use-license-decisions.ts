@@ -7,9 +7,7 @@ import {
   useApproveLicensesMutation,
   useRejectLicensesMutation,
 } from '@/api/generated';
-import { refetchAllQueries } from '@/api/refetch-all-queries';
 import { showToast } from '@/lib/toast';
-import { useAppDispatch } from '@/store/hooks';
 
 interface LicenseDecisions {
   /** With `dogName`, the toast names the dog instead of giving a count. */
@@ -20,7 +18,6 @@ interface LicenseDecisions {
 /** Sends a decision and reports its outcome. A request that another officer decided first is not a failure. */
 export function useLicenseDecisions(federationId: string): LicenseDecisions {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [sendApproval] = useApproveLicensesMutation();
   const [sendRejection] = useRejectLicensesMutation();
 
@@ -30,16 +27,15 @@ export function useLicenseDecisions(federationId: string): LicenseDecisions {
   ): void {
     const messages = [t(`licenses.decision.${decision}`, { count: decidedCount })];
     if (skippedCount > 0) messages.push(t('licenses.decision.skipped', { count: skippedCount }));
-    showToast({ tone: 'success', message: messages.join(' ') });
+    showToast({ message: messages.join(' ') });
   }
 
   function reportApproval(name: string): void {
-    showToast({ tone: 'success', message: t('licenses.decision.approvedDog', { name }) });
+    showToast({ message: t('licenses.decision.approvedDog', { name }) });
   }
 
   function handleStaleRequests(error: unknown): void {
     if (toApiError(error).code !== 'LICENSE_ALREADY_DECIDED') throw error;
-    dispatch(refetchAllQueries());
     showToast({ tone: 'info', message: t('problems.LICENSE_ALREADY_DECIDED') });
   }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRefetchingAction } from '@/features/common/use-refetching-action';
+import { useAction } from '@/features/common/use-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRetainedState } from '@/hooks/use-retained-input';
 import { showToast } from '@/lib/toast';
@@ -62,7 +62,7 @@ export function useOrderDraft<Item>({
     showToast({ message: t('eventEditor.ordering.saved') });
   }
 
-  const { run, isRunning } = useRefetchingAction(saveDraft, refetch);
+  const { run, isRunning } = useAction(saveDraft);
 
   return {
     items,

@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { selectResponse, usePollingOptions } from '@/features/common/use-polling-options';
 import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
 import { useIsWide } from '@/hooks/use-is-wide';
@@ -18,7 +19,6 @@ import { NextRunCard } from './next-run-card';
 import { omitEmptyTrials } from './omit-empty-trials';
 import { OwnRunRow } from './own-run-row';
 import { LiveTrials, RingSchedule } from './ring-schedule';
-import { selectResponse, usePollingOptions } from './use-polling-options';
 
 function DaySchedule({ eventDay, date }: { eventDay: EventDay; date: string }): ReactNode {
   const { t } = useTranslation();

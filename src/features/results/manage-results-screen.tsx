@@ -12,21 +12,19 @@ import {
 import { Button } from '@/components/button';
 import { CardSegment } from '@/components/card-segment';
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { SectionHeader } from '@/components/section';
 import { SPACING } from '@/constants/theme';
+import { HeaderAction } from '@/features/common/header-action';
 import { getQueryData, QueryView } from '@/features/common/query-view';
-import { useAction } from '@/features/common/use-action';
+import { useCsvExport } from '@/features/common/use-csv-export';
+import { selectResponse, usePollingOptions } from '@/features/common/use-polling-options';
 import { useWorkspaceFrame } from '@/features/event-editor/use-workspace-frame';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { useLanguage } from '@/hooks/use-language';
 import { useOrganisationRole } from '@/hooks/use-roles';
-import { shareFile } from '@/lib/share-file';
 import { omitEmptyTrials } from './omit-empty-trials';
 import { ResultsOverviewRow } from './results-overview-row';
 import { TrialReviewSheet } from './trial-review-sheet';
-import { selectResponse, usePollingOptions } from './use-polling-options';
 import { usePublishResults } from './use-publish-results';
 
 /** The trials that need the organiser come first. */
@@ -38,22 +36,16 @@ function isReadyToPublish(trial: ResultsOverviewTrial): boolean {
 
 function ExportButton({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const isWide = useIsWide();
   const [exportEventResults] = useLazyExportEventResultsQuery();
-  const { run, isRunning } = useAction(async () =>
-    shareFile(await exportEventResults({ id: eventId, language }).unwrap()),
-  );
-  const buttonProps = {
-    icon: 'download-outline',
-    label: t('common.exportCsv'),
-    requiresConnection: true,
-    onPress: run,
-  } as const;
-  return isWide ? (
-    <Button {...buttonProps} variant="secondary" isLoading={isRunning} />
-  ) : (
-    <IconButton {...buttonProps} isDisabled={isRunning} />
+  const { run, isRunning } = useCsvExport((language) => exportEventResults({ id: eventId, language }));
+  return (
+    <HeaderAction
+      icon="download-outline"
+      label={t('common.exportCsv')}
+      requiresConnection
+      isDisabled={isRunning}
+      onPress={run}
+    />
   );
 }
 
@@ -76,6 +68,7 @@ export function ManageResultsScreen({ eventId }: { eventId: string }): ReactNode
   const publishButton = readyTrials.length > 0 && (
     <Button
       label={t('results.publish.all', { count: readyTrials.length })}
+      size={isWide ? 'small' : 'regular'}
       requiresConnection
       isLoading={isPublishing}
       onPress={() => publishTrials(readyTrials)}

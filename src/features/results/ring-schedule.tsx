@@ -44,12 +44,12 @@ function TrialRow({ trial, showsRing = false }: { trial: EventDayTrial; showsRin
 /** One ring's trials of a day, in running order. */
 export function RingSchedule({ ring, trials }: { ring: number; trials: EventDayTrial[] }): ReactNode {
   const { t } = useTranslation();
-  const heldTrials = trials.filter((trial) => trial.state !== 'cancelled');
-  const finishedCount = heldTrials.filter(({ state }) => state === 'complete' || state === 'published').length;
+  const activeTrials = trials.filter((trial) => trial.state !== 'cancelled');
+  const finishedCount = activeTrials.filter(({ state }) => state === 'complete' || state === 'published').length;
   return (
     <Section
       title={t('sport.ringNumber', { ring })}
-      detail={t('results.day.ringProgress', { finishedCount, count: heldTrials.length })}
+      detail={t('results.day.ringProgress', { finishedCount, count: activeTrials.length })}
     >
       <RowGroup>
         {trials.map((trial) => (

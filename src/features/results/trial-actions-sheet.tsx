@@ -6,11 +6,10 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useAction } from '@/features/common/use-action';
+import { useCsvExport } from '@/features/common/use-csv-export';
 import { useShareLink } from '@/features/common/use-share-link';
 import { useFormat } from '@/hooks/use-format';
-import { useLanguage } from '@/hooks/use-language';
 import { printTables } from '@/lib/print-tables';
-import { shareFile } from '@/lib/share-file';
 import { type CompetitorTable, toPrintedTable } from './competitor-table';
 import { formatCourse } from './trial-status-card';
 import type { TrialContent, TrialTab } from './use-trial-content';
@@ -29,7 +28,6 @@ export function TrialActionsSheet({
 }: TrialActionsSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const language = useLanguage();
   const shareLink = useShareLink();
   const [exportTrialResults] = useLazyExportTrialResultsQuery();
   const [exportCombinedResults] = useLazyExportCombinedResultsQuery();
@@ -48,10 +46,8 @@ export function TrialActionsSheet({
     ];
     return printTables([{ title, subtitle: details.filter(Boolean).join(' · '), ...toPrintedTable(t, printedTable) }]);
   });
-  const exportAction = useAction(async () => {
-    const exportResults = isCombined ? exportCombinedResults : exportTrialResults;
-    await shareFile(await exportResults({ id: trial.id, language }).unwrap());
-  });
+  const exportResults = isCombined ? exportCombinedResults : exportTrialResults;
+  const exportAction = useCsvExport((language) => exportResults({ id: trial.id, language }));
 
   function openEventDay(): void {
     onClose();

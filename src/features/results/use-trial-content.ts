@@ -7,10 +7,10 @@ import {
   useGetTrialResultsQuery,
 } from '@/api/generated';
 import { getQueryData, type QueryResult } from '@/features/common/query-view';
+import { selectResponse, usePollingOptions } from '@/features/common/use-polling-options';
 import { useProfile } from '@/hooks/use-profile';
 import type { CompetitorTable } from './competitor-table';
 import { createCombinedTable, createResultsTable, createStartListTable } from './trial-tables';
-import { selectResponse, usePollingOptions } from './use-polling-options';
 
 export const TRIAL_TABS = ['startList', 'results', 'combined'] as const;
 export type TrialTab = (typeof TRIAL_TABS)[number];

@@ -1,15 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fetchOnce } from '@/api/fetch-once';
 import { type ManagedEvent, type ManagedTrial, useLazyListManagedStartListsQuery } from '@/api/generated';
-import { Button } from '@/components/button';
 import { RadioChipField } from '@/components/chip-fields';
 import { IconTile } from '@/components/icon';
-import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
+import { HeaderAction } from '@/features/common/header-action';
 import { useAction } from '@/features/common/use-action';
 import { formatRingName } from '@/features/event-editor/ring-rows';
-import { useIsWide } from '@/hooks/use-is-wide';
 import { printTables } from '@/lib/print-tables';
 import { createStartListTable, type PrintLayout } from './start-list-tables';
 
@@ -26,7 +25,6 @@ const LAYOUT_ICONS = { startList: 'list', scribeSheet: 'clipboard' } as const;
 /** Prints the saved order of `trials`, or of one day's ring among them, as start lists or as scribe sheets. */
 export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartListsButtonProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
   const [fetchStartLists] = useLazyListManagedStartListsQuery();
   const [selectedRingName, setSelectedRingName] = useState<string | null>(null);
@@ -37,7 +35,7 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
 
   const { run: printLayout, isRunning } = useAction(async (layout: PrintLayout) => {
     const trialId = printedTrials.length === 1 ? printedTrials[0]?.id : undefined;
-    const { items } = await fetchStartLists({ id: event.id, trialId }).unwrap();
+    const { items } = await fetchOnce(fetchStartLists({ id: event.id, trialId }));
     const startersByTrialId = new Map(items.map((startList) => [startList.trialId, startList.starters]));
     // The sheet stays open meanwhile: iOS cannot present the print dialog while a modal is closing.
     await printTables(
@@ -47,17 +45,16 @@ export function PrintStartListsButton({ event, trials, isDisabled }: PrintStartL
     );
     setIsOpen(false);
   });
-  const buttonProps = {
-    label: t('common.print'),
-    icon: 'print-outline',
-    requiresConnection: true,
-    isDisabled,
-    onPress: () => setIsOpen(true),
-  } as const;
 
   return (
     <>
-      {isWide ? <Button {...buttonProps} variant="secondary" size="small" /> : <IconButton {...buttonProps} />}
+      <HeaderAction
+        label={t('common.print')}
+        icon="print-outline"
+        requiresConnection
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet
           title={t('common.print')}

@@ -28,7 +28,7 @@ import { navigateBack } from '@/lib/navigate-back';
 import { AdjacentTrialLinks } from './adjacent-trial-links';
 import { PrintStartListsButton } from './print-start-lists-button';
 import { StartListBadge } from './start-list-badge';
-import { findTightEntryIds, StarterSummary } from './starter-summary';
+import { findQuickChangeoverIds, StarterSummary } from './starter-summary';
 import { useStartListActions } from './use-start-list-actions';
 
 interface StartListBuilderProps {
@@ -51,7 +51,7 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
   const { t } = useTranslation();
   const isAdmin = useOrganisationRole(event.clubId) === 'admin';
   const [saveStartList] = useSaveStartListMutation();
-  const { generateLists, publishLists, isGenerating, isPublishing } = useStartListActions(event, refetch);
+  const { generateLists, publishLists, isGenerating, isPublishing } = useStartListActions(event);
 
   async function saveOrder(starters: ManagedStarter[], version: number): Promise<boolean> {
     const count = trial.startListPublished ? countMovedHandlers(startList.starters, starters) : 0;
@@ -72,7 +72,7 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
     saveOrder,
     refetch,
   });
-  const tightEntryIds = findTightEntryIds(draft.items);
+  const quickChangeoverIds = findQuickChangeoverIds(draft.items);
   const hasStarters = draft.items.length > 0;
   const isEditable =
     event.allowedActions.includes('order_starts') && trial.cancellationReason === null && !trial.resultsPublished;
@@ -128,7 +128,9 @@ function StartListBuilder({ event, trial, startList, refetch }: StartListBuilder
       isEditable={isEditable}
       getItemKey={getStarterKey}
       getItemName={(starter) => starter.dogName}
-      renderItem={(starter) => <StarterSummary starter={starter} isTight={tightEntryIds.has(starter.entryId)} />}
+      renderItem={(starter) => (
+        <StarterSummary starter={starter} hasQuickChangeover={quickChangeoverIds.has(starter.entryId)} />
+      )}
       listHeader={
         hasStarters && (
           <Column gap="xs">

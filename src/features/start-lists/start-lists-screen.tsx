@@ -20,7 +20,7 @@ export function StartListsScreen({ eventId }: { eventId: string }): ReactNode {
   const event = getQueryData(query);
   const trials = event ? getRunnableTrials(event) : [];
   const printableTrials = trials.filter((trial) => trial.startListVersion > 0);
-  const summary = event && trials.length > 0 && <StartListsSummary event={event} refetch={query.refetch} />;
+  const summary = event && trials.length > 0 && <StartListsSummary event={event} />;
 
   return (
     <ListScreen

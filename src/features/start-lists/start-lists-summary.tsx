@@ -12,9 +12,9 @@ import { openWorkspaceTab } from '@/features/event-editor/use-workspace-frame';
 import { useStartListActions } from './use-start-list-actions';
 
 /** The progress of an event's start lists, with the actions for all of them. */
-export function StartListsSummary({ event, refetch }: { event: ManagedEvent; refetch: () => unknown }): ReactNode {
+export function StartListsSummary({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation();
-  const { generateLists, publishLists, isGenerating, isPublishing } = useStartListActions(event, refetch);
+  const { generateLists, publishLists, isGenerating, isPublishing } = useStartListActions(event);
   const trials = getRunnableTrials(event);
   const missingTrials = trials.filter((trial) => trial.startListVersion === 0);
   const draftTrials = trials.filter((trial) => trial.startListVersion > 0 && !trial.startListPublished);

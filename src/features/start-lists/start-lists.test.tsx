@@ -4,6 +4,8 @@ import type { ManagedEvent, ManagedStarter, ManagedStartList, ManagedTrial } fro
 import { createManagedEvent, createManagedTrial, ORGANISER } from '@/features/event-editor/managed-event.fixtures';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp, standIn } from '../../../dev/testing/render-app';
+import { pasteCode, requestCode } from '../../../dev/testing/sign-in';
+import { STAND_IN_CODE } from '../../../dev/testing/stand-in-routes';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
@@ -178,6 +180,19 @@ describe('the builder', () => {
 
     await screen.findByText('This changed while you were editing');
     expect(getDogNames()).toEqual(['D', 'A', 'C', 'B', 'E']);
+  });
+
+  it('restores the unsaved order after the session expires', async () => {
+    await openBuilder();
+    await moveDog('D', 1);
+    standIn.setProblem(SAVE_ROUTE, 401, 'UNAUTHENTICATED');
+    await pressButton('Save order');
+
+    await requestCode();
+    await pasteCode(STAND_IN_CODE);
+
+    await screen.findByRole('button', { name: 'Save order' });
+    expect(getDogNames()).toEqual(['D', 'A', 'C', 'B']);
   });
 
   it('marks a dog that follows another of its handler', async () => {

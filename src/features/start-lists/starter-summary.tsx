@@ -15,17 +15,23 @@ import { useTheme } from '@/hooks/use-theme';
 const MIN_DOGS_BETWEEN = 2;
 
 /** Returns the entry ids of the starters that run too soon after another dog of their handler. */
-export function findTightEntryIds(starters: ManagedStarter[]): Set<string> {
+export function findQuickChangeoverIds(starters: ManagedStarter[]): Set<string> {
   const handlerKeys = starters.map(getHandlerKey);
-  const tightStarters = starters.filter(
+  const affectedStarters = starters.filter(
     (starter, index) =>
       !starter.hasRun &&
       handlerKeys.slice(Math.max(0, index - MIN_DOGS_BETWEEN), index).includes(getHandlerKey(starter)),
   );
-  return new Set(tightStarters.map((starter) => starter.entryId));
+  return new Set(affectedStarters.map((starter) => starter.entryId));
 }
 
-export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; isTight: boolean }): ReactNode {
+export function StarterSummary({
+  starter,
+  hasQuickChangeover,
+}: {
+  starter: ManagedStarter;
+  hasQuickChangeover: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -39,10 +45,10 @@ export function StarterSummary({ starter, isTight }: { starter: ManagedStarter; 
       <Column fill gap="none" style={styles.names}>
         <Text variant="bodyStrong">{starter.dogName}</Text>
         <Text variant="caption">{formatHandlerName(t, starter.handlerName)}</Text>
-        {(starter.isInHeat || isTight) && (
+        {(starter.isInHeat || hasQuickChangeover) && (
           <Row wrap gap="xs" style={styles.badges}>
             {starter.isInHeat && <Badge tone="info" label={t('startLists.inHeat')} />}
-            {isTight && <Badge tone="warning" label={t('startLists.tight')} />}
+            {hasQuickChangeover && <Badge tone="warning" label={t('startLists.tight')} />}
           </Row>
         )}
       </Column>

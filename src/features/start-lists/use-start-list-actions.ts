@@ -5,7 +5,7 @@ import {
   useGenerateStartListsMutation,
   usePublishStartListsMutation,
 } from '@/api/generated';
-import { useRefetchingAction } from '@/features/common/use-refetching-action';
+import { useAction } from '@/features/common/use-action';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showToast } from '@/lib/toast';
 
@@ -17,7 +17,7 @@ interface StartListActions {
 }
 
 /** Returns the actions for one start list or many. Replacing an order and publishing ask first. */
-export function useStartListActions(event: ManagedEvent, refetch: () => unknown): StartListActions {
+export function useStartListActions(event: ManagedEvent): StartListActions {
   const { t } = useTranslation();
   const [generateStartLists, generation] = useGenerateStartListsMutation();
   const [publishStartLists, publication] = usePublishStartListsMutation();
@@ -58,8 +58,8 @@ export function useStartListActions(event: ManagedEvent, refetch: () => unknown)
   }
 
   return {
-    generateLists: useRefetchingAction(generateLists, refetch).run,
-    publishLists: useRefetchingAction(publishLists, refetch).run,
+    generateLists: useAction(generateLists).run,
+    publishLists: useAction(publishLists).run,
     isGenerating: generation.isLoading,
     isPublishing: publication.isLoading,
   };

@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSendOrganiserMessageMutation } from '@/api/generated';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { Sheet } from '@/components/sheet';
+import type { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { useFieldRules } from '@/features/common/use-field-rules';
 import { useFormSubmit } from '@/features/common/use-form-submit';
 import { showToast } from '@/lib/toast';
 
-export function MessageSheet({ eventId, onClose }: { eventId: string; onClose: () => void }): ReactNode {
+/** Returns the props of a `Sheet` that sends a message to everyone entered. */
+export function useMessageSheetProps(eventId: string, onClose: () => void): ComponentProps<typeof Sheet> {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const [sendMessage] = useSendOrganiserMessageMutation();
@@ -21,28 +22,27 @@ export function MessageSheet({ eventId, onClose }: { eventId: string; onClose: (
     onClose();
     showToast({ message: t('entriesAdmin.message.done', { count: recipientCount }) });
   });
-  return (
-    <Sheet
-      title={t('entriesAdmin.message.title')}
-      subtitle={t('entriesAdmin.message.audience')}
-      hasChanges={isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('entriesAdmin.message.send')}
-          icon="send"
-          requiresConnection
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
+  return {
+    title: t('entriesAdmin.message.title'),
+    subtitle: t('entriesAdmin.message.audience'),
+    hasChanges: isDirty,
+    onClose,
+    footer: (
+      <Button
+        label={t('entriesAdmin.message.send')}
+        icon="send"
+        requiresConnection
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    ),
+    children: (
       <FormField
         control={form.control}
         name="message"
         rules={rules.longText}
         render={(field) => <TextField {...field} label={t('entriesAdmin.message.label')} multiline autoFocus />}
       />
-    </Sheet>
-  );
+    ),
+  };
 }
