@@ -234,6 +234,7 @@ describe('filters', () => {
 
     it('matches nothing for a visitor', async () => {
       await createEventWithTrial('Open', {});
+      await createLicensedHandler({});
 
       expect(await listTitles({ forMyDogs: true })).toEqual([]);
     });

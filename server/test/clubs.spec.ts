@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import type { AffiliationStatus } from '../src/clubs/club.entity.js';
 import { createFactories } from './support/factories.js';
+import { CLUB_INPUT } from './support/organisation-inputs.js';
 import { listReceivedNotices } from './support/received-notices.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 const { createUser, createMember, createFederation, createClub, createEvent } = createFactories(server);
 
-const CLUB_INPUT = { name: 'Clube do Minho', country: 'PT', region: 'PT-03' };
 const REASON = 'The insurance certificate is missing.';
 
 async function createAffiliation(affiliationStatus: AffiliationStatus) {
@@ -163,7 +163,8 @@ describe('affiliation decision', () => {
 
     await server
       .createClient(other.officer)
-      .post(`/federations/${other.federation.id}/affiliations/${club.id}/approve`);
+      .post(`/federations/${other.federation.id}/affiliations/${club.id}/approve`)
+      .expect(409);
 
     expect((await getWorkspace()).affiliationStatus).toBe('pending');
   });

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { Event } from '../src/events/event.entity.js';
 import type { Trial } from '../src/events/trial.entity.js';
 import { createFactories } from './support/factories.js';
+import { createRunUpload } from './support/ring.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -92,20 +92,10 @@ describe('club tasks', () => {
     const entry = await factories.createEntry(trial, dog);
     await factories.createStartList(trial, [entry]);
     for (const judge of [admin, await factories.createMember(club, 'judge')]) {
-      const run = {
-        id: randomUUID(),
-        trialId: trial.id,
-        entryId: entry.id,
-        confirmedAt: server.clock.now(),
-        faults: 0,
-        refusals: 0,
-        timeSeconds: 38,
-        manualOutcome: null,
-      };
       await server
         .createClient(judge)
         .post('/runs/sync')
-        .send({ runs: [run] });
+        .send({ runs: [createRunUpload(entry)] });
     }
 
     expect(await listTasks()).toContainEqual(expect.objectContaining({ kind: 'overwrittenRuns', count: 1 }));

@@ -86,14 +86,22 @@ describe('acceptance', () => {
 });
 
 describe('rejection', () => {
-  it('gives the handler the reason', async () => {
-    const { trial, dog, handlerClient, postReviewAction, findNotices } = await createEntryFixture(server);
+  it("shows the reason in the handler's entries", async () => {
+    const { trial, dog, handlerClient, postReviewAction } = await createEntryFixture(server);
     const entry = await createEntry(trial, dog, SUBMITTED);
 
     await postReviewAction('reject', { entryIds: [entry.id], reason: 'Unpaid' });
 
     const { body } = await handlerClient.get('/entries');
     expect(body.items[0].participants[0].entries).toMatchObject([{ status: 'rejected', reason: 'Unpaid' }]);
+  });
+
+  it('notifies the handler of the reason', async () => {
+    const { trial, dog, postReviewAction, findNotices } = await createEntryFixture(server);
+    const entry = await createEntry(trial, dog, SUBMITTED);
+
+    await postReviewAction('reject', { entryIds: [entry.id], reason: 'Unpaid' });
+
     expect(await findNotices()).toMatchObject([{ type: 'entries_rejected', params: { reason: 'Unpaid' } }]);
   });
 

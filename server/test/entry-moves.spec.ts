@@ -25,7 +25,17 @@ describe('move', () => {
     ]);
   });
 
-  it('to another size updates the dog and tells its owner once', async () => {
+  it("to another size updates the dog's size category", async () => {
+    const { event, trial, dog, postReviewAction } = await createEntryFixture(server);
+    const entry = await createEntry(trial, dog);
+    const targetTrial = await createTrial(event, { sizeCategory: 'I' });
+
+    await postReviewAction('move', { moves: [{ entryId: entry.id, trialId: targetTrial.id }] });
+
+    expect(await server.manager.findOneBy(Dog, { id: dog.id })).toMatchObject({ sizeCategory: 'I' });
+  });
+
+  it('of two entries to another size notifies the owner once', async () => {
     const { event, trial, dog, postReviewAction, findNotices } = await createEntryFixture(server);
     const agilityEntry = await createEntry(trial, dog);
     const jumpingEntry = await createEntry(await createTrial(event, { discipline: 'jumping' }), dog);
@@ -39,7 +49,6 @@ describe('move', () => {
       ],
     });
 
-    expect(await server.manager.findOneBy(Dog, { id: dog.id })).toMatchObject({ sizeCategory: 'I' });
     expect(await findNotices()).toMatchObject([{ type: 'entry_moved', params: { isSizeChanged: true } }]);
   });
 

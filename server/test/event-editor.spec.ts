@@ -3,14 +3,15 @@ import type { EventFields } from '../src/events/event-editor.schemas.js';
 import type { Event } from '../src/events/event.entity.js';
 import { CompetitionModel } from '../src/federations/competition-model.entity.js';
 import { createFactories } from './support/factories.js';
-import { createEventFields, createOrganiserFixture, listNoticeTypes } from './support/organiser-fixture.js';
+import { createEventFields, createOrganiserFixture } from './support/organiser-fixture.js';
+import { listNoticeTypes } from './support/received-notices.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 const factories = createFactories(server);
 
 async function createFixture(values: Partial<Event> = {}) {
-  const fixture = await createOrganiserFixture(server, factories, values);
+  const fixture = await createOrganiserFixture(server, values);
   const { client, club, event, federation } = fixture;
   return {
     ...fixture,

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { Club } from '../src/clubs/club.entity.js';
 import type { Event, EventStatus } from '../src/events/event.entity.js';
 import { createFactories } from './support/factories.js';
-import { createOrganiserFixture, listNoticeTypes } from './support/organiser-fixture.js';
+import { createOrganiserFixture } from './support/organiser-fixture.js';
+import { listNoticeTypes } from './support/received-notices.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -17,7 +18,7 @@ const REQUEST_BODIES = {
 type Action = keyof typeof REQUEST_BODIES;
 
 async function createFixture(values: Partial<Event> = {}) {
-  const fixture = await createOrganiserFixture(server, factories, values);
+  const fixture = await createOrganiserFixture(server, values);
   const { client, event } = fixture;
   return {
     ...fixture,
@@ -78,7 +79,7 @@ describe('publishing', () => {
   });
 
   it('names every missing requirement', async () => {
-    const { client, club, event } = await createOrganiserFixture(server, factories, { status: 'draft' });
+    const { client, club, event } = await createOrganiserFixture(server, { status: 'draft' });
     await server.manager.update(Club, club.id, { affiliationStatus: 'pending' });
 
     const { body } = await client.post(`/events/${event.id}/publish`);

@@ -4,27 +4,12 @@ import type { Federation } from '../src/federations/federation.entity.js';
 import { License } from '../src/licenses/license.entity.js';
 import { interleaveWithTransaction } from './support/concurrent-transaction.js';
 import { createFactories } from './support/factories.js';
+import { MODEL_INPUT, RANKING_INPUT } from './support/organisation-inputs.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 const { createUser, createMember, createFederation, createClub, createEvent, createTrial, createDog, createLicense } =
   createFactories(server);
-
-const MODEL_INPUT = {
-  name: 'Standard',
-  faultPoints: 5,
-  refusalPoints: 5,
-  timeFaultPerSecond: 1,
-  maxRefusals: 3,
-  rankingRule: 'faults_then_time',
-};
-const RANKING_INPUT = {
-  pointsByRank: [20, 15],
-  minimumQualification: 'very_good',
-  cleanRunBonus: 2,
-  excellentRunBonus: 1,
-  bestResultCount: 8,
-};
 
 async function createManagedFederation(federationValues?: Partial<Federation>) {
   const federation = await createFederation(federationValues);

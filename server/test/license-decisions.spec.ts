@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Federation } from '../src/federations/federation.entity.js';
 import { License } from '../src/licenses/license.entity.js';
-import { Notice } from '../src/notices/notice.entity.js';
 import { createFactories } from './support/factories.js';
+import { listReceivedNotices } from './support/received-notices.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -44,10 +44,6 @@ function reloadLicense({ id }: License) {
 
 async function listSortedNumbers(licenses: License[]) {
   return (await Promise.all(licenses.map(reloadLicense))).map((license) => String(license.number)).sort();
-}
-
-function listNotices() {
-  return server.manager.findBy(Notice, { userId: handler.id });
 }
 
 describe('approval', () => {
@@ -129,7 +125,9 @@ describe('approval', () => {
   it('sends a handler one notice for several dogs', async () => {
     await approveLicenses([await licenseNewDog(), await licenseNewDog()]);
 
-    expect(await listNotices()).toMatchObject([{ type: 'license_approved', params: { dogs: [{}, {}] } }]);
+    expect(await listReceivedNotices(server, handler)).toMatchObject([
+      { type: 'license_approved', params: { dogs: [{}, {}] } },
+    ]);
   });
 
   it('allocates distinct numbers to concurrent approvals', async () => {
@@ -157,7 +155,9 @@ describe('rejection', () => {
   it('notifies the handler of the reason', async () => {
     await rejectLicenses([await licenseNewDog(), await licenseNewDog()], 'Fee unpaid');
 
-    expect(await listNotices()).toMatchObject([{ type: 'license_rejected', params: { reason: 'Fee unpaid' } }]);
+    expect(await listReceivedNotices(server, handler)).toMatchObject([
+      { type: 'license_rejected', params: { reason: 'Fee unpaid' } },
+    ]);
   });
 
   it('gives one decision when it races an approval', async () => {
@@ -165,7 +165,9 @@ describe('rejection', () => {
 
     const responses = await Promise.all([approveLicenses([license]), rejectLicenses([license], 'Fee unpaid')]);
     expect(responses.map((response) => response.status).sort((left, right) => left - right)).toEqual([200, 409]);
-    expect(await listNotices()).toMatchObject([{ type: `license_${(await reloadLicense(license)).status}` }]);
+    expect(await listReceivedNotices(server, handler)).toMatchObject([
+      { type: `license_${(await reloadLicense(license)).status}` },
+    ]);
   });
 });
 
@@ -186,7 +188,7 @@ describe('amendment and revocation', () => {
     await client.patch(`/licenses/${license.id}`).send({ number: '0001', level: 1 });
     await client.patch(`/licenses/${license.id}`).send({ number: '0001', level: 2 });
 
-    expect(await listNotices()).toMatchObject([{ type: 'license_amended' }]);
+    expect(await listReceivedNotices(server, handler)).toMatchObject([{ type: 'license_amended' }]);
   });
 
   it('refuses to amend a pending license', async () => {
@@ -206,6 +208,8 @@ describe('amendment and revocation', () => {
   it('notifies the handler of a revocation', async () => {
     await client.post(`/licenses/${license.id}/revocation`).send({ reason: 'Suspended' });
 
-    expect(await listNotices()).toMatchObject([{ type: 'license_revoked', params: { reason: 'Suspended' } }]);
+    expect(await listReceivedNotices(server, handler)).toMatchObject([
+      { type: 'license_revoked', params: { reason: 'Suspended' } },
+    ]);
   });
 });

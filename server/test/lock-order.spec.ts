@@ -9,7 +9,7 @@ const server = useTestServer();
 const factories = createFactories(server);
 
 /**
- * Creates yesterday's event, with one dog in two trials and a newcomer whose entries are only submitted.
+ * Creates yesterday's event, with one dog in two trials and another dog whose entries are only submitted.
  * A change to the dog locks `firstTrial` and then `secondTrial`, in id order. Each event write below locks
  * `secondTrial` in one statement and `firstTrial` in a later one.
  */
@@ -24,9 +24,9 @@ async function createFixture() {
   const dog = await factories.createDog(handler);
   await factories.createEntry(firstTrial, dog);
   const entry = await factories.createEntry(secondTrial, dog);
-  const newcomer = await factories.createDog(await factories.createUser());
-  await factories.createEntry(firstTrial, newcomer, { status: 'submitted' });
-  const submittedEntry = await factories.createEntry(secondTrial, newcomer, { status: 'submitted' });
+  const otherDog = await factories.createDog(await factories.createUser());
+  await factories.createEntry(firstTrial, otherDog, { status: 'submitted' });
+  const submittedEntry = await factories.createEntry(secondTrial, otherDog, { status: 'submitted' });
 
   const adminClient = server.createClient(await factories.createMember(club, 'admin'));
   const handlerClient = server.createClient(handler);

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { Participant } from '../src/entries/participant.entity.js';
 import { License } from '../src/licenses/license.entity.js';
-import { StartPosition } from '../src/start-lists/start-position.entity.js';
 import { createEntryFixture } from './support/entry-fixture.js';
 import { createFactories } from './support/factories.js';
+import { findStartOrder } from './support/start-order.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -162,7 +162,7 @@ describe('withdrawal', () => {
     const { trial, dog, withdrawEntries, findEntries } = await createEntryFixture(server);
     const entry = await createEntry(trial, dog, { status: 'rejected' });
 
-    await withdrawEntries([entry.id]);
+    await withdrawEntries([entry.id]).expect(204);
 
     expect(await findEntries()).toMatchObject([{ status: 'rejected' }]);
   });
@@ -174,6 +174,6 @@ describe('withdrawal', () => {
 
     await withdrawEntries([entry.id]);
 
-    expect(await server.manager.findBy(StartPosition, { trialId: trial.id })).toEqual([]);
+    expect(await findStartOrder(server, trial.id)).toEqual([]);
   });
 });

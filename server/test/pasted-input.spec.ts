@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createEmailAddress, createFactories } from './support/factories.js';
 import { createNewDog } from './support/new-dog.js';
+import { requestCode } from './support/sign-in-code.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -15,16 +16,23 @@ async function postDog(values: object) {
   ).body;
 }
 
-it('signs in to the existing account with a pasted address and a spaced code', async () => {
+it('signs in to the existing account with a pasted address', async () => {
   const { id, email } = await createUser();
   const pastedEmail = `\u200bInês <${email.toUpperCase()}>; `;
   await server.createClient().post('/auth/code/request').send({ email: pastedEmail });
-  const subject = server.mailbox.listMail(email).at(-1)!.subject!;
-  const code = `${subject.slice(0, 3)}\u00a0${subject.slice(3, 6)}\u200e`;
+  const code = server.mailbox.getSignInCode(email);
 
   const { body: session } = await server.createClient().post('/auth/code/verify').send({ email: pastedEmail, code });
 
   expect((await server.createClient(session).get('/me')).body.id).toBe(id);
+});
+
+it('accepts a code that is pasted with a space and a direction mark', async () => {
+  const email = createEmailAddress();
+  const mailedCode = await requestCode(server, email);
+  const code = `${mailedCode.slice(0, 3)}\u00a0${mailedCode.slice(3)}\u200e`;
+
+  expect((await server.createClient().post('/auth/code/verify').send({ email, code })).status).toBe(200);
 });
 
 it('refuses a list of addresses', async () => {

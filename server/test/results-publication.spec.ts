@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { Event } from '../src/events/event.entity.js';
 import { Trial } from '../src/events/trial.entity.js';
 import { Notice } from '../src/notices/notice.entity.js';
 import { createResultsFixture, type ResultsFixture } from './support/results-fixture.js';
+import { createRunUpload } from './support/ring.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -28,7 +28,7 @@ it('makes the results public', async () => {
   expect(body).toMatchObject({ state: 'published', items: [{ dogName: 'A' }] });
 });
 
-it('refuses missing runs until the organiser allows them', async () => {
+it('refuses missing runs that the organiser has not allowed', async () => {
   const trial = await fixture.createScoredTrial({ A: {}, B: null });
 
   expect((await publishTrials([trial])).body.code).toBe('RESULTS_RUNS_MISSING');
@@ -100,13 +100,7 @@ it('tells the organiser who has no run', async () => {
 it('counts the overwritten runs of each trial', async () => {
   const trial = await fixture.createScoredTrial({ A: null });
   const judge = await fixture.factories.createMember(fixture.club, 'judge');
-  const run = { trialId: trial.id, entryId: trial.entries.A!.id, refusals: 0, timeSeconds: 38, manualOutcome: null };
-  const runs = [0, 1].map((faults) => ({
-    ...run,
-    faults,
-    id: randomUUID(),
-    confirmedAt: `2027-03-01T11:0${faults}:00Z`,
-  }));
+  const runs = [0, 1].map((faults) => createRunUpload(trial.entries.A!, { faults }));
   await server.createClient(judge).post('/runs/sync').send({ runs }).expect(200);
 
   const { body } = await fixture.staffClient.get(`/events/${fixture.event.id}/results`);

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import { Entry } from '../src/entries/entry.entity.js';
 import { Trial } from '../src/events/trial.entity.js';
-import { Notice } from '../src/notices/notice.entity.js';
 import { Run } from '../src/runs/run.entity.js';
 import { StartPosition } from '../src/start-lists/start-position.entity.js';
 import { createFactories } from './support/factories.js';
+import { listReceivedNotices } from './support/received-notices.js';
 import { createRing, createRunUpload, getMinutesAgo } from './support/ring.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -55,7 +55,7 @@ it('notifies an organiser of a held run once, also when its upload is repeated',
   const ring = await createRingWithHeldRun();
   await ring.syncRuns([ring.upload]);
 
-  expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([{ type: 'runs_held' }]);
+  expect(await listReceivedNotices(server, ring.staff)).toMatchObject([{ type: 'runs_held' }]);
 });
 
 it('accepts the entry again and restores its start position when its held run is applied', async () => {
@@ -137,12 +137,14 @@ it('refuses to delete a trial whose only entry moved away and left a held run', 
   expect(body.code).toBe('TRIAL_HAS_ENTRIES');
 });
 
-it('requires an admin once the results are published', async () => {
+it.each([
+  ['staff', 403],
+  ['admin', 204],
+] as const)('answers a decision of %s with %i once the results are published', async (role, expectedStatus) => {
   const ring = await createRingWithHeldRun();
   await server.manager.update(Trial, ring.trial.id, { resultsPublished: true, resultsPublishedAt: getMinutesAgo(0) });
 
-  expect((await decideHeldRun(ring.staff, ring.upload.id, 'apply')).status).toBe(403);
-  expect((await decideHeldRun(ring.admin, ring.upload.id, 'apply')).status).toBe(204);
+  expect((await decideHeldRun(ring[role], ring.upload.id, 'apply')).status).toBe(expectedStatus);
 });
 
 it('applies a held run whose confirmation time has microseconds', async () => {

@@ -78,7 +78,9 @@ it("keeps each entry's last confirmation and logs every other", async () => {
 
   await fc.assert(
     fc.asyncProperty(scenarioArbitrary, async ({ confirmations, deliveries, batchSize }) => {
-      const oldestFirst = confirmations.toSorted((a, b) => b.minutesAgo - a.minutesAgo || (a.id < b.id ? -1 : 1));
+      const oldestFirst = confirmations.toSorted(
+        (left, right) => right.minutesAgo - left.minutesAgo || (left.id < right.id ? -1 : 1),
+      );
       const winners = [...new Map(oldestFirst.map((version) => [version.entryIndex, version])).values()];
       const losers = confirmations.filter((version) => !winners.includes(version));
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { Trial } from '../src/events/trial.entity.js';
-import { Notice } from '../src/notices/notice.entity.js';
 import { createFactories } from './support/factories.js';
+import { listReceivedNotices } from './support/received-notices.js';
 import { createFiguresUpload, createRing, createRunUpload, getMinutesAgo } from './support/ring.js';
 import { TEST_START_TIME } from './support/test-clock.js';
 import { useTestServer } from './support/test-server.js';
@@ -32,7 +32,7 @@ it('notifies an organiser once for a batch of amendments', async () => {
   const ring = await createPublishedRing(5);
   await ring.syncRuns(ring.entries.map((entry) => createRunUpload(entry, { confirmedAt: getMinutesAgo(10) })));
 
-  expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([{ type: 'results_amended' }]);
+  expect(await listReceivedNotices(server, ring.staff)).toMatchObject([{ type: 'results_amended' }]);
 });
 
 it('notifies an organiser once for a batch with an amendment and a held run', async () => {
@@ -43,7 +43,7 @@ it('notifies an organiser once for a batch with an amendment and a held run', as
     createRunUpload(ring.entries[1]!),
   ]);
 
-  expect(await server.manager.findBy(Notice, { userId: ring.staff.id })).toMatchObject([
+  expect(await listReceivedNotices(server, ring.staff)).toMatchObject([
     { type: 'runs_held', params: { areResultsAmended: true } },
   ]);
 });

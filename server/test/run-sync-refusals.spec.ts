@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { Trial } from '../src/events/trial.entity.js';
 import { Membership } from '../src/memberships/membership.entity.js';
-import { createFactories } from './support/factories.js';
 import { createRing, createRunUpload } from './support/ring.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
-const { createMember } = createFactories(server);
 
 it.each([
   [{ timeSeconds: null }, 'RUN_TIME_REQUIRED'],
@@ -28,17 +26,20 @@ it.each([
   expect(await ring.listRuns()).toHaveLength(1);
 });
 
-it("refuses staff, a handler and another club's judge", async () => {
+it.each(['staff', 'handler'] as const)('refuses the role %s', async (role) => {
   const ring = await createRing(server);
-  const otherJudge = await createMember((await createRing(server)).club, 'judge');
 
-  for (const user of [ring.staff, ring.handler, otherJudge]) {
-    const { body } = await server
-      .createClient(user)
-      .post('/runs/sync')
-      .send({ runs: [createRunUpload(ring.entry)] });
-    expect(body.runs).toMatchObject([{ status: 'refused', code: 'FORBIDDEN' }]);
-  }
+  const answers = await ring.syncRuns([createRunUpload(ring.entry)], ring[role]);
+
+  expect(answers).toMatchObject([{ status: 'refused', code: 'FORBIDDEN' }]);
+});
+
+it("refuses another club's judge", async () => {
+  const [ring, otherRing] = [await createRing(server), await createRing(server)];
+
+  const answers = await ring.syncRuns([createRunUpload(ring.entry)], otherRing.judge);
+
+  expect(answers).toMatchObject([{ status: 'refused', code: 'FORBIDDEN' }]);
 });
 
 it("refuses another event's entry", async () => {

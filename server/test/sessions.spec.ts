@@ -6,15 +6,11 @@ import { SignInCode } from '../src/auth/sign-in-code.entity.js';
 import { JobsService } from '../src/jobs/jobs.service.js';
 import { createFactories } from './support/factories.js';
 import { waitForJobs } from './support/jobs.js';
+import { requestCode } from './support/sign-in-code.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 const { createUser } = createFactories(server);
-
-async function requestCode(email: string) {
-  await server.createClient().post('/auth/code/request').send({ email }).expect(204);
-  return server.mailbox.listMail(email).at(-1)!.subject!.slice(0, 6);
-}
 
 describe('reauthentication', () => {
   it('counts as a recent sign-in', async () => {
@@ -22,12 +18,12 @@ describe('reauthentication', () => {
     const client = server.createClient(user);
     server.clock.setTime(addMinutes(server.clock.now(), 60));
 
-    await client.post('/auth/session/reauthentication').send({ code: await requestCode(user.email!) });
+    await client.post('/auth/session/reauthentication').send({ code: await requestCode(server, user.email!) });
     expect((await client.post('/me/passkeys/options')).status).toBe(200);
   });
 
   it("refuses another address's code", async () => {
-    const code = await requestCode((await createUser()).email!);
+    const code = await requestCode(server, (await createUser()).email!);
 
     const { body } = await server
       .createClient(await createUser())
@@ -49,10 +45,10 @@ it("signs out of the user's other devices only", async () => {
 });
 
 it('deletes expired sessions and codes in the hourly task, and keeps the rest', async () => {
-  await requestCode((await createUser()).email!);
+  await requestCode(server, (await createUser()).email!);
   server.clock.setTime(addDays(server.clock.now(), 91));
   const activeUser = await createUser();
-  await requestCode(activeUser.email!);
+  await requestCode(server, activeUser.email!);
 
   await server.application.get(JobsService).enqueueHourlyTasks();
   await waitForJobs(server);

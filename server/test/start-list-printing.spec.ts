@@ -8,7 +8,7 @@ const factories = createFactories(server);
 
 /** Creates an event with one start list, in which Boris runs before Aria. */
 async function createFixture() {
-  const { client, event, createEntries } = await createOrganiserFixture(server, factories, {
+  const { client, event, createEntries } = await createOrganiserFixture(server, {
     status: 'entries_closed',
   });
   const trial = await factories.createTrial(event);

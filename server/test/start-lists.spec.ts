@@ -6,7 +6,8 @@ import type { Trial } from '../src/events/trial.entity.js';
 import type { ManagedStartList } from '../src/start-lists/start-lists.schemas.js';
 import { syncStartLists } from '../src/start-lists/sync-start-lists.js';
 import { createFactories } from './support/factories.js';
-import { createOrganiserFixture, listNoticeTypes } from './support/organiser-fixture.js';
+import { createOrganiserFixture } from './support/organiser-fixture.js';
+import { listNoticeTypes } from './support/received-notices.js';
 import { findStartOrder } from './support/start-order.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -14,7 +15,7 @@ const server = useTestServer();
 const factories = createFactories(server);
 
 async function createFixture(status: EventStatus = 'entries_closed') {
-  const fixture = await createOrganiserFixture(server, factories, { status });
+  const fixture = await createOrganiserFixture(server, { status });
   const { client, event } = fixture;
   const trial = await factories.createTrial(event);
   const path = `/events/${event.id}/start-lists`;
@@ -100,8 +101,8 @@ describe('generating', () => {
 
   it("spaces a handler's own dog from one that they run for another owner", async () => {
     const { trial, createEntries, generateLists, getDogNames } = await createFixture();
-    const [, borrowed] = await createEntries(trial, ['A', 'B', 'C', 'D', 'E']);
-    await server.manager.update(Participant, borrowed.participantId, { handlerName: 'handler of á' });
+    const [, otherOwnersEntry] = await createEntries(trial, ['A', 'B', 'C', 'D', 'E']);
+    await server.manager.update(Participant, otherOwnersEntry.participantId, { handlerName: 'handler of á' });
 
     await generateLists().expect(204);
 
@@ -226,10 +227,13 @@ describe('publishing', () => {
   });
 
   it('removes a dog that withdrew after generation', async () => {
-    const { trial, createEntries, generateLists, publishLists } = await createFixture();
-    const [withdrawn, remaining] = await createEntries(trial, ['A', 'B']);
+    const { event, trial, createEntries, generateLists, publishLists } = await createFixture('published');
+    const handler = await factories.createUser();
+    const entryIds = [(await factories.createEntry(trial, await factories.createDog(handler))).id];
+    const [remaining] = await createEntries(trial, ['A']);
     await generateLists().expect(204);
-    await server.manager.update(Entry, withdrawn.id, { status: 'withdrawn' });
+    await server.createClient(handler).post(`/events/${event.id}/entries/withdraw`).send({ entryIds }).expect(204);
+    server.clock.setTime(event.entryClose);
 
     await publishLists().expect(204);
 

@@ -20,7 +20,7 @@ const FULL_WEEKEND = {
 };
 
 async function createFixture(values: Partial<Event> = {}) {
-  const fixture = await createOrganiserFixture(server, factories, values);
+  const fixture = await createOrganiserFixture(server, values);
   const { client, event } = fixture;
   const path = `/events/${event.id}`;
   return {

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { groupBy } from '../common/group-by.js';
 import { toLocalDateTime } from '../common/time-zones.js';
 import { HANDLER_NAME_SQL } from '../entries/handler-name.js';
 import { Trial } from '../events/trial.entity.js';
@@ -22,16 +23,16 @@ export class RunLogService {
     });
     await this.accessService.assertPermission(userId, trial.event.clubId, 'events:manage');
 
-    const historiesByEntryId = new Map<string, RunHistory>();
-    for (const { entryId, bib, dogName, handlerName, ...version } of await this.listVersions(trialId)) {
-      const history = historiesByEntryId.get(entryId) ?? { entryId, bib, dogName, handlerName, versions: [] };
-      const confirmedAtLocal = toLocalDateTime(version.confirmedAt, trial.event.timeZone);
-      history.versions.push({ ...version, confirmedAtLocal });
-      historiesByEntryId.set(entryId, history);
-    }
-    const histories = [...historiesByEntryId.values()].filter((history) =>
-      history.versions.some((version) => version.state !== 'current'),
-    );
+    const rowsByEntryId = groupBy(await this.listVersions(trialId), (row) => row.entryId);
+    const histories = [...rowsByEntryId.values()]
+      .filter((rows) => rows.some((row) => row.state !== 'current'))
+      .map((rows) => ({
+        ...rows[0]!,
+        versions: rows.map((row) => ({
+          ...row,
+          confirmedAtLocal: toLocalDateTime(row.confirmedAt, trial.event.timeZone),
+        })),
+      }));
     return { course: trial, model: trial.model, histories };
   }
 

@@ -74,7 +74,7 @@ describe('properties', () => {
     );
   });
 
-  it('ranks a run one below the count of strictly better runs', () => {
+  it('gives a run the rank of one plus the count of strictly better runs', () => {
     fc.assert(
       fc.property(scoresArbitrary, (scores) => {
         const rankedScores = rankRuns(scores, 'faults_then_time').filter((score) => score.outcome !== 'eliminated');

@@ -12,7 +12,6 @@ import { ProblemException } from '../problems/problem.exception.js';
 import { drawStartOrder } from './draw-start-order.js';
 import type { StartListGeneration, StartListOrder } from './start-lists.schemas.js';
 import { findStartOrders, getMovedStarters, saveStartOrders, type StartOrders } from './start-orders.js';
-import { syncStartLists } from './sync-start-lists.js';
 
 @Injectable()
 export class StartListEditorService {
@@ -76,9 +75,7 @@ export class StartListEditorService {
       assertTrialsEditable(trials);
       trials.forEach(assertGenerated);
 
-      // A handler may have withdrawn since the lists were generated.
       const unpublishedIds = trials.map((trial) => trial.id);
-      await syncStartLists(manager, unpublishedIds);
       await manager.update(Trial, { id: In(unpublishedIds) }, { startListPublished: true });
 
       const starters = [...(await findStartOrders(manager, unpublishedIds)).values()].flat();

@@ -9,6 +9,7 @@ import type { TestServer } from '../support/test-server.js';
  */
 export const SIGNED_IN = ['outsider', 'invitee', 'handler', 'admin', 'staff', 'judge', 'officer'] as const;
 export const EVERYONE = ['visitor', ...SIGNED_IN] as const;
+export const ORGANISERS = ['admin', 'staff'] as const;
 export type Actor = (typeof EVERYONE)[number];
 
 export async function createAccessFixture(server: TestServer, factories: Factories) {

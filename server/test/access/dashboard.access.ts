@@ -1,9 +1,9 @@
-import { type AccessRules, SIGNED_IN } from './access-rule.js';
+import { type AccessRules, ORGANISERS, SIGNED_IN } from './access-rule.js';
 
 export default {
   getHandlerDashboard: { allowed: SIGNED_IN },
   listNextRuns: { allowed: SIGNED_IN },
-  getClubDashboard: { allowed: ['admin', 'staff'], createRequest: ({ club }) => ({ params: { id: club.id } }) },
+  getClubDashboard: { allowed: ORGANISERS, createRequest: ({ club }) => ({ params: { id: club.id } }) },
   getFederationDashboard: {
     allowed: ['officer'],
     createRequest: ({ federation }) => ({ params: { id: federation.id } }),

@@ -1,6 +1,4 @@
-import { type AccessFixture, type AccessRules, SIGNED_IN } from './access-rule.js';
-
-const ORGANISERS = ['admin', 'staff'] as const;
+import { type AccessFixture, type AccessRules, ORGANISERS, SIGNED_IN } from './access-rule.js';
 
 function createEventRequest({ event }: AccessFixture) {
   return { params: { id: event.id } };

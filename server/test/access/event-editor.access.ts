@@ -1,12 +1,12 @@
 import { createEventFields } from '../support/organiser-fixture.js';
-import { type AccessFixture, type AccessRequest, type AccessRules, SIGNED_IN } from './access-rule.js';
+import { type AccessFixture, type AccessRequest, type AccessRules, ORGANISERS, SIGNED_IN } from './access-rule.js';
 
 function createOrganiserRule(
   resource: 'club' | 'event' | 'trial',
   createRequest: (fixture: AccessFixture) => AccessRequest = () => ({}),
 ): AccessRules[string] {
   return {
-    allowed: ['admin', 'staff'],
+    allowed: ORGANISERS,
     createRequest: (fixture) => ({ params: { id: fixture[resource].id }, ...createRequest(fixture) }),
   };
 }

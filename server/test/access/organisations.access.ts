@@ -1,24 +1,9 @@
 import { Club } from '../../src/clubs/club.entity.js';
 import { createEmailAddress } from '../support/factories.js';
+import { CLUB_INPUT, MODEL_INPUT, RANKING_INPUT } from '../support/organisation-inputs.js';
 import { type AccessFixture, type AccessRules, EVERYONE, SIGNED_IN } from './access-rule.js';
 
 const CLUB_MEMBERS = ['admin', 'staff', 'judge'] as const;
-const CLUB_INPUT = { name: 'Clube do Minho', country: 'PT', region: 'PT-03' };
-const MODEL_INPUT = {
-  name: 'Open',
-  faultPoints: 5,
-  refusalPoints: 5,
-  timeFaultPerSecond: 1,
-  maxRefusals: 3,
-  rankingRule: 'faults_then_time',
-};
-const RANKING_INPUT = {
-  pointsByRank: [10],
-  minimumQualification: 'excellent',
-  cleanRunBonus: 0,
-  excellentRunBonus: 0,
-  bestResultCount: null,
-};
 const REASON = { reason: 'The insurance certificate is missing.' };
 
 function createClubRequest(body?: object) {

@@ -1,8 +1,8 @@
 import { Trial } from '../../src/events/trial.entity.js';
-import { type AccessFixture, type AccessRules, EVERYONE, SIGNED_IN } from './access-rule.js';
+import { type AccessFixture, type AccessRules, EVERYONE, ORGANISERS, SIGNED_IN } from './access-rule.js';
 
 const INSIDERS = ['handler', 'admin', 'staff', 'judge'] as const;
-const ORGANISERS = ['admin', 'staff'] as const;
+
 const RANKING_CLASS = { season: 2027, level: 1, sizeCategory: 'M' };
 
 const createTrialRequest = ({ trial }: AccessFixture) => ({ params: { id: trial.id }, query: { language: 'en' } });

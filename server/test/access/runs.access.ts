@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RunConfirmation } from '../../src/runs/run-confirmation.entity.js';
-import { type AccessRules, SIGNED_IN } from './access-rule.js';
+import { type AccessRules, ORGANISERS, SIGNED_IN } from './access-rule.js';
 
 export default {
   // The route answers per run; run-sync.spec.ts covers who may score.
@@ -11,9 +11,9 @@ export default {
     allowed: ['admin', 'judge'],
     createRequest: ({ trial }) => ({ params: { id: trial.id }, body: { entryId: null } }),
   },
-  getRunLog: { allowed: ['admin', 'staff'], createRequest: ({ trial }) => ({ params: { id: trial.id } }) },
+  getRunLog: { allowed: ORGANISERS, createRequest: ({ trial }) => ({ params: { id: trial.id } }) },
   decideHeldRun: {
-    allowed: ['admin', 'staff'],
+    allowed: ORGANISERS,
     createRequest: async ({ server, factories, trial, entry, users }) => {
       const { id } = await factories.insertRecord(RunConfirmation, {
         id: randomUUID(),

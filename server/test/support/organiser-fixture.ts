@@ -2,8 +2,7 @@ import type { Entry } from '../../src/entries/entry.entity.js';
 import type { EventFields } from '../../src/events/event-editor.schemas.js';
 import type { Event } from '../../src/events/event.entity.js';
 import type { Trial } from '../../src/events/trial.entity.js';
-import type { Factories } from './factories.js';
-import { listReceivedNotices } from './received-notices.js';
+import { createFactories } from './factories.js';
 import type { TestServer } from './test-server.js';
 
 /** Returns the request fields that describe the default event of `createEvent`. */
@@ -25,7 +24,8 @@ export function createEventFields(federationId: string, values: Partial<EventFie
 }
 
 /** Creates an event and an HTTP client signed in as a staff member of its club. */
-export async function createOrganiserFixture(server: TestServer, factories: Factories, values: Partial<Event> = {}) {
+export async function createOrganiserFixture(server: TestServer, values: Partial<Event> = {}) {
+  const factories = createFactories(server);
   const federation = await factories.createFederation();
   const club = await factories.createClub(federation);
   const event = await factories.createEvent(club, values);
@@ -46,8 +46,4 @@ export async function createOrganiserFixture(server: TestServer, factories: Fact
   }
 
   return { federation, club, event, client, getManagedEvent, createEntries };
-}
-
-export async function listNoticeTypes(server: TestServer, userId: string) {
-  return (await listReceivedNotices(server, { id: userId })).map((notice) => notice.type);
 }

@@ -67,8 +67,8 @@ export async function createRing(server: TestServer, entryCount = 2) {
     judge,
     admin,
     staff,
-    syncRuns: async (runs: RunUpload[], user = judge) => (await postBatch({ runs }, user)).runs,
-    syncFigures: async (courseFigures: CourseFiguresUpload[], user = judge) =>
+    syncRuns: async (runs: RunUpload[], user: { token: string } = judge) => (await postBatch({ runs }, user)).runs,
+    syncFigures: async (courseFigures: CourseFiguresUpload[], user: { token: string } = judge) =>
       (await postBatch({ runs: [], courseFigures }, user)).courseFigures,
     listRuns: () => server.manager.find(Run, { where: { trialId: trial.id }, order: { entryId: 'ASC' } }),
     getRunLog: async (): Promise<RunLog> =>
