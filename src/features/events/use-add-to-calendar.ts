@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { fetchOnce } from '@/api/fetch-once';
 import { type EventDetail, useLazyExportEventCalendarQuery } from '@/api/generated';
 import { useAction } from '@/features/common/use-action';
 import { useFormat } from '@/hooks/use-format';
@@ -22,6 +23,6 @@ export function useAddToCalendar(event: EventDetail): () => Promise<void> {
     const notes = [summary, description].filter(Boolean).join('\n\n');
 
     const isOpened = await openCalendarDialog({ title, startDate, endDate, location: venue, notes });
-    if (!isOpened) await shareFile(await exportEventCalendar({ id, language }).unwrap());
+    if (!isOpened) await shareFile(await fetchOnce(exportEventCalendar({ id, language })));
   }).run;
 }
