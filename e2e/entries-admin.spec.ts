@@ -36,7 +36,8 @@ test('an organiser rejects a dog and reverses the rejection', async ({ page, clu
 
 test('an organiser raises the limits of full trials to accept a waitlisted dog', async ({ page, club }) => {
   await openEntries(page, club, ['Kira', 'Zeus'], 1);
-  await page.getByRole('button', { name: 'Accept Kira' }).click();
+  await page.getByRole('button', { name: 'Accept 2 without warnings' }).click();
+  await page.getByRole('button', { name: 'Accept 2 entries' }).click();
   await page.getByRole('radio', { name: 'Accepted 2' }).waitFor();
 
   await page.getByRole('radio', { name: /^Waitlist/ }).click();

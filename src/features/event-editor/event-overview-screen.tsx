@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ManagedEvent, useGetManagedEventQuery } from '@/api/generated';
@@ -10,9 +10,9 @@ import { Section } from '@/components/section';
 import { StatTile } from '@/components/stat-tile';
 import { getQueryData, QueryView } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
+import { usePollingOptions } from '@/features/common/use-polling-options';
 import { useRefetchOnReturn } from '@/features/common/use-refetch-on-return';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOffline } from '@/hooks/use-is-offline';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { EventActionList } from './event-action-list';
 import { NextStepCard } from './next-step-card';
@@ -42,6 +42,7 @@ function EventFigures({ event }: { event: ManagedEvent }): ReactNode {
         onPress={() => openWorkspaceTab(event.id, 'entries')}
       />
       <StatTile
+        // The longest caption of the three must not break inside the word on a narrow phone.
         flex={1.5}
         value={format.number(entryCount)}
         caption={t('eventEditor.overview.entries', { count: entryCount })}
@@ -79,12 +80,7 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
   const { t } = useTranslation();
   const isWide = useIsWide();
   const frame = useWorkspaceFrame(eventId, 'overview');
-  const isFocused = useIsFocused();
-  const isOffline = useIsOffline();
-  const query = useGetManagedEventQuery(
-    { id: eventId },
-    { pollingInterval: isFocused && !isOffline ? POLLING_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
-  );
+  const query = useGetManagedEventQuery({ id: eventId }, usePollingOptions(POLLING_INTERVAL_MS));
   useRefetchOnReturn(query.refetch);
   const status = getQueryData(query)?.status;
 
@@ -116,5 +112,3 @@ export function EventOverviewScreen({ eventId }: { eventId: string }): ReactNode
     </Screen>
   );
 }
-
-// Its caption is the longest of the three, and must not break inside the word on a narrow phone.
