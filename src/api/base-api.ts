@@ -1,11 +1,9 @@
-import { type BaseQueryFn, buildCreateApi, coreModule, reactHooksModule } from '@reduxjs/toolkit/query/react';
-import { type UseDispatch, useSelector, useStore } from 'react-redux';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { connectionLost, type ConnectionState } from '@/store/connection-slice';
 import { responseCached, type ResponseCacheState, responseEvicted } from '@/store/response-cache-slice';
 import { sessionEnded, type SessionState } from '@/store/session-slice';
 import { type ApiError, createClientError, isConnectionFailure } from './api-error';
 import { CACHED_ENDPOINTS } from './cached-endpoints';
-import { isHiddenRefetch, useSubscriberDispatch, waitUntilVisible } from './query-visibility';
 import { type ApiRequest, sendRequest } from './send-request';
 
 export interface ThunkExtra {
@@ -22,9 +20,10 @@ function getCacheKey(endpoint: string, { url, params }: ApiRequest): string | nu
   return CACHED_ENDPOINTS.includes(endpoint) && !params?.search ? JSON.stringify([url, params]) : null;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, queryApi) => {
-  if (isHiddenRefetch(queryApi)) await waitUntilVisible(queryApi);
-  const { dispatch, endpoint, extra, getState } = queryApi;
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  request,
+  { dispatch, endpoint, extra, getState },
+) => {
   const { session, connection, responseCache } = getState() as RequestState;
   const cacheKey = getCacheKey(endpoint, request);
   const cachedJson = responseCache.responses.find((response) => response.key === cacheKey)?.json;
@@ -49,18 +48,11 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, qu
   return result;
 };
 
-const createApi = buildCreateApi(
-  coreModule(),
-  reactHooksModule({ hooks: { useDispatch: useSubscriberDispatch as UseDispatch, useSelector, useStore } }),
-);
-
 /** The generated endpoints are injected into this API. */
 export const baseApi = createApi({
   baseQuery,
   keepUnusedDataFor: 600,
   refetchOnMountOrArgChange: 5,
   refetchOnFocus: true,
-  // The default waits for every pending query, and a deferred refetch stays pending until its screen is shown.
-  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

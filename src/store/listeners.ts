@@ -51,7 +51,7 @@ export function createListeners(): Middleware {
   });
 
   // A write can change what any screen shows (a vaccination changes eligibility, a license changes Home), so every
-  // mounted query is refetched after each one, and after the connection returns. `waitUntilVisible` defers hidden ones.
+  // mounted query is refetched after each one, and after the connection returns.
   startListening({
     predicate: (action, state, previousState) =>
       isRefetchTrigger(action) || (previousState.connection.isOffline && !state.connection.isOffline),

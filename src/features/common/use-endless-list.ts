@@ -1,7 +1,6 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { ApiError } from '@/api/api-error';
 import { addTagTypes, api } from '@/api/generated';
-import { isHiddenRefetch, waitUntilVisible } from '@/api/query-visibility';
 import type { QueryResult } from './query-view';
 
 interface Page {
@@ -24,10 +23,9 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
     listPages: build.infiniteQuery<Page, { endpointName: PagedEndpointName; queryArguments: object }, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
       providesTags: [...addTagTypes],
-      async queryFn({ queryArg: { endpointName, queryArguments }, pageParam }, queryApi) {
-        if (isHiddenRefetch(queryApi)) await waitUntilVisible(queryApi);
+      async queryFn({ queryArg: { endpointName, queryArguments }, pageParam }, { dispatch }) {
         const initiate = api.endpoints[endpointName].initiate as unknown as InitiatePageQuery;
-        const { data, error } = await queryApi.dispatch(
+        const { data, error } = await dispatch(
           initiate({ ...queryArguments, cursor: pageParam || undefined }, { subscribe: false, forceRefetch: true }),
         );
         return error ? { error } : { data };
