@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +9,10 @@ import { Text } from '@/components/text';
 import { Checkbox } from '@/components/toggles';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { formatCourseFigures } from '@/features/common/course-figures';
 import { Cell, HeaderCell, TextCell } from '@/features/common/table-cells';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { createFormatter } from '@/i18n/formatter';
 
 const COLUMN_FLEX = { time: 2, trial: 6, judge: 5, course: 6, entries: 3 };
 
@@ -23,17 +22,6 @@ interface TrialRowProps {
   isSelected: boolean;
   onSelect: (isSelected: boolean) => void;
   onEdit: () => void;
-}
-
-function formatCourse(t: TFunction, { courseLengthM, sctSeconds, mctSeconds }: ManagedTrial): string {
-  const format = createFormatter(t);
-  return [
-    courseLengthM && `${format.number(courseLengthM)} m`,
-    sctSeconds && `${t('sport.sct')} ${format.number(sctSeconds)}`,
-    mctSeconds && `${t('sport.mct')} ${format.number(mctSeconds)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
 }
 
 function TrialStatusBadge({ trial }: { trial: ManagedTrial }): ReactNode {
@@ -70,7 +58,7 @@ export function TrialRow({ trial, isEditable, isSelected, onSelect, onEdit }: Tr
   const isWide = useIsWide();
   const name = formatTrialName(t, trial);
   const judge = trial.cancellationReason ?? trial.judgeName ?? t('eventEditor.trials.noJudge');
-  const course = formatCourse(t, trial);
+  const course = formatCourseFigures(t, trial);
 
   const wideColumns = (
     <>

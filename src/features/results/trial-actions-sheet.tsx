@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLazyExportCombinedResultsQuery, useLazyExportTrialResultsQuery } from '@/api/generated';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
+import { formatCourseFigures } from '@/features/common/course-figures';
 import { formatTrialName } from '@/features/common/trial-names';
 import { useAction } from '@/features/common/use-action';
 import { useCsvExport } from '@/features/common/use-csv-export';
@@ -11,7 +12,6 @@ import { useShareLink } from '@/features/common/use-share-link';
 import { useFormat } from '@/hooks/use-format';
 import { printTables } from '@/lib/print-tables';
 import { type CompetitorTable, toPrintedTable } from './competitor-table';
-import { formatCourse } from './trial-status-card';
 import type { TrialContent, TrialTab } from './use-trial-content';
 
 interface TrialActionsSheetProps {
@@ -41,7 +41,7 @@ export function TrialActionsSheet({
     const details = [
       trial.event.title,
       format.date(trial.date),
-      !isCombined && formatCourse(t, trial),
+      !isCombined && formatCourseFigures(t, trial),
       t(`results.status.${status}`),
     ];
     return printTables([{ title, subtitle: details.filter(Boolean).join(' · '), ...toPrintedTable(t, printedTable) }]);

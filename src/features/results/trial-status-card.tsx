@@ -1,5 +1,4 @@
 import { countDogsBefore, estimateWaitMinutes } from '@domain/running-order';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,22 +9,12 @@ import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { RADII, SPACING } from '@/constants/theme';
+import { formatCourseFigures } from '@/features/common/course-figures';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import { createFormatter } from '@/i18n/formatter';
 import { formatTurn, formatWait, type Turn } from './format-turn';
 import { TrialStateBadge } from './trial-state-badge';
-
-export function formatCourse(t: TFunction, { sctSeconds, mctSeconds, courseLengthM }: TrialOverview): string {
-  const { number } = createFormatter(t);
-  const figures = [
-    sctSeconds !== null && `${t('sport.sct')} ${t('results.seconds', { value: number(sctSeconds) })}`,
-    mctSeconds !== null && `${t('sport.mct')} ${t('results.seconds', { value: number(mctSeconds) })}`,
-    courseLengthM !== null && t('results.metres', { value: number(courseLengthM) }),
-  ];
-  return figures.filter(Boolean).join(' · ') || t('results.courseNotMeasured');
-}
 
 function listOwnTurns(startList: LiveStartList, ownDogIds: string[]): Turn[] {
   if (startList.state !== 'ready' && startList.state !== 'live') return [];
@@ -119,7 +108,7 @@ export function TrialStatusCard({ trial, startList }: { trial: TrialOverview; st
         <Callout tone="danger" title={t('results.trialCancelled')} message={trial.cancellationReason ?? ''} />
       ) : (
         <MetadataStrip
-          label={formatCourse(t, trial)}
+          label={formatCourseFigures(t, trial) || t('results.courseNotMeasured')}
           value={
             trial.state === 'live'
               ? t('results.progress', { runCount: trial.runCount, entryCount: trial.entryCount })

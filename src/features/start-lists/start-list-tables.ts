@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ManagedTrial, PrintedStarter } from '@/api/generated';
+import { formatCourseFigures } from '@/features/common/course-figures';
 import { formatHandlerName } from '@/features/common/handler-name';
 import { formatTrialName } from '@/features/common/trial-names';
 import { createFormatter } from '@/i18n/formatter';
@@ -8,16 +9,6 @@ import type { PrintedTable } from '@/lib/print-tables';
 export type PrintLayout = 'startList' | 'scribeSheet';
 
 const BLANK_FIGURE = '______';
-
-function formatCourseFigures(t: TFunction, trial: ManagedTrial): string[] {
-  const formatFigure = (figure: number | null): string =>
-    figure === null ? BLANK_FIGURE : createFormatter(t).number(figure);
-  return [
-    `${formatFigure(trial.courseLengthM)} m`,
-    `${t('sport.sct')} ${formatFigure(trial.sctSeconds)} s`,
-    `${t('sport.mct')} ${formatFigure(trial.mctSeconds)} s`,
-  ];
-}
 
 /** Builds one printed page: the start list to post at the ring, or the sheet that a scribe fills in by hand. */
 export function createStartListTable(
@@ -34,7 +25,7 @@ export function createStartListTable(
     t('sport.ringNumber', { ring: trial.ring }),
     trial.startTime,
     trial.judgeName && `${t('sport.role.judge')}: ${trial.judgeName}`,
-    ...(isWorksheet ? formatCourseFigures(t, trial) : []),
+    isWorksheet && formatCourseFigures(t, trial, BLANK_FIGURE),
     !trial.startListPublished && t('startLists.print.provisional'),
   ];
   const scoreColumns = (['faults', 'refusals', 'time', 'outcome'] as const).map((name) =>
