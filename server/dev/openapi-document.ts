@@ -5,7 +5,7 @@ import { problemSchema } from '../src/problems/problem.schemas.js';
 export function createOpenApiDocument(application: INestApplication): OpenAPIObject {
   const baseDocument = new DocumentBuilder()
     .setTitle('Salto API')
-    .setVersion('1.0.0')
+    .setVersion('1.1.0')
     .addServer('/api')
     .addBearerAuth()
     .addGlobalResponse({ status: '4XX', description: 'Problem document', standardSchema: problemSchema })
