@@ -6,6 +6,7 @@ import { LicenseSearchIndexes1799600002300 } from './migrations/1799600002300-li
 import { LicenseSequenceIndex1799600002400 } from './migrations/1799600002400-license-sequence-index.js';
 import { RulesRevision1799700010000 } from './migrations/1799700010000-rules-revision.js';
 import { DeletedDogCleanup1799700010100 } from './migrations/1799700010100-deleted-dog-cleanup.js';
+import { DeletedDogsIndex1799700090000 } from './migrations/1799700090000-deleted-dogs-index.js';
 
 /** Every migration, oldest first. Add each new one here. */
 export const MIGRATIONS = [
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   LicenseSequenceIndex1799600002400,
   RulesRevision1799700010000,
   DeletedDogCleanup1799700010100,
+  DeletedDogsIndex1799700090000,
 ];

@@ -10,6 +10,7 @@ export type Sex = (typeof SEXES)[number];
 @Entity('dogs')
 @Unique('dogs_microchip_key', ['microchip'])
 @Index(['ownerId'])
+@Index('dogs_deleted_index', ['id'], { where: 'deleted_at IS NOT NULL' })
 @Index('dogs_search_index', { synchronize: false })
 @Check(`microchip ~ '^[0-9]{15}$'`)
 @Check('deleted_at IS NOT NULL OR num_nulls(breed, sex, birth_date, microchip, height_cm) = 0')

@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { IS_LICENSE_REGISTERED_SQL } from '../licenses/registered-license.js';
 
 interface LicenseCounts {
   approvedLicenseCount: number;
@@ -14,8 +15,7 @@ export async function countLicenses(
   const [counts] = await manager.sql<[LicenseCounts]>`
     SELECT count(*) FILTER (WHERE status = 'approved' AND season = ${currentSeason}) AS "approvedLicenseCount",
       count(*) FILTER (WHERE status = 'pending') AS "pendingLicenseCount"
-    FROM licenses
-    WHERE federation_id = ${federationId} AND season >= ${currentSeason}
-      AND NOT EXISTS (SELECT FROM dogs WHERE dogs.id = licenses.dog_id AND dogs.deleted_at IS NOT NULL)`;
+    FROM licenses license
+    WHERE federation_id = ${federationId} AND season >= ${currentSeason} AND ${() => IS_LICENSE_REGISTERED_SQL}`;
   return counts;
 }

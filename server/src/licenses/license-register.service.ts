@@ -22,6 +22,7 @@ import type {
 } from './license-register.schemas.js';
 import { toLicenseSummary } from './license-summary.js';
 import { License, type LicenseStatus } from './license.entity.js';
+import { IS_LICENSE_REGISTERED_SQL } from './registered-license.js';
 
 /** Each searched expression must equal that of its table's `*_search_index`. */
 function createMatchingIdsSql(parameterName: string): string {
@@ -107,10 +108,11 @@ export class LicenseRegisterService {
   ): SelectQueryBuilder<License> {
     const matches = this.dataSource
       .createQueryBuilder(License, 'license')
-      .innerJoinAndSelect('license.dog', 'dog', 'dog.deletedAt IS NULL')
-      // The planner drops an unused left join, such as this one in a count.
+      // The planner drops an unused left join, such as these in a count.
+      .leftJoinAndSelect('license.dog', 'dog')
       .leftJoinAndSelect('license.handler', 'handler')
-      .where({ federationId });
+      .where({ federationId })
+      .andWhere(IS_LICENSE_REGISTERED_SQL);
     if (status) matches.andWhere(createStatusCondition(status, currentSeason));
     if (season) matches.andWhere({ season });
     const microchip = removeDigitSeparators(search);
