@@ -1,7 +1,7 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
-/** Under load, a batch stays open at least this long, so that a busy server sends fewer queries. A lone read does not wait. */
-const BUSY_COLLECTION_MS = 3;
+/** Under load, calls start at least this far apart, so that a busy server sends fewer queries. A lone read delays none. */
+const BUSY_INTERVAL_MS = 3;
 
 interface Batch<Value> {
   keys: string[];
@@ -15,7 +15,7 @@ interface Batch<Value> {
 export class ReadBatcher<Value> {
   private openBatch: Batch<Value> | undefined;
   private previousRead: Promise<unknown> = Promise.resolve();
-  private isBusy = false;
+  private busyInterval: Promise<void> | undefined;
 
   constructor(private readonly readValues: (keys: string[]) => Promise<Map<string, Value>>) {}
 
@@ -27,12 +27,11 @@ export class ReadBatcher<Value> {
 
   private createBatch(): Batch<Value> {
     const keys: string[] = [];
-    const collection = this.isBusy ? setTimeout(BUSY_COLLECTION_MS) : undefined;
-    const values = Promise.all([this.previousRead, collection]).then(async () => {
+    const values = Promise.all([this.previousRead, this.busyInterval]).then(async () => {
       // Requests that the event loop has already received join this batch.
       await setImmediate();
       this.openBatch = undefined;
-      this.isBusy = keys.length > 1;
+      this.busyInterval = keys.length > 1 ? setTimeout(BUSY_INTERVAL_MS) : undefined;
       return this.readValues([...new Set(keys)]);
     });
     this.previousRead = Promise.allSettled([values]);

@@ -1,4 +1,12 @@
-import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
+import {
+  applyDecorators,
+  HttpCode,
+  HttpStatus,
+  Param,
+  SerializeOptions,
+  StandardSchemaSerializerInterceptor,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import { z } from 'zod';
 import { idSchema } from './common.schemas.js';
@@ -7,9 +15,15 @@ import { idSchema } from './common.schemas.js';
 export function RespondsWith(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
+    UseInterceptors(StandardSchemaSerializerInterceptor),
     SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status, standardSchema: schema }),
   );
+}
+
+/** For a route that sends its own reply through `sendPolledResponse`: `schema` only documents it. */
+export function RespondsWithPolled(schema: z.ZodType): MethodDecorator {
+  return ApiResponse({ status: HttpStatus.OK, standardSchema: schema });
 }
 
 export function RespondsWithNoContent(): MethodDecorator {

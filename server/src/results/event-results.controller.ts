@@ -7,7 +7,7 @@ import {
   type LanguageQuery,
   languageQuerySchema,
 } from '../common/common.schemas.js';
-import { IdParam, RespondsWith, RespondsWithNoContent } from '../common/route.decorators.js';
+import { IdParam, RespondsWith, RespondsWithNoContent, RespondsWithPolled } from '../common/route.decorators.js';
 import { EventDayService } from './event-day.service.js';
 import { createHashedResponse, sendPolledResponse } from './polled-response.js';
 import { ResultsPublicationService } from './results-publication.service.js';
@@ -28,7 +28,7 @@ export class EventResultsController {
 
   @Public()
   @Get('day')
-  @RespondsWith(eventDaySchema)
+  @RespondsWithPolled(eventDaySchema)
   async getEventDay(
     @IdParam() eventId: string,
     @CurrentUserId() userId: string | null,

@@ -1,7 +1,7 @@
 import { Controller, Get, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { CurrentUserId, Public } from '../auth/auth.decorators.js';
-import { IdParam, RespondsWith } from '../common/route.decorators.js';
+import { IdParam, RespondsWithPolled } from '../common/route.decorators.js';
 import { sendPolledResponse } from './polled-response.js';
 import { PolledResponsesService } from './polled-responses.service.js';
 import { liveStartListSchema, trialResultsSchema } from './results.schemas.js';
@@ -11,7 +11,7 @@ export class PolledController {
   constructor(private readonly responsesService: PolledResponsesService) {}
 
   @Get('startlist')
-  @RespondsWith(liveStartListSchema)
+  @RespondsWithPolled(liveStartListSchema)
   async getLiveStartList(
     @IdParam() trialId: string,
     @CurrentUserId() userId: string,
@@ -22,7 +22,7 @@ export class PolledController {
 
   @Public()
   @Get('results')
-  @RespondsWith(trialResultsSchema)
+  @RespondsWithPolled(trialResultsSchema)
   async getTrialResults(
     @IdParam() trialId: string,
     @CurrentUserId() userId: string | null,
