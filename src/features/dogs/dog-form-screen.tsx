@@ -86,20 +86,18 @@ export function DogFormScreen({ dog }: { dog?: OwnDog }): ReactNode {
         name="photo"
         render={({ value, onChange, error }) => <PhotoField value={value} onChange={onChange} error={error} />}
       />
-      <FieldPair>
-        <NameField
-          control={control}
-          name="name"
-          label={t('dogs.fields.name')}
+      <NameField
+        control={control}
+        name="name"
+        label={t('dogs.fields.name')}
 
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('breed')}
-        />
-        <FormField control={control} name="breed" rules={rules.name} render={(field) => <BreedField {...field} />} />
-      </FieldPair>
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('breed')}
+      />
+      <FormField control={control} name="breed" rules={rules.name} render={(field) => <BreedField {...field} />} />
       <FormField
         control={control}
         name="sex"

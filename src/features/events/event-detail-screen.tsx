@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { type EventDetail, type EventStatus, useGetEventQuery } from '@/api/generated';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -10,6 +11,7 @@ import { QueryScreen } from '@/features/common/query-view';
 import { EventStatusBadge } from '@/features/common/status-badges';
 import { EventDogEligibility } from '@/features/entries/event-dog-eligibility';
 import { EventEntryFooter } from '@/features/entries/event-entry-footer';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useNow } from '@/hooks/use-now';
 import { openTab } from '@/lib/open-tab';
 import { getDisplayStatus } from './display-status';
@@ -36,6 +38,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
   const status = getDisplayStatus(event, now);
   const eventDayContent = getEventDayContent(event, status);
   const acceptsEntries = status === 'published' || status === 'draft';
+  const footerButtonStyle = useIsWide() && styles.wideButton;
 
   function renderFooter(): ReactNode {
     if (status === 'published') return <EventEntryFooter event={event} />;
@@ -45,6 +48,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
           label={t(`events.detail.eventDay.${eventDayContent}`)}
           icon={EVENT_DAY_ICONS[eventDayContent]}
           onPress={() => router.push(`/events/${event.id}/day`)}
+          style={footerButtonStyle}
         />
       );
     return (
@@ -54,6 +58,7 @@ function EventDetailView({ event, onRefresh }: { event: EventDetail; onRefresh: 
           icon="ticket"
           variant="tonal"
           onPress={() => openTab('/entries')}
+          style={footerButtonStyle}
         />
       )
     );
@@ -101,3 +106,5 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ wideButton: { alignSelf: 'flex-end' } });
